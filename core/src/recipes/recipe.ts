@@ -1,0 +1,63 @@
+import { typedText } from '../common/text';
+import { refIdSchema } from '../food/choice';
+import { dietListSchema } from '../food/diets';
+import { PICTURES } from '../food/pictures';
+import * as z from '../z';
+
+export const AISLES = ['produce', 'dairy', 'meat', 'bakery', 'pantry', 'frozen', 'other'] as const;
+export type Aisle = (typeof AISLES)[number];
+export const aisleSchema = z.enum(AISLES, 'Choose an aisle.');
+
+export const MAX_SERVINGS = 100;
+const SERVINGS = `Servings must be a whole number from 1 to ${MAX_SERVINGS}.`;
+const MINUTES = 'Minutes must be a whole number from 1 to 10,080.';
+const AMOUNT = 'An amount must be above 0 and at most 100,000.';
+
+export const servingsSchema = z
+  .int(SERVINGS)
+  .check(z.gte(1, SERVINGS), z.lte(MAX_SERVINGS, SERVINGS));
+export const quantitySchema = z.number(AMOUNT).check(z.gt(0, AMOUNT), z.lte(100_000, AMOUNT));
+const photoUrlSchema = z.string().check(z.maxLength(300));
+
+export const ingredientSchema = z.object({
+  /** What to buy, as a grocery list names it. */
+  name: typedText({ what: 'an ingredient', max: 200 }),
+  quantity: z.nullish(quantitySchema),
+  unit: z.nullish(typedText({ what: 'a unit', max: 30 })),
+  aisle: aisleSchema,
+  /** How to prepare it: "finely chopped". */
+  note: z.optional(typedText({ what: 'a note', max: 200 })),
+});
+
+export const stepSchema = z.object({
+  order: z.int().check(z.gte(1)),
+  text: typedText({ what: 'a step', max: 2000, multiline: true }),
+  photoUrl: z.nullish(photoUrlSchema),
+});
+
+export const recipeSchema = z.object({
+  id: refIdSchema,
+  authorId: z.nullish(z.uuid()),
+  title: typedText({ what: 'a title', max: 120 }),
+  /** A cuisine key, or empty when unknown. */
+  cuisine: typedText({ what: 'a cuisine', max: 40, mayBeEmpty: true }),
+  dietTags: dietListSchema,
+  /** From start to table; null when an imported recipe does not say. */
+  cookMinutes: z.nullable(z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(10_080, MINUTES))),
+  servings: servingsSchema,
+  photoUrls: z.array(photoUrlSchema).check(z.maxLength(10, 'Add at most 10 photos.')),
+  /** Illustrations for a recipe without photos: the dish, then up to two of its ingredients. */
+  pictures: z.optional(z.array(z.enum(PICTURES)).check(z.maxLength(3))),
+  course: z.optional(z.enum(['breakfast', 'main'])),
+  ingredients: z
+    .array(ingredientSchema)
+    .check(z.minLength(1, 'Add an ingredient.'), z.maxLength(80, 'Use at most 80 ingredients.')),
+  steps: z
+    .array(stepSchema)
+    .check(z.minLength(1, 'Add a step.'), z.maxLength(60, 'Use at most 60 steps.')),
+  isPublic: z.boolean(),
+});
+
+export type Ingredient = z.infer<typeof ingredientSchema>;
+export type Step = z.infer<typeof stepSchema>;
+export type Recipe = z.infer<typeof recipeSchema>;

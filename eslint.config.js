@@ -1,0 +1,71 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const noApp = {
+  regex: '^~/|^@meal-decider/app|/app/src/',
+  message: 'Only the app imports the app.',
+};
+const noServer = { regex: '^(\\.\\./)+server/', message: 'Only the server imports the server.' };
+const noPlatform = { regex: '^(node:|react|expo)', message: 'core/ is pure TypeScript.' };
+const noBarrels = {
+  regex: '^(lucide-react-native|date-fns|zod|zod/mini|@expo-google-fonts/roboto)$',
+  allowTypeImports: true,
+  message: 'This entry point bloats the app. Import by subpath, and zod from core’s z.ts.',
+};
+const onlyHooks = {
+  regex: '^(~/(api|services|store)/|axios$|@react-native-async-storage|expo-secure-store)',
+  allowTypeImports: true,
+  message: 'Screens and components reach the network and storage through hooks.',
+};
+
+export default defineConfig([
+  globalIgnores(['dist', 'data', '.cache', 'test-results', 'app/{generated,dist,.expo}']),
+  expo,
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.strict] },
+  prettier,
+  {
+    // The compiler and the bundlers already prove these, at a fraction of the cost.
+    rules: Object.fromEntries(
+      ['namespace', 'named', 'default', 'export', 'no-unresolved', 'no-duplicates']
+        .concat('no-named-as-default', 'no-named-as-default-member')
+        .map((rule) => [`import/${rule}`, 'off'])
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,mjs,cjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+  { files: ['core/src/**'], rules: forbid(noApp, noServer, noPlatform, noBarrels) },
+  { files: ['core/src/z.ts'], rules: forbid(noApp) },
+  { files: ['server/**'], rules: forbid(noApp) },
+  { files: ['app/**'], rules: forbid(noServer, noBarrels) },
+  {
+    files: ['app/src/{screens,components,layouts}/**'],
+    rules: forbid(noServer, noBarrels, onlyHooks),
+  },
+  {
+    files: TESTS,
+    rules: {
+      'no-restricted-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+]);

@@ -1,0 +1,7 @@
+export default {
+  printWidth: 100,
+  singleQuote: true,
+  bracketSameLine: true,
+  trailingComma: 'es5',
+  plugins: ['prettier-plugin-tailwindcss'],
+};
