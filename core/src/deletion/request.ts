@@ -1,0 +1,35 @@
+import * as z from '../z';
+import { receiptIdSchema } from './receipt';
+
+const NO_PROOF = 'Enter your password or a sign-in code.';
+
+export const deletionRequestSchema = z
+  .object(
+    {
+      password: z.optional(z.string().check(z.maxLength(1024, 'That password is too long.'))),
+      code: z.optional(z.string().check(z.maxLength(64, 'That code is too long.'))),
+      /** Made by the app beforehand, so that it can find the receipt if the answer is lost. */
+      receiptId: z.optional(receiptIdSchema),
+    },
+    NO_PROOF
+  )
+  .check(z.refine(({ password, code }) => Boolean(password) || Boolean(code), NO_PROOF));
+
+export const deletionAcceptedSchema = z.object({ receiptId: receiptIdSchema });
+
+export const deletionPreviewSchema = z.object({
+  erased: z.array(z.object({ key: z.string(), label: z.string(), count: z.int() })),
+  /** What is left afterwards, a sentence each. */
+  stays: z.array(z.string()),
+});
+
+export const privacyNoticeSchema = z.object({
+  stored: z.array(
+    z.object({ name: z.string(), what: z.string(), why: z.string(), keptFor: z.string() })
+  ),
+  stays: z.array(z.string()),
+});
+
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
+export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
