@@ -1,0 +1,21 @@
+import { settings, type Setting, type Settings } from '@meal-decider/core/settings/collections';
+import { resolveSettings } from '@meal-decider/core/settings/defaults';
+import { useLocales } from 'expo-localization';
+import { useMemo } from 'react';
+
+import { saveRecord } from '~/hooks/records/edits';
+import { useRecords } from '~/hooks/records/useRecords';
+
+/** The person's settings. While `loading`, they are the locale's defaults. */
+export function useSettings(): Settings & { loading: boolean } {
+  const { records, loading } = useRecords(settings);
+  const [{ regionCode, currencyCode, measurementSystem }] = useLocales();
+  return useMemo(() => {
+    const chosen = records.map(({ data }) => data);
+    return { ...resolveSettings(chosen, { regionCode, currencyCode, measurementSystem }), loading };
+  }, [records, loading, regionCode, currencyCode, measurementSystem]);
+}
+
+export async function changeSetting(setting: Setting): Promise<void> {
+  await saveRecord(settings, setting);
+}

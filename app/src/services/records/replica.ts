@@ -1,0 +1,26 @@
+import { randomUuid } from '@meal-decider/core/common/random';
+import { checkData, type Collection } from '@meal-decider/core/sync/collection';
+import { Replica, updating, type RecordEdit } from '@meal-decider/core/sync/replica';
+import { getRandomValues } from 'expo-crypto';
+
+import { announce, deviceStorage } from '~/services/storage/device';
+
+/** This device's records. Outside React, read them with `list`, `get` and `partitions`. */
+export const replica = new Replica({
+  storage: deviceStorage,
+  now: () => Date.now(),
+  async onChange({ collections, queue, unreadable }) {
+    if (unreadable) void announce({ type: 'unreadable' });
+    await announce({ type: 'records', collections, queue });
+  },
+});
+
+export function newRecordId(): string {
+  return randomUuid(getRandomValues);
+}
+
+/** Without `id`, the record takes the one that follows from its data, or else a new one. */
+export function saving<Data>(collection: Collection<Data>, data: Data, id?: string): RecordEdit {
+  const recordId = id ?? collection.idOf?.(checkData(collection, data)) ?? newRecordId();
+  return updating(collection, recordId, () => data);
+}

@@ -1,0 +1,37 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+
+import { onStorageEvent, type StorageEvent } from '~/services/storage/device';
+
+/**
+ * What screens have read from the device. It is apart from the server's cache because it needs no
+ * network and never goes stale by age. Keys start with a collection's name or a store's key.
+ */
+export const views = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
+  },
+});
+
+export const QUEUE_VIEW = '#queue';
+
+function outdates(event: StorageEvent, source: unknown): boolean {
+  switch (event.type) {
+    case 'records':
+      return source === QUEUE_VIEW ? event.queue : event.collections.some((c) => c === source);
+    case 'value':
+      return source === event.key;
+    case 'unreadable':
+      return source === QUEUE_VIEW;
+    case 'cleared':
+      return true;
+    case 'failed':
+      return false;
+  }
+}
+
+onStorageEvent((event) => {
+  const predicate = ({ queryKey }: Query): boolean => outdates(event, queryKey[0]);
+  // A screen that opens later must not flash what was true before.
+  views.removeQueries({ predicate: (query) => predicate(query) && !query.getObserversCount() });
+  return views.invalidateQueries({ predicate });
+});

@@ -1,0 +1,36 @@
+import { dietListSchema } from '../food/diets';
+import { defineCollection, type AnyCollection } from '../sync/collection';
+import * as z from '../z';
+
+export const currencySchema = z
+  .string('Choose a currency.')
+  .check(
+    z.trim(),
+    z.overwrite((code) => code.toUpperCase())
+  )
+  .check(z.regex(/^[A-Z]{3}$/, 'A currency is a three-letter code, such as EUR.'));
+
+/** Each setting is its own record, so that changing one never undoes another device's change. */
+const settingSchema = z.discriminatedUnion(
+  'key',
+  [
+    z.object({ key: z.literal('diets'), value: dietListSchema }),
+    z.object({ key: z.literal('currency'), value: currencySchema }),
+    z.object({ key: z.literal('units'), value: z.enum(['metric', 'imperial']) }),
+    z.object({ key: z.literal('notifications'), value: z.boolean() }),
+  ],
+  'There is no such setting.'
+);
+
+export type Setting = z.infer<typeof settingSchema>;
+export type Settings = { [S in Setting as S['key']]: S['value'] };
+
+export const settings = defineCollection({
+  name: 'settings',
+  noun: ['Setting', 'Settings'],
+  schema: settingSchema,
+  idOf: ({ key }) => key,
+  describe: ({ key, value }) => `${key}: ${[value].flat().join(', ') || 'none'}`,
+});
+
+export const SETTINGS_COLLECTIONS: AnyCollection[] = [settings];

@@ -1,0 +1,131 @@
+import * as z from '../z';
+import { checkData, checkId, checkIdFits, type Collection } from './collection';
+import { Documents } from './documents';
+import { shownData, withEdit } from './entry';
+import { Shelves, type Address } from './shelves';
+import type { DeviceStorage } from './storage';
+
+const stateSchema = z.object({
+  /** The account that the records belong to; null until someone signs in. */
+  owner: z.nullable(z.string()),
+  cursor: z.nullable(z.string()),
+  syncedAt: z.nullable(z.number()),
+});
+const STATE = 'state';
+const NEW_STATE: ReplicaState = { owner: null, cursor: null, syncedAt: null };
+
+export type ReplicaState = z.infer<typeof stateSchema>;
+
+export interface StoredRecord<Data> {
+  id: string;
+  data: Data;
+}
+
+/** One step of `Replica.edit`, made by `saving`, `updating` or `deleting`. */
+export interface RecordEdit extends Address {
+  /** From the record as it is now, or null, to its new data. Null deletes; undefined leaves it. */
+  next(current: unknown): unknown;
+}
+
+export interface ReplicaChange {
+  /** The collections whose records changed. */
+  collections: string[];
+  /** Whether edits joined or left the queue. */
+  queue: boolean;
+  /** Whether stored data could not be read, and was set aside. */
+  unreadable: boolean;
+}
+
+export interface ReplicaTransaction {
+  shelves: Shelves;
+  state: ReplicaState;
+  setState(change: Partial<ReplicaState>): void;
+}
+
+export interface ReplicaParts {
+  storage: DeviceStorage;
+  now(): number;
+  /** Awaited after each transaction that changed something. */
+  onChange(change: ReplicaChange): void | Promise<void>;
+}
+
+export function updating<Data>(
+  collection: Collection<Data>,
+  id: string,
+  next: (current: Data | null) => Data | null | undefined
+): RecordEdit {
+  return { collection, id, next };
+}
+
+export function deleting<Data>(collection: Collection<Data>, id: string): RecordEdit {
+  return updating(collection, id, (current) => (current === null ? undefined : null));
+}
+
+/** A device's own copy of one person's records, with the edits that wait to be sent. */
+export class Replica {
+  constructor(readonly parts: ReplicaParts) {}
+
+  /** In id order. Without `partitions`, the whole collection. */
+  async list<Data>(
+    collection: Collection<Data>,
+    partitions?: readonly string[]
+  ): Promise<StoredRecord<Data>[]> {
+    const held = await this.transact(({ shelves }) => shelves.entries(collection, partitions));
+    return held
+      .map(({ id, entry }) => ({ id, data: shownData(entry) as Data }))
+      .filter(({ data }) => data !== null)
+      .sort((a, b) => (a.id < b.id ? -1 : 1));
+  }
+
+  async get<Data>(collection: Collection<Data>, id: string): Promise<Data | null> {
+    const entry = await this.transact(({ shelves }) => shelves.entry({ collection, id }));
+    return shownData(entry) as Data | null;
+  }
+
+  /** The partitions that hold records, in order. */
+  partitions<Data>(collection: Collection<Data>): Promise<string[]> {
+    return this.transact(({ shelves }) => shelves.partitions(collection.name));
+  }
+
+  /** Stores and queues all of the edits, or none: invalid data throws a `Refusal`. */
+  async edit(edits: RecordEdit[]): Promise<void> {
+    const checked = edits.map((edit) => ({ ...edit, id: checkId(edit.collection, edit.id) }));
+    await this.transact(({ shelves, state }) =>
+      shelves.update(checked, (entry, { collection, id, next }) => {
+        const wanted = next(shownData(entry));
+        if (wanted === undefined) return entry;
+        const data = wanted === null ? null : checkData(collection, wanted);
+        if (data !== null) checkIdFits(collection, id, data);
+        return withEdit(entry, data, this.parts.now(), state.owner !== null);
+      })
+    );
+  }
+
+  async transact<T>(work: (transaction: ReplicaTransaction) => Promise<T>): Promise<T> {
+    const { result, change } = await this.parts.storage.transact(async (reader, writes) => {
+      const documents = new Documents(reader, writes, this.parts.now());
+      const shelves = new Shelves(documents);
+      const [stored] = await documents.read([STATE], stateSchema);
+      const state = { ...(stored ?? NEW_STATE) };
+      const setState = (update: Partial<ReplicaState>): void =>
+        documents.write(STATE, Object.assign(state, update));
+
+      const result = await work({ shelves, state, setState });
+      await shelves.flush();
+      const unreadable = documents.unreadable.length > 0;
+      if (unreadable) {
+        await shelves.reindex();
+        await shelves.flush();
+        // Fetching everything again brings back whatever the server had of it.
+        setState({ cursor: null });
+      }
+      documents.flush();
+      const collections = [...shelves.touched];
+      return { result, change: { collections, queue: shelves.queueChanged, unreadable } };
+    });
+    if (change.collections.length > 0 || change.queue || change.unreadable) {
+      await this.parts.onChange(change);
+    }
+    return result;
+  }
+}

@@ -1,0 +1,3 @@
+import type { AnyCollection } from '../sync/collection';
+
+export const WHEEL_COLLECTIONS: AnyCollection[] = [];
