@@ -9,6 +9,9 @@ export type Aisle = (typeof AISLES)[number];
 export const aisleSchema = z.enum(AISLES, 'Choose an aisle.');
 
 export const MAX_SERVINGS = 100;
+export const MAX_PHOTOS = 10;
+export const MAX_INGREDIENTS = 80;
+export const MAX_STEPS = 60;
 const SERVINGS = `Servings must be a whole number from 1 to ${MAX_SERVINGS}.`;
 const MINUTES = 'Minutes must be a whole number from 1 to 10,080.';
 const AMOUNT = 'An amount must be above 0 and at most 100,000.';
@@ -16,6 +19,7 @@ const AMOUNT = 'An amount must be above 0 and at most 100,000.';
 export const servingsSchema = z
   .int(SERVINGS)
   .check(z.gte(1, SERVINGS), z.lte(MAX_SERVINGS, SERVINGS));
+export const minutesSchema = z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(10_080, MINUTES));
 export const quantitySchema = z.number(AMOUNT).check(z.gt(0, AMOUNT), z.lte(100_000, AMOUNT));
 const photoUrlSchema = z.string().check(z.maxLength(300));
 
@@ -43,18 +47,26 @@ export const recipeSchema = z.object({
   cuisine: typedText({ what: 'a cuisine', max: 40, mayBeEmpty: true }),
   dietTags: dietListSchema,
   /** From start to table; null when an imported recipe does not say. */
-  cookMinutes: z.nullable(z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(10_080, MINUTES))),
+  cookMinutes: z.nullable(minutesSchema),
   servings: servingsSchema,
-  photoUrls: z.array(photoUrlSchema).check(z.maxLength(10, 'Add at most 10 photos.')),
+  photoUrls: z
+    .array(photoUrlSchema)
+    .check(z.maxLength(MAX_PHOTOS, `Add at most ${MAX_PHOTOS} photos.`)),
   /** Illustrations for a recipe without photos: the dish, then up to two of its ingredients. */
   pictures: z.optional(z.array(z.enum(PICTURES)).check(z.maxLength(3))),
   course: z.optional(z.enum(['breakfast', 'main'])),
   ingredients: z
     .array(ingredientSchema)
-    .check(z.minLength(1, 'Add an ingredient.'), z.maxLength(80, 'Use at most 80 ingredients.')),
+    .check(
+      z.minLength(1, 'Add an ingredient.'),
+      z.maxLength(MAX_INGREDIENTS, `Use at most ${MAX_INGREDIENTS} ingredients.`)
+    ),
   steps: z
     .array(stepSchema)
-    .check(z.minLength(1, 'Add a step.'), z.maxLength(60, 'Use at most 60 steps.')),
+    .check(
+      z.minLength(1, 'Add a step.'),
+      z.maxLength(MAX_STEPS, `Use at most ${MAX_STEPS} steps.`)
+    ),
   isPublic: z.boolean(),
 });
 

@@ -16,9 +16,11 @@ const UNITS: Record<string, Unit> = {
   cl: { metric: true, spellings: ['centilitre', 'centiliter'] },
   dl: { metric: true, spellings: ['decilitre', 'deciliter'] },
   l: { metric: true, spellings: ['ltr', 'litre', 'liter'] },
+  mm: { metric: true, spellings: ['millimetre', 'millimeter'] },
   cm: { metric: true, spellings: ['centimetre', 'centimeter'] },
   tsp: { spellings: ['teaspoon', 'teaspoonful', 'tspn'] },
   tbsp: { spellings: ['tablespoon', 'tablespoonful', 'tbs', 'tbl', 'tblsp'] },
+  dsp: { spellings: ['dessertspoon', 'dessert spoon', 'dstspn'] },
   oz: { spellings: ['ounce'] },
   'fl oz': { spellings: ['floz', 'fluid ounce'] },
   lb: { spellings: ['pound'] },
@@ -31,9 +33,9 @@ const UNITS: Record<string, Unit> = {
   piece: { plural: 'pieces', spellings: ['pc'] },
   leaf: { plural: 'leaves' },
   loaf: { plural: 'loaves' },
-  ...counted('es', 'box bunch dash inch pinch splash'),
+  ...counted('es', 'box bunch dash glass inch pinch splash'),
   ...counted('s', 'bag block bottle bulb carton clove cube drop ear fillet handful head jar knob'),
-  ...counted('s', 'punnet rasher sachet sheet slice sprig stalk stick tub'),
+  ...counted('s', 'chunk portion punnet rasher sachet sheet slice sprig stalk stick tub'),
 };
 
 function counted(ending: string, names: string): Record<string, Unit> {
