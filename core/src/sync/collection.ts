@@ -1,5 +1,6 @@
 import { Refusal } from '../common/refusal';
 import * as z from '../z';
+import { byteLength, SYNC_LIMITS } from './protocol';
 
 /** One kind of personal record. Declaring it is all that storing and syncing it takes. */
 export interface Collection<Data> {
@@ -50,7 +51,10 @@ export function checkId(collection: AnyCollection, id: string): string {
 /** The data, cleaned. Throws a `Refusal` with the first thing that is wrong with it. */
 export function checkData<Data>(collection: Collection<Data>, data: unknown): Data {
   const parsed = collection.schema.safeParse(data);
-  if (parsed.success) return parsed.data;
+  if (parsed.success) {
+    if (byteLength(JSON.stringify(parsed.data)) <= SYNC_LIMITS.recordBytes) return parsed.data;
+    throw invalid(`That is too long to keep: the limit is ${SYNC_LIMITS.recordBytes / 1000} kB.`);
+  }
   const issue = parsed.error.issues[0];
   // zod's own wording names no field.
   const unworded = !issue || issue.message === 'Invalid input';

@@ -1,4 +1,5 @@
 import * as z from '../z';
+import { compareVersions, sameData, type Version } from './version';
 
 /** All that a device knows about one record. */
 export const entrySchema = z.object({
@@ -44,4 +45,49 @@ export function withEdit(entry: Entry, data: unknown, madeAt: number, hasOwner: 
   if (data === null && signedOut) return { saved, refused };
   const after = edit ? (edit.updatedAt ?? edit.after) : (saved?.updatedAt ?? 0);
   return { saved, refused, edit: { data, madeAt, after, signedOut } };
+}
+
+/** The entry after the server showed that it holds `version`. */
+export function withSaved(entry: Entry, version: Version): Entry {
+  const { edit, refused } = entry;
+  const saved = entry.saved && compareVersions(entry.saved, version) >= 0 ? entry.saved : version;
+  if (edit?.signedOut) {
+    if (saved.data === null) return { saved, refused, edit: { ...edit, after: saved.updatedAt } };
+    if (sameData(saved.data, edit.data)) return { saved, refused };
+    return { saved, refused: { data: edit.data, ...ACCOUNT_HAS_IT } };
+  }
+  const sent = sentVersion(entry);
+  if (sent && compareVersions(saved, sent) >= 0) return { saved, refused };
+  return saved === entry.saved ? entry : { saved, edit, refused };
+}
+
+/** The waiting edit as it goes to the server, once it has its time. */
+export function sentVersion({ edit }: Entry): Version | undefined {
+  return edit?.updatedAt === undefined ? undefined : { updatedAt: edit.updatedAt, data: edit.data };
+}
+
+/** Gives the waiting edit its time on the server's clock, which is `offset` ahead of the device's. */
+export function withTime(entry: Entry, now: number, offset: number): Entry {
+  if (!entry.edit || entry.edit.updatedAt !== undefined) return entry;
+  const { data, madeAt, after } = entry.edit;
+  const updatedAt = Math.max(Math.min(madeAt, now) + offset, after + 1);
+  return { ...entry, edit: { data, madeAt, after, updatedAt } };
+}
+
+/** The entry after the server turned the edit's time back, ready to be given another. */
+export function withoutTime(entry: Entry): Entry {
+  if (!entry.edit) return entry;
+  const { data, madeAt, after } = entry.edit;
+  return { ...entry, edit: { data, madeAt, after: Math.min(after, entry.saved?.updatedAt ?? 0) } };
+}
+
+export function withRefusal({ saved, edit }: Entry, code: string, message: string): Entry {
+  return { saved, refused: { data: edit?.data ?? null, code, message } };
+}
+
+/** Queues what the server once had, at its old time, since a restored server may lack it. */
+export function requeued(entry: Entry): Entry {
+  const { saved, edit, refused } = entry;
+  if (!saved) return entry;
+  return { refused, edit: edit ?? { ...saved, madeAt: saved.updatedAt, after: 0 } };
 }

@@ -3,12 +3,13 @@ import { checkData, checkId, checkIdFits, type Collection } from './collection';
 import { Documents } from './documents';
 import { shownData, withEdit } from './entry';
 import { Shelves, type Address } from './shelves';
-import type { DeviceStorage } from './storage';
+import { removeKeys, type DeviceStorage, type StorageReader, type Writes } from './storage';
 
 const stateSchema = z.object({
   /** The account that the records belong to; null until someone signs in. */
   owner: z.nullable(z.string()),
   cursor: z.nullable(z.string()),
+  /** When the device last agreed with the server, by its own clock and to within a minute. */
   syncedAt: z.nullable(z.number()),
 });
 const STATE = 'state';
@@ -34,12 +35,20 @@ export interface ReplicaChange {
   queue: boolean;
   /** Whether stored data could not be read, and was set aside. */
   unreadable: boolean;
+  cleared: boolean;
 }
+
+const NO_CHANGE: ReplicaChange = { collections: [], queue: false, unreadable: false, cleared: false };
 
 export interface ReplicaTransaction {
   shelves: Shelves;
   state: ReplicaState;
   setState(change: Partial<ReplicaState>): void;
+  /** Removes everything that is kept until signing out. It ends the work on records. */
+  clear(): Promise<void>;
+  /** The storage beneath, for keys that are not records. */
+  reader: StorageReader;
+  writes: Writes;
 }
 
 export interface ReplicaParts {
@@ -109,8 +118,16 @@ export class Replica {
       const state = { ...(stored ?? NEW_STATE) };
       const setState = (update: Partial<ReplicaState>): void =>
         documents.write(STATE, Object.assign(state, update));
+      // Records whose owner cannot be read must not join whichever account comes next.
+      if (documents.unreadable.length > 0) setState({ owner: 'unknown' });
+      let cleared = false;
+      const clear = (): Promise<void> => {
+        cleared = true;
+        return removeKeys(reader, writes, ['signOut/']);
+      };
 
-      const result = await work({ shelves, state, setState });
+      const result = await work({ shelves, state, setState, clear, reader, writes });
+      if (cleared) return { result, change: { ...NO_CHANGE, cleared } };
       await shelves.flush();
       const unreadable = documents.unreadable.length > 0;
       if (unreadable) {
@@ -120,10 +137,10 @@ export class Replica {
         setState({ cursor: null });
       }
       documents.flush();
-      const collections = [...shelves.touched];
-      return { result, change: { collections, queue: shelves.queueChanged, unreadable } };
+      const [collections, queue] = [[...shelves.touched], shelves.queueChanged];
+      return { result, change: { collections, queue, unreadable, cleared } };
     });
-    if (change.collections.length > 0 || change.queue || change.unreadable) {
+    if (change.collections.length > 0 || change.queue || change.unreadable || change.cleared) {
       await this.parts.onChange(change);
     }
     return result;

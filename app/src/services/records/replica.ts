@@ -9,9 +9,9 @@ import { announce, deviceStorage } from '~/services/storage/device';
 export const replica = new Replica({
   storage: deviceStorage,
   now: () => Date.now(),
-  async onChange({ collections, queue, unreadable }) {
+  async onChange({ collections, queue, unreadable, cleared }) {
     if (unreadable) void announce({ type: 'unreadable' });
-    await announce({ type: 'records', collections, queue });
+    await announce(cleared ? { type: 'cleared' } : { type: 'records', collections, queue });
   },
 });
 

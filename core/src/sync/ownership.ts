@@ -1,0 +1,64 @@
+import * as z from '../z';
+import { ACCOUNT_HAS_IT, entrySchema } from './entry';
+import { collectionNamed } from './registry';
+import type { Replica, ReplicaTransaction } from './replica';
+import { setAside, unwrap, wrap } from './storage';
+
+const parkedSchema = z.object({ collection: z.string(), id: z.string(), entry: entrySchema });
+const PARKED_FORMAT = 1;
+const parkedPrefix = (accountId: string): string => `wipe/parked/${accountId}/`;
+
+/**
+ * Makes the device's records this account's. Signed-out records join it. Another account's are
+ * removed, except for its unsent and refused edits, which are parked out of sight until it returns.
+ */
+export async function claimFor(replica: Replica, accountId: string): Promise<void> {
+  // Removing and adopting are separate transactions, and another tab may act between them.
+  for (;;) {
+    const claimed = await replica.transact(async (transaction) => {
+      const { owner } = transaction.state;
+      if (owner === null) await adopt(transaction, accountId, replica.parts.now());
+      else if (owner !== accountId) await park(transaction, owner);
+      return transaction.state.owner === accountId;
+    });
+    if (claimed) return;
+  }
+}
+
+/** Removes the records, the queue and every store that is kept until signing out. */
+export function clearAccountData(replica: Replica): Promise<void> {
+  return replica.transact((transaction) => transaction.clear());
+}
+
+async function park(transaction: ReplicaTransaction, owner: string): Promise<void> {
+  const { shelves, writes } = transaction;
+  const held = [...(await shelves.queued('edit')), ...(await shelves.queued('refused'))];
+  await transaction.clear();
+  for (const { collection, id, entry } of held) {
+    const parked = { collection: collection.name, id, entry: { ...entry, saved: undefined } };
+    writes.set(`${parkedPrefix(owner)}${collection.name}/${id}`, wrap(parked, PARKED_FORMAT));
+  }
+}
+
+async function adopt(
+  { shelves, reader, writes, setState }: ReplicaTransaction,
+  accountId: string,
+  now: number
+): Promise<void> {
+  const keys = (await reader.keys()).filter((key) => key.startsWith(parkedPrefix(accountId)));
+  const texts = await reader.get(keys);
+  const returning = keys.flatMap((key, index) => {
+    const text = texts[index] ?? '';
+    const parked = unwrap(text, PARKED_FORMAT, parkedSchema);
+    const collection = parked && collectionNamed(parked.collection);
+    writes.set(key, null);
+    if (!collection) setAside(writes, key, text, now);
+    return collection ? [{ ...parked, collection }] : [];
+  });
+  await shelves.update(returning, ({ edit }, { entry }) =>
+    edit && entry.edit
+      ? { edit: entry.edit, refused: { data: edit.data, ...ACCOUNT_HAS_IT } }
+      : { edit: entry.edit ?? edit, refused: entry.refused }
+  );
+  setState({ owner: accountId });
+}
