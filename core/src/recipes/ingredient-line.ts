@@ -1,5 +1,6 @@
 import { cleanLine } from '../common/text';
 import { explainBadAmount, formatAmount, parseAmount } from './amounts';
+import { splitName } from './ingredient-name';
 import type { Ingredient } from './recipe';
 import { normaliseUnit, UNIT_SPELLINGS } from './units';
 
@@ -22,8 +23,6 @@ const OUNCES = atStart(`(${NUMBER}) ?oz\\b`);
 /** The same amount again in other units: "/3½oz", "(2 tablespoons)". It would not scale. */
 const RESTATED = atStart(String.raw`(?:/ ?${MEASURE}(?: ?${MEASURE})? ?)+|\(${MEASURE}\)`);
 const EXTRA = atStart(String.raw`(?:plus|\+) ${MEASURE}`);
-/** A comma ends the name, but not in "skinless, boneless thighs" or "1,5% milk". */
-const NAME_END = /(?<!less|small|large|fresh|ripe|firm),(?!\d) ?| (?=to taste|to serve|to garnish)/;
 const TRAILING_UNIT = /^(.*(?:garlic|celery|thyme|rosemary)) (cloves?|sticks?|stalks?|sprigs?)$/i;
 const MEANS_ONE = /^(pinch|handful|dash|splash|knob|bunch|sprig|slice|piece)$/;
 const SMALL_UNITS = ['mg', 'g', 'ml'];
@@ -49,17 +48,6 @@ function quantityOf(number: string, unit: string | null): number {
   if (quantity !== null) return quantity;
   if (!unit || !/^\d+[.,]\d+$/.test(number)) throw new UnreadableLine(explainBadAmount(number));
   return Number(number.replace(/[.,]/, SMALL_UNITS.includes(unit) ? '' : '.'));
-}
-
-/** "butter (soft), plus extra" is the name "butter" and two notes. */
-function splitName(text: string): { name: string; notes: string[] } {
-  const asides: string[] = [];
-  const outside = text.replace(/ ?\(+([^()]*)\)+/g, (_, aside: string) => {
-    asides.push(aside.replace(/^, /, ''));
-    return '';
-  });
-  const [name = '', ...after] = outside.split(NAME_END);
-  return { name: cleanLine(name), notes: [...after, ...asides] };
 }
 
 /**
@@ -90,10 +78,10 @@ export function readIngredientLine(printed: string): Omit<Ingredient, 'aisle'> |
   const [extra] = take(EXTRA) ?? [];
   take(/^of /i);
 
-  let { name, notes } = splitName(rest());
+  let { name, note: preparation } = splitName(rest());
   // In "4 cloves" and "leaf gelatine" what looked like a unit is part of the name.
   if (!name || (unit && !quantity && !MEANS_ONE.test(unit))) {
-    ({ name, notes } = splitName(beforeUnit));
+    ({ name, note: preparation } = splitName(beforeUnit));
     unit = null;
   }
   const [, food, countedAs] = (quantity && !unit && TRAILING_UNIT.exec(name)) || [];
@@ -108,7 +96,7 @@ export function readIngredientLine(printed: string): Omit<Ingredient, 'aisle'> |
     !food && unit && size,
     pack && `${pack.replace(/-\s*/, ' ')} each`,
     extra,
-    ...notes,
+    preparation,
     range,
   ]
     .map((part) => cleanLine(part || ''))

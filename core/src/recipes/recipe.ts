@@ -73,3 +73,16 @@ export const recipeSchema = z.object({
 export type Ingredient = z.infer<typeof ingredientSchema>;
 export type Step = z.infer<typeof stepSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
+
+export function mapRecipePhotos<R extends Pick<Recipe, 'photoUrls' | 'steps'>>(
+  recipe: R,
+  swap: (url: string) => string
+): R {
+  return {
+    ...recipe,
+    photoUrls: recipe.photoUrls.map((url) => swap(url)),
+    steps: recipe.steps.map((step) =>
+      step.photoUrl ? { ...step, photoUrl: swap(step.photoUrl) } : step
+    ),
+  };
+}
