@@ -1,0 +1,40 @@
+import { randomFillSync } from 'node:crypto';
+
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { CODE_ALPHABET, drawCode, inviteLink, readCode, spacedCode, tidyCode } from './code';
+
+const codes = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 6, maxLength: 6 });
+
+it('draws codes in which no two characters look alike', () => {
+  const used = new Set(Array.from({ length: 500 }, () => drawCode(randomFillSync)).join(''));
+  expect([...used].sort().join('')).toBe(CODE_ALPHABET);
+  for (const alike of ['0OQD', '1ILJ', '2Z', '5S', '6G', '8B', 'UV']) {
+    expect([...alike].filter((character) => used.has(character))).toHaveLength(1);
+  }
+});
+
+it('reads a code in any case, with spaces or a dash, or from an invitation', () => {
+  fc.assert(
+    fc.property(codes, fc.constantFrom(' ', '-', ' – ', '\u00a0', '\u200b'), (code, gap) => {
+      expect(readCode(` ${spacedCode(code).replace(' ', gap).toLowerCase()}\n`)).toBe(code);
+      expect(readCode(`Join us: ${inviteLink('https://a.example/', code)}. Quick!`)).toBe(code);
+      expect(readCode(`mealdecider://join/${code}?from=web`)).toBe(code);
+    }),
+    { seed: 1 }
+  );
+});
+
+it('takes a misread or full-width character for the one that was meant', () => {
+  expect(readCode('sbz-guk')).toBe('5826VK');
+  expect(readCode('Ｋ７Ｍ４ＰＸ')).toBe('K7M4PX');
+  expect(tidyCode('k7m 4')).toBe('K7M4');
+});
+
+it.each(['', 'K7M4P', 'K7M4PXX', 'K7M4P!', 'https://a.example/menu'])(
+  'finds no code in %j',
+  (text) => {
+    expect(readCode(text)).toBeNull();
+  }
+);
