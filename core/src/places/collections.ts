@@ -1,3 +1,26 @@
-import type { AnyCollection } from '../sync/collection';
+import { instantSchema } from '../common/calendar';
+import { defineCollection, type AnyCollection } from '../sync/collection';
+import * as z from '../z';
+import { placeIdSchema, placeSnapshotSchema } from './snapshot';
 
-export const PLACE_COLLECTIONS: AnyCollection[] = [];
+const favouriteSchema = z
+  .object({ placeId: placeIdSchema, placeSnapshot: placeSnapshotSchema, createdAt: instantSchema })
+  .check(
+    z.refine(
+      ({ placeId, placeSnapshot }) => placeId === placeSnapshot.id,
+      'The snapshot is of another place.'
+    )
+  );
+
+export type Favourite = z.infer<typeof favouriteSchema>;
+
+export const favourites = defineCollection({
+  name: 'favourites',
+  noun: ['Favourite place', 'Favourite places'],
+  schema: favouriteSchema,
+  idOf: ({ placeId }) => placeId,
+  tierLimit: 'addFavourite',
+  describe: ({ placeSnapshot }) => placeSnapshot.name,
+});
+
+export const PLACE_COLLECTIONS: AnyCollection[] = [favourites];

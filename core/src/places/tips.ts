@@ -1,5 +1,6 @@
 import { personSchema } from '../accounts/user';
 import { typedText } from '../common/text';
+import { photoUrlSchema } from '../media/photo';
 import * as z from '../z';
 import { priceSchema, ratingSchema } from './snapshot';
 
@@ -15,7 +16,7 @@ export const tipDraftSchema = z
     ),
     rating: z._default(z.nullable(ratingSchema), null),
     price: z._default(z.nullable(priceSchema), null),
-    photoUrl: z._default(z.nullable(z.string().check(z.maxLength(300))), null),
+    photoUrl: z._default(z.nullable(photoUrlSchema), null),
   })
   .check(
     z.refine(
@@ -69,8 +70,14 @@ function mean(values: (number | null)[], decimals: number): number | null {
 /** What a place's tips, newest first, say about it. */
 export function summariseTips(tips: readonly Omit<TipDraft, 'text'>[]): TipSummary {
   return {
-    rating: mean(tips.map(({ rating }) => rating), 1),
-    price: mean(tips.map(({ price }) => price), 0),
+    rating: mean(
+      tips.map(({ rating }) => rating),
+      1
+    ),
+    price: mean(
+      tips.map(({ price }) => price),
+      0
+    ),
     photoUrls: tips.flatMap(({ photoUrl }) => photoUrl ?? []).slice(0, MAX_PLACE_PHOTOS),
   };
 }

@@ -1,0 +1,22 @@
+import type { Settings } from '../settings/collections';
+
+type Units = Settings['units'];
+
+const KM_PER_MILE = 1.609344;
+
+/** "0.8 km", "14 km" or "1.2 mi", with the decimal mark of `locale` (by default the device's). */
+export function formatDistance(km: number, units: Units, locale?: string): string {
+  const amount = units === 'imperial' ? km / KM_PER_MILE : km;
+  // Next door still reads as a distance, not as zero.
+  const shown = Math.max(0.1, amount).toLocaleString(locale, {
+    maximumFractionDigits: amount < 10 ? 1 : 0,
+  });
+  return `${shown}\u00a0${units === 'imperial' ? 'mi' : 'km'}`;
+}
+
+/** A round distance in the person's units, as kilometres, that is at most `km`. */
+export function roundDistanceBelow(km: number, units: Units): number {
+  const unit = units === 'imperial' ? KM_PER_MILE : 1;
+  const power = 10 ** Math.floor(Math.log10(km / unit));
+  return ([5, 2].find((step) => step * power * unit <= km) ?? 1) * power * unit;
+}
