@@ -1,0 +1,118 @@
+import { randomFillSync } from 'node:crypto';
+
+import { describe, expect, test } from 'vitest';
+
+import { cuisineChoice, type Choice } from '../food/choice';
+import type { Diet } from '../food/diets';
+import { historyByDay } from './history';
+import { listOptions, planAdd } from './options';
+import { activeWheel, BUILT_IN_WHEELS, listWheels } from './shelf';
+import { cuisineIdeas, quickIdeas } from './starters';
+
+const text = (label: string): Choice => ({ kind: 'text', label });
+const options = (count: number, asideUntil: Record<number, string> = {}) =>
+  Array.from({ length: count }, (_, position) => ({
+    id: `o${position}`,
+    data: { ...text(`${position}`), wheelId: 'w', position, asideUntil: asideUntil[position] },
+  })).reverse();
+
+describe('standing', () => {
+  test('"Not tonight" lasts until the next day', () => {
+    const records = options(2, { 0: '2030-05-02' });
+    const on = (day: string) => listOptions(records, day).map(({ standing }) => standing);
+    expect(on('2030-05-01')).toEqual(['notTonight', 'on']);
+    expect(on('2030-05-02')).toEqual(['on', 'on']);
+  });
+
+  test('options past the 20th wait, and step in when another is set aside', () => {
+    const waiting = (records: ReturnType<typeof options>) =>
+      listOptions(records, '2030-05-01')
+        .filter(({ standing }) => standing === 'overflow')
+        .map(({ id }) => id);
+    expect(waiting(options(22))).toEqual(['o20', 'o21']);
+    expect(waiting(options(22, { 3: '2030-05-02' }))).toEqual(['o21']);
+  });
+});
+
+test('adding repeats typed labels, skips what is linked already, and stops at 20', () => {
+  const thai = cuisineChoice('thai');
+  const held = [thai, ...Array<Choice>(17).fill(text('Pizza'))];
+  expect(planAdd(held, [text('Pizza'), thai, text('Soup'), text('Stew')])).toEqual({
+    added: [text('Pizza'), text('Soup')],
+    alreadyThere: [thai],
+    noRoom: [text('Stew')],
+  });
+});
+
+describe('the shelf', () => {
+  const named = (id: string, name: string) => ({ id, data: { name } });
+
+  test('a fresh install has one wheel without storing it', () => {
+    expect(listWheels([], [])).toEqual([{ id: BUILT_IN_WHEELS.first, origin: 'first' }]);
+  });
+
+  test('lists own wheels by name, then starters, and loses no stray options', () => {
+    const shelf = listWheels(
+      [named('a', 'Weekend'), named('b', 'émile')],
+      [BUILT_IN_WHEELS.quickIdea, BUILT_IN_WHEELS.first, 'deleted-elsewhere']
+    );
+    expect(shelf.map(({ name, origin }) => name ?? origin)).toEqual([
+      'first',
+      'recovered',
+      'émile',
+      'Weekend',
+      'quickIdea',
+    ]);
+    expect(activeWheel(shelf, 'a').name).toBe('Weekend');
+    expect(activeWheel(shelf, 'gone').origin).toBe('first');
+  });
+});
+
+describe('starters', () => {
+  const recipes = (prefix: string, count: number, dietTags: Diet[], course?: 'breakfast') =>
+    Array.from({ length: count }, (_, n) => ({ id: prefix + n, title: prefix, dietTags, course }));
+  const catalogue = [
+    ...recipes('vegan', 30, ['vegan']),
+    ...recipes('both', 3, ['vegan', 'gluten-free']),
+    ...recipes('oats', 2, ['vegan', 'gluten-free'], 'breakfast'),
+    ...recipes('meat', 30, ['gluten-free']),
+  ];
+  const ideas = (...diets: Diet[]) => quickIdeas(catalogue, diets, randomFillSync);
+
+  test('Quick idea draws eight different mains', () => {
+    const drawn = ideas('vegan');
+    expect(new Set(drawn.map(({ refId }) => refId)).size).toBe(8);
+    expect(drawn.filter(({ label }) => label === 'meat' || label === 'oats')).toEqual([]);
+  });
+
+  test('it honours every diet at once, even when that leaves fewer than eight', () => {
+    const labels = ideas('vegan', 'gluten-free').map(({ label }) => label);
+    expect(labels.sort()).toEqual(['both', 'both', 'both', 'oats', 'oats']);
+    expect(ideas('vegan', 'keto')).toEqual([]);
+  });
+
+  test('it shortens a long title', () => {
+    const [idea] = quickIdeas(recipes('Slow stew '.repeat(9), 1, []), [], randomFillSync);
+    expect(idea?.label).toBe('Slow stew Slow stew Slow stew Slow stew…');
+  });
+
+  test('Cuisines draws eight different cuisines', () => {
+    expect(new Set(cuisineIdeas(randomFillSync).map(({ refId }) => refId)).size).toBe(8);
+  });
+});
+
+test('history follows the local calendar, newest first', () => {
+  const result = (id: string, at: Date) => ({
+    id,
+    data: { wheelId: 'w', optionId: 'o', choice: text(id), spunAt: at.toISOString() },
+  });
+  const days = historyByDay([
+    result('lunch', new Date(2030, 4, 1, 12)),
+    result('snack', new Date(2030, 4, 2, 0, 5)),
+    result('supper', new Date(2030, 4, 1, 23, 55)),
+  ]);
+  expect(days.map(({ day, results }) => [day, ...results.map(({ id }) => id)])).toEqual([
+    ['2030-05-02', 'snack'],
+    ['2030-05-01', 'supper', 'lunch'],
+  ]);
+});
