@@ -1,0 +1,44 @@
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+
+import { SECOND } from './platform/durations';
+import type { Api } from './platform/feature';
+import { serveApi } from './platform/http/api';
+import { answerFailure, notFound, unavailable } from './platform/http/errors';
+import { serveWeb } from './platform/http/web';
+import type { Platform } from './platform/platform';
+
+/** A route that takes more states its own `bodyLimit`. */
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+export async function buildApp(platform: Platform): Promise<FastifyInstance> {
+  const log: FastifyBaseLogger = platform.log;
+  const app = Fastify({
+    loggerInstance: log,
+    // An address holds codes and positions, so requests are not logged and need no logger each.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: trustedProxies(platform.settings.trustProxy),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 120 * SECOND,
+    return503OnClosing: false,
+    frameworkErrors: answerFailure,
+  });
+
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  app.addHook('onRequest', (_request, _reply, next) =>
+    next(platform.stopping.aborted ? unavailable() : undefined)
+  );
+  await app.register((api: Api) => serveApi(api, platform), { prefix: '/api' });
+  await app.register((web) => serveWeb(web, platform.settings));
+  return app;
+}
+
+function trustedProxies(
+  setting: number | string
+): string | false | ((address: string, hop: number) => boolean) {
+  if (typeof setting === 'string') return setting;
+  return setting > 0 && ((_address, hop) => hop < setting);
+}

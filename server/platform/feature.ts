@@ -1,0 +1,45 @@
+import type { Command } from 'commander';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { Migration } from './database/migrate';
+import type { Job } from './jobs/job';
+import type { DataDeclaration } from './personal-data';
+import type { Platform } from './platform';
+import type { Settings } from './settings';
+
+/** Fastify under /api, typed by each route's zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface CommandContext {
+  settings(): Settings;
+  /** Opens the database for the length of `work`. A server may be running beside it. */
+  withPlatform<T>(work: (platform: Platform) => Promise<T>): Promise<T>;
+}
+
+export interface Feature {
+  name: string;
+  migrations?: readonly Migration[];
+  /** Each route states `config: { access }` and its `schema`. */
+  routes?(api: Api, platform: Platform): void | Promise<void>;
+  /** One entry for each of its tables and stores. */
+  data?: readonly DataDeclaration[];
+  jobs?: readonly Job[];
+  commands?(program: Command, context: CommandContext): void;
+  /** Runs after the migrations and before the server answers. */
+  beforeServing?(platform: Platform): Promise<void>;
+  /** Asked about the account that a dead token names. True makes its 401 `account_deleted`. */
+  wasDeleted?(platform: Platform, userId: string): Promise<boolean>;
+}

@@ -1,0 +1,60 @@
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import { Refusal } from '@meal-decider/core/common/refusal';
+import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import type { Settings } from '../settings';
+import { notFound } from './errors';
+
+// The bundle is dist/server/cli.js, and this source file is three folders below the root.
+const BUILT_WEB_APP = import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web';
+const NAMED_BY_CONTENT = /[.-][\da-f]{32}[.@]/;
+
+/** The web build. Any address that names no file is one of the app's own, and gets its page. */
+export async function serveWeb(web: FastifyInstance, settings: Settings): Promise<void> {
+  const root = settings.webDir ?? fileURLToPath(new URL(BUILT_WEB_APP, import.meta.url));
+  const secure = settings.publicUrl?.startsWith('https:') ?? false;
+
+  await web.register(helmet, {
+    strictTransportSecurity: secure && { includeSubDomains: false },
+    // Browsers ignore these two on plain HTTP, and complain about them.
+    crossOriginOpenerPolicy: secure,
+    originAgentCluster: secure,
+    contentSecurityPolicy: {
+      directives: {
+        // Imported places and recipes may have their photos elsewhere.
+        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
+    },
+  });
+
+  if (!existsSync(root)) {
+    web.get('/*', () => {
+      throw new Refusal(404, 'not_built', 'The web app is not built. Run “npm run build”.');
+    });
+    return;
+  }
+
+  await web.register(staticFiles, {
+    root,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(reply, file) {
+      const forGood = NAMED_BY_CONTENT.test(path.basename(file));
+      reply.header('cache-control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+  web.get<{ Params: { '*': string } }>('/*', (request, reply) => {
+    const wanted = request.params['*'];
+    if (wanted.includes('\0')) throw notFound();
+    return reply.sendFile(path.extname(wanted) ? wanted : 'index.html');
+  });
+}

@@ -1,0 +1,107 @@
+import { Refusal } from '@meal-decider/core/common/refusal';
+
+import { batchReads } from './database/batch-reads';
+import type { Db, SessionsTable, Trx } from './database/tables';
+import { DAY } from './durations';
+import type { Logger } from './log';
+import { digest, newSecret } from './secrets';
+
+/** A sign-in ends after this long without use. */
+export const SESSION_IDLE_DAYS = 180;
+const LIFETIME_MS = SESSION_IDLE_DAYS * DAY;
+const TOKEN = /^([\da-f-]{36})\.[\w-]{43}$/;
+
+export interface Session {
+  userId: string;
+  tokenHash: string;
+  method: SessionsTable['method'];
+  createdAt: number;
+  expiresAt: number;
+}
+
+export const sessionEnded = (): Refusal =>
+  new Refusal(401, 'session_ended', 'Your sign-in has ended. Sign in again to continue.');
+
+/** The account that a token names, whether or not the token is still good. */
+export function accountNamedBy(token: string): string | undefined {
+  return TOKEN.exec(token)?.[1];
+}
+
+/** Bearer tokens. Each call reads the database, so an ended sign-in is dead on every server. */
+export class Sessions {
+  private readonly renewing = new Set<string>();
+  private readonly read = batchReads(async (hashes) => {
+    const sessions = await this.db
+      .selectFrom('sessions')
+      .select([
+        'user_id as userId',
+        'token_hash as tokenHash',
+        'method',
+        'created_at as createdAt',
+        'expires_at as expiresAt',
+      ])
+      .where('token_hash', 'in', hashes)
+      .execute();
+    return new Map(sessions.map((session) => [session.tokenHash, session]));
+  });
+
+  constructor(
+    private readonly db: Db,
+    private readonly log: Logger
+  ) {}
+
+  /** Returns the new token. The transaction must hold the account's row. */
+  async start(trx: Trx, userId: string, method: Session['method']): Promise<string> {
+    const token = `${userId}.${newSecret()}`;
+    const now = Date.now();
+    await trx
+      .insertInto('sessions')
+      .values({
+        token_hash: digest(token),
+        user_id: userId,
+        method,
+        created_at: now,
+        expires_at: now + LIFETIME_MS,
+      })
+      .execute();
+    return token;
+  }
+
+  async find(token: string): Promise<Session | undefined> {
+    const session = await this.read(digest(token));
+    const left = session ? session.expiresAt - Date.now() : 0;
+    if (!session || left <= 0) return undefined;
+    if (left < LIFETIME_MS - DAY) this.renew(session.tokenHash);
+    return session;
+  }
+
+  async assertLive(trx: Trx, { tokenHash }: Session): Promise<void> {
+    const rows = trx.selectFrom('sessions').select('user_id').where('token_hash', '=', tokenHash);
+    await rows.executeTakeFirstOrThrow(sessionEnded);
+  }
+
+  async end(db: Db, { tokenHash }: Session): Promise<void> {
+    await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+  }
+
+  async endAll(db: Db, userId: string, except?: Session): Promise<void> {
+    await db
+      .deleteFrom('sessions')
+      .where('user_id', '=', userId)
+      .where('token_hash', '!=', except?.tokenHash ?? '')
+      .execute();
+  }
+
+  /** Not awaited, so that a read never waits for a write. */
+  private renew(tokenHash: string): void {
+    if (this.renewing.has(tokenHash)) return;
+    this.renewing.add(tokenHash);
+    this.db
+      .updateTable('sessions')
+      .set({ expires_at: Date.now() + LIFETIME_MS })
+      .where('token_hash', '=', tokenHash)
+      .execute()
+      .catch((err: unknown) => this.log.warn({ err }, 'cannot renew a sign-in'))
+      .finally(() => this.renewing.delete(tokenHash));
+  }
+}

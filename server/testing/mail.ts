@@ -1,0 +1,49 @@
+import { simpleParser } from 'mailparser';
+import { readdir, readFile } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { SMTPServer } from 'smtp-server';
+
+function read(to: string, text: string) {
+  const link = /https?:\S+/.exec(text)?.[0];
+  const token = link && new URL(link).searchParams.get('token');
+  return { to, text, link, token, code: /code: (\d+)/.exec(text)?.[1] };
+}
+
+/** The letters to an address in a server's outbox, oldest first. */
+export async function outboxOf(dataDir: string, address: string) {
+  const folder = path.join(dataDir, 'outbox');
+  const names = (await readdir(folder).catch(() => [])).sort();
+  const texts = await Promise.all(
+    names.map((name) => readFile(path.join(folder, name), 'utf8').catch(() => ''))
+  );
+  return texts
+    .filter((text) => text.startsWith(`To: ${address}\n`))
+    .map((text) => read(address, text));
+}
+
+/** A real SMTP server on loopback. Give `url` as SMTP_URL; set `refusing` to make it fail. */
+export async function startSmtp() {
+  const received: (ReturnType<typeof read> & { subject?: string; from?: string })[] = [];
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onConnect: (_session, done) => done(smtp.refusing ? new Error('Try later') : undefined),
+    async onData(stream, session, done) {
+      const { text = '', subject, from } = await simpleParser(stream);
+      for (const { address } of session.envelope.rcptTo) {
+        received.push({ ...read(address, text), subject, from: from?.text });
+      }
+      done();
+    },
+  });
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const smtp = {
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    refusing: false,
+    received,
+    lettersTo: (address: string) => received.filter(({ to }) => to === address),
+    stop: () => new Promise<void>((resolve) => server.close(resolve)),
+  };
+  return smtp;
+}
