@@ -32,9 +32,8 @@ export function repeatGroup(
   unreachable: ReadonlySet<string>
 ): Group {
   const asker = requireFinished(previous, act);
-  const result = previous.picks.find(({ id }) => id === previous.resultPickId);
   const wonLast = (member: Member): boolean =>
-    result ? result.memberId === member.id : member.wonLast;
+    previous.resultPickId ? member === winnerOf(previous) : member.wonLast;
 
   const { oneVetoEach, utcOffset } = previous;
   const next = startGroup({ title: request.title ?? previous.title, oneVetoEach, utcOffset }, act);
@@ -83,7 +82,18 @@ export function spinOfDay(group: Group, earlier: CircleSpin[], now: number): num
   return sameDay.length + 1;
 }
 
+const tallyKeyOf = (member: Member): string | undefined => member.userId ?? member.seat?.key;
+
+function winnerOf({ members, picks, resultPickId }: Group): Member | undefined {
+  const result = picks.find(({ id }) => id === resultPickId);
+  return members.find(({ id }) => id === result?.memberId);
+}
+
+export function winnerKeyOf(group: Group): string | null {
+  const winner = winnerOf(group);
+  return (winner && tallyKeyOf(winner)) ?? null;
+}
+
 export function winsOf(member: Member, spins: CircleSpin[]): number {
-  const key = member.userId ?? member.seat?.key;
-  return spins.filter(({ winnerKey }) => winnerKey === key).length;
+  return spins.filter(({ winnerKey }) => winnerKey === tallyKeyOf(member)).length;
 }

@@ -62,6 +62,8 @@ export const groupStateSchema = z.object({
   earlierSpins: z.int(),
   /** 1 for their first spin of the day, 2 for the second. */
   spinOfDay: z.int(),
+  /** Whether someone has started these people's next group, and it is still open. */
+  followUpOpen: z.boolean(),
   createdAt: instantSchema,
   closesAt: instantSchema,
   /** When the request arrived and when it was answered: a device sets its clock by the two. */

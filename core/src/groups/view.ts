@@ -9,6 +9,8 @@ import type { GroupSummary, LobbyMember, LobbyPick, UntimedState } from './state
 export interface Surroundings {
   people: ReadonlyMap<string, Pick<Person, 'displayName' | 'avatarUrl'>>;
   circle: CircleSpin[];
+  /** Whether any group of the circle is open. */
+  circleOpen?: boolean;
   now: number;
 }
 
@@ -101,6 +103,7 @@ export function stateOf(group: Group, around: Surroundings, publicUrl: string): 
     revealAt: group.revealAt === null ? null : instant(group.revealAt),
     earlierSpins: earlier.length,
     spinOfDay: spinOfDay(group, earlier, around.now),
+    followUpOpen: status !== 'open' && around.circleOpen === true,
     createdAt: instant(group.createdAt),
     closesAt: instant(group.closesAt),
   };
