@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+
+import { resolveSettings } from './defaults';
+
+it.each([
+  ['US', 'USD', 'imperial'],
+  ['GB', 'GBP', 'imperial'],
+  ['fi', 'EUR', 'metric'],
+  ['CH', 'CHF', 'metric'],
+  ['KR', 'KRW', 'metric'],
+  ['SN', 'XOF', 'metric'],
+  [null, 'USD', 'metric'],
+])('derives the defaults of a browser in %s', (regionCode, currency, units) => {
+  expect(resolveSettings([], { regionCode })).toMatchObject({ currency, units });
+});
+
+it('prefers the phone’s own preferences to its region, and a choice to both', () => {
+  const phone = { regionCode: 'US', currencyCode: 'CAD', measurementSystem: 'metric' };
+  expect(resolveSettings([], phone)).toMatchObject({ currency: 'CAD', units: 'metric' });
+  expect(resolveSettings([{ key: 'currency', value: 'JPY' }], phone)).toEqual({
+    diets: [],
+    currency: 'JPY',
+    units: 'metric',
+    notifications: true,
+  });
+});

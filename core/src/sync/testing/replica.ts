@@ -1,0 +1,10 @@
+import { Replica, type ReplicaChange } from '../replica';
+import { memoryStorage } from './memory-storage';
+
+/** A replica on a disk of its own, with the changes that it announced. */
+export function memoryReplica(now: () => number = Date.now) {
+  const { storage, disk } = memoryStorage();
+  const changes: ReplicaChange[] = [];
+  const open = () => new Replica({ storage, now, onChange: (change) => void changes.push(change) });
+  return { replica: open(), reopen: open, disk, changes };
+}
