@@ -8,8 +8,8 @@ const FORMAT = 1;
 export class Documents {
   private readonly loaded = new Map<string, unknown>();
   private readonly changed = new Set<string>();
-  /** The names that could not be read, and were set aside. */
-  readonly unreadable: string[] = [];
+  /** The text of each name that could not be read. `flush` sets it aside. */
+  readonly unreadable = new Map<string, string>();
 
   constructor(
     private readonly reader: StorageReader,
@@ -24,10 +24,7 @@ export class Documents {
     missing.forEach((name, index) => {
       const text = texts[index] ?? null;
       const value = text === null ? undefined : unwrap(text, FORMAT, schema);
-      if (text !== null && value === undefined) {
-        setAside(this.writes, PREFIX + name, text, this.now);
-        this.unreadable.push(name);
-      }
+      if (text !== null && value === undefined) this.unreadable.set(name, text);
       this.loaded.set(name, value);
     });
     return names.map((name) => this.loaded.get(name) as T | undefined);
@@ -44,7 +41,16 @@ export class Documents {
     return keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));
   }
 
+  /** Forgets every write so far. */
+  rollBack(): void {
+    for (const name of this.changed) this.loaded.delete(name);
+    this.changed.clear();
+    this.writes.clear();
+  }
+
   flush(): void {
+    for (const [name, text] of this.unreadable)
+      setAside(this.writes, PREFIX + name, text, this.now);
     for (const name of this.changed) {
       const value = this.loaded.get(name);
       this.writes.set(PREFIX + name, value === undefined ? null : wrap(value, FORMAT));

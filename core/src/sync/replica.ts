@@ -38,8 +38,6 @@ export interface ReplicaChange {
   cleared: boolean;
 }
 
-const NO_CHANGE: ReplicaChange = { collections: [], queue: false, unreadable: false, cleared: false };
-
 export interface ReplicaTransaction {
   shelves: Shelves;
   state: ReplicaState;
@@ -110,39 +108,46 @@ export class Replica {
     );
   }
 
+  /** If `work` meets unreadable data, that is set aside and `work` runs again on what is left. */
   async transact<T>(work: (transaction: ReplicaTransaction) => Promise<T>): Promise<T> {
     const { result, change } = await this.parts.storage.transact(async (reader, writes) => {
       const documents = new Documents(reader, writes, this.parts.now());
       const shelves = new Shelves(documents);
-      const [stored] = await documents.read([STATE], stateSchema);
-      const state = { ...(stored ?? NEW_STATE) };
-      const setState = (update: Partial<ReplicaState>): void =>
-        documents.write(STATE, Object.assign(state, update));
-      // Records whose owner cannot be read must not join whichever account comes next.
-      if (documents.unreadable.length > 0) setState({ owner: 'unknown' });
+      const [stored = NEW_STATE] = await documents.read([STATE], stateSchema);
+      const state = { ...stored };
       let cleared = false;
-      const clear = (): Promise<void> => {
-        cleared = true;
-        return removeKeys(reader, writes, ['signOut/']);
-      };
-
-      const result = await work({ shelves, state, setState, clear, reader, writes });
-      if (cleared) return { result, change: { ...NO_CHANGE, cleared } };
+      const result = await work({
+        ...{ shelves, state, reader, writes },
+        setState: (update) => documents.write(STATE, Object.assign(state, update)),
+        clear: () => {
+          cleared = true;
+          return removeKeys(reader, writes, ['signOut/']);
+        },
+      });
       await shelves.flush();
-      const unreadable = documents.unreadable.length > 0;
-      if (unreadable) {
-        await shelves.reindex();
-        await shelves.flush();
-        // Fetching everything again brings back whatever the server had of it.
-        setState({ cursor: null });
-      }
+
+      const unreadable = documents.unreadable.size > 0;
+      if (unreadable) await repair(documents, stored);
       documents.flush();
       const [collections, queue] = [[...shelves.touched], shelves.queueChanged];
-      return { result, change: { collections, queue, unreadable, cleared } };
+      return {
+        result,
+        change: { collections, queue, unreadable, cleared: cleared && !unreadable },
+      };
     });
-    if (change.collections.length > 0 || change.queue || change.unreadable || change.cleared) {
-      await this.parts.onChange(change);
-    }
-    return result;
+    const { collections, queue, unreadable, cleared } = change;
+    if (collections.length > 0 || queue || unreadable || cleared) await this.parts.onChange(change);
+    return unreadable ? this.transact(work) : result;
   }
+}
+
+async function repair(documents: Documents, state: ReplicaState): Promise<void> {
+  documents.rollBack();
+  const shelves = new Shelves(documents);
+  await shelves.reindex();
+  await shelves.flush();
+  // Records whose owner cannot be read must not join whichever account comes next.
+  const owner = documents.unreadable.has(STATE) ? 'unknown' : state.owner;
+  // Fetching everything again brings back whatever the server had of what was lost.
+  documents.write(STATE, { ...state, owner, cursor: null });
 }

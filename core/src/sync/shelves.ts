@@ -129,7 +129,9 @@ export class Shelves {
       await this.load([homeOf(address)]);
       this.put(homeOf(address), address.id, partition);
     }
-    for (const name of names) this.changed.add(name);
+    const queued = Object.keys(await this.queue());
+    await this.load(queued);
+    for (const name of [...names, ...queued]) this.changed.add(name);
   }
 
   /** Hands the changed shelves to `documents`, and brings the lists that name them up to date. */

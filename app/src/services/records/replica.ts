@@ -10,7 +10,8 @@ export const replica = new Replica({
   storage: deviceStorage,
   now: () => Date.now(),
   async onChange({ collections, queue, unreadable, cleared }) {
-    if (unreadable) void announce({ type: 'unreadable' });
+    // Not awaited: the read that met the damage may itself be one of the views that this reloads.
+    if (unreadable) return void announce({ type: 'unreadable' });
     await announce(cleared ? { type: 'cleared' } : { type: 'records', collections, queue });
   },
 });

@@ -21,7 +21,6 @@ function outdates(event: StorageEvent, source: unknown): boolean {
     case 'value':
       return source === event.key;
     case 'unreadable':
-      return source === QUEUE_VIEW;
     case 'cleared':
       return true;
     case 'failed':
