@@ -1,12 +1,18 @@
-import { sql, type Kysely, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
-// eslint-disable-next-line @typescript-eslint/no-explicit-any -- a declaration names its own table
-type AnyDatabase = Kysely<any>;
+import type { Db } from './database/tables';
+import type { Platform } from './platform';
 
 /** Whose data is meant, and where to find it. In `hide` and `erase`, `db` is a transaction. */
 export interface Subject {
-  db: AnyDatabase;
+  db: Db;
   userId: string;
+  platform: Platform;
+}
+
+export interface ExportedFile {
+  path: string;
+  bytes: Buffer;
 }
 
 /** A kind of thing that a person would recognise: one line of the preview, one exported file. */
@@ -18,6 +24,8 @@ export interface Holding {
   count(subject: Subject): Promise<number>;
   /** Readable entries, a page at a time, with no secrets and nobody else's private data. */
   export(subject: Subject): AsyncIterable<unknown>;
+  /** Files that go into the export beside the entries. */
+  files?(subject: Subject): AsyncIterable<ExportedFile>;
 }
 
 interface Described {
@@ -41,6 +49,8 @@ export interface PersonalData extends Described {
   /** What other people keep after the deletion, as a sentence addressed to the person. */
   stays?: string;
   holdings: Holding[];
+  /** Set for a table whose `erase` also removes files, and so runs outside any transaction. */
+  usesFiles?: true;
   /**
    * Runs inside the deletion request, so its cost must not grow with the account. Most tables
    * need none, because their reads join the account and skip one that is being deleted.
@@ -85,14 +95,14 @@ export async function countOwned(table: OwnedRows, { db, userId }: Subject): Pro
   return Number((await query.execute(db)).rows[0]?.total);
 }
 
-export async function* readOwned(table: OwnedRows, { db, userId }: Subject): AsyncIterable<Row> {
+export async function* readOwned<Stored = Row>(table: OwnedRows, { db, userId }: Subject): AsyncIterable<Stored> {
   const key = keyOf(table);
   let after = sql``;
   for (;;) {
     const { rows } = await sql<Row>`
       select * ${ownedBy(table, userId)} ${after} order by ${key} limit ${EXPORT_PAGE_ROWS}
     `.execute(db);
-    yield* rows;
+    yield* rows as Stored[];
     const last = rows[EXPORT_PAGE_ROWS - 1];
     if (!last) return;
     const position = (table.orderBy ?? ['id']).map((column) => last[column]);

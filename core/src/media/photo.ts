@@ -3,7 +3,7 @@ import * as z from '../z';
 export const MAX_PHOTO_MEGABYTES = 15;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 50;
-export const MAX_PHOTOS_PER_ACCOUNT = 10_000;
+export const MAX_PHOTOS_PER_ACCOUNT = 5000;
 /** The longest side of a stored photo and of its thumbnail, in pixels. */
 export const PHOTO_SIDE = 1600;
 export const THUMBNAIL_SIDE = 480;

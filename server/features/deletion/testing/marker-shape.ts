@@ -1,3 +1,5 @@
+import type { TestServer } from '../../../testing/server';
+
 export interface MarkedPerson {
   id: string;
   email: string;
@@ -10,7 +12,7 @@ export interface MarkedPerson {
 
 export interface MarkerScene {
   /** The platform's test server, for what has no route. */
-  server: any; // eslint-disable-line @typescript-eslint/no-explicit-any
+  server: TestServer;
   person: MarkedPerson;
   /** Three other accounts to follow, invite, report and so on. Each is `person` in its own turn. */
   others: [MarkedPerson, MarkedPerson, MarkedPerson];
