@@ -17,8 +17,8 @@ export interface Offset {
   north: number;
 }
 
-const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS = Math.PI / 180;
+export const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS = Math.PI / 180;
 const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS;
 
 /** The same longitude, or turn, between -180 and 180. */
@@ -36,7 +36,7 @@ export function haversineKm(from: Point, to: Point): number {
 }
 
 /** Boxes that cover a circle: one, or two where it crosses the date line. */
-export function boxesAround(centre: Point, radiusKm: number): Box[] {
+export function boxesAround(centre: Point, radiusKm: number): [Box] | [Box, Box] {
   const reach = radiusKm / KM_PER_DEGREE;
   const south = centre.lat - reach;
   const north = centre.lat + reach;
@@ -69,7 +69,9 @@ export function pointAt({ east, north }: Offset, origin: Point): Point {
 }
 
 /** The smallest view that holds every point: its middle, and its size in degrees. */
-export function frameOf(points: readonly Point[]): (Point & { latSpan: number; lngSpan: number }) | null {
+export function frameOf(
+  points: readonly Point[]
+): (Point & { latSpan: number; lngSpan: number }) | null {
   const lats = points.map(({ lat }) => lat).sort((a, b) => a - b);
   const lngs = points.map(({ lng }) => lng).sort((a, b) => a - b);
   const [south, north] = [lats[0], lats[lats.length - 1]];

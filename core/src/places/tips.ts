@@ -42,6 +42,12 @@ export const ownTipSchema = z.extend(tipSchema, {
   hidden: z.boolean(),
 });
 
+export const tipPageQuerySchema = z.object({
+  cursor: z.optional(
+    z.string().check(z.regex(/^\d{1,15}_[\w-]{36}$/, 'That is not a page of tips.'))
+  ),
+});
+
 export const tipPageSchema = z.object({
   /** Other people's, newest first. */
   tips: z.array(tipSchema),

@@ -1,58 +1,53 @@
+import { dayOf } from '@meal-decider/core/common/calendar';
 import { LRUCache } from 'lru-cache';
-import type { opening_hours as Rules } from 'opening_hours';
 
-export interface PlaceHours {
-  hours: string | null;
-  timeZone: string;
-  /** An ISO code, for public holidays; empty when unknown. */
-  country: string;
-}
+import type { PlaceRow } from './rows';
 
 /** Whether a place is open, or null when its hours do not tell. */
-export type IsOpen = (place: PlaceHours) => boolean | null;
+export type IsOpen = (place: Pick<PlaceRow, 'hours' | 'time_zone' | 'country'>) => boolean | null;
+
+/** A stretch of a day in which a place is open, or may be. */
+type Spell = [from: Date, to: Date, isUnsure: boolean, ...rest: unknown[]];
 
 // The library would work out sun times in the server's zone, which is not the place's.
 const SUN_TIMES = /sunrise|sunset|dawn|dusk/i;
 
-const parsedRules = new LRUCache<string, { rules: Rules | null }>({ max: 3000 });
-const clockFormats = new Map<string, Intl.DateTimeFormat>();
+// A day's spells are kept and the parsed rules are not, since those are far larger.
+const spellsByDay = new LRUCache<string, Spell[] | 'unknown'>({ max: 10_000 });
 
 /** The library reads a date in the process's zone, so it is handed the place's clock in that zone. */
 function wallClock(moment: Date, timeZone: string): Date {
-  const format =
-    clockFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
-  clockFormats.set(timeZone, format);
-  return new Date(format.format(moment).replace(' ', 'T'));
+  return new Date(moment.toLocaleString('sv-SE', { timeZone }).replace(' ', 'T'));
 }
 
 /** Returns a judge of opening hours at one moment. The library is large, so it loads on first use. */
 export async function openAt(moment: Date): Promise<IsOpen> {
   const { default: OpeningHours } = await import('opening_hours');
-  const clocks = new Map<string, Date>();
+  const clocks = new Map<string, { clock: Date; day: string }>();
 
-  function rulesOf(hours: string, country: string): Rules | null {
-    const key = `${country} ${hours}`;
-    const known = parsedRules.get(key);
-    if (known) return known.rules;
-    // Marked first, so that hours which fail to parse are not tried again.
-    parsedRules.set(key, { rules: null });
-    const address = { country_code: country.toLowerCase(), state: '' };
-    const rules = new OpeningHours(hours, { lat: 0, lon: 0, address });
-    parsedRules.set(key, { rules });
-    return rules;
-  }
-
-  return ({ hours, timeZone, country }) => {
-    if (hours === null || SUN_TIMES.test(hours)) return null;
+  function spellsOf(hours: string, country: string, day: string): Spell[] | 'unknown' {
     try {
-      const clock = clocks.get(timeZone) ?? wallClock(moment, timeZone);
-      clocks.set(timeZone, clock);
-      const state = rulesOf(hours, country)?.getStatePair(clock);
-      return !state || state[2] ? null : state[0];
+      // The country decides which days are public holidays.
+      const address = { country_code: country.toLowerCase(), state: '' };
+      const rules = new OpeningHours(hours, { lat: 0, lon: 0, address });
+      return rules.getOpenIntervals(new Date(`${day}T00:00`), new Date(`${day}T24:00`));
     } catch {
       // Mappers write anything in this tag, and not every country's holidays are known.
-      return null;
+      return 'unknown';
     }
+  }
+
+  return ({ hours, time_zone, country }) => {
+    if (hours === null || SUN_TIMES.test(hours)) return null;
+    const clock = clocks.get(time_zone)?.clock ?? wallClock(moment, time_zone);
+    const day = clocks.get(time_zone)?.day ?? dayOf(clock);
+    clocks.set(time_zone, { clock, day });
+
+    const key = `${day} ${country} ${hours}`;
+    const spells = spellsByDay.get(key) ?? spellsOf(hours, country, day);
+    spellsByDay.set(key, spells);
+    if (spells === 'unknown') return null;
+    const spell = spells.find(([from, to]) => from <= clock && clock < to);
+    return spell?.[2] ? null : spell !== undefined;
   };
 }

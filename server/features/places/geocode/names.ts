@@ -1,5 +1,6 @@
 import { foldText } from '@meal-decider/core/common/text';
 
+const MAX_WORDS = 10;
 const NOT_SPELLING = /[^\p{L}\p{M}\p{N},]/gu;
 
 /** The keys of a comma-separated list of names. "St. Louis" and "st louis" share one. */
@@ -25,7 +26,7 @@ export interface Reading {
 export function readingsOf(typed: string): Reading[] {
   const [head = [], ...tail] = typed
     .split(',')
-    .map((part) => part.split(' ').map(nameKey).filter(Boolean))
+    .map((part) => part.split(' ', MAX_WORDS).map(nameKey).filter(Boolean))
     .filter((words) => words.some((word) => /\p{L}/u.test(word)));
   const withoutNumbers = (words: string[]): string[] =>
     words.filter((word) => !/^\d+\p{L}?$/u.test(word));

@@ -61,7 +61,7 @@ const text = (value: string | undefined): string => (value ? cleanLine(value) : 
 const word = (value: string | undefined): string => text(value).toLowerCase();
 
 /** Of several uses the first is the main one: "nightclub;restaurant" is a nightclub. */
-function kindOf(tags: Tags): PlaceKind | undefined {
+export function kindOf(tags: Tags): PlaceKind | undefined {
   return KINDS.get(word(tags.amenity?.split(';')[0]));
 }
 

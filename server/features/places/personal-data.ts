@@ -1,0 +1,51 @@
+import {
+  impersonalTable,
+  ownedTable,
+  type DataDeclaration,
+  type Subject,
+} from '../../platform/personal-data';
+import type { TipRow } from './tables';
+import { refreshSummary } from './tips';
+
+// Each tip costs a recount of its place, so fewer go in one transaction than plain rows do.
+const MAX_TIPS_PER_BATCH = 50;
+
+async function eraseTips({ db: trx, userId }: Subject, limit: number): Promise<number> {
+  const tips = await trx
+    .selectFrom('tips')
+    .select(['id', 'place_id'])
+    .where('author_id', '=', userId)
+    .orderBy('place_id')
+    .limit(Math.min(limit, MAX_TIPS_PER_BATCH))
+    .execute();
+  for (const tip of tips) {
+    await trx.deleteFrom('tips').where('id', '=', tip.id).execute();
+    await refreshSummary(trx, tip.place_id);
+  }
+  return tips.length;
+}
+
+export const personalData: DataDeclaration[] = [
+  {
+    ...ownedTable<TipRow>({
+      name: 'tips',
+      owner: 'author_id',
+      orderBy: ['place_id'],
+      key: 'tips',
+      label: 'Tips on places',
+      what: 'Your tips on places: text, rating, price level and photo',
+      why: 'To show them to anyone who opens the place, and to work out its rating and price',
+      exportAs: (tip) => ({
+        placeId: tip.place_id,
+        text: tip.text,
+        rating: tip.rating,
+        price: tip.price,
+        photoUrl: tip.photo_url,
+        createdAt: new Date(tip.created_at).toISOString(),
+      }),
+    }),
+    erase: eraseTips,
+  },
+  impersonalTable('places', 'Restaurants and cafes from map data, with the average of their tips'),
+  impersonalTable('areas', 'Streets and districts from map data'),
+];

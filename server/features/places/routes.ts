@@ -1,0 +1,125 @@
+import { TIER_REFUSALS, tierAllows } from '@meal-decider/core/billing/tier';
+import { Refusal } from '@meal-decider/core/common/refusal';
+import { placeDetailSchema } from '@meal-decider/core/places/place';
+import {
+  areaResultsSchema,
+  areaSearchSchema,
+  placeResultsSchema,
+  placeSearchSchema,
+} from '@meal-decider/core/places/search';
+import { placeIdSchema } from '@meal-decider/core/places/snapshot';
+import {
+  ownTipSchema,
+  tipDraftSchema,
+  tipPageQuerySchema,
+  tipPageSchema,
+} from '@meal-decider/core/places/tips';
+import * as z from 'zod';
+
+import type { Api } from '../../platform/feature';
+import type { Platform } from '../../platform/platform';
+import { findAreas } from './geocode/find-areas';
+import { openAt } from './opening-hours';
+import { findPlace, unknownPlace } from './queries';
+import { placeOf } from './rows';
+import { searchPlaces } from './search';
+import { deleteTip, listTips, saveTip } from './tips';
+
+const params = z.object({ id: placeIdSchema });
+
+export function routes(api: Api, platform: Platform): void {
+  const { db } = platform;
+
+  api.get(
+    '/places',
+    {
+      config: { access: 'optional' },
+      schema: {
+        summary: 'Places near a position, nearest first',
+        description:
+          '`radius` is in km. `cuisine` and `price` take lists separated by commas. `openNow` and several cuisines need Premium.',
+        querystring: placeSearchSchema,
+        response: { 200: placeResultsSchema },
+      },
+    },
+    async ({ query }) => {
+      const wish = {
+        to: 'filter',
+        cuisines: query.cuisine?.length,
+        openNow: query.openNow,
+      } as const;
+      if (!tierAllows('free', wish)) {
+        throw new Refusal(403, 'premium_required', TIER_REFUSALS.filter);
+      }
+      return searchPlaces(db, query);
+    }
+  );
+
+  api.get(
+    '/places/:id',
+    {
+      config: { access: 'anyone' },
+      schema: { summary: 'One place', params, response: { 200: placeDetailSchema } },
+    },
+    async (request) => {
+      const row = await findPlace(db, request.params.id);
+      if (!row) throw unknownPlace();
+      const openNow = row.hours === null ? null : (await openAt(new Date()))(row);
+      return { ...placeOf(row), openNow, listed: row.listed === 1 };
+    }
+  );
+
+  api.get(
+    '/geocode',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Cities, streets and districts by name',
+        querystring: areaSearchSchema,
+        response: { 200: areaResultsSchema },
+      },
+    },
+    async ({ query }) => ({ results: await findAreas(db, query.q) })
+  );
+
+  api.get(
+    '/places/:id/tips',
+    {
+      config: { access: 'optional' },
+      schema: {
+        summary: 'A place’s tips, and your own',
+        params,
+        querystring: tipPageQuerySchema,
+        response: { 200: tipPageSchema },
+      },
+    },
+    ({ params: { id }, session, query }) => listTips(db, id, session?.userId, query.cursor)
+  );
+
+  api.put(
+    '/places/:id/tip',
+    {
+      config: { access: 'self' },
+      schema: {
+        summary: 'Write or edit your tip on a place',
+        params,
+        body: tipDraftSchema,
+        response: { 200: ownTipSchema },
+      },
+    },
+    ({ params: { id }, userId, body }) =>
+      platform.writeAs(userId, (trx) => saveTip(trx, userId, id, body))
+  );
+
+  api.delete(
+    '/places/:id/tip',
+    {
+      config: { access: 'self' },
+      schema: { summary: 'Delete your tip on a place', params, response: { 204: z.undefined() } },
+    },
+    async ({ params: { id }, userId }, reply) => {
+      await platform.writeAs(userId, (trx) => deleteTip(trx, { author_id: userId, place_id: id }));
+      return reply.code(204).send();
+    }
+  );
+}

@@ -1,0 +1,126 @@
+import { foldText } from '@meal-decider/core/common/text';
+import {
+  boxesAround,
+  EARTH_RADIUS_KM,
+  haversineKm,
+  RADIANS,
+  type Point,
+} from '@meal-decider/core/places/geometry';
+import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
+import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
+import {
+  MAX_RADIUS_KM,
+  MAX_RESULTS,
+  type PlaceResults,
+  type PlaceSearch,
+} from '@meal-decider/core/places/search';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+
+import type { Db, Tables } from '../../platform/database/tables';
+import { openAt } from './opening-hours';
+import { findPlace } from './queries';
+import { packList, placeOf, type PlaceRow } from './rows';
+
+/** Smaller circles that are tried first, so that a wide search of a city does not sort all of it. */
+const INNER_RADII_KM = [0.7, 2, 6];
+/** Hours cannot be judged in SQL, so "open now" looks at this many of the nearest places. */
+const MAX_HOURS_CHECKED = 2000;
+const HOURS_CHECKED_PER_TURN = 25;
+// Rounding in the cosine must not lose a place at the very edge; haversine has the last word.
+const EDGE_KM = 0.001;
+
+/** The cosine of the angle to a point: 1 at the point itself, and less with distance. */
+function closenessTo({ lat, lng }: Point): RawBuilder<number> {
+  const radians = sql.lit(RADIANS);
+  // PostgreSQL refuses products that underflow, as a latitude of 1e-320 would make.
+  const [latitude = 0, longitude = 0] = [lat, lng].map(
+    (degrees) => Number(degrees.toFixed(9)) * RADIANS
+  );
+  return sql`(${Math.sin(latitude)} * sin(lat * ${radians})
+    + ${Math.cos(latitude)} * cos(lat * ${radians}) * cos(lng * ${radians} - ${longitude}))`;
+}
+
+function contains(column: 'categories' | 'name_key', text: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+}
+
+function matching(
+  db: Db,
+  search: PlaceSearch
+): SelectQueryBuilder<Tables, 'places', { id: string }> {
+  const { cuisine = [], price = [], minRating = 0, name = '', openNow = false } = search;
+  const radius = search.radius + EDGE_KM;
+  const boxes = boxesAround(search, radius);
+  return db
+    .selectFrom('places')
+    .select('id')
+    .where('listed', '=', sql.lit(1))
+    .where((eb) => eb.between('lat', boxes[0].south, boxes[0].north))
+    .where((eb) => eb.or(boxes.map(({ west, east }) => eb.between('lng', west, east))))
+    .$if(cuisine.length > 0, (query) =>
+      query.where((eb) => eb.or(cuisine.map((key) => contains('categories', packList([key])))))
+    )
+    .$if(price.length > 0, (query) => query.where('price', 'in', price))
+    .$if(minRating > 0, (query) => query.where('rating', '>=', minRating))
+    .$if(name !== '', (query) => query.where(contains('name_key', foldText(name))))
+    .$if(openNow, (query) => query.where('hours', 'is not', null))
+    .where(closenessTo(search), '>=', Math.cos(radius / EARTH_RADIUS_KM));
+}
+
+async function holdsAtLeast(db: Db, search: PlaceSearch, count: number): Promise<boolean> {
+  return (
+    (
+      await matching(db, search)
+        .limit(1)
+        .offset(count - 1)
+        .execute()
+    ).length > 0
+  );
+}
+
+async function nearestRows(db: Db, search: PlaceSearch, count: number): Promise<PlaceRow[]> {
+  let { radius } = search;
+  for (const inner of INNER_RADII_KM.filter((km) => km * 1.5 < search.radius)) {
+    if (!(await holdsAtLeast(db, { ...search, radius: inner }, count))) continue;
+    radius = inner;
+    break;
+  }
+  const nearest = matching(db, { ...search, radius })
+    .orderBy(closenessTo(search), 'desc')
+    .limit(count);
+  return db.selectFrom('places').selectAll().where('id', 'in', nearest).execute();
+}
+
+async function firstOpen<Found extends { row: PlaceRow }>(
+  found: Found[],
+  count: number
+): Promise<Found[]> {
+  const isOpen = await openAt(new Date());
+  const open: Found[] = [];
+  for (const [index, entry] of found.entries()) {
+    if (isOpen(entry.row) && open.push(entry) === count) break;
+    // Reading hours for the first time is slow, and other requests should not wait for it.
+    if ((index + 1) % HOURS_CHECKED_PER_TURN === 0) await setImmediate();
+  }
+  return open;
+}
+
+export async function searchPlaces(db: Db, search: PlaceSearch): Promise<PlaceResults> {
+  const { lat, lng, radius, openNow, limit = MAX_RESULTS } = search;
+  const wanted = (openNow ? MAX_HOURS_CHECKED : limit) + 1;
+  const nearest = (await nearestRows(db, search, wanted))
+    .map((row) => ({ row, distanceKm: haversineKm(search, row) }))
+    .filter(({ distanceKm }) => distanceKm <= radius)
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const found = openNow ? await firstOpen(nearest, limit + 1) : nearest;
+  const sample = await findPlace(db, SAMPLE_PLACES[0]?.id ?? '');
+  return {
+    places: found
+      .slice(0, limit)
+      .map(({ row, distanceKm }) => Object.assign(placeOf(row), { distanceKm })),
+    more: found.length > limit || nearest.length === wanted,
+    covered: nearest.length > 0 || (await holdsAtLeast(db, { lat, lng, radius: MAX_RADIUS_KM }, 1)),
+    sampleArea: sample?.listed ? SAMPLE_AREA : null,
+  };
+}
