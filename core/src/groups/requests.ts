@@ -8,7 +8,7 @@ const OFFSET = 'The offset from UTC must be whole minutes, within 14 hours.';
 const ON_OR_OFF = 'Say true or false.';
 
 const titleSchema = typedText({ what: 'a title', max: MAX_TITLE_LENGTH });
-export const memberIdSchema = z.uuid('That is not a member of a group.');
+const memberIdSchema = z.uuid('That is not a member of a group.');
 
 export const newGroupSchema = z.object({
   title: titleSchema,
@@ -39,7 +39,7 @@ export const seatSchema = z.object({
 export const vetoSchema = z.object({ pickId: z.uuid('That is not a pick.') });
 export const sharedDietsSchema = z.object({ diets: dietListSchema });
 export const lockSchema = z.object({ locked: z.boolean(ON_OR_OFF) });
-export const handOverSchema = z.object({ memberId: memberIdSchema });
+export const namedMemberSchema = z.object({ memberId: memberIdSchema });
 
 export const pollQuerySchema = z.object({
   after: z.optional(z.string().check(z.regex(/^\d{1,9}$/, '"after" must be a version number.'))),
