@@ -83,6 +83,9 @@ export function entryRoutes(api: Api, platform: Platform, live: LiveGroups): voi
       sendState(reply, async () => {
         const { userId } = request;
         const code = codeIn(request.params);
+        // A member who opens the invitation again is not guessing, and is never held up.
+        const known = await live.read(code, userId).catch(() => undefined);
+        if (known) return known;
         const allowances: [RateLimit, string][] = [
           [GUESSES_BY_ACCOUNT, userId],
           [GUESSES_BY_NETWORK, networkOf(request)],
