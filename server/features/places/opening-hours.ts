@@ -1,5 +1,6 @@
-import { dayOf } from '@meal-decider/core/common/calendar';
+import { dayOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
 import { LRUCache } from 'lru-cache';
+import type { opening_hours as Rules } from 'opening_hours';
 
 import type { PlaceRow } from './rows';
 
@@ -20,6 +21,24 @@ function wallClock(moment: Date, timeZone: string): Date {
   return new Date(moment.toLocaleString('sv-SE', { timeZone }).replace(' ', 'T'));
 }
 
+/**
+ * The part of the evening before that runs past midnight. By the letter of the notation, the
+ * Saturday rule in "Fr 18:00-02:00; Sa 12:00-22:00" cuts Friday night short, which nobody means.
+ */
+function lastNightsSpell(rules: Rules, day: Day): Spell[] {
+  const [isOpen, , , , rule] = rules.getStatePair(new Date(`${shiftDay(day, -1)}T23:59`));
+  if (!isOpen || rule === undefined) return [];
+  const ranges = rules.prettifyValue({ rule_index: rule }).matchAll(/(\d\d:\d\d)-(\d\d):(\d\d)/g);
+  return [...ranges]
+    .filter(
+      ([, from = '', hour, minute]) => `${hour}:${minute}` < from || `${hour}:${minute}` > '24:00'
+    )
+    .map(([, , hour, minute]) => {
+      const closing = `${String(Number(hour) % 24).padStart(2, '0')}:${minute}`;
+      return [new Date(`${day}T00:00`), new Date(`${day}T${closing}`), false];
+    });
+}
+
 /** Returns a judge of opening hours at one moment. The library is large, so it loads on first use. */
 export async function openAt(moment: Date): Promise<IsOpen> {
   const { default: OpeningHours } = await import('opening_hours');
@@ -30,7 +49,8 @@ export async function openAt(moment: Date): Promise<IsOpen> {
       // The country decides which days are public holidays.
       const address = { country_code: country.toLowerCase(), state: '' };
       const rules = new OpeningHours(hours, { lat: 0, lon: 0, address });
-      return rules.getOpenIntervals(new Date(`${day}T00:00`), new Date(`${day}T24:00`));
+      const spells = rules.getOpenIntervals(new Date(`${day}T00:00`), new Date(`${day}T24:00`));
+      return [...lastNightsSpell(rules, day), ...spells];
     } catch {
       // Mappers write anything in this tag, and not every country's holidays are known.
       return 'unknown';

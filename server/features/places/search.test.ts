@@ -1,0 +1,153 @@
+import { haversineKm, pointAt } from '@meal-decider/core/places/geometry';
+import { passesFilters } from '@meal-decider/core/places/search';
+import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
+import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { serverForFile } from '../../testing/fixtures';
+import { importBytes, namesFound } from './testing/extracts';
+import { eatery, node, pbfFile, way } from './testing/osm-pbf';
+
+const fresh = await serverForFile();
+const server = await serverForFile();
+
+beforeAll(
+  () =>
+    importBytes(
+      server,
+      pbfFile([
+        eatery(1, -16.8, 179.995, { name: 'West of the line' }),
+        eatery(2, -16.8, -179.99, { name: 'East of the line' }),
+        eatery(3, 48.15, 11.58, { name: '100% Café_Ü', cuisine: 'Pizza; kebab' }),
+        eatery(4, 48.15, 11.581, { name: '1000 Cafes', cuisine: 'pizza_al_taglio' }),
+        node(5, 48.1601, 11.586),
+        node(6, 60.17, 24.94),
+        node(7, 48.165, 11.59, { place: 'suburb', name: 'Schwabing' }),
+        way(1, [5], { highway: 'primary', name: 'Leopoldstraße' }),
+        way(2, [5], { highway: 'primary', name: 'Leopoldstraße' }),
+        way(3, [6], { highway: 'residential', name: 'Leopoldstraße' }),
+      ])
+    ),
+  120_000
+);
+
+describe('GET /places', () => {
+  it('agrees with measuring and filtering every place', async () => {
+    const km = fc.integer({ min: -3000, max: 3000 }).map((metres) => metres / 1000);
+    const reach = fc.record({
+      offset: fc.record({ east: km, north: km }),
+      radius: fc.constantFrom(0.5, 1, 2, 5, 25),
+      limit: fc.constantFrom(1, 5, 500),
+    });
+    const wishes = fc.subarray(
+      [
+        { cuisine: ['pizza'] },
+        { cuisine: ['cafe'] },
+        { price: [1, 3] },
+        { minRating: 8.5 },
+        { name: 'THE' },
+        { name: 'taqueria' },
+      ],
+      { maxLength: 2 }
+    );
+    await fc.assert(
+      fc.asyncProperty(reach, wishes, async ({ offset, ...rest }, chosen) => {
+        const filters = Object.assign(rest, ...chosen);
+        const from = pointAt(offset, SAMPLE_AREA);
+        const expected = SAMPLE_PLACES.filter(
+          (place) => haversineKm(from, place) <= filters.radius && passesFilters(place, filters)
+        )
+          .sort((a, b) => haversineKm(from, a) - haversineKm(from, b))
+          .map(({ id }) => id);
+        const { body } = await fresh.get(`/places?${new URLSearchParams({ ...from, ...filters })}`);
+        expect(body.places.map(({ id }) => id)).toEqual(expected.slice(0, filters.limit));
+        expect(body.more).toBe(expected.length > filters.limit);
+      }),
+      { seed: 7, numRuns: 200 }
+    );
+  });
+
+  it('offers the sample area where nothing is loaded, and never moves it', async () => {
+    const { body } = await fresh.get('/places?lat=60.17&lng=24.94&radius=25');
+    expect(body).toEqual({ places: [], more: false, covered: false, sampleArea: SAMPLE_AREA });
+    expect((await fresh.get('/places?lat=45.4&lng=9.19&radius=1')).body).toMatchObject({
+      places: [],
+      covered: true,
+    });
+  });
+
+  it('searches across the date line', async () => {
+    expect(await namesFound(server, 'lat=-16.8&lng=180&radius=2')).toEqual([
+      'West of the line',
+      'East of the line',
+    ]);
+    expect(await namesFound(server, 'lat=-16.8&lng=-179.99&radius=2')).toEqual([
+      'East of the line',
+      'West of the line',
+    ]);
+  });
+
+  it.each(['cuisine=KEBAB', 'cuisine=pizza', 'name=100%25', 'name=cafe_u'])(
+    'takes %s as text',
+    async (filter) => {
+      expect(await namesFound(server, `lat=48.15&lng=11.58&radius=1&${filter}`)).toEqual([
+        '100% Café_Ü',
+      ]);
+    }
+  );
+
+  it.each(['lat=90&lng=0', 'lat=-90&lng=-180', 'lat=1e-320&lng=1e-320'])(
+    'answers at %s',
+    async (position) => {
+      expect(await namesFound(server, `${position}&radius=25`)).toEqual([]);
+    }
+  );
+
+  it.each([
+    ['lat=91&lng=0&radius=2', 'Latitude must be between -90 and 90.'],
+    ['lat=0&lng=-181&radius=2', 'Longitude must be between -180 and 180.'],
+    ['lat=0&lng=0&radius=25.1', 'The distance must be between 0.5 and 25 km.'],
+    ['lat=0&lng=0&radius=0', 'The distance must be between 0.5 and 25 km.'],
+    ['lat=0&lng=0', 'The distance must be between 0.5 and 25 km.'],
+  ])('refuses %s', async (query, message) => {
+    expect(await server.get(`/places?${query}`)).toMatchObject({ status: 400, body: { message } });
+  });
+
+  it('logs no position', async () => {
+    await server.get('/places?lat=12.3456&lng=65.4321&radius=2');
+    await server.get('/places?lat=12.3456&lng=654.321&radius=2');
+    expect(server.logs.join()).not.toContain('12.3456');
+  });
+});
+
+describe('GET /geocode', { timeout: 120_000 }, () => {
+  const best = async (from, q) =>
+    (await from.get(`/geocode?q=${encodeURIComponent(q)}`)).body.results[0];
+
+  it.each([
+    ['München', 'Munich, Germany'],
+    ['Munich', 'Munich, Germany'],
+    [' munich ', 'Munich, Germany'],
+    ['helsi', 'Helsinki, Finland'],
+    ['Monaco', 'Monaco, Monaco'],
+    ['Roma', 'Rome, Italy'],
+    ['東京', 'Tokyo, Japan'],
+    ['st louis', 'St. Louis, MO, United States'],
+    ['paris texas', 'Paris, TX, United States'],
+    ['London, Canada', 'London, Canada'],
+    ['Leeds, West Yorkshire', 'Leeds, United Kingdom'],
+    ['Leopoldstraße 12, 80802 München', 'Munich, Germany'],
+    ['%, _', undefined],
+  ])('finds “%s” with no import', async (typed, name) => {
+    expect((await best(fresh, typed))?.name).toBe(name);
+  });
+
+  it.each([
+    ['Leopoldstrasse 12, 80802 München', { name: 'Leopoldstraße, Munich, Germany', lat: 48.1601 }],
+    ['12b leopoldstraße helsinki', { name: 'Leopoldstraße, Helsinki, Finland', lat: 60.17 }],
+    ['schwabing', { name: 'Schwabing, Munich, Germany' }],
+  ])('finds “%s” in an imported extract', async (typed, area) => {
+    expect(await best(server, typed)).toMatchObject(area);
+  });
+});
