@@ -25,6 +25,8 @@ const ELLIPSIS = '…';
 export interface FittedLabel {
   lines: string[];
   fontSize: number;
+  /** False when it is cut short, or split inside a word. */
+  isWhole: boolean;
 }
 
 export interface LabelRoom {
@@ -119,9 +121,9 @@ export function fitLabel(label: string, { sizes, widthAt }: LabelRoom): FittedLa
       if (ems < MIN_LINE_EMS) break;
       const { lines, left, splitsWord } = wrap(glyphs, ems, maxLines);
       const cost = left + (splitsWord ? SPLIT_COST : 0);
-      if (cost === 0) return { lines, fontSize };
+      if (cost === 0) return { lines, fontSize, isWhole: true };
       if (cost < best.cost) best = { lines, fontSize, cost };
     }
   }
-  return { lines: best.lines, fontSize: best.fontSize };
+  return { lines: best.lines, fontSize: best.fontSize, isWhole: false };
 }

@@ -71,3 +71,9 @@ test('Japanese wraps between characters, but not before a long-vowel mark', () =
   const room = { sizes: [10], widthAt: () => 30 };
   expect(fitLabel('味噌ラーメン', room).lines).toEqual(['味噌', 'ラーメ', 'ン']);
 });
+
+test('a picture gives way only where that shows the whole label', () => {
+  expect(layOut('Tacos', 20).picture?.name).toBe('taco');
+  expect(layOut('Mushroom risotto', 20)).toMatchObject({ isWhole: true, picture: undefined });
+  expect(layOut('Slow-roasted tomato and mozzarella pizza', 20).picture?.name).toBe('pizza');
+});

@@ -17,11 +17,14 @@ test.each([
   ['Baked sweet potatoes', 'roasted-sweet-potato'],
   ['French toast', 'pancakes'],
   ['Pad Thai', 'steaming-bowl'],
+  ['🍕 night', 'pizza'],
+  ['味噌ラーメンと餃子', 'steaming-bowl'],
+  ['ساندويتش فلافل', 'falafel'],
 ])('%s shows %s', (label, picture) => {
   expect(pictureFor({ label })).toBe(picture);
 });
 
-test.each(['Grandma’s', 'Steam room', 'constructor', '寿司', ''])('%j has no match', (label) => {
+test.each(['Grandma’s', 'Steam room', 'constructor', 'Борщ', ''])('%j has no match', (label) => {
   expect(matchPicture({ label })).toBeUndefined();
   expect(pictureFor({ label })).toBe(PLAIN_PICTURE);
 });

@@ -1,7 +1,13 @@
 import { foldText } from '../common/text';
 import type { Choice } from '../food/choice';
 import { PLAIN_PICTURE, type Picture } from '../food/pictures';
-import { CUISINE_WORDS, DISH_WORDS, INGREDIENT_WORDS, type PictureWords } from './picture-words';
+import {
+  CUISINE_WORDS,
+  DISH_SIGNS,
+  DISH_WORDS,
+  INGREDIENT_WORDS,
+  type PictureWords,
+} from './picture-words';
 
 type Pictured = Pick<Choice, 'label' | 'place'>;
 type WordIndex = Map<string, Picture>;
@@ -19,6 +25,7 @@ function indexWords(table: PictureWords): WordIndex {
 const DISHES = indexWords(DISH_WORDS);
 const CUISINES = indexWords(CUISINE_WORDS);
 const INGREDIENTS = indexWords(INGREDIENT_WORDS);
+const SIGNS = [...indexWords(DISH_SIGNS)];
 
 /** Reads from the end, where English puts the dish: a "taco salad" is a salad. */
 function lookUp(index: WordIndex, text: string): Picture | undefined {
@@ -55,7 +62,8 @@ export function matchPicture({ label, place }: Pictured): Picture | undefined {
     const picture = lookUp(index, text);
     if (picture) return picture;
   }
-  return undefined;
+  const signs = SIGNS.filter(([sign]) => label.includes(sign));
+  return signs.sort(([a], [b]) => label.indexOf(a) - label.indexOf(b))[0]?.[1];
 }
 
 /** The matching picture, or a plate. */
