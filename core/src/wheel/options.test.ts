@@ -6,7 +6,7 @@ import { cuisineChoice, type Choice } from '../food/choice';
 import type { Diet } from '../food/diets';
 import { historyByDay } from './history';
 import { listOptions, planAdd } from './options';
-import { activeWheel, BUILT_IN_WHEELS, listWheels } from './shelf';
+import { arrangeShelf, BUILT_IN_WHEELS } from './shelf';
 import { cuisineIdeas, quickIdeas } from './starters';
 
 const text = (label: string): Choice => ({ kind: 'text', label });
@@ -47,14 +47,17 @@ test('adding repeats typed labels, skips what is linked already, and stops at 20
 describe('the shelf', () => {
   const named = (id: string, name: string) => ({ id, data: { name } });
 
+  const first = { id: BUILT_IN_WHEELS.first, origin: 'first' };
+
   test('a fresh install has one wheel without storing it', () => {
-    expect(listWheels([], [])).toEqual([{ id: BUILT_IN_WHEELS.first, origin: 'first' }]);
+    expect(arrangeShelf([], [], null)).toEqual({ shelf: [first], active: first });
   });
 
   test('lists own wheels by name, then starters, and loses no stray options', () => {
-    const shelf = listWheels(
+    const { shelf, active } = arrangeShelf(
       [named('a', 'Weekend'), named('b', 'émile')],
-      [BUILT_IN_WHEELS.quickIdea, BUILT_IN_WHEELS.first, 'deleted-elsewhere']
+      [BUILT_IN_WHEELS.quickIdea, first.id, 'deleted-elsewhere'],
+      'a'
     );
     expect(shelf.map(({ name, origin }) => name ?? origin)).toEqual([
       'first',
@@ -63,8 +66,12 @@ describe('the shelf', () => {
       'Weekend',
       'quickIdea',
     ]);
-    expect(activeWheel(shelf, 'a').name).toBe('Weekend');
-    expect(activeWheel(shelf, 'gone').origin).toBe('first');
+    expect(active.name).toBe('Weekend');
+  });
+
+  test('an emptied wheel stays open, and a deleted one gives way', () => {
+    expect(arrangeShelf([named('a', 'Weekend')], [], first.id).active).toEqual(first);
+    expect(arrangeShelf([named('a', 'Weekend')], [], 'gone').active.id).toBe('a');
   });
 });
 

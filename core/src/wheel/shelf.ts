@@ -23,14 +23,13 @@ export interface ShelvedWheel {
   name?: string;
 }
 
-export const FIRST_WHEEL: ShelvedWheel = { id: BUILT_IN_WHEELS.first, origin: 'first' };
+const FIRST_WHEEL: ShelvedWheel = { id: BUILT_IN_WHEELS.first, origin: 'first' };
 
 export function isStarter(origin: ShelvedWheel['origin']): origin is Starter {
   return STARTERS.some((starter) => starter === origin);
 }
 
-/** Every wheel to offer: the person's own by name, then the starters that hold something. */
-export function listWheels(
+function listWheels(
   named: readonly StoredRecord<{ name: string }>[],
   idsWithOptions: readonly string[]
 ): ShelvedWheel[] {
@@ -48,7 +47,20 @@ export function listWheels(
   return [...(own.length > 0 ? own : [FIRST_WHEEL]), ...starters];
 }
 
-/** The wheel last opened on this device, or the first on the shelf if that one is gone. */
-export function activeWheel(shelf: readonly ShelvedWheel[], lastId: string | null): ShelvedWheel {
-  return shelf.find(({ id }) => id === lastId) ?? shelf[0] ?? FIRST_WHEEL;
+export interface Shelf {
+  /** The person's own wheels by name, then the starters that hold something. */
+  shelf: ShelvedWheel[];
+  /** The wheel last opened on this device, or the first on the shelf if that one is gone. */
+  active: ShelvedWheel;
+}
+
+export function arrangeShelf(
+  named: readonly StoredRecord<{ name: string }>[],
+  idsWithOptions: readonly string[],
+  lastId: string | null
+): Shelf {
+  // A built-in wheel must not vanish from under someone who deletes its last option.
+  const open = Object.values(BUILT_IN_WHEELS).filter((id) => id === lastId);
+  const shelf = listWheels(named, [...idsWithOptions, ...open]);
+  return { shelf, active: shelf.find(({ id }) => id === lastId) ?? shelf[0] ?? FIRST_WHEEL };
 }
