@@ -3,7 +3,8 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { SECOND } from './platform/durations';
 import type { Api } from './platform/feature';
 import { serveApi } from './platform/http/api';
-import { answerFailure, notFound, unavailable } from './platform/http/errors';
+import { answerFailure, notFound } from './platform/http/errors';
+import { refuseOverload } from './platform/http/overload';
 import { serveWeb } from './platform/http/web';
 import type { Platform } from './platform/platform';
 
@@ -28,9 +29,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
-  app.addHook('onRequest', (_request, _reply, next) =>
-    next(platform.stopping.aborted ? unavailable() : undefined)
-  );
+  refuseOverload(app, platform);
   await app.register((api: Api) => serveApi(api, platform), { prefix: '/api' });
   await app.register((web) => serveWeb(web, platform.settings));
   return app;

@@ -33,6 +33,11 @@ function lanAddress(): string {
 
 async function serveUntilSignal({ lan }: { lan?: boolean }): Promise<void> {
   const settings = context.settings();
+  if (settings.smtpUrl && !settings.publicUrl && !lan) {
+    console.warn(
+      'PUBLIC_URL is not set, so mailed links will point at this machine’s own address.'
+    );
+  }
   const lanHost = lan ? lanAddress() : undefined;
   const platform = await Platform.open(lan ? { ...settings, host: '0.0.0.0' } : settings, FEATURES);
   const server = await serve(platform);

@@ -41,6 +41,7 @@ export async function serve(platform: Platform, { runJobs = true } = {}): Promis
     const bound = app.server.address() as AddressInfo;
     const url = `http://${name.includes(':') ? `[${name}]` : name}:${bound.port}`;
     platform.publicUrl = publicUrl ?? url;
+    platform.serving = true;
     if (runJobs) await platform.jobs.start();
     return { app, url, stop };
   } catch (error) {

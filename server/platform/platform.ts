@@ -40,6 +40,8 @@ export class Platform {
   readonly sessions: Sessions;
   /** Where links point, with no slash at the end. */
   publicUrl: string;
+  /** False in an admin command, and until the server answers. */
+  serving = false;
 
   private readonly shutdown = new AbortController();
   /** Aborts when the server begins to stop. Held requests answer then. */
@@ -58,7 +60,7 @@ export class Platform {
     this.engine = databaseUrl ? 'postgres' : 'sqlite';
     this.db = new Kysely({
       dialect: databaseUrl
-        ? postgresDialect(databaseUrl, this.log)
+        ? postgresDialect(databaseUrl, this.log, () => this.serving)
         : (this.sqlite = new SqliteFile(sqlitePathIn(dataDir))),
     });
     this.events = new ChangeEvents(databaseUrl, this.log);

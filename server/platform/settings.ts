@@ -8,6 +8,7 @@ const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();
 
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
+const COUNT = 'must be a whole number above 0';
 const S3_REQUIRED = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -33,6 +34,7 @@ const environmentSchema = z.object({
       'must be the number of proxies in front of the server, or their addresses'
     )
     .default('false'),
+  MAX_REQUESTS: z.coerce.number(COUNT).int(COUNT).min(1, COUNT).default(5000),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -67,6 +69,7 @@ export interface Settings {
   dataDir: string;
   webDir?: string;
   trustProxy: number | string;
+  maxRequests: number;
   logLevel: (typeof LOG_LEVELS)[number];
   databaseUrl?: string;
   smtpUrl?: string;
@@ -102,6 +105,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     dataDir: path.resolve(set.DATA_DIR),
     webDir: set.WEB_DIR && path.resolve(set.WEB_DIR),
     trustProxy: proxiesToTrust(set.TRUST_PROXY),
+    maxRequests: set.MAX_REQUESTS,
     logLevel: set.LOG_LEVEL,
     databaseUrl: set.DATABASE_URL,
     smtpUrl: set.SMTP_URL,

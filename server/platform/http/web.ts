@@ -11,6 +11,9 @@ import { notFound } from './errors';
 
 // The bundle is dist/server/cli.js, and this source file is three folders below the root.
 const BUILT_WEB_APP = import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web';
+// A missing script must be a 404, while an id with a dot in it is still one of the app's pages.
+const NAMES_A_FILE =
+  /\.(js|css|map|json|html|txt|ico|png|jpe?g|webp|svg|ttf|woff2?|wasm|webmanifest)$/;
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}[.@]/;
 
 /** The web build. Any address that names no file is one of the app's own, and gets its page. */
@@ -47,6 +50,7 @@ export async function serveWeb(web: FastifyInstance, settings: Settings): Promis
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    dotfiles: 'allow',
     setHeaders(reply, file) {
       const forGood = NAMED_BY_CONTENT.test(path.basename(file));
       reply.header('cache-control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
@@ -55,6 +59,6 @@ export async function serveWeb(web: FastifyInstance, settings: Settings): Promis
   web.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const wanted = request.params['*'];
     if (wanted.includes('\0')) throw notFound();
-    return reply.sendFile(path.extname(wanted) ? wanted : 'index.html');
+    return reply.sendFile(NAMES_A_FILE.test(wanted) ? wanted : 'index.html');
   });
 }
