@@ -6,6 +6,7 @@ import { isUniqueViolation } from '../../platform/database/faults';
 import { MINUTE } from '../../platform/durations';
 import type { Platform } from '../../platform/platform';
 import type { Session } from '../../platform/sessions';
+import { assertUsablePhotos, releasePhoto } from '../media/photos';
 import { confirmIdentity } from './confirm-identity';
 import { hashPassword } from './passwords';
 import { endProofs } from './proofs';
@@ -14,11 +15,17 @@ import { describeUser, handleTaken, signedInUser } from './users';
 export function changeProfile(
   platform: Platform,
   userId: string,
-  { displayName, handle }: ProfileChange
+  { displayName, handle, avatarUrl }: ProfileChange
 ): Promise<User> {
   return platform.writeAs(userId, async (trx) => {
     const before = await signedInUser(trx, userId);
+    const avatar_url = avatarUrl === undefined ? before.avatar_url : avatarUrl;
+    if (avatar_url !== before.avatar_url) {
+      if (avatar_url !== null) await assertUsablePhotos(trx, userId, [avatar_url]);
+      if (before.avatar_url) await releasePhoto(trx, userId, before.avatar_url);
+    }
     const changed = {
+      avatar_url,
       display_name: displayName ?? before.display_name,
       handle: handle ?? before.handle,
       handle_key: handleKey(handle ?? before.handle),

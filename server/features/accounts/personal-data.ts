@@ -1,0 +1,77 @@
+import { PROOF_MINUTES } from '@meal-decider/core/accounts/fields';
+
+import { countOwned, type DataDeclaration, type Subject } from '../../platform/personal-data';
+import { platformData } from '../../platform/platform-data';
+import { CONFIRMATIONS_BY_ACCOUNT, LIMITS_BY_ADDRESS } from './limits';
+import { endProofs } from './proofs';
+import { describeUser, findUser, signedInUser } from './users';
+
+/** Frees the address and handle. What is filed under the address goes now, while it is known. */
+async function hideAccount({ db, userId, platform }: Subject): Promise<void> {
+  const email = (await findUser(db, 'id', userId))?.email;
+  if (!email) return;
+  await endProofs(db, email);
+  await platform.mail.discardFor(email);
+  for (const limit of LIMITS_BY_ADDRESS) await platform.limits.forget(db, limit, email);
+  await platform.limits.forget(db, CONFIRMATIONS_BY_ACCOUNT, userId);
+  // Unique, and neither a possible address nor a possible handle.
+  const vacated = `~${userId}`;
+  await db
+    .updateTable('users')
+    .set({
+      deleting_at: Date.now(),
+      email: vacated,
+      handle: vacated,
+      handle_key: vacated,
+      display_name: '',
+      avatar_url: null,
+      password_hash: null,
+    })
+    .where('id', '=', userId)
+    .execute();
+}
+
+const goesWithTheAddress = {
+  personal: true as const,
+  why: 'To sign you in without a password',
+  keptFor: `Until it is used, and ${PROOF_MINUTES} minutes at most`,
+  holdings: [],
+  erase: async () => 0,
+};
+
+export const personalData: DataDeclaration[] = [
+  {
+    name: 'sign_in_proofs',
+    what: 'Your address, hashes of the link and code mailed to it, and an unfinished sign-up',
+    ...goesWithTheAddress,
+  },
+  {
+    name: 'outbox',
+    outsideDatabase: true,
+    what: 'Sign-in mail waiting to be passed on, where the server sends none itself',
+    ...goesWithTheAddress,
+  },
+  ...platformData,
+  {
+    name: 'users',
+    personal: true,
+    what: 'Your email address, name, handle, picture and a hash of your password',
+    why: 'To sign you in, and to show your name to friends',
+    keptFor: 'Until you delete your account',
+    holdings: [
+      {
+        key: 'account',
+        label: 'Account and profile',
+        count: (subject) => countOwned({ name: 'users', owner: 'id' }, subject),
+        async *export({ db, userId }) {
+          yield await describeUser(db, await signedInUser(db, userId));
+        },
+      },
+    ],
+    hide: hideAccount,
+    async erase({ db, userId }) {
+      const erased = await db.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
+      return Number(erased.numDeletedRows);
+    },
+  },
+];

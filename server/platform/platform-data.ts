@@ -1,0 +1,50 @@
+import {
+  countOwned,
+  eraseOwned,
+  impersonalTable,
+  readOwned,
+  type DataDeclaration,
+} from './personal-data';
+import type { SessionsTable } from './database/tables';
+import { SESSION_IDLE_DAYS } from './sessions';
+
+const SESSIONS = { name: 'sessions', owner: 'user_id', orderBy: ['token_hash'] };
+
+/** The platform's own tables. The accounts feature lists them, to be erased just before `users`. */
+export const platformData: DataDeclaration[] = [
+  {
+    name: 'sessions',
+    personal: true,
+    what: 'When each of your devices signed in, and a hash of its token',
+    why: 'To keep you signed in',
+    keptFor: `Until you sign out, or ${SESSION_IDLE_DAYS} days after the last use`,
+    holdings: [
+      {
+        key: 'signIns',
+        label: 'Sign-ins',
+        count: (subject) => countOwned(SESSIONS, subject),
+        async *export(subject) {
+          for await (const { method, created_at } of readOwned<SessionsTable>(SESSIONS, subject)) {
+            yield { method, signedInAt: new Date(created_at).toISOString() };
+          }
+        },
+      },
+    ],
+    hide: ({ db, userId, platform }) => platform.sessions.endAll(db, userId),
+    erase: (subject, limit) => eraseOwned(SESSIONS, subject, limit),
+  },
+  {
+    name: 'jobs',
+    personal: true,
+    what: 'Background work that is waiting to be done for you',
+    why: 'So that it is finished even if the server restarts',
+    keptFor: 'Until it is done',
+    holdings: [],
+    erase: (subject, limit) => eraseOwned({ name: 'jobs', owner: 'user_id' }, subject, limit),
+  },
+  impersonalTable(
+    'rate_limits',
+    'Counts of recent tries, under a hash of the address or network, kept for a day at most'
+  ),
+  impersonalTable('migrations', 'Which changes to the database’s layout have been made'),
+];
