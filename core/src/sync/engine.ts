@@ -100,7 +100,7 @@ export class SyncEngine {
 
   private async pull(): Promise<void> {
     let since = await this.own(async ({ state }) => state.cursor);
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const page = await this.transport.pull(since);
       this.setClock(page.serverTime);
       const changes = page.changes.flatMap((change) => {
@@ -207,7 +207,10 @@ function inBatches(waiting: Held[]): Held[][] {
   let bytes = Infinity;
   for (const held of waiting) {
     const size = byteLength(JSON.stringify(held.entry.edit?.data)) + ENVELOPE_BYTES;
-    if (bytes + size > SYNC_LIMITS.batchBytes || batches.at(-1)?.length === SYNC_LIMITS.batchChanges) {
+    if (
+      bytes + size > SYNC_LIMITS.batchBytes ||
+      batches.at(-1)?.length === SYNC_LIMITS.batchChanges
+    ) {
       batches.push([]);
       bytes = 0;
     }

@@ -1,0 +1,48 @@
+import type { AnyCollection } from '@meal-decider/core/sync/collection';
+import { COLLECTIONS } from '@meal-decider/core/sync/registry';
+
+import {
+  eraseOwned,
+  impersonalTable,
+  UNTIL_DELETED,
+  type DataDeclaration,
+  type Holding,
+} from '../../platform/personal-data';
+import { countRecords, readRecords } from './queries';
+
+function holdingOf(collection: AnyCollection): Holding {
+  return {
+    key: collection.name,
+    label: collection.noun[1],
+    count: ({ db, userId }) => countRecords(db, userId, collection),
+    async *export({ db, userId }) {
+      for await (const { id, updatedAt, data } of readRecords(db, userId, collection)) {
+        yield { id, updatedAt, ...(data as object) };
+      }
+    },
+  };
+}
+
+export const syncData: DataDeclaration[] = [
+  {
+    name: 'sync_records',
+    personal: true,
+    what: `Your ${COLLECTIONS.map(({ noun }) => noun[1].toLowerCase()).join(', ')}. Of one that you delete, only its id and the time stay`,
+    why: 'To keep them the same on all your devices',
+    keptFor: UNTIL_DELETED,
+    holdings: COLLECTIONS.map(holdingOf),
+    erase: (subject, limit) =>
+      eraseOwned({ name: 'sync_records', owner: 'user_id', orderBy: ['seq'] }, subject, limit),
+  },
+  {
+    name: 'sync_totals',
+    personal: true,
+    what: 'How many changes and records your account has',
+    why: 'To tell each device what is new, and to apply the storage limits',
+    keptFor: 'Until you delete your account',
+    holdings: [],
+    erase: (subject, limit) =>
+      eraseOwned({ name: 'sync_totals', owner: 'user_id', orderBy: ['user_id'] }, subject, limit),
+  },
+  impersonalTable('sync_state', 'The format of the records, and a value that changes on a restore'),
+];

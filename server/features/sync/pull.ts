@@ -1,0 +1,61 @@
+import { SYNC_LIMITS } from '@meal-decider/core/sync/protocol';
+
+import type { Db } from '../../platform/database/tables';
+
+/** Where a page that starts after `from` ends, by count or by size. */
+async function pageEnd(db: Db, userId: string, from: number): Promise<number> {
+  const sizes = await db
+    .selectFrom('sync_records')
+    .select(['seq', 'bytes'])
+    .where('user_id', '=', userId)
+    .where('seq', '>', from)
+    .orderBy('seq')
+    .limit(SYNC_LIMITS.pageChanges)
+    .execute();
+  let room = SYNC_LIMITS.pageBytes;
+  return sizes.filter(({ bytes }) => (room -= bytes) >= 0).at(-1)?.seq ?? from;
+}
+
+async function changesBetween(db: Db, userId: string, from: number, to: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('sync_records')
+    .select(['collection', 'id', 'updated_at', 'data'])
+    .where('user_id', '=', userId)
+    .where('seq', '>', from)
+    .where('seq', '<=', to)
+    .orderBy('seq')
+    .execute();
+  return rows.map(({ collection, id, updated_at, data }) =>
+    withJson({ collection, id, updatedAt: new Date(updated_at) }, 'data', data ?? 'null')
+  );
+}
+
+/** Stored data is JSON already, so it is spliced in and not parsed to be written again. */
+const withJson = (fields: object, name: string, json: string): string =>
+  `${JSON.stringify(fields).slice(0, -1)},"${name}":${json}}`;
+
+/**
+ * The JSON text of the page after `cursor`. An account's writes take turns on its row, so its
+ * counter's values commit in order and a page never skips one.
+ */
+export async function pageSince(db: Db, userId: string, cursor = ''): Promise<string> {
+  const { epoch, seq } = await db
+    .selectFrom('sync_state')
+    .leftJoin('sync_totals', (join) => join.on('user_id', '=', userId))
+    .select(['epoch', 'seq'])
+    .executeTakeFirstOrThrow();
+  const latest = seq ?? 0;
+  const [cursorEpoch, cursorSeq] = cursor.split('.');
+  // A cursor that is ahead of the counter also shows a restore, one made without a new epoch.
+  const fromStart = cursorEpoch !== epoch || Number(cursorSeq) > latest;
+  const from = fromStart ? 0 : Number(cursorSeq);
+
+  const to = from < latest ? await pageEnd(db, userId, from) : from;
+  const changes = to > from ? await changesBetween(db, userId, from, to) : [];
+  const more = to > from && to < latest;
+  return withJson(
+    { cursor: `${epoch}.${to}`, more, fromStart, serverTime: new Date() },
+    'changes',
+    `[${changes.join(',')}]`
+  );
+}

@@ -1,0 +1,86 @@
+import { settings, type Settings } from '@meal-decider/core/settings/collections';
+import type { AnyCollection, Collection } from '@meal-decider/core/sync/collection';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Db, Tables } from '../../platform/database/tables';
+import { newEpoch } from './tables';
+
+const PAGE_ROWS = 100;
+
+export interface LiveRecord<Data> {
+  id: string;
+  updatedAt: string;
+  data: Data;
+}
+
+function live(
+  db: Db,
+  userId: string,
+  collection: AnyCollection
+): SelectQueryBuilder<Tables, 'sync_records', object> {
+  return db
+    .selectFrom('sync_records')
+    .where('user_id', '=', userId)
+    .where('collection', '=', collection.name)
+    .where('data', 'is not', null);
+}
+
+export async function countRecords(
+  db: Db,
+  userId: string,
+  collection: AnyCollection
+): Promise<number> {
+  const { total } = await live(db, userId, collection)
+    .select(({ fn }) => fn.countAll().as('total'))
+    .executeTakeFirstOrThrow();
+  return Number(total);
+}
+
+export async function findRecord<Data>(
+  db: Db,
+  userId: string,
+  collection: Collection<Data>,
+  id: string
+): Promise<Data | null> {
+  const row = await live(db, userId, collection)
+    .where('id', '=', id)
+    .select('data')
+    .executeTakeFirst();
+  return JSON.parse(row?.data ?? 'null') as Data | null;
+}
+
+/** An account's records in id order, a page at a time. The caller decides who may see them. */
+export async function* readRecords<Data>(
+  db: Db,
+  userId: string,
+  collection: Collection<Data>
+): AsyncIterable<LiveRecord<Data>> {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const rows: { id: string; updated_at: number; data: string | null }[] = await live(
+      db,
+      userId,
+      collection
+    )
+      .where('id', '>', after)
+      .select(['id', 'updated_at', 'data'])
+      .orderBy('id')
+      .limit(PAGE_ROWS)
+      .execute();
+    for (const { id, updated_at, data } of rows) {
+      yield { id, updatedAt: new Date(updated_at).toISOString(), data: JSON.parse(data ?? 'null') };
+    }
+    after = rows[PAGE_ROWS - 1]?.id;
+  }
+}
+
+/** The settings that the person has chosen. The others follow each device's locale. */
+export async function settingsOf(db: Db, userId: string): Promise<Partial<Settings>> {
+  const chosen: Record<string, unknown> = {};
+  for await (const { data } of readRecords(db, userId, settings)) chosen[data.key] = data.value;
+  return chosen;
+}
+
+/** Run after a restore: every device then fetches everything, and sends back what is missing. */
+export async function renewEpoch(db: Db): Promise<void> {
+  await db.updateTable('sync_state').set({ epoch: newEpoch() }).execute();
+}

@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Migration } from '../../platform/database/migrate';
+import { primaryKey, required } from '../../platform/database/migrations';
+
+/** The format of what `sync_records.data` holds. A migration that changes it raises this. */
+export const RECORD_FORMAT = 1;
+
+export interface RecordRow {
+  user_id: string;
+  collection: string;
+  id: string;
+  /** The account's counter at the record's last change. */
+  seq: number;
+  updated_at: number;
+  /** JSON, or null for a deletion marker. */
+  data: string | null;
+  bytes: number;
+}
+
+export interface Totals {
+  seq: number;
+  records: number;
+  bytes: number;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    sync_records: RecordRow;
+    sync_totals: Totals & { user_id: string };
+    /** One row. */
+    sync_state: { epoch: string; format: number };
+  }
+}
+
+export const newEpoch = (): string => randomBytes(8).toString('hex');
+
+export const migrations: Migration[] = [
+  {
+    name: 'records',
+    async up(db) {
+      await db.schema
+        .createTable('sync_records')
+        .addColumn('user_id', 'text', (column) => column.notNull().references('users.id'))
+        .addColumn('collection', 'text', required)
+        .addColumn('id', 'text', required)
+        .addColumn('seq', 'bigint', required)
+        .addColumn('updated_at', 'bigint', required)
+        .addColumn('bytes', 'integer', required)
+        .addColumn('data', 'text')
+        .addPrimaryKeyConstraint('sync_records_key', ['user_id', 'collection', 'id'])
+        .execute();
+      await db.schema
+        .createIndex('sync_records_by_seq')
+        .on('sync_records')
+        .columns(['user_id', 'seq'])
+        .execute();
+      await db.schema
+        .createTable('sync_totals')
+        .addColumn('user_id', 'text', (column) => primaryKey(column).references('users.id'))
+        .addColumn('seq', 'bigint', required)
+        .addColumn('records', 'integer', required)
+        .addColumn('bytes', 'bigint', required)
+        .execute();
+      await db.schema
+        .createTable('sync_state')
+        .addColumn('epoch', 'text', primaryKey)
+        .addColumn('format', 'integer', required)
+        .execute();
+      await db.insertInto('sync_state').values({ epoch: newEpoch(), format: 1 }).execute();
+    },
+  },
+];
