@@ -1,4 +1,4 @@
-import type { TierWish } from '../billing/tier';
+import { tierAllows, type Tier, type TierWish } from '../billing/tier';
 import { foldText } from '../common/text';
 import { cuisineKey } from '../food/cuisines';
 import { suitsDiets, type Diet } from '../food/diets';
@@ -114,4 +114,14 @@ export function searcherOf(recipes: readonly Recipe[]): (search: RecipeSearch) =
   const byId = new Map(recipes.map((recipe) => [recipe.id, recipe]));
   const entries = inTitleOrder(recipes.map(searchEntryOf));
   return (search) => searchRecipes(entries, search).flatMap(({ id }) => byId.get(id) ?? []);
+}
+
+export function cuisinesOf(recipes: readonly { cuisine: string }[]): string[] {
+  return [...new Set(recipes.map(({ cuisine }) => cuisine))].filter(Boolean).sort();
+}
+
+/** As much of a filter as the tier allows; on the free tier, the latest cuisine and diet. */
+export function fitFilter(filter: RecipeFilter, tier: Tier): RecipeFilter {
+  if (tierAllows(tier, filterWish(filter))) return filter;
+  return { ...NO_FILTER, cuisines: filter.cuisines.slice(-1), diets: filter.diets.slice(-1) };
 }
