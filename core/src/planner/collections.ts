@@ -1,3 +1,31 @@
-import type { AnyCollection } from '../sync/collection';
+import { mondayOf } from '../common/calendar';
+import { groceryItemId, groceryItemSchema } from '../grocery/item';
+import { defineCollection, type AnyCollection } from '../sync/collection';
+import { menuSchema, planSlotSchema, slotId } from './plan';
 
-export const PLANNER_COLLECTIONS: AnyCollection[] = [];
+export const planSlots = defineCollection({
+  name: 'planSlots',
+  noun: ['Planned meal', 'Planned meals'],
+  schema: planSlotSchema,
+  idOf: slotId,
+  partitionOf: ({ date }) => mondayOf(date),
+  describe: ({ label, meal, date }) => `${label}, ${meal} on ${date}`,
+});
+
+export const menus = defineCollection({
+  name: 'menus',
+  noun: ['Saved menu', 'Saved menus'],
+  schema: menuSchema,
+  describe: ({ name }) => name,
+});
+
+export const groceryItems = defineCollection({
+  name: 'groceryItems',
+  noun: ['Grocery item', 'Grocery items'],
+  schema: groceryItemSchema,
+  idOf: groceryItemId,
+  partitionOf: ({ weekStart }) => weekStart,
+  describe: ({ name, action }) => `${name} (${action})`,
+});
+
+export const PLANNER_COLLECTIONS: AnyCollection[] = [planSlots, menus, groceryItems];
