@@ -7,7 +7,7 @@ export const planSlots = defineCollection({
   name: 'planSlots',
   noun: ['Planned meal', 'Planned meals'],
   schema: planSlotSchema,
-  idOf: slotId,
+  idOf: (slot) => slotId(slot),
   partitionOf: ({ date }) => mondayOf(date),
   describe: ({ label, meal, date }) => `${label}, ${meal} on ${date}`,
 });
