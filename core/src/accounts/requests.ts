@@ -39,7 +39,8 @@ export const verifySchema = z
 
 export const profileChangeSchema = z.object({
   displayName: z.optional(displayNameSchema),
-  handle: z.optional(handleSchema),
+  /** Null asks for a free handle made from the name. */
+  handle: z.optional(z.nullable(handleSchema)),
   avatarUrl: z.optional(z.nullable(z.string().check(z.maxLength(200, 'That is not a photo.')))),
 });
 

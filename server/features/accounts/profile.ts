@@ -10,7 +10,7 @@ import { assertUsablePhotos, releasePhoto } from '../media/photos';
 import { confirmIdentity } from './confirm-identity';
 import { hashPassword } from './passwords';
 import { endProofs } from './proofs';
-import { describeUser, handleTaken, signedInUser } from './users';
+import { describeUser, freeHandle, handleTaken, signedInUser } from './users';
 
 export function changeProfile(
   platform: Platform,
@@ -24,11 +24,14 @@ export function changeProfile(
       if (avatar_url !== null) await assertUsablePhotos(trx, userId, [avatar_url]);
       if (before.avatar_url) await releasePhoto(trx, userId, before.avatar_url);
     }
+    const display_name = displayName ?? before.display_name;
+    const chosen =
+      handle === null ? await freeHandle(trx, display_name) : (handle ?? before.handle);
     const changed = {
       avatar_url,
-      display_name: displayName ?? before.display_name,
-      handle: handle ?? before.handle,
-      handle_key: handleKey(handle ?? before.handle),
+      display_name,
+      handle: chosen,
+      handle_key: handleKey(chosen),
     };
     try {
       await trx.updateTable('users').set(changed).where('id', '=', userId).execute();

@@ -6,6 +6,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Db, Trx, UsersTable } from '../../platform/database/tables';
 import { accountDeleted } from '../../platform/database/transactions';
+import { settingsOf } from '../sync/queries';
 
 export type UserRow = Selectable<UsersTable>;
 
@@ -44,7 +45,8 @@ export async function signedInUser(db: Db, userId: string): Promise<UserRow> {
   return row;
 }
 
-export async function describeUser(_db: Db, row: UserRow): Promise<User> {
+export async function describeUser(db: Db, row: UserRow): Promise<User> {
+  const { diets = [], currency = null } = await settingsOf(db, row.id);
   return {
     id: row.id,
     handle: row.handle,
@@ -52,10 +54,19 @@ export async function describeUser(_db: Db, row: UserRow): Promise<User> {
     avatarUrl: row.avatar_url,
     email: row.email,
     hasPassword: row.password_hash !== null,
-    dietPrefs: [],
-    currency: null,
+    dietPrefs: diets,
+    currency,
     createdAt: new Date(row.created_at).toISOString(),
   };
+}
+
+/** A handle made from the name, which nobody has at this moment. */
+export async function freeHandle(db: Db, displayName: string): Promise<string> {
+  let handle = suggestHandle(displayName);
+  for (let digits = 2; await findPerson(db, handle); digits += 1) {
+    handle = suggestHandle(displayName, String(randomInt(10 ** digits)));
+  }
+  return handle;
 }
 
 export interface NewUser {
@@ -70,8 +81,8 @@ export interface NewUser {
 /** Undefined if the address is taken. */
 export async function createUser(trx: Trx, user: NewUser): Promise<UserRow | undefined> {
   const now = Date.now();
-  let handle = user.handle ?? suggestHandle(user.displayName);
-  for (let digits = 2; ; digits += 1) {
+  let handle = user.handle ?? (await freeHandle(trx, user.displayName));
+  for (;;) {
     const row = await trx
       .insertInto('users')
       .values({
@@ -88,6 +99,6 @@ export async function createUser(trx: Trx, user: NewUser): Promise<UserRow | und
       .returningAll()
       .executeTakeFirst();
     if (row || (await findUser(trx, 'email', user.email))) return row;
-    handle = suggestHandle(user.displayName, String(randomInt(10 ** digits)));
+    handle = await freeHandle(trx, user.displayName);
   }
 }
