@@ -95,7 +95,10 @@ export async function countOwned(table: OwnedRows, { db, userId }: Subject): Pro
   return Number((await query.execute(db)).rows[0]?.total);
 }
 
-export async function* readOwned<Stored = Row>(table: OwnedRows, { db, userId }: Subject): AsyncIterable<Stored> {
+export async function* readOwned<Stored = Row>(
+  table: OwnedRows,
+  { db, userId }: Subject
+): AsyncIterable<Stored> {
   const key = keyOf(table);
   let after = sql``;
   for (;;) {

@@ -1,5 +1,6 @@
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 export interface PhotoRow {
   /** 128 random bits, which are also its address. */
@@ -20,7 +21,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'photos',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('photos')
         .addColumn('id', 'text', primaryKey)

@@ -20,7 +20,10 @@ export async function uploadPhoto(client: Client): Promise<string> {
 
 export const fetchPhoto = (client: Client, url: string) => client.get(url.slice('/api'.length));
 
-export async function keysIn(files: { keys(folder: string): AsyncIterable<string> }, folder: string) {
+export async function keysIn(
+  files: { keys(folder: string): AsyncIterable<string> },
+  folder: string
+) {
   const keys = [];
   for await (const key of files.keys(folder)) keys.push(key);
   return keys.sort();
