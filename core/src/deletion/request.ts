@@ -1,13 +1,16 @@
+import { codeSchema, passwordSchema } from '../accounts/fields';
 import * as z from '../z';
 import { receiptIdSchema } from './receipt';
+
+export const EXPORT_FILE_NAME = 'meal-decider-data.zip';
 
 const NO_PROOF = 'Enter your password or a sign-in code.';
 
 export const deletionRequestSchema = z
   .object(
     {
-      password: z.optional(z.string().check(z.maxLength(1024, 'That password is too long.'))),
-      code: z.optional(z.string().check(z.maxLength(64, 'That code is too long.'))),
+      password: z.optional(passwordSchema),
+      code: z.optional(codeSchema),
       /** Made by the app beforehand, so that it can find the receipt if the answer is lost. */
       receiptId: z.optional(receiptIdSchema),
     },

@@ -1,3 +1,25 @@
 import type { Feature } from '../../platform/feature';
+import { refuseHalfRestored } from './backups/restore';
+import { commands } from './commands';
+import { confirmErasure } from './confirm';
+import { eraseAccount } from './erase';
+import { applyLedger, wasDeleted } from './hide';
+import { personalData } from './personal-data';
+import { expireReceipts } from './receipts';
+import { routes } from './routes';
+import { migrations } from './tables';
+import { wipeStorage } from './wipe';
 
-export const deletion: Feature = { name: 'deletion' };
+export const deletion: Feature = {
+  name: 'deletion',
+  migrations,
+  data: personalData,
+  routes,
+  jobs: [eraseAccount, confirmErasure, wipeStorage, expireReceipts],
+  commands,
+  wasDeleted,
+  async beforeServing(platform) {
+    refuseHalfRestored(platform);
+    await applyLedger(platform);
+  },
+};

@@ -1,0 +1,64 @@
+import { PassThrough, Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+
+import type { Holding, Subject } from '../../platform/personal-data';
+import { signedInUser } from '../accounts/users';
+import { holdingsOf } from './declarations';
+
+const CHUNK_CHARACTERS = 64 * 1024;
+
+const readmeFor = (holdings: Holding[]): string =>
+  [
+    'Your data in Meal Decider',
+    '',
+    'Each file is a JSON list. Your photos are in the photos folder.',
+    '',
+    ...holdings.map(({ key, label }) => `${key}.json: ${label}`),
+    '',
+  ].join('\n');
+
+async function* asJsonList(entries: AsyncIterable<unknown>): AsyncIterable<string> {
+  let chunk = '[';
+  let separator = '';
+  for await (const entry of entries) {
+    // A list of one, less its brackets, is the entry indented as in a longer list.
+    chunk += separator + JSON.stringify([entry], null, 2).slice(1, -2);
+    separator = ',';
+    if (chunk.length < CHUNK_CHARACTERS) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield `${chunk}\n]\n`;
+}
+
+async function fill(zip: ZipFile, subject: Subject, signal: AbortSignal): Promise<void> {
+  /** Resolves when the entry has been read, which a slow download holds back. */
+  function add(path: string, content: Buffer | string | AsyncIterable<string>): Promise<void> {
+    const stream = Readable.from(content, { objectMode: false, signal });
+    zip.addReadStream(stream, path, { compress: !Buffer.isBuffer(content) });
+    return finished(stream);
+  }
+
+  const holdings = holdingsOf(subject.platform.features);
+  await add('README.txt', readmeFor(holdings));
+  for (const holding of holdings) {
+    await add(`${holding.key}.json`, asJsonList(holding.export(subject)));
+    for await (const { path, bytes } of holding.files?.(subject) ?? []) await add(path, bytes);
+  }
+  // Had a deletion begun meanwhile, the zip would look whole and lack part of the data.
+  await signedInUser(subject.db, subject.userId);
+  zip.end();
+}
+
+/** An account's data as a zip, made as it is read. A failure breaks the stream off. */
+export function exportAccount(subject: Subject): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream.pipe(new PassThrough());
+  const abandoned = new AbortController();
+  const fail = (error: Error): void => void output.destroy(error);
+  output.once('close', () => abandoned.abort());
+  zip.on('error', fail);
+  fill(zip, subject, abandoned.signal).catch(fail);
+  return output;
+}

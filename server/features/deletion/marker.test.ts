@@ -1,0 +1,121 @@
+import { expect, test } from 'vitest';
+
+import { FEATURES } from '..';
+import { MINUTE } from '../../platform/durations';
+import { serverForTest } from '../../testing/fixtures';
+import { ENGINE } from '../../testing/storage';
+import { storePhoto } from '../media/photos';
+import { plainPicture } from '../media/testing/pictures';
+import { personalDataOf } from './declarations';
+import {
+  detailsMarked,
+  expectOnlyLedgerKnows,
+  FINAL_STATUS,
+  leave,
+  newMarker,
+  receiptOf,
+  runJobsNow,
+} from './testing/leaver';
+import type { FillMarker, MarkerScene } from './testing/marker-shape';
+import { dumpTables, exportOf, tracesOf } from './testing/traces';
+
+const ACCOUNTS = 200;
+const LEAVER = 100;
+/** Each account deals with the next three, so those this close to the leaver have met them. */
+const REACH = 3;
+
+/** Tables in which an account cannot have three rows, with the number that it can have. */
+const FEWER_ROWS = { users: 1, sync_totals: 1, entitlements: 1, deletions: 0, rate_limits: 0 };
+/** The files of an export that refer to other people. */
+const SHARED_FILES = /^(groupSpins|reports|following|followers|blocks)\.json$/;
+
+const fillers = import.meta.glob<FillMarker>('../*/testing/marker.ts', {
+  import: 'fill',
+  eager: true,
+});
+
+async function busyServer() {
+  const server = await serverForTest({ runJobs: false });
+  const people = [];
+  for (let index = 0; index < ACCOUNTS; index += 1) {
+    const marker = newMarker();
+    people.push({ ...(await server.signUp(detailsMarked(marker))), marker, handle: marker });
+  }
+  const jpeg = await plainPicture().jpeg().toBuffer();
+  const tools: Pick<MarkerScene, 'server' | 'call' | 'uploadPhoto'> = {
+    server,
+    async call(as, method, path, body) {
+      const answer = await server.as(as.token).call(method, path, body);
+      if (answer.status < 300) return answer.body;
+      throw new Error(`${method} ${path} answered ${answer.status}: ${answer.body.message}`);
+    },
+    uploadPhoto(as) {
+      // Bytes after a JPEG's end are ignored by viewers, and let the file be found by its marker.
+      const marked = Buffer.concat([jpeg, Buffer.from(as.marker)]);
+      return storePhoto(server.platform, as.id, { full: marked, thumbnail: marked });
+    },
+  };
+  for (const { name } of FEATURES) {
+    for (const [index, person] of people.entries()) {
+      const others = [1, 2, 3].map((step) => people[(index + step) % ACCOUNTS]);
+      await fillers[`../${name}/testing/marker.ts`]?.({ ...tools, person, others });
+    }
+  }
+  return { server, people };
+}
+
+const textsWith = (marker: string, value: unknown) =>
+  new Set(JSON.stringify(value).match(new RegExp(`"[^"]*${marker}[^"]*"`, 'g')));
+
+test(
+  'one of 200 busy accounts is deleted, and only the ledger knows of it',
+  async () => {
+    const { server, people } = await busyServer();
+    const leaver = people[LEAVER];
+
+    const tables = await dumpTables(server.db);
+    for (const { name, outsideDatabase } of personalDataOf(FEATURES)) {
+      if (outsideDatabase) continue;
+      const theirs = tables
+        .get(name)!
+        .filter((row) => row.includes(leaver.id) || row.includes(leaver.marker));
+      expect
+        .soft(theirs.length, `rows that a marker.ts put in ${name}`)
+        .toBeGreaterThanOrEqual(FEWER_ROWS[name] ?? 3);
+    }
+    const before = await tracesOf(server, [leaver.marker]);
+    for (const place of [
+      /^files.photos/,
+      /^outbox/,
+      ...(ENGINE === 'sqlite' ? [/\.sqlite$/] : []),
+    ]) {
+      expect.soft(before).toContainEqual(expect.stringMatching(place));
+    }
+
+    const exportsBefore = [];
+    for (const person of people) exportsBefore.push(await exportOf(person));
+    const ownExport = JSON.stringify(exportsBefore[LEAVER]);
+    for (const { email } of people.toSpliced(LEAVER, 1)) expect(ownExport).not.toContain(email);
+
+    const receiptId = await leave(leaver);
+    await runJobsNow(server);
+
+    expect((await receiptOf(server, receiptId)).status).toBe(FINAL_STATUS);
+    await expectOnlyLedgerKnows(server, leaver);
+
+    for (const [index, person] of people.entries()) {
+      if (index === LEAVER) continue;
+      const [was, is] = [exportsBefore[index], await exportOf(person)];
+      expect(Object.keys(is)).toEqual(Object.keys(was));
+      for (const file of Object.keys(was)) {
+        const mayRefer = Math.abs(index - LEAVER) <= REACH && SHARED_FILES.test(file);
+        if (!mayRefer) expect(is[file], file).toEqual(was[file]);
+        else
+          expect(textsWith(person.marker, is[file]), file).toEqual(
+            textsWith(person.marker, was[file])
+          );
+      }
+    }
+  },
+  10 * MINUTE
+);

@@ -1,0 +1,36 @@
+import { BACKUP_DAYS, RECEIPT_DAYS } from '@meal-decider/core/deletion/receipt';
+
+import type { DataDeclaration } from '../../platform/personal-data';
+
+// What a deletion itself leaves. A living account has nothing here to count or to erase.
+const outlivesTheAccount = { personal: true as const, holdings: [], erase: async () => 0 };
+
+export const personalData: DataDeclaration[] = [
+  {
+    ...outlivesTheAccount,
+    name: 'deletions',
+    what: 'The receipt of a deletion: its times and totals, and your address until the confirmation mail has gone',
+    why: 'To finish the deletion and show you that it is done',
+    keptFor: `The address for a day after the erasure at most; the rest, which names nobody, for ${RECEIPT_DAYS} days`,
+    stays: `Your receipt stays for ${RECEIPT_DAYS} days. It holds only times and totals.`,
+  },
+  {
+    ...outlivesTheAccount,
+    name: 'ledger',
+    outsideDatabase: true,
+    what: 'The random id of a deleted account, and nothing else',
+    why: 'So that your other devices wipe themselves, and no backup brings the account back',
+    keptFor: 'For good',
+    stays:
+      'Your account’s random id stays on a list, so that no backup can bring the account back.',
+  },
+  {
+    ...outlivesTheAccount,
+    name: 'backups',
+    outsideDatabase: true,
+    what: 'Backups of the server’s data, if whoever runs it makes them',
+    why: 'To recover from a failure',
+    keptFor: `${BACKUP_DAYS} days`,
+    stays: `Backups made before today hold a copy until they are removed, after ${BACKUP_DAYS} days.`,
+  },
+];

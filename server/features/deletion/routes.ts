@@ -1,0 +1,98 @@
+import { Refusal } from '@meal-decider/core/common/refusal';
+import { RECEIPT_DAYS, receiptSchema } from '@meal-decider/core/deletion/receipt';
+import {
+  deletionAcceptedSchema,
+  deletionPreviewSchema,
+  deletionRequestSchema,
+  EXPORT_FILE_NAME,
+  privacyNoticeSchema,
+} from '@meal-decider/core/deletion/request';
+import * as z from 'zod';
+
+import type { Api } from '../../platform/feature';
+import type { Platform } from '../../platform/platform';
+import { confirmIdentity } from '../accounts/confirm-identity';
+import { countHoldings, privacyNoticeOf } from './declarations';
+import { exportAccount } from './export';
+import { deleteAccount, newReceiptId } from './hide';
+import { findReceipt } from './receipts';
+
+export function routes(api: Api, platform: Platform): void {
+  const { db } = platform;
+  const notice = privacyNoticeOf(platform.features);
+
+  api.get(
+    '/privacy',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'What is stored, why and for how long',
+        response: { 200: privacyNoticeSchema },
+      },
+    },
+    async () => notice
+  );
+
+  api.get(
+    '/account/deletion-preview',
+    {
+      config: { access: 'self' },
+      schema: {
+        summary: 'What deleting the account would erase, and what would stay',
+        response: { 200: deletionPreviewSchema },
+      },
+    },
+    async ({ userId }) => ({
+      erased: await countHoldings({ db, platform, userId }),
+      stays: notice.stays,
+    })
+  );
+
+  api.get(
+    '/account/export',
+    {
+      config: { access: 'self' },
+      schema: { summary: 'All of the account’s data and photos', produces: ['application/zip'] },
+    },
+    ({ userId }, reply) =>
+      reply
+        .type('application/zip')
+        .header('content-disposition', `attachment; filename="${EXPORT_FILE_NAME}"`)
+        .send(exportAccount({ db, platform, userId }))
+  );
+
+  api.delete(
+    '/account',
+    {
+      config: { access: 'self' },
+      schema: {
+        summary: 'Delete the account for good',
+        body: deletionRequestSchema,
+        response: { 202: deletionAcceptedSchema },
+      },
+    },
+    async ({ userId, body: { receiptId = newReceiptId(), ...proof } }, reply) => {
+      await confirmIdentity(platform, userId, proof);
+      await deleteAccount(platform, userId, receiptId);
+      return reply.code(202).send({ receiptId });
+    }
+  );
+
+  api.get(
+    '/deletions/:receiptId',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'The progress of a deletion',
+        params: z.object({ receiptId: z.string() }),
+        response: { 200: receiptSchema },
+      },
+    },
+    async ({ params }) => {
+      const receipt = await findReceipt(platform, params.receiptId);
+      if (receipt) return receipt;
+      const message = `There is no such receipt. Receipts expire after ${RECEIPT_DAYS} days.`;
+      throw new Refusal(404, 'no_receipt', message);
+    }
+  );
+}
