@@ -18,7 +18,9 @@ export interface MapView extends Offset {
 const MAX_SCALE = 20_000;
 const MIN_SCALE = 0.004;
 const MIN_SPAN_KM = 0.4;
-const MARGIN_PX = 44;
+const MARGIN_PX = 36;
+/** Kept clear at the bottom, for the zoom buttons and the names under pins. */
+const FOOT_PX = 52;
 
 const clampScale = (scale: number): number => Math.min(MAX_SCALE, Math.max(MIN_SCALE, scale));
 
@@ -30,8 +32,12 @@ export function viewOfAll(offsets: readonly Offset[], { width, height }: Size): 
   };
   const [east, across] = range(offsets.map((offset) => offset.east));
   const [north, up] = range(offsets.map((offset) => offset.north));
-  const scale = Math.min((width - 2 * MARGIN_PX) / across, (height - 2 * MARGIN_PX) / up);
-  return { east, north, scale: clampScale(scale) };
+  const room = {
+    across: width - 2 * MARGIN_PX,
+    up: Math.max(MARGIN_PX, height - 2 * MARGIN_PX - FOOT_PX),
+  };
+  const scale = clampScale(Math.min(room.across / across, room.up / up));
+  return { east, north: north - FOOT_PX / 2 / scale, scale };
 }
 
 export function spotOf({ east, north }: Offset, view: MapView, { width, height }: Size): Spot {

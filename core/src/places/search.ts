@@ -8,6 +8,8 @@ export const MIN_RADIUS_KM = 0.5;
 export const MAX_RADIUS_KM = 25;
 export const DEFAULT_RADIUS_KM = 2;
 export const MAX_RESULTS = 500;
+/** How many the Nearby screen asks for. */
+export const NEARBY_RESULTS = 100;
 const MAX_CUISINES = 30;
 
 const RADIUS = `The distance must be between ${MIN_RADIUS_KM} and ${MAX_RADIUS_KM} km.`;

@@ -1,6 +1,5 @@
 import { personSchema } from '../accounts/user';
 import { typedText } from '../common/text';
-import { photoUrlSchema } from '../media/photo';
 import * as z from '../z';
 import { priceSchema, ratingSchema } from './snapshot';
 
@@ -16,7 +15,8 @@ export const tipDraftSchema = z
     ),
     rating: z._default(z.nullable(ratingSchema), null),
     price: z._default(z.nullable(priceSchema), null),
-    photoUrl: z._default(z.nullable(photoUrlSchema), null),
+    /** In the form, a photo on the device. The server takes only the author's uploads. */
+    photoUrl: z._default(z.nullable(z.string().check(z.minLength(1), z.maxLength(300))), null),
   })
   .check(
     z.refine(

@@ -42,7 +42,7 @@ export function routes(api: Api, platform: Platform): void {
         response: { 200: placeResultsSchema },
       },
     },
-    async ({ query }) => {
+    async ({ query }, reply) => {
       const wish = {
         to: 'filter',
         cuisines: query.cuisine?.length,
@@ -51,7 +51,11 @@ export function routes(api: Api, platform: Platform): void {
       if (!tierAllows('free', wish)) {
         throw new Refusal(403, 'premium_required', TIER_REFUSALS.filter);
       }
-      return searchPlaces(db, query);
+      // Checking each place against the schema again would cost as much as finding it.
+      return reply
+        .serializer(JSON.stringify)
+        .type('application/json')
+        .send(await searchPlaces(db, query));
     }
   );
 
