@@ -62,9 +62,10 @@ export function powersOver(state: UntimedState, viewerId: string, member: LobbyM
   const open = state.status === 'open';
   const self = member.userId === viewerId;
   const hosting = open && state.hostId === viewerId && !self;
+  const mindsSeat = member.seatedBy !== null && (hosting || member.seatedBy.userId === viewerId);
   const viewer = state.members.find(({ userId }) => userId === viewerId);
   return {
-    choose: open && member.turn !== 'sittingOut' && (self || (hosting && !member.userId)),
+    choose: open && member.turn !== 'sittingOut' && (self || mindsSeat),
     veto: open && !self && member.turn === 'picked' && viewer?.hasVeto === true,
     remove: hosting,
     handOver: hosting && member.userId !== null,

@@ -61,7 +61,7 @@ it('passes hosting to the longest-standing member, never to a seat', () => {
   expect(seen(group)).toMatchObject({ status: 'closed', hostId: null });
 });
 
-it('shows who added a seat, and lets only the host choose for it', () => {
+it('shows who added a seat, and lets only them and the host choose for it', () => {
   const group = groupOf([alex]);
   addSeat(group, by(sam), 'Nana');
   expect(refusalOf(() => addSeat(group, by(sam), 'NANA'))).toBe('seat_name_taken');
@@ -82,6 +82,12 @@ it('shows who added a seat, and lets only the host choose for it', () => {
     handOver: false,
   });
   expect(Object.values(powersOver(state, alex, nana))).not.toContain(true);
+
+  handOver(group, by(sam), idOf(group, alex));
+  for (const minder of [sam, alex]) {
+    expect(powersOver(seen(group), minder, nana).choose).toBe(true);
+    expect(refusalOf(() => choose(group, minder, 'Soup', { seatId }))).toBeUndefined();
+  }
 });
 
 it('stops growing when people keep coming and going', () => {

@@ -2,7 +2,7 @@ import { drawIndex, randomUuid } from '../common/random';
 import { DIETS, type Diet } from '../food/diets';
 import { pickOf, sitsOut, withdrawPick } from './group';
 import type { Act, Group, GroupPick, Member } from './group';
-import { hostInLobby, joinedMember, memberInLobby, requireHost, requireOpen } from './guards';
+import { joinedMember, memberInLobby, requireHost, requireOpen } from './guards';
 import { MIN_PICKS, REVEAL_DELAY_MS } from './limits';
 import { groupRefusal } from './refusals';
 import { sameChoice } from './sameness';
@@ -10,11 +10,13 @@ import { sameChoice } from './sameness';
 /** A choice, with what the server knows about it. */
 export type KnownChoice = Pick<GroupPick, 'choice' | 'lacksDiets'>;
 
+/** A seat is with whoever added it, so they can still pick for it when someone else hosts. */
 function chooser(group: Group, act: Act, seatId?: string | null): Member {
-  if (!seatId) return memberInLobby(group, act);
-  hostInLobby(group, act);
+  const self = memberInLobby(group, act);
+  if (!seatId) return self;
   const member = joinedMember(group, seatId);
   if (!member.seat) throw groupRefusal('not_a_seat');
+  if (member.seat.addedBy !== act.userId) requireHost(group, act.userId);
   return member;
 }
 
