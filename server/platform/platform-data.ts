@@ -4,6 +4,7 @@ import {
   impersonalTable,
   readOwned,
   type DataDeclaration,
+  type Subject,
 } from './personal-data';
 import type { SessionsTable } from './database/tables';
 import { SESSION_IDLE_DAYS } from './sessions';
@@ -23,7 +24,7 @@ export const platformData: DataDeclaration[] = [
         key: 'signIns',
         label: 'Sign-ins',
         count: (subject) => countOwned(SESSIONS, subject),
-        async *export(subject) {
+        async *export(subject: Subject): AsyncIterable<unknown> {
           for await (const { method, created_at } of readOwned<SessionsTable>(SESSIONS, subject)) {
             yield { method, signedInAt: new Date(created_at).toISOString() };
           }

@@ -10,10 +10,10 @@ export const FROM_BUILD = ['dist/server/cli.js'];
 
 function launch(args: string[], env: Record<string, string>, entry: string[]) {
   // Only these are passed on, so that a developer's own DATABASE_URL or SMTP_URL is never used.
-  const { PATH, HOME, TMPDIR } = process.env;
+  const inherited = { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR };
   const child = spawn(process.execPath, [...entry, ...args], {
     cwd: ROOT,
-    env: { PATH, HOME, TMPDIR, ...env },
+    env: { ...inherited, ...env },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

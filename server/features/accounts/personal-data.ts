@@ -63,13 +63,13 @@ export const personalData: DataDeclaration[] = [
         key: 'account',
         label: 'Account and profile',
         count: (subject) => countOwned({ name: 'users', owner: 'id' }, subject),
-        async *export({ db, userId }) {
+        async *export({ db, userId }: Subject): AsyncIterable<unknown> {
           yield await describeUser(db, await signedInUser(db, userId));
         },
       },
     ],
     hide: hideAccount,
-    async erase({ db, userId }) {
+    async erase({ db, userId }: Subject): Promise<number> {
       const erased = await db.deleteFrom('users').where('id', '=', userId).executeTakeFirst();
       return Number(erased.numDeletedRows);
     },

@@ -1,5 +1,6 @@
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 /** A mailed link and its code. One from a sign-up also holds what the form said. */
 export interface ProofsTable {
@@ -24,7 +25,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'sign-in-proofs',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('sign_in_proofs')
         .addColumn('token_hash', 'text', primaryKey)

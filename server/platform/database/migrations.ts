@@ -1,6 +1,7 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
 
 import type { Migration } from './migrate';
+import type { Db } from './tables';
 
 export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.notNull();
@@ -11,7 +12,7 @@ export const primaryKey = (column: ColumnDefinitionBuilder): ColumnDefinitionBui
 export const platformMigrations: Migration[] = [
   {
     name: 'users-and-sessions',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('users')
         .addColumn('id', 'text', primaryKey)
@@ -40,7 +41,7 @@ export const platformMigrations: Migration[] = [
   },
   {
     name: 'jobs-and-rate-limits',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('jobs')
         .addColumn('id', 'text', primaryKey)
