@@ -1,12 +1,21 @@
 import type { Day } from '../common/calendar';
+import { groceryItems } from '../planner/collections';
 import { aisleOf } from '../recipes/pantry';
-import { mergeKey, unitOf, type GroceryItem, type ManualItem } from './item';
+import { deleting, updating, type RecordEdit } from '../sync/replica';
+import { groceryItemId, mergeKey, unitOf, type GroceryItem, type ManualItem } from './item';
 import type { GroceryLine } from './list';
 
 /** The records that one action on the list writes and deletes. */
 export interface ListChange {
   save: GroceryItem[];
   drop: GroceryItem[];
+}
+
+export function editsOf({ save, drop }: ListChange): RecordEdit[] {
+  return [
+    ...save.map((item) => updating(groceryItems, groceryItemId(item), () => item)),
+    ...drop.map((item) => deleting(groceryItems, groceryItemId(item))),
+  ];
 }
 
 function mark(weekStart: Day, line: GroceryLine, action: 'checked' | 'removed'): GroceryItem {

@@ -1,0 +1,188 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { groceryItems } from '../planner/collections';
+import { MONDAY, slot } from '../planner/testing/slots';
+import { formatAmount } from '../recipes/amounts';
+import type { Ingredient } from '../recipes/recipe';
+import { checkData, checkId } from '../sync/collection';
+import { memoryReplica } from '../sync/testing/replica';
+import { adding, editsOf, regenerating, removing, ticking, type ListChange } from './changes';
+import { groceryItemId, manualItemSchema } from './item';
+import { byAisle, groceryLines, plannedIngredients, stillToBuy, type GroceryLine } from './list';
+
+function need(name: string, quantity?: number, unit?: string): Ingredient {
+  return { name, quantity, unit, aisle: 'pantry' };
+}
+
+function show(line: GroceryLine) {
+  return `${line.checked ? '✓ ' : ''}${line.name} ${formatAmount(stillToBuy(line), line.unit)}`.trim();
+}
+
+/** One device's list, over a real record store. */
+function device(...plan: Ingredient[]) {
+  const { replica } = memoryReplica();
+  const records = () => replica.list(groceryItems, [MONDAY]);
+  const items = async () => (await records()).map(({ data }) => data);
+  const lines = async () => groceryLines(plan, await items());
+  const line = async (name: string) => (await lines()).find((each) => each.name === name)!;
+  const apply = (change: ListChange) => replica.edit(editsOf(change));
+  return {
+    records,
+    shown: async () => (await lines()).map(show),
+    replan: (...next: Ingredient[]) => void (plan = next),
+    tick: async (name: string, checked = true) => apply(ticking(MONDAY, await line(name), checked)),
+    remove: async (name: string) => apply(removing(MONDAY, await line(name))),
+    regenerate: async () => apply(regenerating(await items())),
+    async add(name: string, quantity = '', unit = '') {
+      const typed = manualItemSchema.parse({ name, quantity, unit });
+      await apply(adding(MONDAY, await lines(), typed, crypto.randomUUID()));
+    },
+  };
+}
+
+describe('generating', () => {
+  function planned(ingredient: Ingredient, serves: number, ...servings: number[]) {
+    const slots = servings.map((each) => slot({ kind: 'recipe', refId: 'r', servings: each }));
+    const recipe = { servings: serves, ingredients: [ingredient] };
+    return groceryLines(
+      plannedIngredients(slots, () => recipe),
+      []
+    ).map(show);
+  }
+
+  it.each([
+    [need('pasta', 400, 'g'), 4, [4, 4], 'pasta 800 g'],
+    [need('rice', 100, 'g'), 2, [5], 'rice 250 g'],
+    [need('milk', 1 / 3, 'cup'), 1, [1, 1, 1], 'milk 1 cup'],
+    [need('mace', 0.5, 'tsp'), 16, [1], 'mace 0.031 tsp'],
+    [need('flour', 400, 'g'), 3, [2], 'flour 267 g'],
+  ])('scales %o for %i to %o', (ingredient, serves, servings, line) => {
+    expect(planned(ingredient, serves, ...servings)).toEqual([line]);
+  });
+
+  it('takes nothing from text, places or deleted recipes', () => {
+    const slots = [
+      slot(),
+      slot({ kind: 'place', refId: 'r' }),
+      slot({ kind: 'recipe', refId: 'x' }),
+    ];
+    const recipe = { servings: 1, ingredients: [need('salt')] };
+    expect(plannedIngredients(slots, (id) => (id === 'r' ? recipe : undefined))).toEqual([]);
+  });
+
+  it.each([
+    [[need('lemon', 1), need('Lemon', 2)], ['lemon 3']],
+    [[need('rice', 200, 'g'), need('rice', 100, 'grams')], ['rice 300 g']],
+    [[need('olive oil', 1, 'tbsp'), need(' Olive  oil', 2, 'Tablespoons')], ['olive oil 3 tbsp']],
+    [
+      [need('rice', 200, 'g'), need('rice', 1, 'cup')],
+      ['rice 1 cup', 'rice 200 g'],
+    ],
+    [[need('salt'), need('Salt'), need('salt', undefined, 'pinch')], ['salt']],
+  ])('merges %j into %j', (ingredients, lines) => {
+    expect(groceryLines(ingredients, []).map(show)).toEqual(lines);
+  });
+
+  it('groups by aisle, in the order of a shop', () => {
+    const lines = groceryLines([need('rice'), { name: 'zucchini', aisle: 'produce' }], []);
+    expect(byAisle(lines).map(({ aisle }) => aisle)).toEqual(['produce', 'pantry']);
+  });
+
+  it('loses no amount, and stays ticked in whatever order amounts are summed', () => {
+    const anyNeed = fc
+      .tuple(fc.constantFrom('rice', 'Rice', 'oats'), fc.integer({ min: 1, max: 999 }))
+      .map(([name, thirds]) => need(name, thirds / 3, 'g'));
+    const total = (all: { quantity?: number | null }[]) =>
+      all.reduce((sum, each) => sum + each.quantity!, 0);
+    fc.assert(
+      fc.property(fc.array(anyNeed), (needs) => {
+        const lines = groceryLines(needs, []);
+        const ticks = lines.flatMap((line) => ticking(MONDAY, line, true).save);
+        expect(total(lines)).toBeCloseTo(total(needs));
+        expect(groceryLines([...needs].reverse(), ticks).filter((line) => !line.checked)).toEqual(
+          []
+        );
+      }),
+      { seed: 6 }
+    );
+  });
+});
+
+describe('what a person does', () => {
+  it('shows what is still to buy when a checked amount grows', async () => {
+    const list = device(need('pasta', 400, 'g'));
+    await list.tick('pasta');
+    list.replan(need('pasta', 1000, 'g'));
+    expect(await list.shown()).toEqual(['pasta 600 g']);
+    await list.tick('pasta');
+    expect(await list.shown()).toEqual(['✓ pasta 1000 g']);
+    await list.tick('pasta', false);
+    expect(await list.shown()).toEqual(['pasta 1000 g']);
+  });
+
+  it('regenerates removed items, and keeps manual and checked ones', async () => {
+    const list = device(need('oil'), need('pasta', 400, 'g'), need('salt'));
+    await list.add('soap');
+    await list.tick('pasta');
+    await list.remove('salt');
+    expect(await list.shown()).toEqual(['oil', '✓ pasta 400 g', 'soap']);
+    list.replan(need('salt'));
+    await list.regenerate();
+    expect(await list.shown()).toEqual(['✓ pasta 400 g', 'salt', 'soap']);
+  });
+
+  it('merges a manual item with the plan, and removes it for good', async () => {
+    const list = device(need('lemon', 1));
+    await list.add('Lemon', '2');
+    expect(await list.shown()).toEqual(['lemon 3']);
+    await list.remove('lemon');
+    await list.regenerate();
+    expect(await list.shown()).toEqual(['lemon 1']);
+  });
+
+  it('never hides a new manual item behind an earlier tick or removal', async () => {
+    const list = device(need('egg', 6), need('lime', 4), need('milk'), need('salt'));
+    for (const name of ['egg', 'lime', 'milk']) await list.tick(name);
+    await list.remove('salt');
+    list.replan(need('egg', 2), need('milk'), need('salt'));
+    await list.add('egg', '3');
+    await list.add('lime', '1');
+    await list.add('milk');
+    await list.add('salt');
+    expect(await list.shown()).toEqual(['egg 3', 'lime 1', 'milk', 'salt']);
+  });
+
+  it.each(['1,5', '1 1/2', '1½'])('reads the amount %s, and the name as typed', async (amount) => {
+    const list = device();
+    await list.add('5 spice powder', amount, 'KG');
+    expect(await list.shown()).toEqual(['5 spice powder 1.5 kg']);
+  });
+
+  it('refuses a unit with no amount rather than drop it', () => {
+    const { error } = manualItemSchema.safeParse({ name: 'rice', quantity: '', unit: 'kg' });
+    expect(error?.issues[0]?.message).toBe('Enter an amount, or leave the unit empty.');
+  });
+
+  it('stores nothing to generate, and one record when two devices tick one line', async () => {
+    const [a, b] = [device(need('rice', 1, 'g')), device(need('Rice', 1, 'grams'))];
+    await a.regenerate();
+    expect(await a.records()).toEqual([]);
+    await a.tick('rice');
+    await b.tick('Rice');
+    const ids = [...(await a.records()), ...(await b.records())].map(({ id }) => id);
+    expect(ids).toEqual([ids[0], ids[0]]);
+  });
+
+  it('gives every name a valid id of its own', () => {
+    const tick = (name: string) =>
+      ticking(MONDAY, groceryLines([need(name)], [])[0]!, true).save[0]!;
+    const ids = ['寿司', '豆腐', 'a/b', 'a:b', '🍋'.repeat(200)].map((name) =>
+      groceryItemId(tick(name))
+    );
+    expect(new Set(ids.map((id) => checkId(groceryItems, id))).size).toBe(5);
+    expect(() => checkData(groceryItems, { ...tick('a'), weekStart: '2027-01-05' })).toThrow(
+      'Monday'
+    );
+  });
+});
