@@ -26,6 +26,7 @@ test.each([
   ['3 garlic cloves, crushed', 3, 'clove', 'garlic', 'crushed'],
   ['4 cloves', 4, null, 'cloves'],
   ['4 skinless, boneless thighs', 4, null, 'skinless, boneless thighs'],
+  ['2 red, green or yellow peppers', 2, null, 'red, green or yellow peppers'],
   ['half a lime', 0.5, null, 'lime'],
   ['pinch of saffron', null, 'pinch', 'saffron'],
   ['leaf gelatine', null, null, 'leaf gelatine'],

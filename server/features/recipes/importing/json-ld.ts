@@ -1,4 +1,4 @@
-import { cleanLine, cleanParagraphs } from '@meal-decider/core/common/text';
+import { cleanLine, cleanParagraphs, foldText } from '@meal-decider/core/common/text';
 import { decodeHTML } from 'entities';
 
 export type JsonNode = Record<string, unknown>;
@@ -17,7 +17,9 @@ export function valuesOf(property: unknown): unknown[] {
 }
 
 export function hasType(node: JsonNode, type: string): boolean {
-  return valuesOf(node['@type']).some((name) => String(name).split(/[/:]/).pop()?.trim() === type);
+  return textsOf(node['@type']).some(
+    (name) => foldText(name).split(/[/:]/).pop() === foldText(type)
+  );
 }
 
 /** Every node of a document, in the order written. */
