@@ -2,6 +2,7 @@ import type { Member } from '@meal-decider/core/groups/group';
 
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 /**
  * A group is small and always used whole, so it is one document: one read is a consistent view,
@@ -38,7 +39,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'groups',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('group_sessions')
         .addColumn('code', 'text', primaryKey)
