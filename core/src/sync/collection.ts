@@ -56,8 +56,8 @@ export function checkData<Data>(collection: Collection<Data>, data: unknown): Da
     throw invalid(`That is too long to keep: the limit is ${SYNC_LIMITS.recordBytes / 1000} kB.`);
   }
   const issue = parsed.error.issues[0];
-  // zod's own wording names no field.
-  const unworded = !issue || issue.message === 'Invalid input';
+  // Our own messages are sentences. zod's are not, and name no field.
+  const unworded = !issue || !issue.message.endsWith('.');
   throw invalid(unworded ? `Check “${issue?.path.join('.') || 'data'}”.` : issue.message);
 }
 

@@ -1,0 +1,257 @@
+import { budgets, expenses } from '@meal-decider/core/budget/collections';
+import { saveExpense } from '@meal-decider/core/budget/spending';
+import { Refusal } from '@meal-decider/core/common/refusal';
+import { localPhotoOf } from '@meal-decider/core/media/photo';
+import { ownRecipes } from '@meal-decider/core/recipes/collections';
+import { OwnerChanged } from '@meal-decider/core/sync/engine';
+import { clearAccountData } from '@meal-decider/core/sync/ownership';
+import { discardRefused, retryRefused } from '@meal-decider/core/sync/queue';
+import { wheels } from '@meal-decider/core/wheel/collections';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+
+import type { Account } from '../../testing/client';
+import { serverForFile } from '../../testing/fixtures';
+import { uploadPhoto } from '../media/testing/pictures';
+import { findRecord, renewEpoch } from './queries';
+import { change } from './testing/changes';
+import { newDevice } from './testing/device';
+import { ownRecipe } from './testing/records';
+
+const server = await serverForFile();
+const march = (limit: number) => ({ month: '2026-03', limit });
+const pause = () => new Promise((resolve) => setTimeout(resolve, 100));
+
+async function wheelNames(account: Account) {
+  const device = newDevice();
+  await device.sync(account);
+  return (await device.replica.list(wheels)).map(({ data }) => data.name).sort();
+}
+
+async function syncedDevice(account: Account) {
+  const device = newDevice();
+  await device.sync(account);
+  return device;
+}
+
+describe('signing in', () => {
+  it('joins signed-out records to the account’s, and offers back those that it already has', async () => {
+    const ana = await server.signUp();
+    const [shared, deleted, unseen] = [randomUUID(), randomUUID(), randomUUID()];
+    const phone = newDevice();
+    await phone.save(wheels, deleted, { name: 'Made before the account deleted its own' });
+    await phone.save(wheels, unseen, { name: 'Tried and removed' });
+    await phone.remove(wheels, unseen);
+    await ana.post('/sync', {
+      changes: [
+        change(wheels, { name: 'Account’s' }, shared),
+        change(wheels, { name: 'Unseen' }, unseen),
+        change(wheels, null, deleted),
+        change(budgets, march(300)),
+      ],
+    });
+    await phone.save(wheels, shared, { name: 'Phone’s' });
+    await phone.save(budgets, '2026-03', march(300));
+    await phone.sync(ana);
+
+    expect(await wheelNames(ana)).toEqual([
+      'Account’s',
+      'Made before the account deleted its own',
+      'Unseen',
+    ]);
+    expect(await phone.replica.get(wheels, shared)).toEqual({ name: 'Account’s' });
+    const refused = await phone.refused();
+    expect(refused).toMatchObject([{ id: shared, description: 'Phone’s' }]);
+
+    await retryRefused(phone.replica, refused);
+    await phone.sync(ana);
+    expect(await wheelNames(ana)).toContain('Phone’s');
+  });
+
+  it('sends nothing from a fresh install', async () => {
+    const ana = await server.signUp();
+    await ana.post('/sync', { changes: [change(budgets, march(300))] });
+    const pushes: unknown[] = [];
+    await newDevice().sync(ana, (real) => ({
+      push: (sent) => (pushes.push(sent), real.push(sent)),
+    }));
+    expect(pushes).toEqual([]);
+  });
+
+  it('hides an expired account’s queue from the next account, and sends it when its own returns', async () => {
+    const [ana, ben] = [await server.signUp(), await server.signUp()];
+    const phone = await syncedDevice(ana);
+    await phone.save(wheels, randomUUID(), { name: 'Ana’s' });
+
+    await phone.sync(ben);
+    expect(await phone.replica.list(wheels)).toEqual([]);
+    expect(await wheelNames(ben)).toEqual([]);
+    await clearAccountData(phone.replica);
+
+    await phone.sync(ana);
+    expect(await wheelNames(ana)).toEqual(['Ana’s']);
+    await clearAccountData(phone.replica);
+    expect(phone.disk.values.size).toBe(0);
+  });
+
+  it('keeps the queue when the token is dead', async () => {
+    const ana = await server.signUp();
+    const phone = await syncedDevice(ana);
+    await phone.save(wheels, randomUUID(), { name: 'Kept' });
+    const signedOutMeanwhile = phone.sync(ana, (real) => ({
+      push: (sent) => ana.post('/auth/logout').then(() => real.push(sent)),
+    }));
+    await expect(signedOutMeanwhile).rejects.toMatchObject({ status: 401 });
+    expect(await phone.queue()).toMatchObject({ waiting: 1, refused: 0, owner: ana.id });
+  });
+
+  it('writes nothing back when the device is cleared during a sync', async () => {
+    const ana = await server.signUp();
+    await ana.post('/sync', { changes: [change(budgets, march(300))] });
+    const phone = newDevice();
+    const interrupted = phone.sync(ana, (real) => ({
+      pull: (since) => clearAccountData(phone.replica).then(() => real.pull(since)),
+    }));
+    await expect(interrupted).rejects.toBeInstanceOf(OwnerChanged);
+    expect(phone.disk.values.size).toBe(0);
+  });
+});
+
+describe('sending', () => {
+  it('corrects and resends a time that the server turns back', async () => {
+    const ana = await server.signUp();
+    const phone = await syncedDevice(ana);
+    const codes: unknown[] = [];
+    phone.clock.skewMs = 3_600_000;
+    await phone.save(wheels, randomUUID(), { name: 'Fast' });
+    await phone.sync(ana, (real) => ({
+      // A wrong reading of the server's clock, as when the device's own jumps during a sync.
+      pull: async (since) => ({
+        ...(await real.pull(since)),
+        serverTime: new Date(Date.now() + 3_600_000).toISOString(),
+      }),
+      async push(sent) {
+        const answer = await real.push(sent);
+        codes.push(answer.results[0]!.code ?? answer.results[0]!.status);
+        return answer;
+      },
+    }));
+    expect(codes).toEqual(['future_time', 'applied']);
+    expect(Date.parse((await ana.get('/sync')).body.changes[0].updatedAt)).toBeLessThanOrEqual(
+      Date.now()
+    );
+  });
+
+  it('keeps an edit made while the one before it is on its way', async () => {
+    const ana = await server.signUp();
+    const [phone, id] = [await syncedDevice(ana), randomUUID()];
+    await phone.save(wheels, id, { name: 'First' });
+    const later = ['Second'];
+    await phone.sync(ana, (real) => ({
+      async push(sent) {
+        for (const name of later.splice(0)) await phone.save(wheels, id, { name });
+        return real.push(sent);
+      },
+    }));
+    expect(await wheelNames(ana)).toEqual(['Second']);
+  });
+
+  it('keeps a refused edit with the server’s message, and lets the others through', async () => {
+    const [ana, ben] = [await server.signUp(), await server.signUp()];
+    const phone = await syncedDevice(ana);
+    await phone.save(ownRecipes, randomUUID(), ownRecipe('Borrowed', [await uploadPhoto(ben)]));
+    await phone.save(wheels, randomUUID(), { name: 'Fine' });
+    await phone.sync(ana);
+
+    expect(await wheelNames(ana)).toEqual(['Fine']);
+    const refused = await phone.refused();
+    expect(refused).toMatchObject([{ message: expect.stringContaining('not among your uploads') }]);
+    await discardRefused(phone.replica, refused);
+    expect(await phone.queue()).toMatchObject({ waiting: 0, refused: 0 });
+  });
+
+  it('finds the one change for which a proxy refuses the whole request', async () => {
+    const ana = await server.signUp();
+    const phone = await syncedDevice(ana);
+    for (const name of ['A', 'B', 'Huge', 'C']) await phone.save(wheels, randomUUID(), { name });
+    await phone.sync(ana, (real) => ({
+      push: (sent) =>
+        JSON.stringify(sent).includes('Huge')
+          ? Promise.reject(new Refusal(413, 'too_large', 'Too large.'))
+          : real.push(sent),
+    }));
+    expect(await wheelNames(ana)).toEqual(['A', 'B', 'C']);
+    expect(await phone.refused()).toMatchObject([{ description: 'Huge', message: 'Too large.' }]);
+  });
+
+  it('uploads a photo that was picked offline, without holding up other edits', async () => {
+    const ana = await server.signUp();
+    const [phone, id] = [await syncedDevice(ana), randomUUID()];
+    await phone.save(ownRecipes, id, ownRecipe('Pie', [localPhotoOf('a'.repeat(32))]));
+    await phone.save(wheels, randomUUID(), { name: 'Fine' });
+    await expect(phone.sync(ana)).rejects.toThrow('no photos');
+    expect(await wheelNames(ana)).toEqual(['Fine']);
+
+    const uploaded = ownRecipe('Pie', [await uploadPhoto(ana)]);
+    await phone.sync(ana, () => ({ uploadPhotos: async () => uploaded }));
+    expect(await findRecord(server.db, ana.id, ownRecipes, id)).toMatchObject(uploaded);
+  });
+
+  it('never lets a heads-up overwrite a limit that was edited elsewhere', async () => {
+    const ana = await server.signUp();
+    await ana.post('/sync', { changes: [change(budgets, march(300))] });
+    const [phone, tablet] = [await syncedDevice(ana), await syncedDevice(ana)];
+    await tablet.save(budgets, '2026-03', march(500));
+    await tablet.sync(ana);
+    await pause();
+    const data = { amount: 250, category: 'coffee', date: '2026-03-05', note: '' } as const;
+    expect(await saveExpense(phone.replica, { id: randomUUID(), data })).not.toBeNull();
+    await phone.sync(ana);
+    expect(await phone.replica.get(budgets, '2026-03')).toEqual(march(500));
+  });
+});
+
+describe('recovering', () => {
+  it('sends a restored server what it lacks, deletions included', async () => {
+    const ana = await server.signUp();
+    const [phone, doomed] = [await syncedDevice(ana), randomUUID()];
+    await phone.save(wheels, randomUUID(), { name: 'Old' });
+    await phone.save(wheels, doomed, { name: 'Deleted later' });
+    await phone.sync(ana);
+    const backup = await server.db
+      .selectFrom('sync_records')
+      .selectAll()
+      .where('user_id', '=', ana.id)
+      .execute();
+    await phone.save(wheels, randomUUID(), { name: 'New' });
+    await phone.remove(wheels, doomed);
+    await phone.sync(ana);
+
+    await server.db.deleteFrom('sync_records').where('user_id', '=', ana.id).execute();
+    await server.db.insertInto('sync_records').values(backup).execute();
+    await server.db
+      .updateTable('sync_totals')
+      .set({ seq: 2 })
+      .where('user_id', '=', ana.id)
+      .execute();
+    await renewEpoch(server.db);
+
+    const sent: unknown[] = [];
+    await phone.sync(ana, (real) => ({
+      push: (changes) => (sent.push(...changes), real.push(changes)),
+    }));
+    expect(sent).toHaveLength(2);
+    expect(await wheelNames(ana)).toEqual(['New', 'Old']);
+  });
+
+  it('fetches again what was on an unreadable shelf', async () => {
+    const ana = await server.signUp();
+    const data = { amount: 5, category: 'coffee', date: '2026-03-05', note: '' } as const;
+    await ana.post('/sync', { changes: [change(expenses, data)] });
+    const phone = await syncedDevice(ana);
+    phone.disk.values.set('signOut/records/expenses/@2026-03', 'junk');
+    expect(await phone.replica.list(expenses)).toEqual([]);
+    await phone.sync(ana);
+    expect(await phone.replica.list(expenses)).toMatchObject([{ data }]);
+  });
+});
