@@ -23,7 +23,8 @@ export async function countHoldings(subject: Subject): Promise<DeletionPreview['
 }
 
 export function privacyNoticeOf(features: readonly Feature[]): PrivacyNotice {
-  const personal = personalDataOf(features);
+  // What a feature erases last is its main table, which a reader wants first.
+  const personal = inErasureOrder(features).toReversed();
   return {
     stored: personal.map(({ name, what, why, keptFor }) => ({ name, what, why, keptFor })),
     stays: [...new Set(personal.flatMap(({ stays }) => stays ?? []))],

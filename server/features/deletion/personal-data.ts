@@ -31,6 +31,6 @@ export const personalData: DataDeclaration[] = [
     what: 'Backups of the server’s data, if whoever runs it makes them',
     why: 'To recover from a failure',
     keptFor: `${BACKUP_DAYS} days`,
-    stays: `Backups made before today hold a copy until they are removed, after ${BACKUP_DAYS} days.`,
+    stays: `Earlier backups hold a copy until they are removed, after ${BACKUP_DAYS} days.`,
   },
 ];
