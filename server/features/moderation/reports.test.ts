@@ -3,12 +3,13 @@ import { describe, expect, it } from 'vitest';
 
 import { serverForTest } from '../../testing/fixtures';
 import { runCommand } from '../../testing/process';
+import { leave, runJobsNow } from '../deletion/testing/leaver';
 import { fetchPhoto, uploadPhoto } from '../media/testing/pictures';
 
 const PLACE = '/places/sample-corner-canteen';
 
 async function tipToReport() {
-  const server = await serverForTest();
+  const server = await serverForTest({ runJobs: false });
   const [author, ...readers] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
   const draft = { text: 'Buy my pills', rating: 1, photoUrl: await uploadPhoto(author) };
   const { body: tip } = await author.put(`${PLACE}/tip`, draft);
@@ -33,6 +34,15 @@ describe('reports', () => {
     expect((await author.put(`${PLACE}/tip`, { rating: 2 })).body.hidden).toBe(true);
     expect([await isShown(), await rating()]).toEqual([false, null]);
   });
+
+  it('keep a thing hidden when a reporter’s account is erased', async () => {
+    const { server, readers, report, isShown, admin } = await tipToReport();
+    await Promise.all(readers.map((reader) => report(reader)));
+    await leave(readers[0]);
+    await runJobsNow(server);
+    expect(await isShown()).toBe(false);
+    expect((await admin()).output).toContain('hidden, reports: 2');
+  }, 120_000);
 
   it('are refused from a stranger, from the author, and of nothing', async () => {
     const { server, author, readers, report } = await tipToReport();

@@ -2,6 +2,7 @@ import type { ReportKind } from '@meal-decider/core/moderation/report';
 
 import type { Migration } from '../../platform/database/migrate';
 import { required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 export interface ReportRow {
   reporter_id: string;
@@ -22,7 +23,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'reports',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('reports')
         .addColumn('reporter_id', 'text', (column) => column.notNull().references('users.id'))

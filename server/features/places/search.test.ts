@@ -3,9 +3,10 @@ import { passesFilters } from '@meal-decider/core/places/search';
 import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { serverForFile } from '../../testing/fixtures';
+import { searchPlaces } from './search';
 import { importBytes, namesFound } from './testing/extracts';
 import { eatery, node, pbfFile, way } from './testing/osm-pbf';
 
@@ -112,6 +113,35 @@ describe('GET /places', () => {
     ['lat=0&lng=0', 'The distance must be between 0.5 and 25 km.'],
   ])('refuses %s', async (query, message) => {
     expect(await server.get(`/places?${query}`)).toMatchObject({ status: 400, body: { message } });
+  });
+
+  it.each(['cuisine=pizza,thai', 'cuisine=pizza&cuisine=thai', 'openNow=true'])(
+    'keeps %s from the free tier',
+    async (filter) => {
+      for (const client of [fresh, await fresh.signUp()]) {
+        const answer = await client.get(`/places?lat=0&lng=0&radius=2&${filter}`);
+        expect(answer).toMatchObject({ status: 403, body: { code: 'premium_required' } });
+      }
+    }
+  );
+
+  it('finds any of several cuisines that are open now', async () => {
+    // Three on a Saturday morning in the sample district.
+    vi.setSystemTime('2027-01-09T02:00:00Z');
+    onTestFinished(() => void vi.useRealTimers());
+    const search = {
+      ...SAMPLE_AREA,
+      name: '',
+      radius: 25,
+      cuisine: ['pizza', 'burger'],
+      openNow: true,
+    };
+    const { places } = await searchPlaces(fresh.db, search);
+    expect(places.map(({ name }) => name).sort()).toEqual([
+      'Bun Voyager',
+      'Slice Signal',
+      'The Folded Corner',
+    ]);
   });
 
   it('logs no position', async () => {

@@ -4,6 +4,7 @@ import { sql, type Generated } from 'kysely';
 
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 import type { ReportableRow } from '../moderation/reportable';
 import { columnsOf, SAMPLE_SOURCE } from './rows';
 
@@ -62,7 +63,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'places-and-areas',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('places')
         .addColumn('id', 'text', primaryKey)
@@ -105,7 +106,7 @@ export const migrations: Migration[] = [
   },
   {
     name: 'tips',
-    async up({ schema }) {
+    async up({ schema }: Db): Promise<void> {
       await schema
         .createTable('tips')
         .addColumn('id', 'text', primaryKey)
@@ -128,7 +129,7 @@ export const migrations: Migration[] = [
   },
   {
     name: 'sample-district',
-    async up(db) {
+    async up(db: Db): Promise<void> {
       const rows = SAMPLE_PLACES.map((place) => ({
         ...columnsOf(place),
         time_zone: SAMPLE_TIME_ZONE,

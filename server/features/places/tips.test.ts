@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { serverForFile } from '../../testing/fixtures';
+import { leave, runJobsNow } from '../deletion/testing/leaver';
 import { fetchPhoto, uploadPhoto } from '../media/testing/pictures';
 
-const server = await serverForFile();
+const server = await serverForFile({ runJobs: false });
 const signUpMany = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
 const placeAt = async (path) => (await server.get(path)).body;
 
@@ -62,6 +63,20 @@ describe('tips', () => {
       false,
       true,
     ]);
+  });
+
+  it('go with their author’s account, and the rating follows', async () => {
+    const place = '/places/sample-the-potting-shed-cafe';
+    const [ana, ben] = await signUpMany(2);
+    const photoUrl = await uploadPhoto(ana);
+    await ana.put(`${place}/tip`, { rating: 2, price: 4, photoUrl });
+    await ben.put(`${place}/tip`, { rating: 8 });
+
+    await leave(ana);
+    expect((await placeAt(`${place}/tips`)).tips).toMatchObject([{ author: { id: ben.id } }]);
+    expect((await fetchPhoto(server, photoUrl)).status).toBe(404);
+    await runJobsNow(server);
+    expect(await placeAt(place)).toMatchObject({ rating: 8, price: null, photoUrls: [] });
   });
 
   it('are refused with a reason', async () => {
