@@ -14,9 +14,10 @@ export const receiptIdSchema = z
 export const receiptSchema = z.object({
   status: z.enum(['hidden', 'erased', 'wiped']),
   hiddenAt: instantSchema,
-  /** How much there is to erase; null until the job has counted. */
+  /** Null until their turn comes. */
   photos: z.nullable(z.int()),
-  records: z.nullable(z.int()),
+  /** How many have been erased so far. */
+  records: z.int(),
   photosErasedAt: z.nullable(instantSchema),
   erasedAt: z.nullable(instantSchema),
   eraseBy: instantSchema,

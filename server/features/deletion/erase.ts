@@ -4,34 +4,39 @@ import type { Job } from '../../platform/jobs/job';
 import type { PersonalData, Subject } from '../../platform/personal-data';
 import { PHOTOS_KEY } from '../media/personal-data';
 import { confirmErasure } from './confirm';
-import { countHoldings, inErasureOrder } from './declarations';
+import { inErasureOrder } from './declarations';
 import { addToLedger } from './ledger';
 import { findDeletion, updateDeletion } from './receipts';
 import { dropAddress } from './wipe';
 
-// A batch holds the write lock, and on SQLite the thread, so it is kept to about a millisecond.
+// A batch holds the write lock, and on SQLite the thread, for a few milliseconds. The rest after
+// it leaves most of the server to other people.
 const BATCH_ROWS = 100;
-const MAX_REST_MS = 20;
+const REST_MS = 15;
 
-async function countWhatGoes(subject: Subject, receiptId: string): Promise<void> {
-  const totals = { photos: 0, records: 0 };
-  for (const { key, count } of await countHoldings(subject)) {
-    totals[key === PHOTOS_KEY ? 'photos' : 'records'] += count;
-  }
-  await updateDeletion(subject.db, receiptId).set(totals).where('records', 'is', null).execute();
+function eraseBatch(data: PersonalData, subject: Subject, receiptId: string): Promise<number> {
+  if (data.outsideDatabase || data.usesFiles) return data.erase(subject, BATCH_ROWS);
+  return subject.platform.transact(async (db) => {
+    const erased = await data.erase({ ...subject, db }, BATCH_ROWS);
+    if (erased === 0) return 0;
+    await updateDeletion(db, receiptId)
+      .set((row) => ({ records: row('records', '+', erased) }))
+      .execute();
+    return erased;
+  });
 }
 
-async function eraseAll(data: PersonalData, subject: Subject): Promise<void> {
-  const { platform } = subject;
-  for (let erased = 1; erased > 0;) {
+async function eraseAll(data: PersonalData, subject: Subject, receiptId: string): Promise<void> {
+  const { db, platform } = subject;
+  const receipt = updateDeletion(db, receiptId).where('photos_erased_at', 'is', null);
+  const photos = await data.holdings.find(({ key }) => key === PHOTOS_KEY)?.count(subject);
+  if (photos !== undefined) await receipt.set({ photos }).where('photos', 'is', null).execute();
+
+  while ((await eraseBatch(data, subject, receiptId)) > 0) {
+    await sleep(REST_MS);
     platform.stopping.throwIfAborted();
-    const started = performance.now();
-    erased = await (data.outsideDatabase || data.usesFiles
-      ? data.erase(subject, BATCH_ROWS)
-      : platform.transact((db) => data.erase({ ...subject, db }, BATCH_ROWS)));
-    // Resting as long as it worked leaves other people at least half of the server.
-    await sleep(Math.min(performance.now() - started, MAX_REST_MS));
   }
+  if (photos !== undefined) await receipt.set({ photos_erased_at: Date.now() }).execute();
 }
 
 /** It keeps no position: after a crash it starts over, and finds less to do. */
@@ -44,13 +49,7 @@ export const eraseAccount: Job<string> = {
     const subject = { db, platform, userId: deletion.user_id };
 
     await addToLedger(platform.files, subject.userId);
-    if (deletion.records === null) await countWhatGoes(subject, receiptId);
-    for (const data of inErasureOrder(platform.features)) {
-      await eraseAll(data, subject);
-      if (deletion.photos_erased_at === null && data.holdings[0]?.key === PHOTOS_KEY) {
-        await updateDeletion(db, receiptId).set({ photos_erased_at: Date.now() }).execute();
-      }
-    }
+    for (const data of inErasureOrder(platform.features)) await eraseAll(data, subject, receiptId);
 
     await platform.transact(async (trx) => {
       await updateDeletion(trx, receiptId).set({ user_id: null, erased_at: Date.now() }).execute();

@@ -35,9 +35,11 @@ async function* asJsonList(entries: AsyncIterable<unknown>): AsyncIterable<strin
 async function fill(zip: ZipFile, subject: Subject, signal: AbortSignal): Promise<void> {
   /** Resolves when the entry has been read, which a slow download holds back. */
   function add(path: string, content: Buffer | string | AsyncIterable<string>): Promise<void> {
-    const stream = Readable.from(content, { objectMode: false, signal });
-    zip.addReadStream(stream, path, { compress: !Buffer.isBuffer(content) });
-    return finished(stream);
+    // The zip keeps each entry's stream to the end, so a photo's stream must not keep its bytes.
+    const isPhoto = Buffer.isBuffer(content);
+    const stream = isPhoto ? new PassThrough().end(content) : Readable.from(content);
+    zip.addReadStream(stream, path, { compress: !isPhoto });
+    return finished(stream, { signal });
   }
 
   const holdings = holdingsOf(subject.platform.features);

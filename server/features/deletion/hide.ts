@@ -30,6 +30,7 @@ async function hide(
         user_id: userId,
         email: confirmByMail ? email : null,
         hidden_at: Date.now(),
+        records: 0,
       })
       .onConflict((conflict) => conflict.column('receipt_id').doNothing())
       .returning('receipt_id')

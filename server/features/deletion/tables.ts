@@ -11,7 +11,7 @@ export interface DeletionRow {
   email: string | null;
   hidden_at: number;
   photos: number | null;
-  records: number | null;
+  records: number;
   photos_erased_at: number | null;
   erased_at: number | null;
   /** Set once nothing of the person is left in a live row, so that a wipe can finish the job. */
@@ -36,7 +36,7 @@ export const migrations: Migration[] = [
         .addColumn('email', 'text')
         .addColumn('hidden_at', 'bigint', required)
         .addColumn('photos', 'integer')
-        .addColumn('records', 'integer')
+        .addColumn('records', 'integer', required)
         .addColumn('photos_erased_at', 'bigint')
         .addColumn('erased_at', 'bigint')
         .addColumn('wipe_by', 'bigint')

@@ -9,7 +9,8 @@ const VACUUM = `
     const Database = createRequire(workerData.driver)(workerData.driver);
     const database = new Database(workerData.file, { fileMustExist: true, timeout: 500 });
     try {
-      database.pragma('synchronous = FULL');
+      // The checkpoint flushes both files, so the commit before it need not.
+      database.pragma('synchronous = NORMAL');
       database.exec('VACUUM');
       const [{ busy }] = database.pragma('wal_checkpoint(TRUNCATE)');
       if (busy) throw new Error('A reader kept the write-ahead log from being emptied');
