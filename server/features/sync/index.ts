@@ -13,7 +13,7 @@ import { syncData } from './personal-data';
 import { pageSince } from './pull';
 import { pushChanges } from './push';
 import { renewEpoch } from './queries';
-import { declaredRules } from './rules';
+import { photoRules } from './rules';
 import { migrations, RECORD_FORMAT } from './tables';
 
 function routes(api: Api, platform: Platform): void {
@@ -55,7 +55,7 @@ export const sync: Feature = {
   migrations,
   routes,
   data: syncData,
-  recordHooks: declaredRules,
+  recordHooks: photoRules,
   commands(program, { withPlatform }) {
     program
       .command('resync')
