@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 /** The format of what `sync_records.data` holds. A migration that changes it raises this. */
 export const RECORD_FORMAT = 1;
@@ -38,7 +39,7 @@ export const newEpoch = (): string => randomBytes(8).toString('hex');
 export const migrations: Migration[] = [
   {
     name: 'records',
-    async up(db) {
+    async up(db: Db): Promise<void> {
       await db.schema
         .createTable('sync_records')
         .addColumn('user_id', 'text', (column) => column.notNull().references('users.id'))
