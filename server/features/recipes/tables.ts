@@ -1,5 +1,6 @@
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
+import type { Db } from '../../platform/database/tables';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -15,7 +16,7 @@ declare module '../../platform/database/tables' {
 export const migrations: Migration[] = [
   {
     name: 'catalogue-and-sharing',
-    async up(db) {
+    async up(db: Db): Promise<void> {
       await db.schema
         .createTable('imported_recipes')
         .addColumn('id', 'text', primaryKey)
