@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+const RED = '#CA251B';
+const APP_ID = 'app.mealdecider';
+const mapKey = process.env.ANDROID_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Meal Decider',
+  slug: 'meal-decider',
+  scheme: 'mealdecider',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './generated/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // A cloud backup would bring back what a deletion erased.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './generated/mark.png', backgroundColor: RED },
+  },
+  web: { output: 'single', favicon: './generated/icon.png', themeColor: RED },
+  extra: { hasMapKey: Boolean(mapKey) },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { color: RED }],
+    [
+      'expo-splash-screen',
+      { image: './generated/mark.png', imageWidth: 240, backgroundColor: RED },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position finds places to eat near you. It is not stored.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera scans a group’s QR code, so that you can join it.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos for your posts, tips, recipes and profile.',
+        microphonePermission: false,
+      },
+    ],
+    './plugins/withStorageSize',
+  ],
+};
+
+export default config;

@@ -1,0 +1,12 @@
+module.exports = (api) => {
+  api.cache.using(() => process.env.NODE_ENV);
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    env: {
+      // Without this plugin, one import from Paper bundles all of it.
+      production: { plugins: ['react-native-paper/babel'] },
+      // Jest has no `import()` of its own.
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
+  };
+};

@@ -1,0 +1,48 @@
+/** The one source of the look: it feeds Tailwind, Paper and the drawn assets. See LOOK.md. */
+export const colors = {
+  red: '#CA251B',
+  /** Red for text on blush, where the main red is too faint. */
+  brick: '#B01E16',
+  navy: '#17213A',
+  blush: '#FDE7E5',
+  yellow: '#FACC15',
+  butter: '#FEF3C7',
+  grey: '#6B7280',
+  /** Grey for text on a tinted ground. */
+  slate: '#4B5563',
+  line: '#E2E8F0',
+  mist: '#F1F2F4',
+  white: '#FFFFFF',
+  green: '#0F766E',
+  scrim: 'rgba(23, 33, 58, 0.35)',
+} as const;
+
+export type Tone = keyof typeof colors;
+
+/** Grounds for initials; each keeps a contrast of 4.5 with white. */
+export const avatarColors = ['#CA251B', '#0F766E', '#7C3AED', '#B45309', '#1D4ED8', '#BE185D'];
+/** Grounds behind food pictures. */
+export const pastelColors = ['#FEF3C7', '#E0F2FE', '#DCFCE7', '#FDE7E5', '#EDE9FE', '#FFEDD5'];
+
+export const radii = { field: 12, card: 20, sheet: 24 } as const;
+export const cardShadow = '0 2px 10px rgba(23, 33, 58, 0.10)';
+
+export const fonts = {
+  regular: 'Roboto_400Regular',
+  medium: 'Roboto_500Medium',
+  bold: 'Roboto_700Bold',
+} as const;
+
+/** Size and line height, in points at the default text size. */
+export const typeScale = {
+  display: [28, 34],
+  title: [22, 28],
+  heading: [18, 24],
+  body: [16, 22],
+  small: [14, 20],
+  caption: [12, 16],
+} as const;
+
+export const MIN_TARGET = 44;
+/** On a wide window the app keeps to a centred column of this width. */
+export const COLUMN_WIDTH = 480;

@@ -1,0 +1,55 @@
+// Builds what is stale: `build.ts [--quick] [assets] [server] [web]`, all three by default.
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { drawBrand } from './build/brand';
+import { drawFoodPictures } from './build/pictures';
+import { bundleServer } from './build/server';
+import { buildIfStale, type BuildStep } from './build/stale';
+import { exportWeb, WEB } from './build/web';
+import { bundleZod } from './build/zod';
+import { DIST, GENERATED } from './paths';
+
+const { values, positionals } = parseArgs({
+  options: { quick: { type: 'boolean', default: false } },
+  allowPositionals: true,
+});
+
+const TOOLING = ['package-lock.json', 'scripts/build'];
+const APP_FILES = [
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'global.css',
+  'babel.config.js',
+  'metro.config.js',
+  'tailwind.config.js',
+  'public',
+  'src',
+];
+
+const steps: Record<string, BuildStep> = {
+  assets: {
+    inputs: [...TOOLING, 'core/src/z.ts', 'core/src/food/pictures.ts', 'app/src/theme/tokens.ts'],
+    output: GENERATED,
+    run: async () => {
+      await Promise.all([bundleZod(), drawFoodPictures(), drawBrand()]);
+    },
+  },
+  server: {
+    inputs: [...TOOLING, 'core/src', 'server'],
+    output: path.join(DIST, 'server'),
+    run: bundleServer,
+  },
+  web: {
+    inputs: [...TOOLING, 'core/src', ...APP_FILES.map((name) => `app/${name}`)],
+    output: WEB,
+    variant: values.quick ? 'quick' : 'release',
+    run: () => exportWeb(values.quick),
+  },
+};
+
+const wanted = positionals.includes('web') ? ['assets', ...positionals] : positionals;
+for (const [name, step] of Object.entries(steps)) {
+  if (wanted.length === 0 || wanted.includes(name)) await buildIfStale(name, step);
+}

@@ -1,0 +1,9 @@
+import path from 'node:path';
+
+export const ROOT = path.resolve(import.meta.dirname, '..');
+export const APP = path.join(ROOT, 'app');
+export const GENERATED = path.join(APP, 'generated');
+export const DIST = path.join(ROOT, 'dist');
+
+/** Expo's command line works from what is installed, and reports to nobody. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
