@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors, MIN_TARGET, type Tone } from '~/theme/tokens';
+
+import { Icon, type LucideIcon } from './Icon';
+import { Text } from './Text';
+
+interface Look {
+  ground?: Tone;
+  ink: Tone;
+  edge?: Tone;
+}
+
+const LOOKS = {
+  primary: { ground: 'red', ink: 'white' },
+  secondary: { ground: 'navy', ink: 'white' },
+  outline: { ground: 'white', ink: 'red', edge: 'red' },
+  /** For a red or navy ground. */
+  light: { ground: 'white', ink: 'navy' },
+  text: { ink: 'red' },
+} satisfies Record<string, Look>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LOOKS;
+  icon?: LucideIcon;
+  compact?: boolean;
+  disabled?: boolean;
+  /** Shows progress and ignores further taps. */
+  busy?: boolean;
+  /** What a screen reader says, where the label alone is not enough. */
+  spokenLabel?: string;
+  /** Places the button: margins, flex and alignment. */
+  className?: string;
+  testID?: string;
+}
+
+// Paper's own Button cuts its label to one line, which large text cannot afford.
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  compact,
+  disabled,
+  busy,
+  spokenLabel,
+  className,
+  testID,
+}: ButtonProps): ReactElement {
+  const isText = variant === 'text';
+  const look: Look = disabled
+    ? { ground: isText ? undefined : 'line', ink: 'slate' }
+    : LOOKS[variant];
+  const isSmall = compact || isText;
+  return (
+    <View className={className}>
+      <TouchableRipple
+        role="button"
+        aria-label={spokenLabel ?? label}
+        aria-busy={busy}
+        testID={testID}
+        borderless
+        disabled={disabled || busy}
+        onPress={() => onPress()}
+        rippleColor={`${colors[look.ink]}29`}
+        style={{
+          flexGrow: 1,
+          minHeight: isSmall ? MIN_TARGET : 50,
+          justifyContent: 'center',
+          borderRadius: 25,
+          backgroundColor: look.ground && colors[look.ground],
+          borderColor: look.edge && colors[look.edge],
+          borderWidth: look.edge ? 1 : 0,
+        }}>
+        <View
+          className={`flex-row items-center justify-center gap-2 py-2 ${isText ? 'px-2' : 'px-4'}`}>
+          {busy ? (
+            <ActivityIndicator aria-hidden color={colors[look.ink]} />
+          ) : (
+            icon && <Icon icon={icon} size={18} tone={look.ink} />
+          )}
+          <Text
+            variant={isSmall ? 'smallStrong' : 'strong'}
+            tone={look.ink}
+            className="shrink text-center">
+            {label}
+          </Text>
+        </View>
+      </TouchableRipple>
+    </View>
+  );
+}

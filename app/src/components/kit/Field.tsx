@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors } from '~/theme/tokens';
+
+import { Icon, type LucideIcon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers and shows it as the placeholder: for search boxes. */
+  labelInside?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  labelInside,
+  error,
+  hint,
+  icon,
+  trailing,
+  className = '',
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const [isFocused, setFocused] = useState(false);
+  const edge = error ? 'border-red' : isFocused ? 'border-navy' : 'border-grey';
+  return (
+    <View className={`gap-1 ${className}`}>
+      {!labelInside && (
+        <Text variant="smallLabel" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        className={`flex-row items-center gap-2 rounded-field border bg-white ps-3 ${edge}`}
+        style={isFocused && { boxShadow: `0 0 0 1px ${error ? colors.red : colors.navy}` }}>
+        {icon && <Icon icon={icon} tone="grey" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={labelInside ? label : undefined}
+          placeholderTextColor={colors.grey}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 py-3 pe-3 font-regular text-body text-navy web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {trailing}
+      </View>
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+/** The error beside a control, or its hint while there is none. */
+export function FieldNote({
+  error,
+  hint,
+}: Pick<FieldProps, 'error' | 'hint'>): ReactElement | null {
+  if (!error && !hint) return null;
+  return (
+    <Text variant="small" tone={error ? 'red' : 'grey'} role={error ? 'alert' : undefined}>
+      {error ?? hint}
+    </Text>
+  );
+}

@@ -1,0 +1,47 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+export interface LayerSurfaceProps {
+  label: string;
+  isShown: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// A portal, since iOS drops a native modal that opens while another is closing.
+export function LayerSurface({
+  label,
+  isShown,
+  onClose,
+  children,
+}: LayerSurfaceProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  useEffect(() => {
+    if (!isShown) return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [isShown, onClose]);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={[StyleSheet.absoluteFill, !isShown && { display: 'none' }]}>
+            {children}
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}

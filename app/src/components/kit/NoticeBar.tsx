@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTopLayer } from '~/hooks/kit/layers';
+import { dismissNotice, useNotice } from '~/hooks/kit/notices';
+import { cardShadow } from '~/theme/tokens';
+
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const ABOVE_TAB_BAR = 84;
+
+/** Shows the notice raised by `showNotice`, on whichever layer is on top. */
+export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | null {
+  const notice = useNotice();
+  const topLayer = useTopLayer();
+  const insets = useSafeAreaInsets();
+  if (!notice || topLayer !== layerId) return null;
+  const { message, action } = notice;
+  // Over a sheet it goes to the top, clear of the sheet's buttons and the keyboard.
+  const edge = layerId ? { top: insets.top + 8 } : { bottom: insets.bottom + ABOVE_TAB_BAR };
+  return (
+    <View pointerEvents="box-none" className="absolute end-0 start-0 items-center" style={edge}>
+      <View pointerEvents="box-none" className="w-full max-w-column px-4">
+        <View
+          role="status"
+          pointerEvents={action ? 'auto' : 'none'}
+          className="min-h-12 flex-row items-center rounded-field bg-navy ps-4"
+          style={{ boxShadow: cardShadow }}>
+          <Text variant="small" tone="white" className="flex-1 py-3 pe-4">
+            {message}
+          </Text>
+          {action && (
+            <Tappable
+              className="justify-center px-4"
+              onPress={() => {
+                dismissNotice();
+                action.onPress();
+              }}>
+              <Text variant="smallStrong" tone="yellow">
+                {action.label}
+              </Text>
+            </Tappable>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

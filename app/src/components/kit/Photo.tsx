@@ -1,0 +1,25 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import { colors } from '~/theme/tokens';
+import { serverUrl } from '~/utils/serverUrl';
+
+interface PhotoProps extends Pick<ImageProps, 'style'> {
+  /** A server path, or the address of a picture on this device. */
+  url: string;
+  /** Left out where the text beside the photo says the same. */
+  alt?: string;
+}
+
+export function Photo({ url, alt = '', style }: PhotoProps): ReactElement {
+  return (
+    <Image
+      source={{ uri: url.startsWith('/') ? serverUrl(url) : url }}
+      recyclingKey={url}
+      accessibilityLabel={alt}
+      accessible={alt !== ''}
+      contentFit="cover"
+      style={[{ backgroundColor: colors.mist }, style]}
+    />
+  );
+}

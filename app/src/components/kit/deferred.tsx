@@ -1,0 +1,37 @@
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { NoConnectionError } from '~/utils/failure';
+import { fetchAhead } from '~/utils/fetchAhead';
+
+import { LoadFailure } from './Failure';
+import { Skeleton } from './Skeleton';
+
+const WAITING = (
+  <View className="grow bg-white p-4">
+    <Skeleton />
+  </View>
+);
+
+/**
+ * A component whose code is left out of the first web bundle and fetched soon after. Unlike
+ * `React.lazy`, it shows at once when its code is already there, and can retry a failed fetch.
+ */
+export function deferred<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  waiting: ReactNode = WAITING
+): ComponentType<Props> {
+  let loaded: { Part: ComponentType<Props> } | undefined;
+  const fetchPart = async (): Promise<typeof loaded> => (loaded ??= { Part: await load() });
+  fetchAhead(fetchPart);
+
+  return function Deferred(props: Props): ReactElement {
+    const [state, setState] = useState<typeof loaded | 'failed'>(loaded);
+    useEffect(() => {
+      if (!state) fetchPart().then(setState, () => setState('failed'));
+    }, [state]);
+    if (state === 'failed')
+      return <LoadFailure error={new NoConnectionError()} onRetry={() => setState(undefined)} />;
+    return state ? <state.Part {...props} /> : <>{waiting}</>;
+  };
+}

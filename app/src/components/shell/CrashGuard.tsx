@@ -1,0 +1,30 @@
+import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LoadFailure } from '~/components/kit/Failure';
+
+interface CrashGuardProps {
+  children: ReactNode;
+}
+
+/** The error boundary: a fault in one screen leaves the others, and the person's data, alone. */
+export class CrashGuard extends Component<CrashGuardProps, { error: unknown }> {
+  override state = { error: null };
+
+  static getDerivedStateFromError(error: unknown): { error: unknown } {
+    return { error };
+  }
+
+  private readonly retry = (): void => {
+    this.setState({ error: null });
+  };
+
+  override render(): ReactNode {
+    if (!this.state.error) return this.props.children;
+    return (
+      <View className="grow justify-center bg-white">
+        <LoadFailure error={this.state.error} onRetry={this.retry} />
+      </View>
+    );
+  }
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+export interface FrameBodyProps {
+  children: ReactNode;
+  /** Stays under the content. */
+  footer?: ReactNode;
+  /** False where the content scrolls by itself; it then gets no padding either. */
+  scroll?: boolean;
+}
+
+export function FrameBody({ children, footer, scroll = true }: FrameBodyProps): ReactElement {
+  return (
+    <>
+      {scroll ? (
+        <ScrollView
+          className="flex-1"
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow gap-3 px-4 pb-6 pt-3">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
+    </>
+  );
+}

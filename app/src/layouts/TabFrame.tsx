@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '~/components/kit/Text';
+import { scaled } from '~/theme/sizes';
+import { colors, radii } from '~/theme/tokens';
+
+import { headerPattern } from '../../generated/pictures';
+import { FrameBody, type FrameBodyProps } from './FrameBody';
+
+interface TabFrameProps extends FrameBodyProps {
+  /** The screen's name, or a control that stands in its place. */
+  title: ReactNode;
+  /** At the end of the title's row. */
+  action?: ReactNode;
+  /** Under the title, still on red: a search box, for one. */
+  header?: ReactNode;
+}
+
+/** The frame of a tab: a patterned red header under a white body. */
+export function TabFrame({ title, action, header, ...body }: TabFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.white }}>
+      {isFocused && <StatusBar style="light" />}
+      <View
+        className="justify-center gap-2 bg-red px-4"
+        style={{
+          minHeight: scaled(104) + insets.top,
+          paddingTop: insets.top + 14,
+          paddingBottom: radii.sheet + 14,
+        }}>
+        <LinearGradient
+          colors={[colors.red, colors.red, colors.brick]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Image
+          source={headerPattern}
+          accessibilityLabel=""
+          accessible={false}
+          contentFit="cover"
+          contentPosition="top"
+          style={StyleSheet.absoluteFill}
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="min-w-28 flex-1">
+            {typeof title === 'string' ? (
+              <Text variant="title" tone="white" role="heading">
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </View>
+          {action}
+        </View>
+        {header}
+      </View>
+      <View
+        className="flex-1 overflow-hidden rounded-t-sheet bg-white"
+        style={{ marginTop: -radii.sheet }}>
+        <FrameBody {...body} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,35 @@
+import { accounts } from './accounts';
+import { billing } from './billing';
+import { budget } from './budget';
+import { deletion } from './deletion';
+import { groups } from './groups';
+import { kit } from './kit';
+import { moderation } from './moderation';
+import { photos } from './photos';
+import { places } from './places';
+import { planner } from './planner';
+import { recipes } from './recipes';
+import { settings } from './settings';
+import { shell } from './shell';
+import { social } from './social';
+import { sync } from './sync';
+import { wheel } from './wheel';
+
+export const en = {
+  accounts,
+  billing,
+  budget,
+  deletion,
+  groups,
+  kit,
+  moderation,
+  photos,
+  places,
+  planner,
+  recipes,
+  settings,
+  shell,
+  social,
+  sync,
+  wheel,
+};

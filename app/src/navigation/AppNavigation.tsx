@@ -1,0 +1,94 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hideAsync as hideSplash } from 'expo-splash-screen';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CrashGuard } from '~/components/shell/CrashGuard';
+import { TabBar } from '~/components/shell/TabBar';
+import { useTopLayer } from '~/hooks/kit/layers';
+import { colors } from '~/theme/tokens';
+import { serverUrl } from '~/utils/serverUrl';
+
+import { navigationRef } from './navigationRef';
+import type { StackParams } from './params';
+import { stackScreens, tabScreens } from './screens';
+
+type AnyScreens = Record<string, { component: unknown; link: unknown }>;
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const linksOf = (screens: AnyScreens): Record<string, unknown> =>
+  Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link]));
+
+const componentsOf = (screens: AnyScreens): [string, ComponentType][] =>
+  Object.entries(screens).map(([name, { component }]) => [name, component as ComponentType]);
+
+const linking = {
+  prefixes: ['mealdecider://', serverUrl('')],
+  config: {
+    // A link opens its screen above the tabs, so Back always leads into the app.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: linksOf(tabScreens) }, ...linksOf(stackScreens) },
+  },
+} as LinkingOptions<StackParams>;
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.red, background: colors.white },
+};
+
+const guarded = ({ children }: { children: ReactNode }): ReactElement => (
+  <CrashGuard>{children}</CrashGuard>
+);
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={guarded}
+      tabBar={(props) => <TabBar {...props} />}>
+      {componentsOf(tabScreens).map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Keeps a screen reader inside the open sheet or dialog. */
+function BehindLayers({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useTopLayer() !== undefined;
+  return (
+    <View
+      collapsable={false}
+      className="flex-1"
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      accessibilityElementsHidden={isCovered}>
+      {children}
+    </View>
+  );
+}
+
+export function AppNavigation(): ReactElement {
+  const { t } = useTranslation('shell');
+  return (
+    <BehindLayers>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={linking}
+        documentTitle={{ formatter: () => t('appName') }}
+        onReady={() => void hideSplash()}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {componentsOf(stackScreens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </BehindLayers>
+  );
+}
