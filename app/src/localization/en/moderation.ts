@@ -1,1 +1,9 @@
-export const moderation = {} as const;
+export const moderation = {
+  post: { action: 'Report post', question: 'Report this post?' },
+  tip: { action: 'Report tip', question: 'Report this tip?' },
+  explanation:
+    'Report spam, abuse or anything else that should not be here. Its author is not told who reported it.',
+  needsAccount: 'Sign in first, so that each person’s report counts once.',
+  report: 'Report',
+  thanks: 'Reported. Thank you.',
+} as const;

@@ -1,0 +1,69 @@
+import { drawSample } from '@meal-decider/core/common/random';
+import { placeChoice, type Choice } from '@meal-decider/core/food/choice';
+import type { Point } from '@meal-decider/core/places/geometry';
+import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
+import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/search';
+import { t } from 'i18next';
+
+import { showNotice } from '~/hooks/kit/notices';
+import { ask, inform } from '~/hooks/kit/questions';
+import { openTab } from '~/navigation/openTab';
+import { isSampleOffered, searchPlaces } from '~/services/places/search';
+import { locate, useWhereabouts } from '~/store/whereabouts';
+import { describeFailure } from '~/utils/failure';
+import { fillSecurely } from '~/utils/secureRandom';
+
+const CANDIDATES = 30;
+
+/** The device's position, or else the area typed in Nearby. It explains before the system asks. */
+async function startingPoint(): Promise<Point | null> {
+  let found = await locate(false);
+  const { area } = useWhereabouts.getState();
+  if (typeof found !== 'string') return found;
+  if (area) return area;
+
+  if (found === 'unasked') {
+    const isWilling = await ask({
+      title: t('places:permission.title'),
+      message: t('places:permission.message'),
+      yes: t('places:useLocation'),
+      no: t('places:notNow'),
+    });
+    if (!isWilling) return null;
+    found = await locate(true);
+    if (typeof found !== 'string') return found;
+  }
+  const why = found === 'denied' ? 'denied' : 'unavailable';
+  const question = { title: t(`places:${why}.title`), message: t(`places:${why}.message`) };
+  if (await ask({ ...question, yes: t('places:openNearby') })) openTab('Nearby');
+  return null;
+}
+
+/** Places within a walk in a fresh order each time, then those further out, nearest first. */
+async function choicesAround({ lat, lng }: Point): Promise<Choice[]> {
+  const { places } = await searchPlaces({ lat, lng, radius: MAX_RADIUS_KM, limit: CANDIDATES });
+  const walkable = places.filter(({ distanceKm }) => distanceKm <= DEFAULT_RADIUS_KM);
+  const further = places.slice(walkable.length);
+  return [...drawSample(walkable, walkable.length, fillSecurely), ...further].map(placeChoice);
+}
+
+export async function findNearMe(): Promise<Choice[] | null> {
+  const start = await startingPoint();
+  if (!start) return null;
+  try {
+    const choices = await choicesAround(start);
+    if (choices.length > 0) return choices;
+
+    const title = t('places:uncovered.title');
+    if (await isSampleOffered()) {
+      const message = t('places:uncovered.withSample');
+      if (await ask({ title, message, yes: t('places:trySample') }))
+        return await choicesAround(SAMPLE_AREA);
+    } else {
+      await inform(title, t('places:uncovered.message'));
+    }
+  } catch (error) {
+    showNotice(describeFailure(error));
+  }
+  return null;
+}

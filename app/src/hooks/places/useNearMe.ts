@@ -1,0 +1,16 @@
+import type { Choice } from '@meal-decider/core/food/choice';
+
+import { showNotice } from '~/hooks/kit/notices';
+import { describeFailure, NoConnectionError } from '~/utils/failure';
+
+async function findNearMe(): Promise<Choice[] | null> {
+  const loaded = await import('./nearMe').catch(() =>
+    showNotice(describeFailure(new NoConnectionError()))
+  );
+  return loaded ? loaded.findNearMe() : null;
+}
+
+/** Finds places near the person. It resolves to null once it has told them why there are none. */
+export function useNearMe(): () => Promise<Choice[] | null> {
+  return findNearMe;
+}

@@ -1,0 +1,22 @@
+import { placeSchema } from '@meal-decider/core/places/place';
+import * as z from '@meal-decider/core/z';
+
+import { defineStore } from '~/services/storage';
+
+const schema = z.object({ places: z.array(placeSchema), savedAt: z.number() });
+
+export type LastResults = z.infer<typeof schema>;
+
+export const lastResults = defineStore({
+  name: 'lastNearbyResults',
+  holds: 'The places that Nearby last found, to show offline. Your position is not kept.',
+  keptUntil: 'signOut',
+  schema,
+});
+
+export const sampleRetired = defineStore({
+  name: 'sampleRetired',
+  holds: 'Whether the server has real places, so that the sample district is no longer offered.',
+  keptUntil: 'wipe',
+  schema: z.boolean(),
+});

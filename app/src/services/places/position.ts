@@ -1,0 +1,37 @@
+import type { Point } from '@meal-decider/core/places/geometry';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  PermissionStatus,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+/** Why there is no position: never asked for, refused, or the device could not tell. */
+export type NoPosition = 'unasked' | 'denied' | 'unavailable';
+
+const PATIENCE_MS = 15_000;
+// `maximumAge` is the browser's. Without it, Expo accepts a remembered position of any age there.
+const OPTIONS = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
+
+/** The device's position. The system asks for permission only if `mayAsk` is set. */
+export async function readPosition(mayAsk: boolean): Promise<Point | NoPosition> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const { status } = await (mayAsk
+      ? requestForegroundPermissionsAsync()
+      : getForegroundPermissionsAsync());
+    if (status === PermissionStatus.UNDETERMINED) return 'unasked';
+    if (status === PermissionStatus.DENIED) return 'denied';
+    // Android would otherwise offer to switch location on at every visit.
+    const fix = await Promise.race([
+      getCurrentPositionAsync({ ...OPTIONS, mayShowUserSettingsDialog: mayAsk }),
+      new Promise<undefined>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS))),
+    ]);
+    return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
+  } catch {
+    return 'unavailable';
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,55 @@
+import type { Point } from '@meal-decider/core/places/geometry';
+import type { Place } from '@meal-decider/core/places/place';
+import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
+import {
+  nearestFirst,
+  passesFilters,
+  type PlaceResults,
+  type PlaceSearch,
+} from '@meal-decider/core/places/search';
+
+import { fetchPlaces } from '~/api/places';
+import { isNoConnection } from '~/utils/failure';
+import { fetchAhead } from '~/utils/fetchAhead';
+
+import { sampleRetired } from './lastResults';
+
+const loadSample = () => import('@meal-decider/core/places/sample/district');
+fetchAhead(loadSample);
+
+export function isSampleArea({ lat, lng }: Point): boolean {
+  return lat === SAMPLE_AREA.lat && lng === SAMPLE_AREA.lng;
+}
+
+/** Asks the server. The sample district is part of the app, so it is found offline too. */
+export async function searchPlaces(
+  search: PlaceSearch,
+  signal?: AbortSignal
+): Promise<PlaceResults> {
+  try {
+    const results = await fetchPlaces(search, signal);
+    // A storage failure is announced by the storage itself, and the results are still good.
+    void sampleRetired.update(() => (results.sampleArea ? null : true)).catch(() => undefined);
+    return results;
+  } catch (error) {
+    const isLocal = isNoConnection(error) && isSampleArea(search) && !search.openNow;
+    if (!isLocal || (await sampleRetired.get())) throw error;
+    const matching = (await loadSample()).SAMPLE_PLACES.filter((place: Place) =>
+      passesFilters(place, search)
+    );
+    const places = nearestFirst(matching, search, search.radius);
+    return {
+      places: places.slice(0, search.limit),
+      more: false,
+      covered: true,
+      sampleArea: SAMPLE_AREA,
+    };
+  }
+}
+
+/** Whether to offer the sample district: until the server is known to have real places. */
+export async function isSampleOffered(): Promise<boolean> {
+  const { lat, lng } = SAMPLE_AREA;
+  const results = await searchPlaces({ lat, lng, radius: 1, limit: 1 }).catch(() => null);
+  return Boolean(results?.sampleArea);
+}

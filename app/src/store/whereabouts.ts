@@ -1,0 +1,51 @@
+import { haversineKm, type Point } from '@meal-decider/core/places/geometry';
+import type { Area } from '@meal-decider/core/places/search';
+import { create } from 'zustand';
+
+import { readPosition, type NoPosition } from '~/services/places/position';
+import { onStorageEvent } from '~/services/storage';
+
+interface Whereabouts {
+  device: Point | null;
+  /** Null before the first look, and while there is a position. */
+  whyNoDevice: NoPosition | null;
+  isLocating: boolean;
+  /** An area that the person chose in place of their position. */
+  area: Area | null;
+}
+
+// A position that wobbles by less than this would only repeat the same search.
+const MIN_MOVE_KM = 0.025;
+
+/** Where searches start from. It lives in memory only, since positions are never stored. */
+export const useWhereabouts = create<Whereabouts>(() => ({
+  device: null,
+  whyNoDevice: null,
+  isLocating: false,
+  area: null,
+}));
+
+onStorageEvent(({ type }) => type === 'cleared' && chooseArea(null));
+
+export function chooseArea(area: Area | null): void {
+  useWhereabouts.setState({ area });
+}
+
+/** Looks where the device is. The system asks for permission only if `mayAsk` is set. */
+export async function locate(mayAsk: boolean): Promise<Point | NoPosition> {
+  useWhereabouts.setState({ isLocating: true });
+  const found = await readPosition(mayAsk);
+  useWhereabouts.setState(({ device }) => {
+    if (typeof found === 'string') {
+      // Indoors a fix can fail, and the last one is still the best there is.
+      return {
+        isLocating: false,
+        whyNoDevice: found,
+        device: found === 'unavailable' ? device : null,
+      };
+    }
+    const hasMoved = !device || haversineKm(device, found) >= MIN_MOVE_KM;
+    return { isLocating: false, whyNoDevice: null, device: hasMoved ? found : device };
+  });
+  return found;
+}
