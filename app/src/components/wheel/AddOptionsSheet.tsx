@@ -1,0 +1,83 @@
+import type { Choice } from '@meal-decider/core/food/choice';
+import type { ListedOption } from '@meal-decider/core/wheel/options';
+import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import { MAX_SLICES } from '@meal-decider/core/wheel/spin';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { IconButton } from '~/components/kit/IconButton';
+import { ListRow } from '~/components/kit/ListRow';
+import { Text } from '~/components/kit/Text';
+import { showNotice } from '~/hooks/kit/notices';
+import { addOptions, attempt, deleteOption } from '~/hooks/wheel/optionEdits';
+import { describeAdding } from '~/hooks/wheel/useAddToWheel';
+import { useOptionEntry } from '~/hooks/wheel/useOptionEntry';
+import { wheelName } from '~/hooks/wheel/useShelf';
+
+import { ChoicePicker } from './ChoicePicker';
+import { ChoicePicture } from './ChoicePicture';
+import { DraftSheet } from './DraftSheet';
+import { OptionEntry } from './OptionEntry';
+
+interface AddOptionsSheetProps {
+  wheel: ShelvedWheel;
+  options: ListedOption[];
+  onClose: () => void;
+}
+
+export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProps): ReactElement {
+  const { t } = useTranslation(['wheel', 'kit']);
+  const entry = useOptionEntry(wheel);
+  const hasDraft = entry.draft.trim() !== '';
+
+  async function addPicked(choice: Choice): Promise<void> {
+    showNotice(describeAdding(await addOptions(wheel.id, [choice]), wheelName(wheel)));
+  }
+
+  // Whoever types a last option and taps Done means to add it.
+  async function finish(): Promise<void> {
+    if (!hasDraft || (await entry.submit(entry.draft))) onClose();
+  }
+
+  return (
+    <DraftSheet
+      tall
+      scroll={false}
+      title={t('addOptions')}
+      hasDraft={hasDraft}
+      onClose={onClose}
+      footer={
+        <View className="flex-row items-center gap-4">
+          <Text variant="smallLabel" tone="grey" role="status">
+            {t('onTheWheel', { count: options.length, max: MAX_SLICES })}
+          </Text>
+          <Button className="flex-1" label={t('kit:done')} onPress={finish} />
+        </View>
+      }>
+      <ChoicePicker
+        held={options.map(({ choice }) => choice)}
+        onPick={(choice) => attempt(addPicked(choice))}
+        entry={<OptionEntry {...entry} />}>
+        <View>
+          {[...options].reverse().map((option) => (
+            <ListRow
+              key={option.id}
+              title={option.choice.label}
+              leading={<ChoicePicture choice={option.choice} />}
+              trailing={
+                <IconButton
+                  icon={Trash}
+                  label={t('deleteNamed', { label: option.choice.label })}
+                  onPress={() => attempt(deleteOption(option))}
+                />
+              }
+            />
+          ))}
+        </View>
+      </ChoicePicker>
+    </DraftSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { cuisineChoice, type Choice } from '@meal-decider/core/food/choice';
+import { CUISINES } from '@meal-decider/core/food/cuisines';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '~/components/kit/Icon';
+import { Tappable } from '~/components/kit/Tappable';
+import { Text } from '~/components/kit/Text';
+
+import { ChoicePicture } from './ChoicePicture';
+
+const CHOICES = CUISINES.map(cuisineChoice);
+
+interface CuisinePickerProps {
+  held?: readonly Choice[];
+  onPick: (choice: Choice) => void;
+}
+
+export function CuisinePicker({ held = [], onPick }: CuisinePickerProps): ReactElement {
+  const { t } = useTranslation('wheel');
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {CHOICES.map((choice) => {
+        const { label, refId } = choice;
+        const isHeld = held.some((other) => other.kind === 'cuisine' && other.refId === refId);
+        return (
+          <Tappable
+            key={refId}
+            aria-label={isHeld ? t('heldNamed', { label }) : label}
+            onPress={() => onPick(choice)}
+            className={`rounded-field min-w-[45%] grow flex-row items-center gap-2 border px-2.5 py-2 ${isHeld ? 'border-brick bg-blush' : 'border-line'}`}>
+            <View className="h-8 w-8 items-center justify-center">
+              {isHeld ? <Icon icon={Check} tone="brick" /> : <ChoicePicture choice={choice} />}
+            </View>
+            <Text variant="smallLabel" className="shrink">
+              {label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

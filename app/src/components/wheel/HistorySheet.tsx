@@ -1,0 +1,95 @@
+import { noonOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
+import type { Choice } from '@meal-decider/core/food/choice';
+import History from 'lucide-react-native/icons/history';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { SectionTitle } from '~/components/kit/Card';
+import { EmptyState } from '~/components/kit/EmptyState';
+import { ListRow } from '~/components/kit/ListRow';
+import { Sheet } from '~/components/kit/Sheet';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { ask } from '~/hooks/kit/questions';
+import { attempt } from '~/hooks/wheel/optionEdits';
+import { clearHistory, useSpinHistory } from '~/hooks/wheel/useSpinHistory';
+import { useToday } from '~/hooks/wheel/useToday';
+
+import { ChoicePicture } from './ChoicePicture';
+import { ResultSheet } from './ResultSheet';
+
+const localFormats = () => ({
+  time: new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }),
+  date: new Intl.DateTimeFormat(undefined, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  }),
+});
+
+export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('wheel');
+  const [{ time, date }] = useState(localFormats);
+  const today = useToday();
+  const { days, loading, showEarlier } = useSpinHistory();
+  const [reopened, setReopened] = useState<{ choice: Choice; day: Day }>();
+
+  function nameDay(day: Day): string {
+    if (day === today) return t('today');
+    return day === shiftDay(today, -1) ? t('yesterday') : date.format(noonOf(day));
+  }
+
+  async function clear(): Promise<void> {
+    if (
+      await ask({
+        title: t('clearHistoryTitle'),
+        message: t('clearHistoryMessage'),
+        yes: t('clear'),
+      })
+    )
+      await clearHistory();
+  }
+
+  return (
+    <>
+      <Sheet
+        title={t('history')}
+        onClose={onClose}
+        footer={
+          days.length > 0 && (
+            <Button variant="outline" label={t('clearHistory')} onPress={() => attempt(clear())} />
+          )
+        }>
+        {loading && <Skeleton rows={2} />}
+        {!loading && days.length === 0 && (
+          <EmptyState icon={History} title={t('noHistory')} message={t('noHistoryAdvice')} />
+        )}
+        {days.map(({ day, results }) => (
+          <View key={day}>
+            <SectionTitle title={nameDay(day)} />
+            {results.map(({ id, data: { choice, spunAt } }, index) => (
+              <ListRow
+                key={id}
+                title={choice.label}
+                value={time.format(new Date(spunAt))}
+                leading={<ChoicePicture choice={choice} />}
+                last={index === results.length - 1}
+                onPress={() => setReopened({ choice, day })}
+              />
+            ))}
+          </View>
+        ))}
+        {showEarlier && <Button variant="text" label={t('showEarlier')} onPress={showEarlier} />}
+      </Sheet>
+      {reopened && (
+        <ResultSheet
+          choice={reopened.choice}
+          caption={nameDay(reopened.day)}
+          onClose={() => setReopened(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import Sortable from 'react-native-sortables';
+
+import { attempt, moveOption } from '~/hooks/wheel/optionEdits';
+
+import type { OptionListProps } from './OptionList';
+import { OptionRow } from './OptionRow';
+
+export function SortableOptions({
+  options,
+  isLocked,
+  onEdit,
+  scroller,
+}: OptionListProps): ReactElement {
+  return (
+    <Sortable.Grid
+      data={options}
+      columns={1}
+      customHandle
+      sortEnabled={!isLocked}
+      scrollableRef={scroller}
+      overDrag="vertical"
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      inactiveItemOpacity={1}
+      enableActiveItemSnap={false}
+      itemEntering={null}
+      itemExiting={null}
+      itemsLayoutTransitionMode="reorder"
+      renderItem={({ item }) => (
+        <OptionRow option={item} isLocked={isLocked} onEdit={onEdit} Handle={Sortable.Handle} />
+      )}
+      onDragEnd={({ key, toIndex }) => {
+        const dragged = options.find(({ id }) => id === key);
+        if (dragged) attempt(moveOption(dragged, toIndex));
+      }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { wheelNameSchema } from '@meal-decider/core/wheel/collections';
+import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { wheelName } from '~/hooks/wheel/useShelf';
+import { createWheel, renameWheel } from '~/hooks/wheel/wheelEdits';
+
+import { DraftSheet } from './DraftSheet';
+import { LineForm } from './LineForm';
+
+/** Renames the wheel, or names a new one if there is none. */
+export function WheelNameSheet({
+  wheel,
+  onClose,
+}: {
+  wheel?: ShelvedWheel;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['wheel', 'kit']);
+  const current = wheel ? wheelName(wheel) : '';
+  const [draft, setDraft] = useState(current);
+
+  async function save(name: string): Promise<void> {
+    if (name !== current) await (wheel ? renameWheel(wheel, name) : createWheel(name));
+    onClose();
+  }
+
+  return (
+    <DraftSheet
+      title={t(wheel ? 'renameWheel' : 'newWheel')}
+      hasDraft={draft !== current}
+      onClose={onClose}>
+      <LineForm
+        autoFocus
+        label={t('wheelName')}
+        placeholder={t('wheelNameExample')}
+        schema={wheelNameSchema}
+        value={draft}
+        onChange={setDraft}
+        action={t(wheel ? 'kit:save' : 'create')}
+        onSubmit={save}
+      />
+    </DraftSheet>
+  );
+}

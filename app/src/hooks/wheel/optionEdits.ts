@@ -1,0 +1,123 @@
+import { dayOf, shiftDay } from '@meal-decider/core/common/calendar';
+import type { Choice } from '@meal-decider/core/food/choice';
+import { wheelOptions } from '@meal-decider/core/wheel/collections';
+import {
+  choiceOf,
+  listOptions,
+  planAdd,
+  type AddPlan,
+  type ListedOption,
+} from '@meal-decider/core/wheel/options';
+import { planMove, positionAtEnd } from '@meal-decider/core/wheel/order';
+import { t } from 'i18next';
+
+import { showNotice } from '~/hooks/kit/notices';
+import {
+  deleteRecord,
+  deleting,
+  editRecords,
+  patchRecord,
+  saveRecord,
+  saving,
+  updating,
+} from '~/hooks/records/edits';
+import { replica } from '~/services/records/replica';
+import { describeFailure } from '~/utils/failure';
+
+import { openWheel } from './useShelf';
+
+let lastEdit: Promise<unknown> = Promise.resolve();
+
+/** Runs an edit on a wheel's options as they are stored, after those asked for before it. */
+function withOptions<T>(
+  wheelId: string,
+  edit: (options: ListedOption[]) => Promise<T>
+): Promise<T> {
+  const done = lastEdit.then(async () =>
+    edit(listOptions(await replica.list(wheelOptions, [wheelId]), dayOf(new Date())))
+  );
+  lastEdit = done.catch(() => undefined);
+  return done;
+}
+
+/** For an edit that has no form to show its failure in. */
+export function attempt(edit: Promise<unknown>): void {
+  edit.catch((error: unknown) => showNotice(describeFailure(error)));
+}
+
+export function offerUndo(message: string, undo: () => Promise<unknown>): void {
+  showNotice(message, { label: t('kit:undo'), onPress: () => attempt(undo()) });
+}
+
+const choicesOf = (options: ListedOption[]): Choice[] => options.map(({ choice }) => choice);
+
+export function addOptions(wheelId: string, choices: readonly Choice[]): Promise<AddPlan> {
+  return withOptions(wheelId, async (options) => {
+    const plan = planAdd(choicesOf(options), choices);
+    const now = Date.now();
+    await editRecords(
+      plan.added.map((choice, nth) =>
+        saving(wheelOptions, {
+          ...choiceOf(choice),
+          wheelId,
+          position: positionAtEnd(options, nth, now),
+        })
+      )
+    );
+    return plan;
+  });
+}
+
+/** Replaces a starter's earlier suggestions, reusing their records, and keeps the person's own. */
+export function suggestOptions(wheelId: string, choices: readonly Choice[]): Promise<void> {
+  return withOptions(wheelId, (options) => {
+    const own = options.filter(({ stored }) => !stored.suggested);
+    const earlier = options.filter(({ stored }) => stored.suggested);
+    const { added } = planAdd(choicesOf(own), choices);
+    const now = Date.now();
+    return editRecords([
+      ...added.map((choice, nth) => {
+        const position = positionAtEnd(own, nth, now);
+        return saving(
+          wheelOptions,
+          { ...choiceOf(choice), wheelId, position, suggested: true },
+          earlier[nth]?.id
+        );
+      }),
+      ...earlier.slice(added.length).map(({ id }) => deleting(wheelOptions, id)),
+    ]);
+  });
+}
+
+export function moveOption({ id, stored }: ListedOption, toIndex: number): Promise<void> {
+  return withOptions(stored.wheelId, (options) =>
+    editRecords(
+      planMove(options, id, toIndex).map((moved) =>
+        updating(wheelOptions, moved.id, (current) =>
+          current ? { ...current, position: moved.position } : undefined
+        )
+      )
+    )
+  );
+}
+
+/** A reworded suggestion is the person's own from then on. */
+export function relabelOption({ id }: ListedOption, label: string): Promise<void> {
+  return patchRecord(wheelOptions, id, { label, suggested: undefined });
+}
+
+export function bringBack({ id }: ListedOption): Promise<void> {
+  return patchRecord(wheelOptions, id, { asideUntil: undefined });
+}
+
+export async function setAside(option: ListedOption): Promise<void> {
+  await patchRecord(wheelOptions, option.id, { asideUntil: shiftDay(dayOf(new Date()), 1) });
+  offerUndo(t('wheel:setAside', { label: option.choice.label }), () => bringBack(option));
+}
+
+export async function deleteOption({ id, stored }: ListedOption): Promise<void> {
+  // A wheel that is open only by default would give way to another once it is empty.
+  await openWheel(stored.wheelId);
+  await deleteRecord(wheelOptions, id);
+  offerUndo(t('wheel:deleted', { name: stored.label }), () => saveRecord(wheelOptions, stored, id));
+}

@@ -1,0 +1,51 @@
+import { shorten } from '@meal-decider/core/common/text';
+import { MAX_WHEEL_NAME_LENGTH, wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
+import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import { t } from 'i18next';
+
+import { showNotice } from '~/hooks/kit/notices';
+import { deleting, editRecords, newRecordId, saveRecord, saving } from '~/hooks/records/edits';
+import { replica } from '~/services/records/replica';
+
+import { offerUndo } from './optionEdits';
+import { closeWheel, openWheel, wheelName } from './useShelf';
+
+export async function createWheel(name: string): Promise<void> {
+  await openWheel(await saveRecord(wheels, { name }));
+}
+
+export async function renameWheel({ id }: ShelvedWheel, name: string): Promise<void> {
+  await saveRecord(wheels, { name }, id);
+}
+
+export async function duplicateWheel(wheel: ShelvedWheel): Promise<void> {
+  const room = MAX_WHEEL_NAME_LENGTH - t('wheel:copyName', { name: '' }).length;
+  const name = t('wheel:copyName', { name: shorten(wheelName(wheel), room) });
+  const wheelId = newRecordId();
+  const options = await replica.list(wheelOptions, [wheel.id]);
+  await editRecords([
+    saving(wheels, { name }, wheelId),
+    ...options.map(({ data: { suggested, ...option } }) =>
+      saving(wheelOptions, { ...option, wheelId })
+    ),
+  ]);
+  await openWheel(wheelId);
+  showNotice(t('wheel:duplicated', { name }));
+}
+
+export async function deleteWheel(wheel: ShelvedWheel): Promise<void> {
+  const { id, name } = wheel;
+  const options = await replica.list(wheelOptions, [id]);
+  await editRecords([
+    deleting(wheels, id),
+    ...options.map((option) => deleting(wheelOptions, option.id)),
+  ]);
+  await closeWheel();
+  offerUndo(t('wheel:deleted', { name: wheelName(wheel) }), async () => {
+    await editRecords([
+      ...(name ? [saving(wheels, { name }, id)] : []),
+      ...options.map((option) => saving(wheelOptions, option.data, option.id)),
+    ]);
+    await openWheel(id);
+  });
+}
