@@ -1,0 +1,28 @@
+import { isLocalPhoto } from '@meal-decider/core/media/photo';
+import { useEffect, useState } from 'react';
+
+import { localPhotos } from '~/services/photos/localPhotos';
+import { photoFiles } from '~/services/photos/photoFiles';
+import { onStorageEvent } from '~/services/storage';
+import { serverUrl } from '~/utils/serverUrl';
+
+async function findLocal(url: string): Promise<string | undefined> {
+  const photo = await localPhotos.get(url).catch(() => null);
+  if (!photo) return undefined;
+  return 'kept' in photo ? photoFiles.uriOf(photo.kept) : serverUrl(photo.uploadedAs);
+}
+
+/** What an image loads for a photo's address, whether it is on the server or only here. */
+export function usePhotoUri(url: string): string | undefined {
+  const [found, setFound] = useState<{ url: string; uri?: string }>();
+  useEffect(() => {
+    if (!isLocalPhoto(url)) return;
+    const look = (): void => void findLocal(url).then((uri) => setFound({ url, uri }));
+    look();
+    return onStorageEvent((event) => {
+      if (event.type === 'value' && event.key === localPhotos.storageKey(url)) look();
+    });
+  }, [url]);
+  if (isLocalPhoto(url)) return found?.url === url ? found.uri : undefined;
+  return url.startsWith('/') ? serverUrl(url) : url;
+}

@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+export interface PhotoFiles {
+  /** Takes over a temporary JPEG, and gives the text under which it is found again. */
+  keep(temporaryUri: string, id: string): Promise<string>;
+  uriOf(kept: string): string;
+  asFormPart(kept: string): Promise<Blob>;
+  remove(kept: string): void;
+  /** The picker's copy of an original, which still holds its location. */
+  dropOriginal(uri: string): void;
+  /** Every picked photo, and every picture in the image cache. */
+  removeAll(): Promise<void>;
+}
+
+const pickedFolder = (): Directory => new Directory(Paths.document, 'photos');
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
+
+function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+// Only a file's name is kept, because iOS moves the app's folders with each update.
+export const photoFiles: PhotoFiles = {
+  async keep(temporaryUri, id) {
+    pickedFolder().create({ idempotent: true });
+    await new File(temporaryUri).move(new File(pickedFolder(), `${id}.jpg`));
+    return `${id}.jpg`;
+  },
+  uriOf: (kept) => new File(pickedFolder(), kept).uri,
+  // React Native's FormData streams a file that is described like this.
+  asFormPart: async (kept) =>
+    ({ uri: photoFiles.uriOf(kept), name: kept, type: 'image/jpeg' }) as unknown as Blob,
+  remove: (kept) => removeIfThere(new File(pickedFolder(), kept)),
+  dropOriginal(uri) {
+    if (uri.startsWith(Paths.cache.uri)) removeIfThere(new File(uri));
+  },
+  async removeAll() {
+    removeIfThere(pickedFolder());
+    for (const name of LIBRARY_CACHES) removeIfThere(new Directory(Paths.cache, name));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
