@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
+import { signInByProof, type OnAccepted } from '~/hooks/account/signIn';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { isRefusal } from '~/utils/failure';
+
+import { FormBody } from './FormBody';
+import { StepHeading } from './StepHeading';
+
+interface MailedLinkProps {
+  token: string;
+  onAccepted: OnAccepted;
+  onAskAgain(): void;
+}
+
+/** The link is used by a tap and not on opening, since mail scanners open links too. */
+export function MailedLink({ token, onAccepted, onAskAgain }: MailedLinkProps): ReactElement {
+  const { t } = useTranslation('accounts');
+  const user = useCurrentUser();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => signInByProof({ token }, onAccepted),
+  });
+  return (
+    <FormBody
+      form={{ submit: mutate, isSending: isPending, failure: error }}
+      action={t('continue')}
+      after={
+        !user &&
+        isRefusal(error) && <Button variant="text" label={t('resend')} onPress={onAskAgain} />
+      }>
+      <StepHeading title={t('link.title')} message={t('link.message')} />
+      {user && <Callout message={t('link.switching', { email: user.email })} />}
+    </FormBody>
+  );
+}

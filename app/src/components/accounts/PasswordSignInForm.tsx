@@ -1,0 +1,38 @@
+import { loginSchema } from '@meal-decider/core/accounts/requests';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/kit/Button';
+import { signInByPassword } from '~/hooks/account/signIn';
+import { useAccountForm } from '~/hooks/account/useAccountForm';
+
+import { EmailField, PasswordField } from './fields';
+import { FormBody } from './FormBody';
+
+export function PasswordSignInForm({ onForgot }: { onForgot(email: string): void }): ReactElement {
+  const { t } = useTranslation(['accounts', 'kit']);
+  const form = useAccountForm({
+    schema: loginSchema,
+    defaults: { email: '', password: '' },
+    send: signInByPassword,
+    fieldOf: { wrong_password: 'password' },
+  });
+  const { control, getValues, setFocus, submit } = form;
+  return (
+    <FormBody
+      form={form}
+      action={t('kit:signIn')}
+      after={
+        <Button variant="text" label={t('forgot')} onPress={() => onForgot(getValues('email'))} />
+      }>
+      <EmailField
+        control={control}
+        name="email"
+        autoFocus
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField control={control} name="password" onSubmitEditing={submit} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,55 @@
+import type { PasswordChange, ProfileChange } from '@meal-decider/core/accounts/requests';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { fetchAccount, patchAccount, putPassword } from '~/api/account';
+import { discardPhoto, uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { updateSessionUser } from '~/store/session';
+
+export async function saveProfile(change: ProfileChange): Promise<void> {
+  await updateSessionUser(await patchAccount(change));
+}
+
+export async function savePassword(change: PasswordChange): Promise<void> {
+  await updateSessionUser(await putPassword(change));
+}
+
+/** Picks up what another device changed. Offline, the stored account stands. */
+export function useFreshAccount(): void {
+  useEffect(() => {
+    const left = new AbortController();
+    fetchAccount(left.signal)
+      .then(updateSessionUser)
+      .catch(() => undefined);
+    return () => left.abort();
+  }, []);
+}
+
+interface ProfilePicture {
+  choose(): Promise<void>;
+  remove(): void;
+  isBusy: boolean;
+  failure: unknown;
+}
+
+export function useProfilePicture(): ProfilePicture {
+  const picker = usePhotoPicker();
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(picked: string | null) {
+      try {
+        await saveProfile({ avatarUrl: picked && (await uploadPhoto(picked)) });
+      } finally {
+        if (picked) await discardPhoto(picked);
+      }
+    },
+  });
+  return {
+    async choose() {
+      const picked = await picker.pick();
+      if (picked) mutate(picked);
+    },
+    remove: () => mutate(null),
+    isBusy: picker.isPicking || isPending,
+    failure: error,
+  };
+}

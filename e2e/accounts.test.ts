@@ -1,0 +1,185 @@
+import sharp from 'sharp';
+
+import { outboxOf, startSmtp } from '../server/testing/mail';
+import { PASSWORD } from './support/browser';
+import { accessFaults, expect, signIn, test } from './support/test';
+
+const NEW_PASSWORD = 'a whole new password';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const field = (page, name) => page.getByLabel(name, { exact: true });
+
+async function fill(page, values) {
+  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+}
+
+async function lastLetter(server, email) {
+  await expect.poll(() => outboxOf(server.dataDir, email)).not.toEqual([]);
+  return (await outboxOf(server.dataDir, email)).at(-1);
+}
+
+test('a newcomer signs up in one form, lands where they were, and edits their profile', async ({
+  page,
+  signUp,
+}) => {
+  const other = await signUp('Taken');
+  await page.goto('/account');
+  await press(page, 'Sign in');
+  await expect(page.getByText('Decide dinner together')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+  await press(page, 'Create an account');
+  await fill(page, { 'Your name': 'Zoë Ray', Email: other.email, Password: 'short' });
+  await press(page, 'Create account');
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+  await fill(page, { Password: PASSWORD });
+  await press(page, 'Create account');
+  await expect(page.getByText('That email address has an account')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+  await fill(page, { Email: ' Zoe@Example.com ' });
+  await press(page, 'Create account');
+
+  await expect(field(page, 'Handle')).toHaveValue('zoeray');
+  await fill(page, { Handle: 'TAKEN' });
+  await press(page, 'Save');
+  await expect(page.getByText('Someone has that handle')).toBeVisible();
+  await fill(page, { Handle: '@Zoe_R' });
+  await press(page, 'Save');
+  await expect(field(page, 'Handle')).toHaveValue('Zoe_R');
+
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Add a picture');
+  const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('button', { name: 'Remove picture' })).toBeVisible();
+
+  await page.reload();
+  await expect(field(page, 'Handle')).toHaveValue('Zoe_R');
+  await expect(page.locator('img[src*="/api/media/"]').last()).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+});
+
+test('a changed password sends another device to sign-in, and then back', async ({
+  page,
+  signUp,
+  newDevice,
+}) => {
+  const account = await signUp();
+  const laptop = await newDevice(account);
+  await laptop.goto('/account');
+  await expect(field(laptop, 'Handle')).toBeVisible();
+
+  await signIn(page, account);
+  await page.goto('/account');
+  await press(page, 'Change password');
+  await fill(page, { 'Current password': 'not this one', 'New password': NEW_PASSWORD });
+  await press(page, 'Save password');
+  await expect(page.getByText('That password is not right.')).toBeVisible();
+  await fill(page, { 'Current password': PASSWORD });
+  await press(page, 'Save password');
+  await expect(page.getByText('Password saved')).toBeVisible();
+
+  await laptop.reload();
+  await press(laptop, 'Sign in with a password');
+  await fill(laptop, { Email: account.email, Password: NEW_PASSWORD });
+  await press(laptop, 'Sign in');
+  await expect(field(laptop, 'Handle')).toHaveValue('sam');
+});
+
+test('a forgotten password is reset by a link from the outbox', async ({
+  page,
+  server,
+  signUp,
+  newDevice,
+}) => {
+  const { email } = await signUp();
+  await page.goto('/sign-in?step=password');
+  await fill(page, { Email: email });
+  await press(page, 'Forgot your password?');
+  await press(page, 'Send link and code');
+  await expect(page.getByText('in the server’s outbox folder')).toBeVisible();
+
+  const { link } = await lastLetter(server, email);
+  const other = await newDevice();
+  await other.goto(link);
+  await page.goto(link);
+  await press(page, 'Continue');
+  await fill(page, { 'New password': NEW_PASSWORD });
+  await press(page, 'Save password');
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+
+  await press(other, 'Continue');
+  await expect(other.getByText('expired or been used')).toBeVisible();
+  await signIn(other, { email, password: NEW_PASSWORD });
+});
+
+test('a code alone makes an account, which then asks for a name', async ({ page, server }) => {
+  await page.goto('/account');
+  await press(page, 'Sign in');
+  await press(page, 'Email me a link');
+  await fill(page, { Email: 'noor@example.com' });
+  await press(page, 'Send link and code');
+  const { code } = await lastLetter(server, 'noor@example.com');
+  await fill(page, { Code: code.replace(/.../, '$& ') });
+  await press(page, 'Continue');
+  await expect(page.getByText('What should we call you?')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Noor');
+  await press(page, 'Continue');
+
+  await expect(field(page, 'Handle')).toHaveValue('noor');
+  await press(page, 'Set a password');
+  await fill(page, { 'New password': NEW_PASSWORD });
+  await press(page, 'Save password');
+  await expect(page.getByRole('button', { name: 'Change password' })).toBeVisible();
+});
+
+test('someone signed in who forgot their password changes it with a code', async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const account = await signUp();
+  await signIn(page, account);
+  await page.goto('/account');
+  await press(page, 'Change password');
+  await fill(page, { 'New password': NEW_PASSWORD });
+  await press(page, 'Forgot your password?');
+  await fill(page, { Code: (await lastLetter(server, account.email)).code });
+  await press(page, 'Save password');
+  await expect(page.getByText('Password saved')).toBeVisible();
+  await account.call('POST', '/auth/login', { email: account.email, password: NEW_PASSWORD });
+});
+
+const withMail = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  smtp: async ({}, use) => {
+    const smtp = await startSmtp();
+    await use(smtp);
+    await smtp.stop();
+  },
+  serverSettings: ({ smtp }, use) => use({ SMTP_URL: smtp.url }),
+});
+
+withMail(
+  'with SMTP, signing up waits for the mail, whose link may open in another tab',
+  async ({ page, context, smtp }) => {
+    await page.goto('/account');
+    await press(page, 'Sign in');
+    await press(page, 'Create an account');
+    await fill(page, { 'Your name': 'Maija', Email: 'maija@example.com', Password: PASSWORD });
+    await press(page, 'Create account');
+    await expect(page.getByText('Check your email')).toBeVisible();
+
+    const [{ code, link }] = smtp.lettersTo('maija@example.com');
+    await fill(page, { Code: code === '000000' ? '111111' : '000000' });
+    await press(page, 'Continue');
+    await expect(page.getByText('That code is not right')).toBeVisible();
+    expect(await accessFaults(page)).toEqual([]);
+
+    const tab = await context.newPage();
+    await tab.goto(link);
+    await press(tab, 'Continue');
+    await expect(field(page, 'Handle')).toHaveValue('maija');
+  }
+);
