@@ -1,0 +1,62 @@
+import { MAX_LOOKUP_IDS } from '@meal-decider/core/recipes/api';
+import { recipeSchema, type Recipe } from '@meal-decider/core/recipes/recipe';
+import * as z from '@meal-decider/core/z';
+import type { FetchQueryOptions } from '@tanstack/react-query';
+
+import { fetchPublicRecipes } from '~/api/recipes';
+import { defineStore } from '~/services/storage';
+import { NoConnectionError } from '~/utils/failure';
+import { fetchAhead } from '~/utils/fetchAhead';
+
+import type { seedShelf } from './seedShelf';
+
+const FRESH_MS = 10_000;
+
+export type SeedShelf = typeof seedShelf;
+
+const loadSeed = (): Promise<SeedShelf> =>
+  import('./seedShelf').then(
+    (loaded) => loaded.seedShelf,
+    () => Promise.reject(new NoConnectionError())
+  );
+fetchAhead(loadSeed);
+
+export const seedQuery = {
+  queryKey: ['recipes', 'seed'],
+  queryFn: loadSeed,
+  staleTime: Infinity,
+  gcTime: Infinity,
+  structuralSharing: false,
+};
+
+/** By recipe id. A null recipe is known to be gone. */
+export const recipeCopies = defineStore({
+  name: 'recipes',
+  holds: 'Copies of the recipes that you saved or planned, so that they open offline.',
+  keptUntil: 'signOut',
+  schema: z.object({ recipe: z.nullable(recipeSchema) }),
+});
+
+let gathering: { ids: string[]; answer: Promise<Recipe[]> } | undefined;
+
+/** Recipes that are asked for together share one call. Null means gone. */
+async function fetchPublicRecipe(id: string): Promise<Recipe | null> {
+  if (!gathering || gathering.ids.length === MAX_LOOKUP_IDS) {
+    const ids: string[] = [];
+    const answer = new Promise((resolve) => setTimeout(resolve)).then(() => {
+      if (gathering?.ids === ids) gathering = undefined;
+      return fetchPublicRecipes(ids);
+    });
+    gathering = { ids, answer };
+  }
+  gathering.ids.push(id);
+  return (await gathering.answer).find((recipe) => recipe.id === id) ?? null;
+}
+
+export function publicRecipeQuery(id: string): FetchQueryOptions<Recipe | null> {
+  return {
+    queryKey: ['recipes', 'public', id],
+    queryFn: () => fetchPublicRecipe(id),
+    staleTime: FRESH_MS,
+  };
+}
