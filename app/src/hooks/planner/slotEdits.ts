@@ -1,0 +1,35 @@
+import { planSlots } from '@meal-decider/core/planner/collections';
+import { slotId, type PlanSlot } from '@meal-decider/core/planner/plan';
+import { t } from 'i18next';
+
+import { ask } from '~/hooks/kit/questions';
+import { deleting, updating } from '~/hooks/records/edits';
+import { replica } from '~/services/records/replica';
+import { describeSlot } from '~/utils/plannerWords';
+
+import { attempt, attemptWithUndo } from './attempt';
+
+/** Asks first if the slot is taken, and resolves to whether it was filled. */
+export async function fillSlot(slot: PlanSlot): Promise<boolean> {
+  const id = slotId(slot);
+  const taken = await replica.get(planSlots, id);
+  const mayFill =
+    !taken ||
+    (await ask({
+      title: t('planner:replaceTitle', { label: taken.label }),
+      message: t('planner:replaceMessage', { slot: describeSlot(slot) }),
+      yes: t('planner:replace'),
+    }));
+  return mayFill && attempt([updating(planSlots, id, () => slot)]);
+}
+
+export function changeServings(slot: PlanSlot, servings: number): Promise<boolean> {
+  return attempt([
+    updating(planSlots, slotId(slot), (held) => (held ? { ...held, servings } : undefined)),
+  ]);
+}
+
+export function emptySlot(slot: PlanSlot): Promise<boolean> {
+  const message = t('planner:removed', { label: slot.label });
+  return attemptWithUndo([deleting(planSlots, slotId(slot))], message);
+}
