@@ -1,15 +1,33 @@
-import { StillToCome } from '~/screens/StillToCome';
+import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
+
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenEntry, ScreenTable } from '../screenTable';
 
 export interface PlacesParams {
-  PlaceDetail: { id: string };
+  /** The snapshot lets the screen open offline. It stays out of the web address. */
+  PlaceDetail: { id: string; snapshot?: PlaceSnapshot };
   FoodMap: undefined;
 }
 
-export const nearbyTab: ScreenEntry<'Nearby'> = { component: StillToCome, link: 'nearby' };
+// React Navigation leaves out a parameter that is written as "undefined".
+const noSnapshot = {
+  parse: { snapshot: () => undefined },
+  stringify: { snapshot: () => 'undefined' },
+};
+
+export const nearbyTab: ScreenEntry<'Nearby'> = {
+  component: deferred(async () => (await import('~/screens/places/NearbyScreen')).NearbyScreen),
+  link: 'nearby',
+};
 
 export const placesScreens: ScreenTable<PlacesParams> = {
-  PlaceDetail: { component: StillToCome, link: 'places/:id' },
-  FoodMap: { component: StillToCome, link: 'favourites' },
+  PlaceDetail: {
+    component: deferred(async () => (await import('~/screens/places/PlaceScreen')).PlaceScreen),
+    link: { path: 'places/:id', ...noSnapshot },
+  },
+  FoodMap: {
+    component: deferred(async () => (await import('~/screens/places/FoodMapScreen')).FoodMapScreen),
+    link: 'favourites',
+  },
 };

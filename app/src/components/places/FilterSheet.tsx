@@ -1,0 +1,129 @@
+import { tierAllows } from '@meal-decider/core/billing/tier';
+import { cuisineName, CUISINES } from '@meal-decider/core/food/cuisines';
+import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM, type PlaceFilters } from '@meal-decider/core/places/search';
+import { useNavigation } from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { SectionTitle } from '~/components/kit/Card';
+import { Chip, ChipRow } from '~/components/kit/Chip';
+import { Sheet } from '~/components/kit/Sheet';
+import { Tick } from '~/components/kit/Tick';
+import { useTier } from '~/hooks/billing/useTier';
+import { useDistanceWords } from '~/hooks/places/useDistanceWords';
+import { NO_FILTERS } from '~/hooks/places/useNearby';
+
+import { StepSlider } from './StepSlider';
+
+const RADII_KM = [MIN_RADIUS_KM, 1, 2, 3, 5, 8, 10, 15, 20, MAX_RADIUS_KM];
+const RATINGS = [0, 5, 6, 7, 7.5, 8, 8.5, 9, 9.5];
+
+function toggled<Value>(list: readonly Value[], value: Value): Value[] {
+  return list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
+}
+
+interface FilterSheetProps {
+  filters: PlaceFilters;
+  onApply: (filters: PlaceFilters) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): ReactElement {
+  const { t } = useTranslation('places');
+  const navigation = useNavigation();
+  const distanceWords = useDistanceWords();
+  const tier = useTier();
+  const [draft, setDraft] = useState(filters);
+  const { cuisine = [], price = [], minRating = 0, openNow = false } = draft;
+  const change = (part: Partial<PlaceFilters>): void => setDraft((last) => ({ ...last, ...part }));
+  const openPaywall = (): void => navigation.navigate('Paywall');
+  const hasSeveralCuisines = tierAllows(tier, { to: 'filter', cuisines: 2 });
+  const hasOpenNow = tierAllows(tier, { to: 'filter', openNow: true });
+
+  function toggleCuisine(key: string): void {
+    const next = toggled(cuisine, key);
+    change({ cuisine: hasSeveralCuisines ? next : next.slice(-1) });
+  }
+
+  function apply(chosen: PlaceFilters): void {
+    onApply(chosen);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            variant="outline"
+            className="flex-1"
+            label={t('filters.clear')}
+            onPress={() => apply(NO_FILTERS)}
+          />
+          <Button className="flex-[2]" label={t('filters.apply')} onPress={() => apply(draft)} />
+        </View>
+      }>
+      <StepSlider
+        title={t('filters.distance')}
+        steps={RADII_KM}
+        value={draft.radius}
+        describe={distanceWords}
+        onChange={(radius) => change({ radius })}
+      />
+      <StepSlider
+        title={t('filters.rating')}
+        steps={RATINGS}
+        value={minRating}
+        describe={(rating) => (rating === 0 ? t('filters.anyRating') : t('outOfTen', { rating }))}
+        onChange={(rating) => change({ minRating: rating })}
+      />
+      <View>
+        <SectionTitle title={t('filters.price')} />
+        <ChipRow>
+          {PRICE_LEVELS.map((level) => (
+            <Chip
+              key={level}
+              label={priceSigns(level)}
+              selected={price.includes(level)}
+              onPress={() => change({ price: toggled(price, level) })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <Tick
+        label={t('filters.openNow')}
+        detail={hasOpenNow ? undefined : t('filters.premium')}
+        checked={openNow}
+        onChange={(checked) => (hasOpenNow ? change({ openNow: checked }) : openPaywall())}
+      />
+      <View>
+        <SectionTitle title={t('filters.cuisine')} />
+        <ChipRow>
+          {[...new Set([...CUISINES, ...(filters.cuisine ?? [])])].map((key) => (
+            <Chip
+              key={key}
+              label={cuisineName(key)}
+              selected={cuisine.includes(key)}
+              onPress={() => toggleCuisine(key)}
+            />
+          ))}
+        </ChipRow>
+        {!hasSeveralCuisines && (
+          <Button
+            variant="text"
+            className="self-start"
+            icon={Crown}
+            label={t('filters.severalCuisines')}
+            onPress={openPaywall}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Point } from '@meal-decider/core/places/geometry';
+import type { Place } from '@meal-decider/core/places/place';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tick } from '~/components/kit/Tick';
+import { useOpenPlace } from '~/hooks/places/useOpenPlace';
+import type { Selection } from '~/hooks/places/useSelection';
+
+import { FavouriteButton } from './FavouriteButton';
+import { PlaceMap } from './map/PlaceMap';
+import { MapCredit } from './MapCredit';
+import { PlaceRow, PlaceSummary } from './PlaceRow';
+
+interface NearbyResultsProps {
+  places: Place[];
+  origin: Point | null;
+  asMap: boolean;
+  selection: Selection;
+  /** What is said about the results, above them. */
+  notes: ReactNode;
+}
+
+export function NearbyResults({
+  places,
+  origin,
+  asMap,
+  selection,
+  notes,
+}: NearbyResultsProps): ReactElement {
+  const openPlace = useOpenPlace();
+  const { ids, toggle } = selection;
+
+  if (asMap) {
+    return (
+      <View className="flex-1 px-4">
+        {notes}
+        <View className="rounded-card flex-1 overflow-hidden">
+          <PlaceMap
+            places={places}
+            origin={origin}
+            selectedIds={ids}
+            onPressPlace={ids ? toggle : openPlace}
+          />
+        </View>
+        <MapCredit />
+      </View>
+    );
+  }
+  return (
+    <FlashList
+      data={places}
+      extraData={[ids, origin]}
+      keyExtractor={({ id }) => id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16 }}
+      ListHeaderComponent={<>{notes}</>}
+      ListFooterComponent={MapCredit}
+      renderItem={({ item: place }) =>
+        ids ? (
+          <Tick
+            label={place.name}
+            checked={ids.has(place.id)}
+            onChange={() => toggle(place)}
+            className="border-line border-b">
+            <View className="py-1">
+              <PlaceSummary place={place} from={origin} />
+            </View>
+          </Tick>
+        ) : (
+          <PlaceRow
+            place={place}
+            from={origin}
+            onPress={() => openPlace(place)}
+            trailing={<FavouriteButton place={place} />}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { cuisineName } from '@meal-decider/core/food/cuisines';
+import type { PlaceFilters } from '@meal-decider/core/places/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '~/components/kit/Text';
+import { useDistanceWords } from '~/hooks/places/useDistanceWords';
+
+/** Says which places a filter leaves out for want of knowing. */
+export function LeftOutNote({
+  filters: { price, minRating, openNow },
+}: {
+  filters: PlaceFilters;
+}): ReactElement | null {
+  const { t } = useTranslation('places');
+  const unknown = [
+    price?.length && t('unknown.price'),
+    minRating && t('unknown.rating'),
+    openNow && t('unknown.hours'),
+  ].filter(Boolean);
+  if (unknown.length === 0) return null;
+  return (
+    <Text variant="small" tone="grey">
+      {t('leftOut', { unknown: unknown.join(t('unknown.or')) })}
+    </Text>
+  );
+}
+
+export function FoundNote({
+  count,
+  more,
+  filters,
+}: {
+  count: number;
+  more: boolean;
+  filters: PlaceFilters;
+}): ReactElement {
+  const { t } = useTranslation('places');
+  const distance = useDistanceWords()(filters.radius);
+  const cuisines = filters.cuisine?.map(cuisineName).join(', ');
+  const found = more ? t('foundNearest', { count }) : t('found', { count, distance });
+  return (
+    <Text variant="smallLabel" aria-live="polite">
+      {[cuisines, found].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}

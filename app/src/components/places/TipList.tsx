@@ -1,0 +1,138 @@
+import { thumbnailOf } from '@meal-decider/core/media/photo';
+import { priceSigns } from '@meal-decider/core/places/place';
+import type { Tip } from '@meal-decider/core/places/tips';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '~/components/kit/Avatar';
+import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
+import { SectionTitle } from '~/components/kit/Card';
+import { ActionFailure } from '~/components/kit/Failure';
+import { IconButton } from '~/components/kit/IconButton';
+import { Loaded } from '~/components/kit/Loaded';
+import { Photo } from '~/components/kit/Photo';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { Text } from '~/components/kit/Text';
+import { ReportButton } from '~/components/moderation/ReportButton';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { showNotice } from '~/hooks/kit/notices';
+import { ask } from '~/hooks/kit/questions';
+import { useTipChange, useTips } from '~/hooks/places/useTips';
+import { radii } from '~/theme/tokens';
+
+import { TipSheet } from './TipSheet';
+
+function TipEntry({ tip, actions }: { tip: Tip; actions: ReactNode }): ReactElement {
+  const { t } = useTranslation('places');
+  const name = tip.author?.displayName ?? t('tips.sampleAuthor');
+  const facts = [
+    tip.rating !== null && t('outOfTen', { rating: tip.rating }),
+    tip.price && priceSigns(tip.price),
+    tip.createdAt && new Date(tip.createdAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
+  ];
+  return (
+    <View className="border-line gap-2 border-b py-3">
+      <View className="flex-row items-center">
+        <Avatar name={name} photoUrl={tip.author?.avatarUrl} />
+        <View className="flex-1 items-start ps-3">
+          <Text variant="label" className="max-w-full">
+            {name}
+          </Text>
+          <Text variant="small" tone="grey">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      {tip.text ? <Text>{tip.text}</Text> : null}
+      {tip.photoUrl && (
+        <Photo
+          url={thumbnailOf(tip.photoUrl)}
+          alt={t('tips.photo', { name })}
+          style={{ width: 160, height: 120, borderRadius: radii.field }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A place's tips, the person's own first, with the way to write, edit or delete it. */
+export function TipList({ placeId }: { placeId: string }): ReactElement {
+  const { t } = useTranslation(['places', 'kit']);
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const tips = useTips(placeId);
+  const change = useTipChange(placeId);
+  const [isWriting, setWriting] = useState(false);
+  const mine = tips.data?.pages[0]?.mine ?? null;
+  const write = (): void => (user ? setWriting(true) : navigation.navigate('SignIn'));
+
+  async function confirmDelete(): Promise<void> {
+    const question = {
+      title: t('tips.deleteQuestion'),
+      message: t('tips.deleteMessage'),
+      yes: t('kit:delete'),
+    };
+    if (await ask(question))
+      change.mutate(null, { onSuccess: () => showNotice(t('tips.deleted')) });
+  }
+
+  return (
+    <View>
+      <SectionTitle
+        title={t('tips.title')}
+        action={
+          tips.data &&
+          !mine && <Button variant="text" icon={Plus} label={t('tips.write')} onPress={write} />
+        }
+      />
+      <ActionFailure error={change.error} />
+      {mine?.hidden && <Callout message={t('tips.hidden')} />}
+      {mine && (
+        <TipEntry
+          tip={mine}
+          actions={
+            <>
+              <IconButton icon={Pencil} label={t('tips.edit')} onPress={write} />
+              <IconButton
+                icon={Trash}
+                label={t('tips.delete')}
+                disabled={change.isPending}
+                onPress={() => void confirmDelete()}
+              />
+            </>
+          }
+        />
+      )}
+      <Loaded query={tips} skeleton={<Skeleton rows={2} />}>
+        {({ pages }) => {
+          const others = pages.flatMap((page) => page.tips);
+          if (others.length === 0 && !mine) return <Text tone="grey">{t('tips.none')}</Text>;
+          return others.map((tip) => (
+            <TipEntry
+              key={tip.id}
+              tip={tip}
+              actions={tip.author && <ReportButton kind="tip" id={tip.id} />}
+            />
+          ));
+        }}
+      </Loaded>
+      {tips.isFetchNextPageError && <ActionFailure error={tips.error} />}
+      {tips.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('tips.more')}
+          busy={tips.isFetchingNextPage}
+          onPress={() => void tips.fetchNextPage()}
+        />
+      )}
+      {isWriting && <TipSheet placeId={placeId} tip={mine} onClose={() => setWriting(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,159 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
+import { tipDraftSchema, type Tip, type TipDraft } from '@meal-decider/core/places/tips';
+import type * as z from '@meal-decider/core/z';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { SectionTitle } from '~/components/kit/Card';
+import { Chip, ChipRow } from '~/components/kit/Chip';
+import { ActionFailure } from '~/components/kit/Failure';
+import { FormField } from '~/components/kit/FormField';
+import { Photo } from '~/components/kit/Photo';
+import { Sheet } from '~/components/kit/Sheet';
+import { showNotice } from '~/hooks/kit/notices';
+import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
+import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
+import { useTipChange } from '~/hooks/places/useTips';
+import { radii } from '~/theme/tokens';
+
+const RATINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+
+interface ScaleProps {
+  title: string;
+  steps: readonly number[];
+  value: number | null | undefined;
+  describe: (step: number) => string;
+  onChange: (value: number | null) => void;
+}
+
+/** One of a few numbers, or none: a second tap takes the choice back. */
+function Scale({ title, steps, value, describe, onChange }: ScaleProps): ReactElement {
+  return (
+    <View role="group" aria-label={title}>
+      <SectionTitle title={title} />
+      <ChipRow>
+        {steps.map((step) => (
+          <Chip
+            key={step}
+            label={describe(step)}
+            selected={step === value}
+            onPress={() => onChange(step === value ? null : step)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+function PickedPhoto({ url }: { url: string }): ReactElement | null {
+  const uri = usePhotoUri(url);
+  return uri ? (
+    <Photo url={uri} style={{ width: 96, height: 72, borderRadius: radii.field }} />
+  ) : null;
+}
+
+interface TipSheetProps {
+  placeId: string;
+  /** The person's tip so far, if any. */
+  tip: Tip | null;
+  onClose: () => void;
+}
+
+export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement {
+  const { t } = useTranslation(['places', 'kit']);
+  const change = useTipChange(placeId);
+  const { pick, isPicking } = usePhotoPicker();
+  const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    clearErrors,
+    formState: { isDirty },
+  } = useForm<z.input<typeof tipDraftSchema>, unknown, TipDraft>({
+    resolver: standardSchemaResolver(tipDraftSchema),
+    defaultValues: { text, rating, price, photoUrl },
+  });
+  const draft = useWatch({ control });
+
+  function set<Name extends 'rating' | 'price' | 'photoUrl'>(
+    name: Name,
+    value: TipDraft[Name]
+  ): void {
+    setValue(name, value as never, { shouldDirty: true });
+    clearErrors();
+  }
+
+  const save = handleSubmit((values) =>
+    change.mutate(values, {
+      onSuccess() {
+        onClose();
+        showNotice(t('tips.saved'));
+      },
+    })
+  );
+
+  async function leave(): Promise<void> {
+    if (!isDirty || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(tip ? 'tips.edit' : 'tips.write')}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <ActionFailure error={change.error} />
+          <Button label={t('kit:save')} busy={change.isPending} onPress={() => void save()} />
+        </>
+      }>
+      <FormField
+        control={control}
+        name="text"
+        multiline
+        label={t('tips.text')}
+        hint={t('tips.audience')}
+      />
+      <Scale
+        title={t('tips.rating')}
+        steps={RATINGS}
+        value={draft.rating}
+        describe={String}
+        onChange={(value) => set('rating', value)}
+      />
+      <Scale
+        title={t('tips.price')}
+        steps={PRICE_LEVELS}
+        value={draft.price}
+        describe={priceSigns}
+        onChange={(value) => set('price', value)}
+      />
+      {draft.photoUrl ? (
+        <View className="flex-row flex-wrap items-center gap-3">
+          <PickedPhoto url={draft.photoUrl} />
+          <Button
+            variant="text"
+            label={t('tips.removePhoto')}
+            onPress={() => set('photoUrl', null)}
+          />
+        </View>
+      ) : (
+        <Button
+          variant="outline"
+          compact
+          className="self-start"
+          icon={ImagePlus}
+          label={t('tips.addPhoto')}
+          busy={isPicking}
+          onPress={() => void pick().then((url) => url && set('photoUrl', url))}
+        />
+      )}
+    </Sheet>
+  );
+}

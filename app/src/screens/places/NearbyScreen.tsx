@@ -1,0 +1,170 @@
+import { nearestFirst, passesFilters, type PlaceFilters } from '@meal-decider/core/places/search';
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BannerSlot } from '~/components/ads/BannerSlot';
+import { Button } from '~/components/kit/Button';
+import { Chip, ChipRow } from '~/components/kit/Chip';
+import { EmptyState } from '~/components/kit/EmptyState';
+import { NoConnection } from '~/components/kit/Failure';
+import { Icon } from '~/components/kit/Icon';
+import { Loaded } from '~/components/kit/Loaded';
+import { Tappable } from '~/components/kit/Tappable';
+import { Text } from '~/components/kit/Text';
+import { AreaSheet } from '~/components/places/AreaSheet';
+import { FilterSheet } from '~/components/places/FilterSheet';
+import { NearbyResults } from '~/components/places/NearbyResults';
+import { NoOrigin, NothingLoaded, SampleButton } from '~/components/places/NoOrigin';
+import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
+import { NO_FILTERS, useNearby, useNearbyFilters } from '~/hooks/places/useNearby';
+import { useOrigin } from '~/hooks/places/useOrigin';
+import { useSelection } from '~/hooks/places/useSelection';
+import { FrameBody } from '~/layouts/FrameBody';
+import { TabFrame } from '~/layouts/TabFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
+
+const WHEN = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+
+function countFilters({ radius, cuisine, price, minRating, openNow }: PlaceFilters): number {
+  return [radius !== NO_FILTERS.radius, cuisine?.length, price?.length, minRating, openNow].filter(
+    Boolean
+  ).length;
+}
+
+export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
+  const { t } = useTranslation('places');
+  const origin = useOrigin();
+  const [filters, setFilters] = useNearbyFilters(route.params);
+  const { search, stale } = useNearby(origin.point, filters);
+  const selection = useSelection();
+  const [asMap, setAsMap] = useState(false);
+  const [sheet, setSheet] = useState<'area' | 'filters' | null>(null);
+  const searchArea = (): void => setSheet('area');
+
+  const kept = stale?.places.filter((place) => passesFilters(place, filters));
+  const places =
+    kept && origin.point ? nearestFirst(kept, origin.point) : (kept ?? search.data?.places ?? []);
+  const filterCount = countFilters(filters);
+  const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
+
+  const staleNote = stale && (
+    <NoConnection
+      detail={t('stale', { when: new Date(stale.savedAt).toLocaleString(undefined, WHEN) })}
+    />
+  );
+  const noMatch = (
+    <EmptyState
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={{ label: t('noMatch.action'), onPress: () => setSheet('filters') }}>
+      <LeftOutNote filters={filters} />
+    </EmptyState>
+  );
+
+  return (
+    <TabFrame
+      title={t('title')}
+      scroll={false}
+      header={
+        <Tappable
+          aria-label={t('area.changeFrom', { name: where })}
+          onPress={searchArea}
+          className="rounded-field flex-row items-center gap-2 bg-white px-3 py-2">
+          <Icon icon={MapPin} tone="red" />
+          <Text numberOfLines={1} tone={origin.point ? 'navy' : 'grey'} className="flex-1">
+            {where}
+          </Text>
+        </Tappable>
+      }
+      footer={
+        selection.ids ? (
+          <View className="flex-row gap-2">
+            <Button
+              variant="text"
+              label={t('selectAll')}
+              onPress={() => selection.selectAll(places)}
+            />
+            <Button
+              className="flex-1"
+              label={t('addSelected', { count: selection.ids.size })}
+              disabled={selection.ids.size === 0}
+              onPress={() => void selection.addToWheel()}
+            />
+          </View>
+        ) : (
+          <BannerSlot />
+        )
+      }>
+      {(origin.point ?? stale) && (
+        <ChipRow className="px-4 pt-2">
+          <Chip
+            icon={asMap ? List : MapIcon}
+            label={t(asMap ? 'showList' : 'showMap')}
+            onPress={() => setAsMap(!asMap)}
+          />
+          <Chip
+            icon={SlidersHorizontal}
+            accent={filterCount > 0}
+            label={
+              filterCount > 0 ? t('filters.counted', { count: filterCount }) : t('filters.title')
+            }
+            onPress={() => setSheet('filters')}
+          />
+          <Chip
+            icon={ListChecks}
+            label={t('select')}
+            selected={Boolean(selection.ids)}
+            onPress={selection.toggleMode}
+          />
+        </ChipRow>
+      )}
+      {places.length > 0 ? (
+        <NearbyResults
+          key={JSON.stringify([filters, origin.area])}
+          places={places}
+          origin={origin.point}
+          asMap={asMap}
+          selection={selection}
+          notes={
+            <View className="gap-1 pb-2 pt-1">
+              {staleNote ?? (
+                <FoundNote
+                  count={places.length}
+                  more={Boolean(search.data?.more)}
+                  filters={filters}
+                />
+              )}
+              <LeftOutNote filters={filters} />
+            </View>
+          }
+        />
+      ) : (
+        <FrameBody>
+          {staleNote}
+          {stale ? (
+            noMatch
+          ) : origin.point ? (
+            <>
+              <Loaded query={search}>
+                {({ covered }) => (covered ? noMatch : <NothingLoaded onSearchArea={searchArea} />)}
+              </Loaded>
+              {search.isError && <SampleButton />}
+            </>
+          ) : (
+            <NoOrigin origin={origin} onSearchArea={searchArea} />
+          )}
+        </FrameBody>
+      )}
+      {sheet === 'area' && <AreaSheet onClose={() => setSheet(null)} />}
+      {sheet === 'filters' && (
+        <FilterSheet filters={filters} onApply={setFilters} onClose={() => setSheet(null)} />
+      )}
+    </TabFrame>
+  );
+}
