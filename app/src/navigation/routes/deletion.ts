@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -9,7 +9,22 @@ export interface DeletionParams {
 }
 
 export const deletionScreens: ScreenTable<DeletionParams> = {
-  EraseAccount: { component: StillToCome, link: 'delete-account' },
-  Receipt: { component: StillToCome, link: 'deletions/:receiptId' },
-  PrivacyNotice: { component: StillToCome, link: 'privacy' },
+  EraseAccount: {
+    component: deferred(
+      async () => (await import('~/screens/deletion/EraseAccountScreen')).EraseAccountScreen
+    ),
+    link: 'delete-account',
+  },
+  Receipt: {
+    component: deferred(
+      async () => (await import('~/screens/deletion/ReceiptScreen')).ReceiptScreen
+    ),
+    link: 'deletions/:receiptId',
+  },
+  PrivacyNotice: {
+    component: deferred(
+      async () => (await import('~/screens/deletion/PrivacyNoticeScreen')).PrivacyNoticeScreen
+    ),
+    link: 'privacy',
+  },
 };

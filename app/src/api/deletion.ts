@@ -1,0 +1,43 @@
+import { mailSentSchema, type MailSent } from '@meal-decider/core/accounts/requests';
+import { receiptPath, receiptSchema, type Receipt } from '@meal-decider/core/deletion/receipt';
+import {
+  deletionPreviewSchema,
+  privacyNoticeSchema,
+  type DeletionPreview,
+  type DeletionRequest,
+  type PrivacyNotice,
+} from '@meal-decider/core/deletion/request';
+
+import { isRefusal } from '~/utils/failure';
+
+import { http } from './http';
+
+export const EXPORT_PATH = '/account/export';
+
+export async function fetchDeletionPreview(): Promise<DeletionPreview> {
+  return deletionPreviewSchema.parse((await http.get('/account/deletion-preview')).data);
+}
+
+export async function fetchPrivacyNotice(): Promise<PrivacyNotice> {
+  return privacyNoticeSchema.parse((await http.get('/privacy')).data);
+}
+
+export async function sendDeletionRequest(request: DeletionRequest): Promise<void> {
+  await http.delete('/account', { data: request });
+}
+
+/** Null if the server knows of no such deletion. */
+export async function fetchReceipt(receiptId: string): Promise<Receipt | null> {
+  try {
+    return receiptSchema.parse((await http.get(receiptPath(encodeURIComponent(receiptId)))).data);
+  } catch (error) {
+    if (isRefusal(error) && error.status === 404) return null;
+    throw error;
+  }
+}
+
+export async function mailConfirmationCode(email: string): Promise<MailSent> {
+  return mailSentSchema.parse(
+    (await http.post('/auth/magic-link', { email, purpose: 'confirm' })).data
+  );
+}

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import * as Notifications from 'expo-notifications';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { wheels } from '@meal-decider/core/wheel/collections';
+
+import { askToEraseDevice } from '~/hooks/deletion/eraseDevice';
+import { saveRecord } from '~/hooks/records/edits';
+import { tokenVault } from '~/services/tokenVault';
+import { endSession } from '~/store/session';
+import { renderApp, SAM } from '~/testing/renderApp';
+
+const mockDeleted = new Set();
+jest.mock('expo-file-system', () => {
+  class Entry {
+    exists = true;
+    constructor(...parts) {
+      this.path = parts.join('/');
+    }
+    delete() {
+      mockDeleted.add(this.path);
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'cache', document: 'document' } };
+});
+
+const NOW = '2027-01-06T18:42:05.000Z';
+const RECEIPT = {
+  status: 'erased',
+  hiddenAt: NOW,
+  photos: 14,
+  records: 431,
+  photosErasedAt: NOW,
+  erasedAt: NOW,
+  eraseBy: '2027-02-05T18:42:05.000Z',
+  wipes: true,
+  wipeBy: '2027-01-07T12:00:00.000Z',
+  wipedAt: null,
+  expiresAt: '2027-04-06T18:42:05.000Z',
+};
+
+beforeEach(() => {
+  mockDeleted.clear();
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.clearAllMocks();
+});
+
+test('a deleted account leaves no record, token, file, cached picture or notice', async () => {
+  await renderApp({ user: SAM });
+  await act(() => saveRecord(wheels, { name: 'Date night' }));
+
+  await act(() => endSession('deleted'));
+
+  expect(await screen.findByText('This account was deleted')).toBeTruthy();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await tokenVault.read()).toBeNull();
+  expect([...mockDeleted].sort()).toEqual([
+    'cache/ImageManipulator',
+    'cache/ImagePicker',
+    'cache/meal-decider-data.zip',
+    'document/photos',
+  ]);
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+});
+
+test('a step that fails is told, and does not keep the others from running', async () => {
+  await renderApp();
+  await act(() => saveRecord(wheels, { name: 'Date night' }));
+  Image.clearDiskCache.mockRejectedValue(new Error('busy'));
+
+  act(() => void askToEraseDevice());
+  fireEvent.press(await screen.findByRole('button', { name: 'Erase' }));
+
+  expect(await screen.findByText('Some data may be left on this device')).toBeTruthy();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+});
+
+test('a receipt shows what is done, and by when the rest will be', async () => {
+  const answers = { 'GET /deletions/abc': RECEIPT };
+  await renderApp({ route: 'Receipt', params: { receiptId: 'abc' }, answers });
+
+  expect(await screen.findByText('431 records erased')).toBeTruthy();
+  expect(screen.getByText('14 photos erased')).toBeTruthy();
+  expect(screen.getByText(/^By [78] January at the latest$/)).toBeTruthy();
+  expect(screen.queryByText('Nothing of it is left on this device.')).toBeNull();
+});
