@@ -1,9 +1,10 @@
+import { DIETS, type Diet } from '@meal-decider/core/food/diets';
 import { settings, type Setting, type Settings } from '@meal-decider/core/settings/collections';
 import { resolveSettings } from '@meal-decider/core/settings/defaults';
 import { useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 
-import { saveRecord } from '~/hooks/records/edits';
+import { editRecords, saveRecord, updating } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
 
 /** The person's settings. While `loading`, they are the locale's defaults. */
@@ -18,4 +19,13 @@ export function useSettings(): Settings & { loading: boolean } {
 
 export async function changeSetting(setting: Setting): Promise<void> {
   await saveRecord(settings, setting);
+}
+
+/** Works on the stored list, so that two quick taps do not undo each other. */
+export function toggleDiet(diet: Diet): Promise<void> {
+  const toggled = (stored: Setting | null): Setting => {
+    const diets = stored?.key === 'diets' ? stored.value : [];
+    return { key: 'diets', value: DIETS.filter((d) => diets.includes(d) !== (d === diet)) };
+  };
+  return editRecords([updating(settings, 'diets', toggled)]);
 }

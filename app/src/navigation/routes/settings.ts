@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -7,5 +7,10 @@ export interface SettingsParams {
 }
 
 export const settingsScreens: ScreenTable<SettingsParams> = {
-  Settings: { component: StillToCome, link: 'settings' },
+  Settings: {
+    component: deferred(
+      async () => (await import('~/screens/settings/SettingsScreen')).SettingsScreen
+    ),
+    link: 'settings',
+  },
 };
