@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -7,5 +7,8 @@ export interface BudgetParams {
 }
 
 export const budgetScreens: ScreenTable<BudgetParams> = {
-  Budget: { component: StillToCome, link: 'budget' },
+  Budget: {
+    component: deferred(async () => (await import('~/screens/budget/BudgetScreen')).BudgetScreen),
+    link: 'budget',
+  },
 };

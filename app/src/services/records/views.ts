@@ -4,7 +4,7 @@ import { onStorageEvent, type StorageEvent } from '~/services/storage/device';
 
 /**
  * What screens have read from the device. It is apart from the server's cache because it needs no
- * network and never goes stale by age. Keys start with a collection's name or a store's key.
+ * network and never goes stale by age. Keys start with the collections read, or a store's key.
  */
 export const views = new QueryClient({
   defaultOptions: {
@@ -17,7 +17,9 @@ export const QUEUE_VIEW = '#queue';
 function outdates(event: StorageEvent, source: unknown): boolean {
   switch (event.type) {
     case 'records':
-      return source === QUEUE_VIEW ? event.queue : event.collections.some((c) => c === source);
+      return source === QUEUE_VIEW
+        ? event.queue
+        : [source].flat().some((name) => event.collections.includes(String(name)));
     case 'value':
       return source === event.key;
     case 'unreadable':

@@ -1,0 +1,63 @@
+import type { Expense } from '@meal-decider/core/budget/collections';
+import { formatMoney } from '@meal-decider/core/budget/money';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '~/components/kit/Icon';
+import { IconButton } from '~/components/kit/IconButton';
+import { ListRow } from '~/components/kit/ListRow';
+import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
+import { dayName } from '~/utils/budgetDates';
+
+import { CATEGORY_ICONS } from './categoryIcons';
+
+interface ExpenseRowProps {
+  expense: Expense;
+  last: boolean;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+const behindRow = (): ReactElement => (
+  <View className="rounded-field bg-red w-24 items-center justify-center">
+    <Icon icon={Trash} tone="white" />
+  </View>
+);
+
+export function ExpenseRow({ expense, last, onEdit, onDelete }: ExpenseRowProps): ReactElement {
+  const { t } = useTranslation('budget');
+  const amount = formatMoney(expense.amount, useMoneyStyle());
+  const category = t(`categories.${expense.category}`);
+  // A browser ends a mouse drag with a click, which must not open the entry.
+  const isSwiping = useRef(false);
+  return (
+    <Swipeable
+      renderRightActions={behindRow}
+      rightThreshold={72}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={onDelete}>
+      <View className="bg-white">
+        <ListRow
+          icon={CATEGORY_ICONS[expense.category]}
+          title={`${amount} · ${category}`}
+          detail={[dayName(expense.date), expense.placeName, expense.note]
+            .filter(Boolean)
+            .join(' · ')}
+          last={last}
+          onPress={() => isSwiping.current || onEdit()}
+          trailing={
+            <IconButton
+              icon={Trash}
+              label={t('deleteEntry', { amount, category })}
+              onPress={onDelete}
+            />
+          }
+        />
+      </View>
+    </Swipeable>
+  );
+}

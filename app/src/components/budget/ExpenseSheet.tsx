@@ -1,0 +1,110 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { CATEGORIES, type Expense } from '@meal-decider/core/budget/collections';
+import { expenseFormSchema, type ExpenseFields } from '@meal-decider/core/budget/forms';
+import { amountText } from '@meal-decider/core/budget/money';
+import type { Day } from '@meal-decider/core/common/calendar';
+import type { Choice } from '@meal-decider/core/food/choice';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipRow } from '~/components/kit/Chip';
+import { FormField } from '~/components/kit/FormField';
+import { IconButton } from '~/components/kit/IconButton';
+import { ListRow } from '~/components/kit/ListRow';
+import { Sheet } from '~/components/kit/Sheet';
+import { Text } from '~/components/kit/Text';
+import { PlacePicker } from '~/components/places/PlacePicker';
+import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
+
+import { AmountField } from './AmountField';
+import { CATEGORY_ICONS } from './categoryIcons';
+import { DayField } from './DayField';
+import { FormSheet } from './FormSheet';
+
+interface ExpenseSheetProps {
+  /** The entry to edit; without one, a new entry is made for `day`. */
+  expense?: Expense;
+  day: Day;
+  /** Resolves to false if the person backed out. */
+  onSave: (expense: Expense) => Promise<boolean>;
+  onClose: () => void;
+}
+
+const EDITED = { shouldDirty: true };
+
+export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProps): ReactElement {
+  const { t } = useTranslation('budget');
+  const style = useMoneyStyle();
+  const [failure, setFailure] = useState<unknown>();
+  const [isChoosingPlace, setChoosingPlace] = useState(false);
+  const { control, formState, handleSubmit, setValue } = useForm<ExpenseFields, unknown, Expense>({
+    resolver: standardSchemaResolver(expenseFormSchema(style)),
+    defaultValues: expense
+      ? { ...expense, amount: amountText(expense.amount, style) }
+      : { amount: '', category: 'dining_out', date: day, note: '' },
+  });
+  const [category, date, placeName] = useWatch({
+    control,
+    name: ['category', 'date', 'placeName'],
+  });
+
+  const save = handleSubmit((typed) =>
+    onSave({ ...typed, createdAt: expense?.createdAt ?? new Date().toISOString() }).then(
+      (isSaved) => isSaved && onClose(),
+      setFailure
+    )
+  );
+  const setPlace = (choice: Choice | null): void => {
+    setValue('placeId', choice?.place?.id ?? null, EDITED);
+    setValue('placeName', choice?.place?.name ?? null, EDITED);
+    setChoosingPlace(false);
+  };
+  const state = { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting };
+
+  return (
+    <>
+      <FormSheet
+        title={t(expense ? 'editEntry' : 'addEntry')}
+        {...{ state, failure, onClose }}
+        onSave={save}>
+        <AmountField control={control} name="amount" label={t('amount')} onSubmit={save} />
+        <View>
+          <Text variant="smallLabel">{t('category')}</Text>
+          <ChipRow>
+            {CATEGORIES.map((option) => (
+              <Chip
+                key={option}
+                icon={CATEGORY_ICONS[option]}
+                label={t(`categories.${option}`)}
+                selected={option === category}
+                onPress={() => setValue('category', option, EDITED)}
+              />
+            ))}
+          </ChipRow>
+          <DayField day={date} onChange={(chosen) => setValue('date', chosen, EDITED)} />
+          <ListRow
+            icon={MapPin}
+            title={placeName ?? t('place')}
+            value={placeName ? undefined : t('optional')}
+            onPress={() => setChoosingPlace(true)}
+            trailing={
+              placeName && (
+                <IconButton icon={X} label={t('removePlace')} onPress={() => setPlace(null)} />
+              )
+            }
+          />
+        </View>
+        <FormField control={control} name="note" label={t('note')} onSubmitEditing={save} />
+      </FormSheet>
+      {isChoosingPlace && (
+        <Sheet tall title={t('place')} onClose={() => setChoosingPlace(false)}>
+          <PlacePicker onPick={setPlace} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { budgets, expenses, type Expense } from '@meal-decider/core/budget/collections';
+import { formatMoney } from '@meal-decider/core/budget/money';
+import type { Month } from '@meal-decider/core/budget/month';
+import {
+  HEADS_UP_PERCENT,
+  overspendBy,
+  remainingOf,
+  saveExpense,
+  type Standing,
+} from '@meal-decider/core/budget/spending';
+import type { StoredRecord } from '@meal-decider/core/sync/replica';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showNotice } from '~/hooks/kit/notices';
+import { ask } from '~/hooks/kit/questions';
+import { deleteRecord, saveRecord } from '~/hooks/records/edits';
+import { useSettings } from '~/hooks/settings/useSettings';
+import { pushService } from '~/services/push/pushService';
+import type { PushNotice } from '~/services/push/types';
+import { replica } from '~/services/records/replica';
+import { monthName } from '~/utils/budgetDates';
+
+import { useMoneyStyle } from './useMoneyStyle';
+
+export interface BudgetActions {
+  /** The heads-up that the last save raised, until it is dismissed. */
+  headsUp: PushNotice | null;
+  dismissHeadsUp(): void;
+  setLimit(month: Month, limit: number): Promise<void>;
+  /** False if the person chose not to go over the limit. */
+  saveEntry(entry: StoredRecord<Expense>): Promise<boolean>;
+  deleteEntry(entry: StoredRecord<Expense>): void;
+}
+
+// A refused notice breaks nothing, and a failed write has already been reported by the storage.
+const ignore = (): void => undefined;
+
+export function useBudgetActions(): BudgetActions {
+  const { t } = useTranslation(['budget', 'kit']);
+  const style = useMoneyStyle();
+  const { notifications } = useSettings();
+  const [headsUp, setHeadsUp] = useState<PushNotice | null>(null);
+
+  const words = (standing: Standing): Record<'month' | 'total' | 'limit' | 'gap', string> => ({
+    month: monthName(standing.month),
+    total: formatMoney(standing.total, style),
+    limit: formatMoney(standing.limit, style),
+    gap: formatMoney(Math.abs(remainingOf(standing)), style),
+  });
+
+  return {
+    headsUp,
+    dismissHeadsUp: () => setHeadsUp(null),
+
+    async setLimit(month, limit) {
+      await saveRecord(budgets, { month, limit });
+      setHeadsUp(null);
+      if (notifications) pushService.requestPermission().catch(ignore);
+    },
+
+    async saveEntry(entry) {
+      const over = await overspendBy(replica, entry);
+      const goesAhead =
+        !over ||
+        (await ask({
+          title: t('overspend.title'),
+          message: t('overspend.message', words(over)),
+          yes: t('overspend.yes'),
+        }));
+      if (!goesAhead) return false;
+      const reached = await saveExpense(replica, entry);
+      const notice = reached && {
+        title: t('headsUp.title', { percent: HEADS_UP_PERCENT }),
+        body: t('headsUp.body', words(reached)),
+      };
+      setHeadsUp(notice);
+      if (notice && notifications) pushService.notifyBudget80(notice).catch(ignore);
+      return true;
+    },
+
+    deleteEntry({ id, data }) {
+      const undo = (): void => void saveRecord(expenses, data, id).catch(ignore);
+      deleteRecord(expenses, id).then(() => {
+        setHeadsUp(null);
+        showNotice(t('deleted'), { label: t('kit:undo'), onPress: undo });
+      }, ignore);
+    },
+  };
+}

@@ -1,0 +1,127 @@
+import type { Expense } from '@meal-decider/core/budget/collections';
+import { firstDayOf, monthOf } from '@meal-decider/core/budget/month';
+import { dayOf } from '@meal-decider/core/common/calendar';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryChart } from '~/components/budget/CategoryChart';
+import { ExpenseRow } from '~/components/budget/ExpenseRow';
+import { ExpenseSheet } from '~/components/budget/ExpenseSheet';
+import { LimitSheet } from '~/components/budget/LimitSheet';
+import { MonthStepper } from '~/components/budget/MonthStepper';
+import { StandingCard } from '~/components/budget/StandingCard';
+import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
+import { Card } from '~/components/kit/Card';
+import { EmptyState } from '~/components/kit/EmptyState';
+import { LoadFailure } from '~/components/kit/Failure';
+import { SignedInOnly } from '~/components/kit/SignedInOnly';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { Text } from '~/components/kit/Text';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useBudgetActions } from '~/hooks/budget/useBudgetActions';
+import { useMonthSpending } from '~/hooks/budget/useMonthSpending';
+import { newRecordId } from '~/hooks/records/edits';
+import { InnerFrame } from '~/layouts/InnerFrame';
+
+function MonthlyBudget(): ReactElement {
+  const { t } = useTranslation(['budget', 'kit']);
+  const [month, setMonth] = useState(() => monthOf(dayOf(new Date())));
+  const [isSettingLimit, setSettingLimit] = useState(false);
+  const [editing, setEditing] = useState<{ id: string; data?: Expense } | null>(null);
+  const { data: spending, error, refetch } = useMonthSpending(month);
+  const { headsUp, ...actions } = useBudgetActions();
+  const today = dayOf(new Date());
+  const setLimit = (): void => setSettingLimit(true);
+
+  async function save(id: string, data: Expense): Promise<boolean> {
+    const isSaved = await actions.saveEntry({ id, data });
+    if (isSaved) setMonth(monthOf(data.date));
+    return isSaved;
+  }
+
+  // The heads-up stands by the button, so that it is seen however far the list is scrolled.
+  const footer = (
+    <>
+      {headsUp && (
+        <Callout kind="warning" icon={BellRing} title={headsUp.title} message={headsUp.body}>
+          <Button compact variant="outline" label={t('kit:ok')} onPress={actions.dismissHeadsUp} />
+        </Callout>
+      )}
+      <Button
+        icon={Plus}
+        variant={spending?.limit === null ? 'outline' : 'primary'}
+        label={t('addEntry')}
+        onPress={() => setEditing({ id: newRecordId() })}
+      />
+    </>
+  );
+
+  return (
+    <InnerFrame title={t('title')} footer={footer}>
+      <MonthStepper month={month} onChange={setMonth} />
+      {!spending && (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />)}
+      {spending?.limit === null && (
+        <EmptyState
+          icon={Wallet}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: setLimit }}
+        />
+      )}
+      {spending && spending.limit !== null && (
+        <StandingCard standing={{ ...spending, limit: spending.limit }} onEditLimit={setLimit} />
+      )}
+      {spending && spending.entries.length > 0 ? (
+        <>
+          <CategoryChart spending={spending} />
+          <Card title={t('entries')}>
+            {spending.entries.map((entry, index) => (
+              <ExpenseRow
+                key={entry.id}
+                expense={entry.data}
+                last={index === spending.entries.length - 1}
+                onEdit={() => setEditing(entry)}
+                onDelete={() => actions.deleteEntry(entry)}
+              />
+            ))}
+          </Card>
+        </>
+      ) : (
+        Boolean(spending?.limit) && (
+          <Text tone="grey" className="py-6 text-center">
+            {t('noEntries')}
+          </Text>
+        )
+      )}
+      {isSettingLimit && spending && (
+        <LimitSheet
+          spending={spending}
+          onSave={(limit) => actions.setLimit(month, limit)}
+          onClose={() => setSettingLimit(false)}
+        />
+      )}
+      {editing && (
+        <ExpenseSheet
+          expense={editing.data}
+          day={monthOf(today) === month ? today : firstDayOf(month)}
+          onSave={(data) => save(editing.id, data)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </InnerFrame>
+  );
+}
+
+export function BudgetScreen(): ReactElement {
+  const { t } = useTranslation('budget');
+  if (useCurrentUser()) return <MonthlyBudget />;
+  return (
+    <InnerFrame title={t('title')}>
+      <SignedInOnly reason={t('signInReason')}>{null}</SignedInOnly>
+    </InnerFrame>
+  );
+}
