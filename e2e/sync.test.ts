@@ -1,0 +1,116 @@
+import { accessFaults, expect, signIn, test } from './support/test';
+import { addOptions, sliceLabels } from './support/wheel';
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const SOON = { timeout: 15_000 };
+
+/** Goes to a screen as a person does, since a page that is offline cannot be loaded again. */
+async function openFromMore(page, name) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, new RegExp(`^${name}`)).click();
+}
+
+test('a wheel edited offline reaches another browser after reconnecting', async ({
+  signUp,
+  newDevice,
+}) => {
+  const sam = await signUp();
+  const [phone, laptop] = [await newDevice(sam), await newDevice(sam)];
+  await addOptions(phone, ['Tacos']);
+  await expect.poll(() => sliceLabels(laptop), SOON).toEqual(['Tacos']);
+  await phone.context().setOffline(true);
+  await addOptions(phone, ['Sushi']);
+  await addOptions(laptop, ['Pizza']);
+  expect(await sliceLabels(phone)).toEqual(['Tacos', 'Sushi']);
+
+  await phone.context().setOffline(false);
+  for (const device of [phone, laptop]) {
+    await expect
+      .poll(async () => (await sliceLabels(device)).sort(), SOON)
+      .toEqual(['Pizza', 'Sushi', 'Tacos']);
+  }
+});
+
+test('a budget entry and a plan slot made in airplane mode reach a second device', async ({
+  signUp,
+  newDevice,
+}) => {
+  const sam = await signUp();
+  const [phone, laptop] = [await newDevice(sam), await newDevice(sam)];
+  // Both screens are opened first, so that their code is there whatever has been fetched ahead.
+  await openFromMore(phone, 'Budget');
+  await button(phone, 'Add entry').waitFor();
+  await button(phone, 'Back').click();
+  await phone.getByRole('tab', { name: 'Planner' }).click();
+  await button(phone, /^Add Dinner, Monday/).click();
+  await phone.getByRole('dialog').getByRole('tab').nth(1).click();
+
+  await phone.context().setOffline(true);
+  await phone.getByRole('dialog').getByRole('textbox').fill('Leftovers');
+  await phone.keyboard.press('Enter');
+  await openFromMore(phone, 'Budget');
+  await button(phone, 'Add entry').click();
+  await phone.getByRole('textbox', { name: 'Amount' }).fill('12.40');
+  await button(phone, 'Save').click();
+  await expect(phone.getByText('£12.40 · Dining out')).toBeVisible();
+
+  await phone.context().setOffline(false);
+  await laptop.goto('/budget');
+  await expect(laptop.getByText('£12.40 · Dining out')).toBeVisible(SOON);
+  await laptop.goto('/planner');
+  await expect(laptop.getByText('Leftovers')).toBeVisible(SOON);
+});
+
+test('signing in keeps the account’s setting and offers the device’s back', async ({
+  page,
+  signUp,
+}) => {
+  const sam = await signUp();
+  const data = { key: 'currency', value: 'SEK' };
+  const updatedAt = new Date().toISOString();
+  await sam.call('POST', '/sync', {
+    changes: [{ collection: 'settings', id: 'currency', updatedAt, data }],
+  });
+
+  await page.goto('/settings');
+  await button(page, 'Vegan').click();
+  await button(page, /^Currency/).click();
+  await expect(page.getByText('It does not convert them.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Search currencies' }).fill(' Won');
+  await button(page, /^KRW/).click();
+  await expect(button(page, /^Currency.*KRW/)).toBeVisible();
+
+  await signIn(page, sam);
+  await page.goto('/settings');
+  await expect(button(page, /^Currency.*SEK/)).toBeVisible();
+  await expect(page.getByText('Your account already had its own version')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, /^Retry Setting/).click();
+  await expect
+    .poll(
+      () => sam.call('GET', '/sync').then(({ changes }) => changes.map(({ data }) => data.value)),
+      SOON
+    )
+    .toEqual(expect.arrayContaining([['vegan'], 'KRW']));
+});
+
+test('the queue outlasts a restart, and signing out warns before clearing it', async ({
+  page,
+  signUp,
+}) => {
+  await signIn(page, await signUp());
+  await page.route('**/api/sync*', (route) => route.abort());
+  await page.goto('/settings');
+  await button(page, 'Keto').click();
+  await expect(page.getByText('1 edit is waiting to be sent')).toBeVisible();
+  await page.reload();
+
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('1 edit has not been sent')).toBeVisible();
+  await button(page, 'Stay signed in').click();
+  await expect(button(page, 'Keto')).toHaveAttribute('aria-pressed', 'true');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(page.getByText('Kept on this device only')).toBeVisible();
+  await expect(button(page, 'Keto')).toHaveAttribute('aria-pressed', 'false');
+});
