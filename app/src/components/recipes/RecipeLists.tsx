@@ -1,0 +1,88 @@
+import type { RecipeSearch } from '@meal-decider/core/recipes/search';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Callout } from '~/components/kit/Callout';
+import { EmptyState } from '~/components/kit/EmptyState';
+import { LoadFailure } from '~/components/kit/Failure';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { useBook } from '~/hooks/recipes/useBook';
+import type { CatalogueView } from '~/hooks/recipes/useCatalogue';
+import { retryRecipes } from '~/hooks/recipes/useRecipesById';
+import { isNoConnection } from '~/utils/failure';
+
+import { RecipeGrid } from './RecipeGrid';
+
+const WAITING = (
+  <View className="p-1.5">
+    <Skeleton rows={3} height={150} />
+  </View>
+);
+
+function NoMatch({ onShowAll }: { onShowAll: () => void }): ReactElement {
+  const { t } = useTranslation('recipes');
+  return (
+    <EmptyState
+      picture="bowl-with-spoon"
+      title={t('noMatchTitle')}
+      message={t('noMatchMessage')}
+      action={{ label: t('showAll'), onPress: onShowAll }}
+    />
+  );
+}
+
+export function CatalogueList({
+  catalogue,
+  onShowAll,
+}: {
+  catalogue: CatalogueView;
+  onShowAll: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['recipes', 'kit']);
+  const { recipes, error, isSearching, loadMore } = catalogue;
+  if (error && !recipes) return <LoadFailure error={error} onRetry={retryRecipes} />;
+  return (
+    <>
+      {isNoConnection(error) && (
+        <View className="px-4 pb-1">
+          <Callout kind="quiet" message={`${t('kit:noConnection')}. ${t('builtInOnly')}`} />
+        </View>
+      )}
+      <RecipeGrid
+        data={recipes}
+        onEndReached={loadMore}
+        ListEmptyComponent={isSearching ? WAITING : <NoMatch onShowAll={onShowAll} />}
+      />
+    </>
+  );
+}
+
+export function BookList({
+  search,
+  onShowAll,
+}: {
+  search: RecipeSearch;
+  onShowAll: () => void;
+}): ReactElement {
+  const { t } = useTranslation('recipes');
+  const navigation = useNavigation();
+  const { recipes, bareTitles, isEmpty, loading } = useBook(search);
+  const whenEmpty = isEmpty ? (
+    <EmptyState
+      picture="pot-of-food"
+      title={t('emptyBookTitle')}
+      message={t('emptyBookMessage')}
+      action={{ label: t('write'), onPress: () => navigation.navigate('RecipeEditor') }}
+    />
+  ) : (
+    <NoMatch onShowAll={onShowAll} />
+  );
+  return (
+    <RecipeGrid
+      data={[...recipes, ...bareTitles]}
+      ListEmptyComponent={loading ? WAITING : whenEmpty}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { EMPTY_INGREDIENT } from '@meal-decider/core/recipes/form';
+import { MAX_INGREDIENTS } from '@meal-decider/core/recipes/recipe';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { Card } from '~/components/kit/Card';
+import { FormField } from '~/components/kit/FormField';
+import { IconButton } from '~/components/kit/IconButton';
+import { showNotice } from '~/hooks/kit/notices';
+
+import type { EditorPartProps } from './form';
+
+// An amount may hold a slash and a space, which the number pads lack.
+const AMOUNT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
+
+export function IngredientFields({ form: { control, getValues } }: EditorPartProps): ReactElement {
+  const { t } = useTranslation(['recipes', 'kit']);
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'ingredients' });
+
+  function removeWithUndo(index: number): void {
+    const row = getValues(`ingredients.${index}`);
+    remove(index);
+    showNotice(t('editor.removed'), { label: t('kit:undo'), onPress: () => insert(index, row) });
+  }
+
+  return (
+    <Card title={t('ingredients')} className="gap-3">
+      {fields.map(({ id }, index) => {
+        const number = index + 1;
+        return (
+          <View key={id} className="border-line gap-2 border-b pb-3">
+            <FormField
+              control={control}
+              name={`ingredients.${index}.name`}
+              label={t('editor.ingredient', { number })}
+              placeholder={t('editor.ingredientExample')}
+              autoCapitalize="none"
+            />
+            <View className="flex-row items-start gap-2">
+              <FormField
+                control={control}
+                name={`ingredients.${index}.amount`}
+                className="flex-1"
+                label={t('editor.amount')}
+                aria-label={t('editor.amountOf', { number })}
+                keyboardType={AMOUNT_KEYBOARD}
+              />
+              <FormField
+                control={control}
+                name={`ingredients.${index}.unit`}
+                className="flex-1"
+                label={t('editor.unit')}
+                aria-label={t('editor.unitOf', { number })}
+                autoCapitalize="none"
+                autoCorrect={false}
+              />
+              <IconButton
+                icon={Trash}
+                className="mt-7"
+                label={t('editor.removeIngredient', { number })}
+                disabled={fields.length === 1}
+                onPress={() => removeWithUndo(index)}
+              />
+            </View>
+          </View>
+        );
+      })}
+      <Button
+        variant="text"
+        icon={Plus}
+        className="self-start"
+        label={t('editor.addIngredient')}
+        disabled={fields.length >= MAX_INGREDIENTS}
+        onPress={() => append(EMPTY_INGREDIENT, { focusName: `ingredients.${fields.length}.name` })}
+      />
+    </Card>
+  );
+}

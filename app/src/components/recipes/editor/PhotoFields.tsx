@@ -1,0 +1,55 @@
+import { MAX_PHOTOS } from '@meal-decider/core/recipes/recipe';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { Card } from '~/components/kit/Card';
+import type { EditorPhotos } from '~/hooks/recipes/useEditorPhotos';
+
+import type { EditorPartProps } from './form';
+import { PhotoTile } from './PhotoTile';
+
+export function PhotoFields({
+  form,
+  photos,
+}: EditorPartProps & { photos: EditorPhotos }): ReactElement {
+  const { t } = useTranslation('recipes');
+  const { value: urls, onChange } = useController({
+    control: form.control,
+    name: 'photoUrls',
+  }).field;
+
+  async function add(): Promise<void> {
+    const url = await photos.pick();
+    if (url) onChange([...form.getValues('photoUrls'), url]);
+  }
+
+  return (
+    <Card title={t('editor.photos')} className="gap-2">
+      {urls.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {urls.map((url, index) => (
+            <PhotoTile
+              key={url}
+              url={url}
+              removeLabel={t('editor.removePhoto', { number: index + 1 })}
+              onRemove={() => onChange(urls.filter((other) => other !== url))}
+            />
+          ))}
+        </View>
+      )}
+      <Button
+        variant="text"
+        icon={ImagePlus}
+        className="self-start"
+        label={t('editor.addPhoto')}
+        busy={photos.isPicking}
+        disabled={urls.length >= MAX_PHOTOS}
+        onPress={add}
+      />
+    </Card>
+  );
+}

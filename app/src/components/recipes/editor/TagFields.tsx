@@ -1,0 +1,24 @@
+import { splitName } from '@meal-decider/core/recipes/ingredient-name';
+import { clashesWithDiets } from '@meal-decider/core/recipes/pantry';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '~/components/kit/Callout';
+import { Card } from '~/components/kit/Card';
+
+import { DietChips } from '../DietChips';
+import type { EditorPartProps } from './form';
+
+export function TagFields({ form: { control } }: EditorPartProps): ReactElement {
+  const { t } = useTranslation(['recipes', 'kit']);
+  const { value: diets, onChange } = useController({ control, name: 'dietTags' }).field;
+  const ingredients = useWatch({ control, name: 'ingredients' }).map(({ name }) => splitName(name));
+  const broken = clashesWithDiets(ingredients, diets).map((diet) => t(`kit:diets.${diet}`));
+  return (
+    <Card title={t('editor.diets')} className="gap-1">
+      <DietChips diets={diets} onChange={onChange} />
+      {broken.length > 0 && <Callout message={t('editor.clash', { diets: broken.join(', ') })} />}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { TIER_REFUSALS, tierAllows } from '@meal-decider/core/billing/tier';
+import { savedRecipes } from '@meal-decider/core/recipes/collections';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+
+import { useTier } from '~/hooks/billing/useTier';
+import { showNotice } from '~/hooks/kit/notices';
+import { deleteRecord, saveRecord } from '~/hooks/records/edits';
+import { useRecord } from '~/hooks/records/useRecords';
+import { replica } from '~/services/records/replica';
+import { describeFailure } from '~/utils/failure';
+
+interface Saving {
+  /** The title in the book, if the recipe is saved. */
+  savedTitle: string | undefined;
+  /** Opens the paywall instead when the free tier's book is full. */
+  save(title: string): void;
+  remove(): void;
+}
+
+const tellFailure = (error: unknown): void => showNotice(describeFailure(error));
+
+export function useSavedRecipe(recipeId: string): Saving {
+  const navigation = useNavigation();
+  const tier = useTier();
+  const { data } = useRecord(savedRecipes, recipeId);
+
+  async function save(title: string): Promise<void> {
+    const others = (await replica.list(savedRecipes)).filter(({ id }) => id !== recipeId);
+    if (!tierAllows(tier, { to: 'saveRecipe', held: others.length })) {
+      navigation.navigate('Paywall');
+      showNotice(TIER_REFUSALS.saveRecipe);
+      return;
+    }
+    await saveRecord(savedRecipes, { recipeId, title, savedAt: new Date().toISOString() });
+    showNotice(t('recipes:savedNotice'));
+  }
+
+  return {
+    savedTitle: data?.title,
+    save: (title) => void save(title).catch(tellFailure),
+    remove: () =>
+      void deleteRecord(savedRecipes, recipeId).then(
+        () => showNotice(t('recipes:removedNotice')),
+        tellFailure
+      ),
+  };
+}
