@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenEntry, ScreenTable } from '../screenTable';
 
@@ -6,8 +6,16 @@ export interface PlannerParams {
   Grocery: { weekStart: string };
 }
 
-export const plannerTab: ScreenEntry<'Planner'> = { component: StillToCome, link: 'planner' };
+export const plannerTab: ScreenEntry<'Planner'> = {
+  component: deferred(async () => (await import('~/screens/planner/PlannerScreen')).PlannerScreen),
+  link: 'planner',
+};
 
 export const plannerScreens: ScreenTable<PlannerParams> = {
-  Grocery: { component: StillToCome, link: 'grocery/:weekStart' },
+  Grocery: {
+    component: deferred(
+      async () => (await import('~/screens/grocery/GroceryScreen')).GroceryScreen
+    ),
+    link: 'grocery/:weekStart',
+  },
 };

@@ -1,0 +1,85 @@
+import { daysOfWeek, type Day } from '@meal-decider/core/common/calendar';
+import { MEALS, slotAt, type PlanSlot, type SlotTime } from '@meal-decider/core/planner/plan';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '~/components/kit/Icon';
+import { Tappable } from '~/components/kit/Tappable';
+import { Text } from '~/components/kit/Text';
+import { useToday } from '~/hooks/wheel/useToday';
+import { describeDay, describeSlot } from '~/utils/plannerWords';
+
+import { MealPicture } from './MealPicture';
+
+const NARROWEST_SLOT = 68;
+
+interface WeekGridProps {
+  monday: Day;
+  slots: readonly PlanSlot[];
+  onOpen: (time: SlotTime) => void;
+}
+
+export function WeekGrid({ monday, slots, onOpen }: WeekGridProps): ReactElement {
+  const today = useToday();
+  return (
+    <View className="gap-1.5">
+      {daysOfWeek(monday).map((date) => (
+        <View key={date} className="flex-row gap-1.5">
+          <DayMark date={date} isToday={date === today} />
+          <View className="flex-1 flex-row flex-wrap gap-1.5">
+            {MEALS.map((meal) => {
+              const time = { date, meal };
+              return <Slot key={meal} time={time} slot={slotAt(slots, time)} onOpen={onOpen} />;
+            })}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function DayMark({ date, isToday }: { date: Day; isToday: boolean }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className={`rounded-field w-10 items-center justify-center ${isToday ? 'bg-navy' : ''}`}>
+      <Text variant="captionLabel" tone={isToday ? 'white' : 'grey'} maxFontSizeMultiplier={1.3}>
+        {describeDay(date, { weekday: 'short' })}
+      </Text>
+      <Text variant="heading" tone={isToday ? 'white' : 'navy'} maxFontSizeMultiplier={1.3}>
+        {describeDay(date, { day: 'numeric' })}
+      </Text>
+    </View>
+  );
+}
+
+interface SlotProps extends Pick<WeekGridProps, 'onOpen'> {
+  time: SlotTime;
+  slot: PlanSlot | undefined;
+}
+
+function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
+  const { t } = useTranslation('planner');
+  // Large text wraps the row: by the font scale on phones, and by the rem width on the web.
+  const flexBasis = NARROWEST_SLOT * useWindowDimensions().fontScale;
+  const name = { slot: describeSlot(time) };
+  const ground = slot ? 'border-blush bg-blush' : 'border-dashed border-line';
+  return (
+    <Tappable
+      aria-label={slot ? t('filledSlot', { ...name, label: slot.label }) : t('emptySlot', name)}
+      onPress={() => onOpen(time)}
+      style={{ flexBasis, minHeight: 60 }}
+      className={`rounded-field web:!min-w-[4.25rem] grow items-center justify-center gap-0.5 border p-1 ${ground}`}>
+      {slot ? <MealPicture choice={slot} size={26} /> : <Icon icon={Plus} size={18} tone="grey" />}
+      <Text
+        variant="captionLabel"
+        tone={slot ? 'navy' : 'grey'}
+        numberOfLines={3}
+        className="max-w-full text-center">
+        {slot?.label ?? t(`meals.${time.meal}`)}
+      </Text>
+    </Tappable>
+  );
+}
