@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -8,6 +8,15 @@ export interface GroupsParams {
 }
 
 export const groupsScreens: ScreenTable<GroupsParams> = {
-  GroupSpins: { component: StillToCome, link: 'groups' },
-  Lobby: { component: StillToCome, link: 'join/:code' },
+  GroupSpins: {
+    component: deferred(
+      async () => (await import('~/screens/groups/GroupSpinsScreen')).GroupSpinsScreen
+    ),
+    link: 'groups',
+  },
+  // A lobby's address is its invitation link.
+  Lobby: {
+    component: deferred(async () => (await import('~/screens/groups/LobbyScreen')).LobbyScreen),
+    link: 'join/:code',
+  },
 };

@@ -1,0 +1,33 @@
+import type { UntimedState } from '@meal-decider/core/groups/state';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '~/components/kit/EmptyState';
+import { useSpinAgain } from '~/hooks/groups/useSpinAgain';
+import { InnerFrame } from '~/layouts/InnerFrame';
+
+/** A group that ended without a spin. */
+export function ClosedGroup({
+  state,
+  banner,
+}: {
+  state: UntimedState;
+  banner: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('groups');
+  const again = useSpinAgain(state);
+  const ending = state.cancelled ? 'cancelled' : 'expired';
+  return (
+    <InnerFrame title={state.title}>
+      {banner}
+      <EmptyState
+        icon={state.cancelled ? CircleSlash : Clock}
+        title={t(`${ending}Title`)}
+        message={t(`${ending}Message`)}
+        action={again}
+      />
+    </InnerFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import { choiceOf, maySitOutNext, type Outcome } from '@meal-decider/core/groups/lobby';
+import type { UntimedState } from '@meal-decider/core/groups/state';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { Text } from '~/components/kit/Text';
+import { Tick } from '~/components/kit/Tick';
+import { ResultActions } from '~/components/wheel/ResultActions';
+import { ResultSummary } from '~/components/wheel/ResultSummary';
+import { useSpinAgain } from '~/hooks/groups/useSpinAgain';
+import { shareText } from '~/hooks/kit/sharing';
+import { describeOutcome, dotted, respinLabel } from '~/utils/groups/wording';
+
+import { Tally } from './Tally';
+
+// Upwards only, as the panel rests on the bottom of the screen.
+const PANEL_SHADOW = '0 -10px 18px -6px rgba(23, 33, 58, 0.16)';
+
+interface GroupResultProps {
+  state: UntimedState;
+  outcome: Outcome;
+  viewerId: string;
+}
+
+export function GroupResult({ state, outcome, viewerId }: GroupResultProps): ReactElement {
+  const { t } = useTranslation('groups');
+  const [sitsOut, setSitsOut] = useState(state.rules.lastWinnerSitsOut);
+  const again = useSpinAgain(state, sitsOut && maySitOutNext(state));
+  const choice = choiceOf(outcome.pick);
+
+  function share(): void {
+    const detail = dotted(describeOutcome(outcome), respinLabel(state.spinOfDay));
+    void shareText(t('resultText', { title: state.title, label: choice.label, detail }));
+  }
+
+  return (
+    <View
+      className="rounded-t-sheet gap-3 bg-white px-5 pb-4 pt-5"
+      style={{ boxShadow: PANEL_SHADOW }}>
+      <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
+      <ResultActions choice={choice}>
+        <Button compact variant="outline" label={t('shareResult')} onPress={share} />
+        <Button compact variant={state.followUpOpen ? 'primary' : 'outline'} {...again} />
+      </ResultActions>
+      {state.followUpOpen ? (
+        <Text role="status" variant="small" tone="grey" className="text-center">
+          {t('nextIsOpen')}
+        </Text>
+      ) : (
+        maySitOutNext(state) && (
+          <Tick className="-my-1" label={t('sitOutNext')} checked={sitsOut} onChange={setSitsOut}>
+            <Text variant="small">{t('sitOutNext')}</Text>
+          </Tick>
+        )
+      )}
+      <Tally state={state} isRevealed />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { tallyOf } from '@meal-decider/core/groups/lobby';
+import type { UntimedState } from '@meal-decider/core/groups/state';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '~/components/kit/Badge';
+import { SectionTitle } from '~/components/kit/Card';
+
+/** Who has won how often. A group's first spin has no tally. */
+export function Tally({
+  state,
+  isRevealed,
+}: {
+  state: UntimedState;
+  isRevealed: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation('groups');
+  if (state.earlierSpins === 0) return null;
+  return (
+    <View className="gap-2">
+      <SectionTitle title={t('tally')} />
+      <View className="flex-row flex-wrap gap-1.5">
+        {tallyOf(state, isRevealed).map(({ id, displayName: name, wins }) => (
+          <Badge
+            key={id}
+            ground={wins > 0 ? 'blush' : 'mist'}
+            label={t('wins', { name, count: wins })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

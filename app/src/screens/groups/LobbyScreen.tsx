@@ -1,0 +1,46 @@
+import { readCode } from '@meal-decider/core/groups/code';
+import { outcomeOf } from '@meal-decider/core/groups/lobby';
+import { groupRefusal } from '@meal-decider/core/groups/refusals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClosedGroup } from '~/components/groups/ClosedGroup';
+import { Newcomer } from '~/components/groups/Newcomer';
+import { OpenLobby } from '~/components/groups/OpenLobby';
+import { Reveal } from '~/components/groups/Reveal';
+import { TurnedAway } from '~/components/groups/TurnedAway';
+import { NoConnection } from '~/components/kit/Failure';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useLobby } from '~/hooks/groups/useLobby';
+import { InnerFrame } from '~/layouts/InnerFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
+
+export function LobbyScreen({ route }: ScreenProps<'Lobby'>): ReactElement {
+  const user = useCurrentUser();
+  const code = readCode(route.params.code);
+  if (!code) return <TurnedAway refusal={groupRefusal('wrong_code')} />;
+  if (!user) return <Newcomer code={code} />;
+  return <LiveGroup key={code + user.id} code={code} viewerId={user.id} />;
+}
+
+function LiveGroup({ code, viewerId }: { code: string; viewerId: string }): ReactElement {
+  const { t } = useTranslation('groups');
+  const { lobby, trouble, retry, leave } = useLobby(code);
+  if (trouble && trouble !== 'offline') return <TurnedAway refusal={trouble} onRetry={retry} />;
+
+  const banner = trouble && <NoConnection detail={t('catchingUp')} />;
+  if (!lobby) {
+    return (
+      <InnerFrame title={t('lobbyTitle')}>
+        {banner ?? <Skeleton rows={3} height={132} />}
+      </InnerFrame>
+    );
+  }
+
+  const { state, stopsAt } = lobby;
+  const outcome = outcomeOf(state);
+  if (outcome && stopsAt) return <Reveal {...{ state, outcome, stopsAt, viewerId, banner }} />;
+  if (state.status === 'closed') return <ClosedGroup state={state} banner={banner} />;
+  return <OpenLobby {...{ state, viewerId, banner }} onLeave={leave} />;
+}

@@ -1,0 +1,126 @@
+import { addSeat, join } from '@meal-decider/core/groups/membership';
+import { spin } from '@meal-decider/core/groups/picking';
+import { alex, by, choose, groupOf, sam, seen } from '@meal-decider/core/groups/testing/table';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { navigationRef } from '~/navigation/navigationRef';
+import { renderApp, SAM } from '~/testing/renderApp';
+
+jest.mock('expo-camera', () => ({
+  CameraView: require('react-native').View,
+  useCameraPermissions() {
+    const [granted, setGranted] = require('react').useState(false);
+    return [{ granted, canAskAgain: true }, () => setGranted(true), jest.fn()];
+  },
+}));
+
+const user = { ...SAM, id: sam };
+const noGroups = { invitations: [], open: [], past: [], cursor: null };
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
+
+/** Serves one group by the real rules. Polls are held until the app aborts them. */
+function serve(group) {
+  const at = `/groups/${group.code}`;
+  const polls = [];
+  const state = () => {
+    const time = new Date().toISOString();
+    return { ...seen(group), askedAt: time, serverTime: time };
+  };
+  const changing = (change) => (request) => {
+    change(JSON.parse(request.data));
+    group.version += 1;
+    return state();
+  };
+  const answers = {
+    'GET /groups': noGroups,
+    'POST /groups': changing(({ title }) => Object.assign(group, { title })),
+    [`POST ${at}/join`]: changing(() => join(group, by(sam))),
+    [`PUT ${at}/pick`]: changing(({ label, seatId }) => choose(group, sam, label, { seatId })),
+    [`POST ${at}/seats`]: changing(({ name }) => addSeat(group, by(sam), name)),
+    [`POST ${at}/spin`]: changing(() => {
+      spin(group, by(sam));
+      group.revealAt = Date.now() + 2500;
+    }),
+    [`GET ${at}`]: ({ params, signal }) => {
+      if (params.after === undefined) return state();
+      polls.push(signal);
+      return new Promise(() => undefined);
+    },
+  };
+  return { answers, openPolls: () => polls.filter(({ aborted }) => !aborted).length };
+}
+
+it('takes a host from a new group to its result', async () => {
+  const group = groupOf([alex]);
+  choose(group, alex, 'Sushi');
+  await renderApp({ route: 'GroupSpins', user, answers: serve(group).answers });
+  await press('Start a group spin');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Supper');
+  await press('Create group');
+  expect(await screen.findByText('1 of 2 have picked')).toBeOnTheScreen();
+
+  await press('Add your pick');
+  const field = await screen.findByPlaceholderText(/./);
+  fireEvent.changeText(field, 'Tacos');
+  fireEvent(field, 'submitEditing');
+  await screen.findByText('2 of 2 have picked');
+  await press('Spin for everyone');
+  await screen.findByText('Spinning for everyone…');
+  expect(screen.queryByTestId('spin-result')).toBeNull();
+
+  const result = await screen.findByTestId('spin-result');
+  expect(result).toHaveTextContent(
+    group.picks.find(({ id }) => id === group.resultPickId).choice.label
+  );
+});
+
+it('explains the camera, passes over other QR codes, and joins by an invitation’s', async () => {
+  const group = groupOf([alex]);
+  await renderApp({ route: 'GroupSpins', user, answers: serve(group).answers });
+  await press('Scan a QR code');
+  await screen.findByText(/It only reads the QR code/);
+  await press('Continue');
+
+  const scan = (data) => fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
+  scan('https://menu.example/lunch');
+  await screen.findByText('That QR code is not an invitation to a group spin.');
+  scan(seen(group).inviteUrl);
+  expect(await screen.findByText('0 of 2 have picked')).toBeOnTheScreen();
+});
+
+it('stops polling while the phone is locked or the screen is left, and catches up after', async () => {
+  const group = groupOf([alex]);
+  const { answers, openPolls } = serve(group);
+  const listeners = new Set();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const become = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      listeners.forEach((listener) => listener(state));
+    });
+  await renderApp({ route: 'Lobby', params: { code: group.code }, user, answers });
+  await waitFor(() => expect(openPolls()).toBe(1));
+
+  await become('background');
+  expect(openPolls()).toBe(0);
+  choose(group, alex, 'Sushi');
+  await become('active');
+  await screen.findByText('1 of 2 have picked');
+  await waitFor(() => expect(openPolls()).toBe(1));
+
+  await act(async () => navigationRef.goBack());
+  expect(openPolls()).toBe(0);
+});
+
+it('says that there is no connection', async () => {
+  await renderApp({ route: 'Lobby', params: { code: 'K7M4PX' }, user });
+  expect(await screen.findByText(/will catch up by itself/)).toBeOnTheScreen();
+});

@@ -1,0 +1,228 @@
+import { accessFaults, expect, test } from './support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const rowOf = (page, text) => page.getByTestId('lobby-person').filter({ hasText: text });
+const resultOn = (page) => page.getByTestId('spin-result');
+const slicesOn = (page) =>
+  page
+    .getByTestId('wheel-slice')
+    .filter({ visible: true })
+    .evaluateAll((slices) => slices.map((slice) => slice.getAttribute('aria-label')));
+
+async function typePick(page, label) {
+  await page.getByRole('dialog').getByRole('textbox').fill(label);
+  await page.keyboard.press('Enter');
+}
+
+async function addPick(page, label) {
+  await button(page, 'Add your pick').click();
+  await typePick(page, label);
+  await expect(rowOf(page, 'You').first()).toContainText(label);
+}
+
+async function startGroup(page, { vetoes = false } = {}) {
+  await page.getByRole('button', { name: /^Group spin/ }).click();
+  await button(page, 'Start a group spin').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Supper');
+  if (vetoes) await page.getByRole('checkbox', { name: /One veto each/ }).click();
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Create group').click();
+  return (await page.getByTestId('group-code').innerText()).replace(' ', '');
+}
+
+/** A lobby made through the API, with a pick for each label. */
+async function lobbyOf([host, ...guests], labels = []) {
+  const { code } = await host.call('POST', '/groups', { title: 'Supper' });
+  for (const guest of guests) await guest.call('POST', `/groups/${code}/join`);
+  for (const [index, label] of labels.entries()) {
+    await [host, ...guests][index].call('PUT', `/groups/${code}/pick`, { label });
+  }
+  return code;
+}
+
+test('a couple joins one code, picks, and sees one result', async ({ signUp, newDevice }) => {
+  const account = await signUp('Sam');
+  const sam = await newDevice(account);
+  const alex = await newDevice(await signUp('Alex'), { reducedMotion: 'reduce' });
+  // Alex's phone is an hour slow, and under Reduce Motion.
+  await alex.addInitScript('{ const now = Date.now; Date.now = () => now() - 3600000; }');
+  const code = await startGroup(sam);
+
+  await alex.goto('/groups');
+  const codeField = alex.getByRole('textbox', { name: 'Group code' });
+  await codeField.fill('000 000');
+  await expect(alex.getByText('No group has that code.')).toBeVisible();
+  expect(await accessFaults(alex)).toEqual([]);
+  await codeField.fill(`${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
+
+  await addPick(sam, 'Tacos');
+  await expect(button(sam, 'Spin for everyone')).toBeDisabled();
+  await addPick(alex, 'Sushi');
+  await expect(alex.getByText('Waiting for Sam to spin')).toBeVisible();
+  await button(sam, 'Spin for everyone').click();
+
+  await expect(alex.getByText('Spinning for everyone…')).toBeVisible();
+  await expect(resultOn(alex)).toBeHidden();
+  const { picks, resultPickId, revealAt, askedAt } = await account.call('GET', `/groups/${code}`);
+  expect(Date.parse(revealAt) - Date.parse(askedAt)).toBeLessThanOrEqual(2500);
+  const { label } = picks.find(({ id }) => id === resultPickId);
+  for (const page of [sam, alex]) {
+    await expect(resultOn(page)).toHaveText(label);
+    expect(await slicesOn(page)).toEqual(['Tacos', 'Sushi']);
+  }
+  await expect(
+    sam.getByText(`${label === 'Tacos' ? 'Your' : 'Alex’s'} pick · 1 in 2`)
+  ).toBeVisible();
+  expect(await accessFaults(alex)).toEqual([]);
+
+  await button(sam, 'Same people again').click();
+  await button(alex, 'Join the next spin').click();
+  for (const page of [sam, alex]) {
+    await expect(page.getByText('0 of 2 have picked')).toBeVisible();
+    await expect(page.getByText('Second spin of the day').filter({ visible: true })).toBeVisible();
+  }
+});
+
+test('a family of five spins, with a newcomer, a vegan, a veto and a grandmother', async ({
+  signUp,
+  newDevice,
+}) => {
+  test.slow();
+  const [samAccount, alexAccount, max] = await Promise.all(
+    ['Sam', 'Alex', 'Max'].map((name) => signUp(name))
+  );
+  const sam = await newDevice(samAccount);
+  const alex = await newDevice(alexAccount);
+  const code = await startGroup(sam, { vetoes: true });
+  await max.call('POST', `/groups/${code}/join`);
+  await alex.goto(`/join/${code}`);
+
+  const jo = await newDevice();
+  await jo.goto(`/join/${code.toLowerCase()}`);
+  await expect(button(jo, 'Open in the phone app')).toBeVisible();
+  expect(await accessFaults(jo)).toEqual([]);
+  await jo.getByRole('textbox', { name: /name/i }).fill('Jo');
+  await jo.getByRole('textbox', { name: 'Email' }).fill('jo@example.com');
+  await jo.getByLabel('Password', { exact: true }).fill('correct horse battery');
+  await jo.keyboard.press('Enter');
+  await button(jo, 'Share my diet').click();
+  await button(jo, 'Vegan').click();
+  await button(jo, 'Share with this group').click();
+  await addPick(jo, 'Dal');
+
+  await button(sam, 'Add someone here').click();
+  await sam.getByRole('textbox', { name: 'Their name' }).fill('Nana');
+  await sam.keyboard.press('Enter');
+  await expect(sam.getByRole('heading', { name: 'Pick for Nana' })).toBeVisible();
+  await typePick(sam, 'Tacos');
+  await expect(rowOf(jo, 'Nana, added by Sam')).toContainText('Tacos');
+  await addPick(sam, 'tacos');
+  await expect(rowOf(jo, 'Nana')).toContainText('2 in 3');
+
+  await alexAccount.call('PUT', `/groups/${code}/pick`, {
+    label: 'Nine Seats',
+    placeId: 'sample-nine-seats',
+  });
+  await expect(rowOf(sam, 'Nine Seats')).toContainText('Not vegan');
+  expect(await accessFaults(sam)).toEqual([]);
+  await button(jo, 'Veto Nine Seats').click();
+  await button(jo, 'Use my veto').click();
+  await expect(alex.getByText('Jo vetoed Nine Seats. Pick something else.')).toBeVisible();
+  await button(alex, 'Add your pick').click();
+  await typePick(alex, 'nine seats!');
+  await expect(alex.getByText('That was vetoed, so it cannot come back.')).toBeVisible();
+  expect(await accessFaults(alex)).toEqual([]);
+  await typePick(alex, 'Pizza');
+
+  await expect(sam.getByText('4 of 5 have picked')).toBeVisible();
+  await button(sam, 'Spin for everyone').click();
+  await expect(sam.getByText('Max hasn’t picked yet')).toBeVisible();
+  await button(sam, 'Spin anyway').click();
+  const result = await resultOn(sam).innerText();
+  for (const page of [alex, jo]) {
+    await expect(resultOn(page)).toHaveText(result);
+    expect(await slicesOn(page)).toEqual(await slicesOn(sam));
+  }
+
+  await sam.getByRole('checkbox', { name: /last winner sits out/ }).click();
+  await button(sam, 'Same people again').click();
+  await expect(rowOf(sam, 'Nana, with you')).toBeVisible();
+  for (const page of [alex, jo]) {
+    await page.goto('/groups');
+    await expect(page.getByText('Sam invited you · Second spin of the day')).toBeVisible();
+    await button(page, 'Join Supper').click();
+  }
+  for (const text of [
+    'One veto each',
+    'Last winner sits out',
+    'Won last time, so sits out',
+    /: 1 win$/,
+  ]) {
+    await expect(jo.getByText(text)).toBeVisible();
+  }
+});
+
+test('a lobby catches up after a lost connection, a server restart and a reload', async ({
+  server,
+  signUp,
+  newDevice,
+}) => {
+  const [sam, alexAccount] = [await signUp('Sam'), await signUp('Alex')];
+  const code = await lobbyOf([sam, alexAccount], ['Tacos', 'Sushi']);
+  const alex = await newDevice(alexAccount);
+  await alex.goto(`/join/${code}`);
+  await expect(rowOf(alex, 'Sam')).toContainText('Tacos');
+  const noConnection = alex.getByText('No connection', { exact: true });
+
+  await alex.context().setOffline(true);
+  await expect(noConnection).toBeVisible();
+  await sam.call('PUT', `/groups/${code}/pick`, { label: 'Ramen' });
+  await alex.context().setOffline(false);
+  await expect(rowOf(alex, 'Sam')).toContainText('Ramen');
+  await expect(noConnection).toBeHidden();
+
+  await server.stop('SIGKILL');
+  await expect(noConnection).toBeVisible();
+  await server.start();
+  await sam.call('POST', `/groups/${code}/spin`);
+  const result = await resultOn(alex).innerText();
+
+  await alex.reload();
+  await expect(resultOn(alex)).toHaveText(result);
+  await expect(alex.getByTestId('confetti')).toHaveCount(0);
+});
+
+test('a host locks, removes and leaves, and each person is told', async ({ signUp, newDevice }) => {
+  const accounts = await Promise.all(['Sam', 'Alex', 'Jo'].map((name) => signUp(name)));
+  const code = await lobbyOf(accounts.slice(0, 2));
+  const [sam, alex, jo] = await Promise.all(accounts.map((account) => newDevice(account)));
+  for (const page of [sam, alex]) await page.goto(`/join/${code}`);
+  async function fromMenu(page, action) {
+    await button(page, 'Group options').click();
+    await page.getByRole('button', { name: action }).click();
+  }
+
+  await fromMenu(sam, 'Lock the group');
+  await expect(alex.getByText('Locked: nobody new can join')).toBeVisible();
+  await jo.goto(`/join/${code}`);
+  await expect(jo.getByText('This group is locked.')).toBeVisible();
+  expect(await accessFaults(jo)).toEqual([]);
+  await fromMenu(sam, 'Unlock the group');
+  await expect(alex.getByText('Join with this code')).toBeVisible();
+  await button(jo, 'Try again').click();
+
+  await button(sam, 'Options for Alex').click();
+  await button(sam, 'Remove Alex').click();
+  await button(sam, 'Remove').click();
+  await expect(alex.getByText('The host removed you from this group.')).toBeVisible();
+
+  await expect(rowOf(sam, 'Jo')).toBeVisible();
+  await fromMenu(sam, 'Leave the group');
+  await expect(sam.getByText('Jo becomes the host')).toBeVisible();
+  await button(sam, 'Leave the group').click();
+  await expect(rowOf(jo, 'You · host')).toBeVisible();
+  await fromMenu(jo, 'Cancel the group');
+  await expect(jo.getByText('It closes for everyone')).toBeVisible();
+  await button(jo, 'Cancel the group').click();
+  await expect(jo.getByText('This group was cancelled')).toBeVisible();
+});
