@@ -8,6 +8,7 @@ import { randomFillSync } from 'node:crypto';
 
 import type { Trx } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
+import { blockedAmong } from '../social/blocks';
 import { insertGroup, lockGroup, saveGroup, withPeople } from './store';
 
 export type Rule = (group: Group, act: Act, trx: Trx) => unknown;
@@ -83,7 +84,8 @@ export async function spinAgain(
     requireFinished(previous, act);
     nextCode = (await openFollowUp(trx, previous, act))?.code ?? '';
     if (nextCode) return;
-    const next = repeatGroup(previous, act, request, new Set());
+    const others = previous.members.flatMap((member) => member.userId ?? []);
+    const next = repeatGroup(previous, act, request, await blockedAmong(trx, userId, others));
     nextCode = await insertWithFreeCode(trx, next);
     // Those still looking at the last result learn of the next group at once.
     previous.version += 1;

@@ -5,6 +5,7 @@ import { summaryOf } from '@meal-decider/core/groups/view';
 import { sql } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
+import { blockedAmong } from '../social/blocks';
 import { loadGroups, type LoadedGroup } from './store';
 
 const PAST_PAGE = 20;
@@ -46,8 +47,10 @@ export async function listGroups(db: Db, userId: string, cursor?: string): Promi
   const last = past.length > PAST_PAGE ? past[PAST_PAGE - 1] : undefined;
 
   const invitations = await openAs('invited');
+  const hosts = invitations.flatMap(({ group }) => group.hostId ?? []);
+  const blocked = await blockedAmong(db, userId, hosts);
   return {
-    invitations: summaries(invitations),
+    invitations: summaries(invitations.filter(({ group }) => !blocked.has(group.hostId ?? ''))),
     open: summaries(await openAs('joined')),
     past: summaries(await loadGroups(db, past.slice(0, PAST_PAGE))),
     cursor: last ? `${last.created_at}-${last.code}` : null,

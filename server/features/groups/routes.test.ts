@@ -145,6 +145,20 @@ describe('same people again', () => {
     ]);
     expect((await jo.get('/groups')).body.invitations).toEqual([]);
   });
+
+  it('carries no invitation from a blocked person, whenever the block was made', async () => {
+    const [sam, alex, jo] = await people();
+    const { at } = await lobbyOf([sam, alex, jo], ['Tacos', 'Sushi']);
+    await ok(sam.post(`${at}/spin`));
+    expect((await alex.put(`/blocks/${sam.user.handle}`)).status).toBeLessThan(300);
+    expect((await ok(sam.post(`${at}/again`))).invited).toMatchObject([{ displayName: 'Jo' }]);
+    expect((await jo.get('/groups')).body.invitations).toHaveLength(1);
+
+    await jo.put(`/blocks/${sam.user.handle}`);
+    for (const blocker of [alex, jo]) {
+      expect((await blocker.get('/groups')).body.invitations).toEqual([]);
+    }
+  });
 });
 
 it('lists past groups newest first, a page at a time', async () => {
