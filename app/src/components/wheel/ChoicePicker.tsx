@@ -3,13 +3,21 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { deferred } from '~/components/kit/deferred';
 import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
 
 import { CuisinePicker } from './CuisinePicker';
 import { LineForm } from './LineForm';
 
-const KINDS = ['text', 'cuisine'] as const;
+const KINDS = ['text', 'cuisine', 'recipe', 'place'] as const;
+
+const RecipePicker = deferred(
+  async () => (await import('~/components/recipes/RecipePicker')).RecipePicker
+);
+const PlacePicker = deferred(
+  async () => (await import('~/components/places/PlacePicker')).PlacePicker
+);
 
 interface ChoicePickerProps {
   /** If it fails for typed text, the reason shows under the field. */
@@ -56,6 +64,8 @@ export function ChoicePicker({
           />
         ))}
       </View>
+      {kind === 'recipe' && <RecipePicker onPick={onPick} />}
+      {kind === 'place' && <PlacePicker onPick={onPick} />}
       {(kind === 'text' || kind === 'cuisine') && (
         <ScrollView
           key={kind}

@@ -1,13 +1,30 @@
 import type { Choice } from '@meal-decider/core/food/choice';
+import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
+import { asPlainText } from '@meal-decider/core/wheel/options';
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
+import { deferred } from '~/components/kit/deferred';
+import { useDirections } from '~/hooks/places/useDirections';
+import { useRecipe } from '~/hooks/recipes/useRecipe';
+import { useLivePlace } from '~/hooks/wheel/useLivePlace';
 import { openTab } from '~/navigation/openTab';
+
+const AddToPlannerSheet = deferred(
+  async () => (await import('~/components/planner/AddToPlannerSheet')).AddToPlannerSheet,
+  null
+);
+
+interface ActionProps {
+  choice: Choice;
+}
 
 /** Buttons side by side, or one above the other where their words need the room. */
 function ButtonRow({ children }: { children: ReactNode }): ReactElement {
@@ -21,41 +38,94 @@ function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface ResultActionsProps {
-  choice: Choice;
-  /** Further buttons, set side by side at the end. */
-  children?: ReactNode;
+function PlanAction({ choice }: ActionProps): ReactElement {
+  const { t } = useTranslation('wheel');
+  const [isPlanning, setPlanning] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={CalendarPlus}
+        label={t('addToPlanner')}
+        onPress={() => setPlanning(true)}
+      />
+      {isPlanning && <AddToPlannerSheet choice={choice} onClose={() => setPlanning(false)} />}
+    </>
+  );
 }
 
-/** Where a result leads. */
-export function ResultActions({ choice, children }: ResultActionsProps): ReactElement {
+function PlaceActions({
+  choice,
+  snapshot,
+}: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
+  const { t } = useTranslation('wheel');
+  const place = useLivePlace(snapshot);
+  const openDirections = useDirections();
+  return (
+    <>
+      {place && (
+        <Button icon={Navigation} label={t('directions')} onPress={() => openDirections(place)} />
+      )}
+      <PlanAction choice={place ? choice : asPlainText(choice)} />
+    </>
+  );
+}
+
+function RecipeActions({ choice, id }: ActionProps & { id: string }): ReactElement {
   const { t } = useTranslation('wheel');
   const navigation = useNavigation();
-  const { kind, refId } = choice;
-
+  const isGone = useRecipe(id).status === 'gone';
   return (
-    <View className="gap-2">
-      {kind === 'recipe' && refId && (
+    <>
+      {!isGone && (
         <Button
           icon={ChefHat}
           label={t('viewRecipe')}
-          onPress={() => navigation.navigate('RecipeDetail', { id: refId })}
+          onPress={() => navigation.navigate('RecipeDetail', { id })}
         />
       )}
-      {kind === 'cuisine' && refId && (
-        <ButtonRow>
-          <Button
-            icon={MapPin}
-            label={t('placesNearby')}
-            onPress={() => openTab('Nearby', { cuisine: refId })}
-          />
-          <Button
-            icon={ChefHat}
-            label={t('findRecipes')}
-            onPress={() => openTab('Recipes', { cuisine: refId })}
-          />
-        </ButtonRow>
-      )}
+      <PlanAction choice={isGone ? asPlainText(choice) : choice} />
+    </>
+  );
+}
+
+function CuisineActions({ choice, cuisine }: ActionProps & { cuisine: string }): ReactElement {
+  const { t } = useTranslation('wheel');
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          icon={MapPin}
+          label={t('placesNearby')}
+          onPress={() => openTab('Nearby', { cuisine })}
+        />
+        <Button
+          icon={ChefHat}
+          label={t('findRecipes')}
+          onPress={() => openTab('Recipes', { cuisine })}
+        />
+      </ButtonRow>
+      <PlanAction choice={choice} />
+    </>
+  );
+}
+
+function OwnActions({ choice }: ActionProps): ReactElement {
+  const { kind, refId, place } = choice;
+  if (place) return <PlaceActions choice={choice} snapshot={place} />;
+  if (kind === 'recipe' && refId) return <RecipeActions choice={choice} id={refId} />;
+  if (kind === 'cuisine' && refId) return <CuisineActions choice={choice} cuisine={refId} />;
+  return <PlanAction choice={choice} />;
+}
+
+/** Where a result leads. Its children are further buttons, set side by side at the end. */
+export function ResultActions({
+  choice,
+  children,
+}: ActionProps & { children?: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2">
+      <OwnActions choice={choice} />
       {children ? <ButtonRow>{children}</ButtonRow> : null}
     </View>
   );

@@ -1,5 +1,4 @@
 import type { Choice } from '@meal-decider/core/food/choice';
-import { cuisineName } from '@meal-decider/core/food/cuisines';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Text } from '~/components/kit/Text';
 import { scaled } from '~/theme/sizes';
 
 import { ChoicePicture } from './ChoicePicture';
+import { ResultFacts } from './ResultFacts';
 
 /** A label longer than this is set smaller. */
 const SHORT_LABEL = 14;
@@ -21,10 +21,8 @@ export function ResultSummary({
   choice: Choice;
   caption: string;
 }): ReactElement {
-  const { label, place } = choice;
+  const { label } = choice;
   const { fontScale } = useWindowDimensions();
-  const facts = place ? [cuisineName(place.categories[0] ?? ''), place.address] : [];
-  const detail = facts.filter(Boolean).join(' · ');
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${caption}: ${label}`);
@@ -46,11 +44,7 @@ export function ResultSummary({
           className="max-w-full">
           {label}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="grey" className="max-w-full">
-            {detail}
-          </Text>
-        ) : null}
+        <ResultFacts choice={choice} />
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { WheelScreen } from '~/screens/wheel/WheelScreen';
 
 import type { ScreenEntry } from '../screenTable';
 
-export const wheelTab: ScreenEntry<'Wheel'> = { component: StillToCome, link: '' };
+export const wheelTab: ScreenEntry<'Wheel'> = { component: WheelScreen, link: '' };
