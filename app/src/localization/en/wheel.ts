@@ -1,6 +1,8 @@
 export const wheel = {
   question: 'What are we eating?',
   groupSpin: 'Group spin',
+  groupSpinInvited_one: 'Group spin, 1 invitation',
+  groupSpinInvited_other: 'Group spin, {{count}} invitations',
   spin: 'Spin',
   spinning: 'Spinning…',
   needsOptions: 'Add at least {{min}} options to spin',

@@ -1,8 +1,6 @@
 import { isStarter } from '@meal-decider/core/wheel/shelf';
 import { canSpin } from '@meal-decider/core/wheel/spin';
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +10,7 @@ import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
 import { AddOptionsSheet } from '~/components/wheel/AddOptionsSheet';
 import { Confetti } from '~/components/wheel/Confetti';
+import { GroupSpinButton } from '~/components/wheel/GroupSpinButton';
 import { HistorySheet } from '~/components/wheel/HistorySheet';
 import { OptionList } from '~/components/wheel/OptionList';
 import { OptionSheet } from '~/components/wheel/OptionSheet';
@@ -30,7 +29,6 @@ import { TabFrame } from '~/layouts/TabFrame';
 
 export function WheelScreen(): ReactElement {
   const { t } = useTranslation('wheel');
-  const navigation = useNavigation();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const shelf = useShelf();
   const { active } = shelf;
@@ -63,15 +61,7 @@ export function WheelScreen(): ReactElement {
           onPress={() => setSheet('shelf')}
         />
       }
-      action={
-        <Button
-          variant="light"
-          compact
-          icon={Users}
-          label={t('groupSpin')}
-          onPress={() => navigation.navigate('GroupSpins')}
-        />
-      }>
+      action={<GroupSpinButton />}>
       <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View className="gap-1 px-4 pb-6 pt-2">
           <StarterChoices
