@@ -31,9 +31,10 @@ function show(choice, answers) {
   );
 }
 
-test('a place gives directions without a connection', () => {
+test('a place gives directions without a connection', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   show(place('offline'));
+  await waitFor(() => expect(serverCache.isFetching()).toBe(0));
   fireEvent.press(screen.getByRole('button', { name: 'Directions' }));
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining('60.17,24.94'));
 });
@@ -43,7 +44,7 @@ test.each([
   [
     'recipe',
     recipeChoice({ id: RECIPE_ID, title: 'Stew' }),
-    { [`GET /recipes/${RECIPE_ID}`]: notFound('recipe_not_found') },
+    { 'POST /recipes/lookup': { recipes: [] } },
   ],
 ])('a deleted %s is left as plain text', async (_kind, choice, answers) => {
   show(choice, answers);

@@ -10,19 +10,15 @@ import { AccessibilityInfo } from 'react-native';
 import { showNotice } from '~/hooks/kit/notices';
 import { useNearMe } from '~/hooks/places/useNearMe';
 import { useSettings } from '~/hooks/settings/useSettings';
-import { NoConnectionError } from '~/utils/failure';
-import { fetchAhead } from '~/utils/fetchAhead';
+import { seedQuery } from '~/services/recipes/sources';
 import { fillSecurely } from '~/utils/secureRandom';
 
 import { attempt, suggestOptions } from './optionEdits';
 import { openWheel } from './useShelf';
 
-const loadSeed = () => import('@meal-decider/core/recipes/seed/index');
-fetchAhead(loadSeed);
-
 async function recipeIdeas(diets: readonly Diet[]): Promise<Choice[]> {
-  const { SEED_RECIPES } = await loadSeed().catch(() => Promise.reject(new NoConnectionError()));
-  return quickIdeas(SEED_RECIPES, diets, fillSecurely);
+  const { byId } = await seedQuery.queryFn();
+  return quickIdeas([...byId.values()], diets, fillSecurely);
 }
 
 export interface Starters {
