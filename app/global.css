@@ -1,3 +1,7 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+::placeholder {
+  color: theme(colors.grey) !important;
+}
