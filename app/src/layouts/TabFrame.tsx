@@ -49,7 +49,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
           style={StyleSheet.absoluteFill}
         />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <View className="min-w-28 flex-1">
+          <View className="min-w-[7rem] flex-1">
             {typeof title === 'string' ? (
               <Text variant="title" tone="white" role="heading">
                 {title}

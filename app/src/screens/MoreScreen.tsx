@@ -14,6 +14,7 @@ import { Card } from '~/components/kit/Card';
 import { ListRow } from '~/components/kit/ListRow';
 import { AccountBadge } from '~/components/shell/AccountBadge';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useInvitationCount } from '~/hooks/groups/useGroupList';
 import { TabFrame } from '~/layouts/TabFrame';
 
 const SECTIONS = [
@@ -45,6 +46,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['shell', 'kit']);
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const invitations = useInvitationCount();
   return (
     <TabFrame
       title={user ? <AccountBadge user={user} /> : t('tabs.More')}
@@ -65,6 +67,11 @@ export function MoreScreen(): ReactElement {
               key={route}
               icon={icon}
               title={t(`more.${route}`)}
+              value={
+                route === 'GroupSpins' && invitations > 0
+                  ? t('more.invitations', { count: invitations })
+                  : undefined
+              }
               last={index === rows.length - 1}
               onPress={() => navigation.navigate(route)}
             />

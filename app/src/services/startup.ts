@@ -9,6 +9,7 @@ import { navigationRef } from '~/navigation/navigationRef';
 import { onSessionEvent, restoreSession } from '~/store/session';
 
 import { startDeletionWatch } from './deletion/start';
+import { keepRecipesOffline } from './recipes/start';
 import { startSync } from './sync/start';
 
 function watchConnection(): void {
@@ -36,4 +37,5 @@ export async function startUp(): Promise<void> {
   signInAgainOnExpiry();
   startSync();
   startDeletionWatch();
+  keepRecipesOffline();
 }

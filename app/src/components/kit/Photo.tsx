@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
+import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
 import { colors } from '~/theme/tokens';
-import { serverUrl } from '~/utils/serverUrl';
 
 interface PhotoProps extends Pick<ImageProps, 'style'> {
   /** A server path, or the address of a picture on this device. */
@@ -12,9 +12,10 @@ interface PhotoProps extends Pick<ImageProps, 'style'> {
 }
 
 export function Photo({ url, alt = '', style }: PhotoProps): ReactElement {
+  const uri = usePhotoUri(url);
   return (
     <Image
-      source={{ uri: url.startsWith('/') ? serverUrl(url) : url }}
+      source={uri}
       recyclingKey={url}
       accessibilityLabel={alt}
       accessible={alt !== ''}

@@ -8,6 +8,8 @@ export const shell = {
     friends: 'Friends',
     account: 'Account',
     editAccount: 'Your account: {{name}}',
+    invitations_one: '{{count}} invitation',
+    invitations_other: '{{count}} invitations',
     GroupSpins: 'Group spins',
     Budget: 'Budget',
     FoodMap: 'Favourites',

@@ -1,0 +1,14 @@
+import { chromium } from '@playwright/test';
+import { existsSync } from 'node:fs';
+
+import { installedChromium } from './chromium';
+import { APP } from './paths';
+import { runTool } from './run';
+
+if (!installedChromium && !existsSync(chromium.executablePath())) {
+  runTool(['playwright', 'install', '--with-deps', 'chromium']);
+}
+runTool(['vitest', 'run']);
+// The app's caches keep timers of several minutes, which would hold Jest open.
+runTool(['jest', '--forceExit'], APP);
+runTool(['playwright', 'test']);
