@@ -4,4 +4,5 @@ export default {
   bracketSameLine: true,
   trailingComma: 'es5',
   plugins: ['prettier-plugin-tailwindcss'],
+  tailwindConfig: './app/tailwind.config.js',
 };

@@ -22,7 +22,7 @@ interface ExpenseRowProps {
 }
 
 const behindRow = (): ReactElement => (
-  <View className="rounded-field bg-red w-24 items-center justify-center">
+  <View className="w-24 items-center justify-center rounded-field bg-red">
     <Icon icon={Trash} tone="white" />
   </View>
 );

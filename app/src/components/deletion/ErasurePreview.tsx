@@ -34,7 +34,7 @@ function Everything({ erased, stays }: DeletionPreview): ReactElement {
         {erased
           .filter(({ count }) => count > 0)
           .map(({ key, label, count }) => (
-            <View key={key} role="listitem" className="border-line flex-row gap-3 border-b py-2">
+            <View key={key} role="listitem" className="flex-row gap-3 border-b border-line py-2">
               <Text className="flex-1">{label}</Text>
               <Text tone="grey">{count.toLocaleString()}</Text>
             </View>

@@ -18,7 +18,7 @@ export function TallyRow({ icon, muted, title, detail, value, last }: TallyRowPr
   return (
     <View
       role="listitem"
-      className={`flex-row items-center gap-3 py-1.5 ${last ? '' : 'border-line border-b'}`}>
+      className={`flex-row items-center gap-3 py-1.5 ${last ? '' : 'border-b border-line'}`}>
       <IconCircle icon={icon} muted={muted} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -37,7 +37,7 @@ export function GroupResult({ state, outcome, viewerId }: GroupResultProps): Rea
 
   return (
     <View
-      className="rounded-t-sheet gap-3 bg-white px-5 pb-4 pt-5"
+      className="gap-3 rounded-t-sheet bg-white px-5 pb-4 pt-5"
       style={{ boxShadow: PANEL_SHADOW }}>
       <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
       <ResultActions choice={choice}>

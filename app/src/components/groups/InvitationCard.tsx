@@ -17,7 +17,7 @@ export function InvitationCard({ group }: { group: GroupSummary }): ReactElement
   const { code, title, spinOfDay } = group;
   const name = group.hostName ?? '';
   return (
-    <View className="rounded-card bg-butter gap-3 p-4">
+    <View className="gap-3 rounded-card bg-butter p-4">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} size={44} />
         <View className="flex-1">

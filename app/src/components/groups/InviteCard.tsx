@@ -26,7 +26,7 @@ export function InviteCard({ state }: { state: UntimedState }): ReactElement {
 
   if (locked) {
     return (
-      <View className="rounded-card bg-navy flex-row items-center justify-between gap-3 p-4">
+      <View className="flex-row items-center justify-between gap-3 rounded-card bg-navy p-4">
         <View className="flex-1">
           <BigCode code={code} caption={t('lockedCode')} />
         </View>
@@ -37,7 +37,7 @@ export function InviteCard({ state }: { state: UntimedState }): ReactElement {
 
   const share = (): void => void shareText(t('inviteText', { title, url, code: spacedCode(code) }));
   return (
-    <View className="rounded-card bg-navy flex-row flex-wrap items-center justify-between gap-2 p-4">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-navy p-4">
       <View className="max-w-full items-start gap-2">
         <BigCode code={code} caption={t('joinWithCode')} />
         <Button

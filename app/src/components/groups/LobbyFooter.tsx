@@ -36,7 +36,7 @@ export function LobbyFooter({ state, viewer, onPick }: LobbyFooterProps): ReactE
       {!isHost && !isChoosing && (
         <View
           role="status"
-          className="rounded-sheet bg-mist min-h-12 flex-row items-center justify-center gap-2 px-4 py-2">
+          className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-mist px-4 py-2">
           <Icon icon={Hourglass} size={18} tone="slate" />
           <Text variant="label" tone="slate" className="shrink">
             {t('waitingForHost', { name: host?.displayName ?? '' })}

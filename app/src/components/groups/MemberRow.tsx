@@ -34,7 +34,7 @@ function PersonRow({
   children,
 }: PersonRowProps): ReactElement {
   return (
-    <View testID="lobby-person" className="border-line min-h-14 flex-row items-center border-b">
+    <View testID="lobby-person" className="min-h-14 flex-row items-center border-b border-line">
       {avatar}
       <View accessible className="flex-1 flex-row flex-wrap items-center gap-1 py-1.5 ps-3">
         <View className="max-w-full grow items-start">

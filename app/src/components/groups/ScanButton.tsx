@@ -72,7 +72,7 @@ function Scanner({ onCode }: ScanProps): ReactElement | null {
   }
   return (
     <>
-      <View className="rounded-card bg-navy aspect-square overflow-hidden">
+      <View className="aspect-square overflow-hidden rounded-card bg-navy">
         <CameraView
           testID="camera"
           style={{ flex: 1 }}

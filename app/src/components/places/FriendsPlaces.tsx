@@ -20,7 +20,7 @@ export function FriendsPlaces({ places }: { places: readonly PlaceSnapshot[] }):
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
     <View>
-      <View className="rounded-card h-56 overflow-hidden">
+      <View className="h-56 overflow-hidden rounded-card">
         <PlaceMap places={places} onPressPlace={openPlace} />
       </View>
       {places.slice(0, shown).map((place) => (

@@ -36,7 +36,7 @@ export function NearbyResults({
     return (
       <View className="flex-1 px-4">
         {notes}
-        <View className="rounded-card flex-1 overflow-hidden">
+        <View className="flex-1 overflow-hidden rounded-card">
           <PlaceMap
             places={places}
             origin={origin}
@@ -63,7 +63,7 @@ export function NearbyResults({
             label={place.name}
             checked={ids.has(place.id)}
             onChange={() => toggle(place)}
-            className="border-line border-b">
+            className="border-b border-line">
             <View className="py-1">
               <PlaceSummary place={place} from={origin} />
             </View>

@@ -83,7 +83,7 @@ export function PlaceRow({
   ...summary
 }: PlaceSummaryProps & { onPress: () => void; trailing?: ReactNode }): ReactElement {
   return (
-    <View testID="place-row" className="border-line flex-row items-center border-b">
+    <View testID="place-row" className="flex-row items-center border-b border-line">
       <Tappable onPress={() => onPress()} className="flex-1 py-2.5">
         <PlaceSummary {...summary} />
       </Tappable>

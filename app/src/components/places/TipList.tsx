@@ -37,7 +37,7 @@ function TipEntry({ tip, actions }: { tip: Tip; actions: ReactNode }): ReactElem
     tip.createdAt && new Date(tip.createdAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
   ];
   return (
-    <View className="border-line gap-2 border-b py-3">
+    <View className="gap-2 border-b border-line py-3">
       <View className="flex-row items-center">
         <Avatar name={name} photoUrl={tip.author?.avatarUrl} />
         <View className="flex-1 items-start ps-3">

@@ -44,7 +44,7 @@ function DayMark({ date, isToday }: { date: Day; isToday: boolean }): ReactEleme
   return (
     <View
       aria-hidden
-      className={`rounded-field w-10 items-center justify-center ${isToday ? 'bg-navy' : ''}`}>
+      className={`w-10 items-center justify-center rounded-field ${isToday ? 'bg-navy' : ''}`}>
       <Text variant="captionLabel" tone={isToday ? 'white' : 'grey'} maxFontSizeMultiplier={1.3}>
         {describeDay(date, { weekday: 'short' })}
       </Text>
@@ -71,7 +71,7 @@ function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
       aria-label={slot ? t('filledSlot', { ...name, label: slot.label }) : t('emptySlot', name)}
       onPress={() => onOpen(time)}
       style={{ flexBasis, minHeight: 60 }}
-      className={`rounded-field web:!min-w-[4.25rem] grow items-center justify-center gap-0.5 border p-1 ${ground}`}>
+      className={`grow items-center justify-center gap-0.5 rounded-field border p-1 web:!min-w-[4.25rem] ${ground}`}>
       {slot ? <MealPicture choice={slot} size={26} /> : <Icon icon={Plus} size={18} tone="grey" />}
       <Text
         variant="captionLabel"

@@ -30,7 +30,7 @@ export function IngredientList({
       {scaleIngredients(recipe, servings).map(({ name, quantity, unit, note }, index) => {
         const amount = formatAmount(quantity, unit);
         return (
-          <View key={index} className="border-line border-t py-2">
+          <View key={index} className="border-t border-line py-2">
             <Text>
               {amount ? <Text variant="strong">{amount} </Text> : null}
               {name}

@@ -34,7 +34,7 @@ function RecipeTile({ tile }: { tile: Tile }): ReactElement {
       <Tappable
         testID="recipe-card"
         onPress={() => navigation.navigate('RecipeDetail', { id: tile.id })}
-        className="rounded-card grow bg-white"
+        className="grow rounded-card bg-white"
         style={{ boxShadow: cardShadow }}>
         <RecipeArt
           recipe={{ photoUrls: [], ...tile }}

@@ -45,8 +45,8 @@ export function RecipePicker({ onPick }: { onPick: (choice: Choice) => void }): 
         renderItem={({ item }) => (
           <Tappable
             onPress={() => onPick(recipeChoice(item))}
-            className="border-line flex-row items-center gap-3 border-b py-2">
-            <RecipeArt recipe={item} height={48} className="rounded-field w-12" />
+            className="flex-row items-center gap-3 border-b border-line py-2">
+            <RecipeArt recipe={item} height={48} className="w-12 rounded-field" />
             <View className="flex-1">
               <Text variant="label">{item.title}</Text>
               <Text variant="small" tone="grey">

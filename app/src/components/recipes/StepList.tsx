@@ -25,7 +25,7 @@ export function StepList({
       )}
       {recipe.steps.map(({ text, photoUrl }, index) => (
         <View key={index} className="flex-row items-start gap-3">
-          <View className="bg-blush min-h-7 min-w-7 items-center justify-center rounded-full px-1">
+          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-blush px-1">
             <Text variant="smallStrong" tone="brick">
               {index + 1}
             </Text>

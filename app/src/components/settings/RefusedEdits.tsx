@@ -55,7 +55,7 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
           </View>
         );
       })}
-      {edits.length > 1 && <View className="border-line border-t pt-2">{choices(edits)}</View>}
+      {edits.length > 1 && <View className="border-t border-line pt-2">{choices(edits)}</View>}
     </Card>
   );
 }

@@ -54,7 +54,7 @@ export function ChoicePicker({
 
   return (
     <View className="flex-1 gap-3">
-      <View role="tablist" className="rounded-sheet bg-mist flex-row flex-wrap">
+      <View role="tablist" className="flex-row flex-wrap rounded-sheet bg-mist">
         {kinds.map((each) => (
           <KindTab
             key={each}

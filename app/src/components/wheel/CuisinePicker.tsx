@@ -30,7 +30,7 @@ export function CuisinePicker({ held = [], onPick }: CuisinePickerProps): ReactE
             key={refId}
             aria-label={isHeld ? t('heldNamed', { label }) : label}
             onPress={() => onPick(choice)}
-            className={`rounded-field min-w-[45%] grow flex-row items-center gap-2 border px-2.5 py-2 ${isHeld ? 'border-brick bg-blush' : 'border-line'}`}>
+            className={`min-w-[45%] grow flex-row items-center gap-2 rounded-field border px-2.5 py-2 ${isHeld ? 'border-brick bg-blush' : 'border-line'}`}>
             <View className="h-8 w-8 items-center justify-center">
               {isHeld ? <Icon icon={Check} tone="brick" /> : <ChoicePicture choice={choice} />}
             </View>

@@ -36,7 +36,7 @@ export function OptionRow({
   const name = t('editNamed', { label });
 
   return (
-    <View testID="wheel-option" className="border-line flex-row items-center border-b bg-white">
+    <View testID="wheel-option" className="flex-row items-center border-b border-line bg-white">
       <Tappable
         aria-label={note ? `${name}. ${note}` : name}
         disabled={isLocked}

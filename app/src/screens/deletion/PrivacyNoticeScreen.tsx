@@ -20,7 +20,7 @@ function OnTheServer({ stored, stays }: PrivacyNotice): ReactElement {
     <>
       <Card title={t('privacy.onTheServer')}>
         {stored.map(({ name, what, why, keptFor }, index) => (
-          <View key={name} className={`gap-0.5 py-3 ${index > 0 ? 'border-line border-t' : ''}`}>
+          <View key={name} className={`gap-0.5 py-3 ${index > 0 ? 'border-t border-line' : ''}`}>
             <Text variant="smallStrong">{what}</Text>
             <Text variant="small" tone="grey">
               {t('privacy.why', { why })}

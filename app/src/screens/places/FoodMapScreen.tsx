@@ -45,7 +45,7 @@ export function FoodMapScreen(): ReactElement {
   }
   return (
     <InnerFrame title={t('favourites.title')} scroll={false}>
-      <View className="rounded-card mx-4 my-3 h-[38%] overflow-hidden">
+      <View className="mx-4 my-3 h-[38%] overflow-hidden rounded-card">
         <PlaceMap places={places} onPressPlace={openPlace} />
       </View>
       <FlashList

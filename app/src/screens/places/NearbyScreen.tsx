@@ -75,7 +75,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
         <Tappable
           aria-label={t('area.changeFrom', { name: where })}
           onPress={searchArea}
-          className="rounded-field flex-row items-center gap-2 bg-white px-3 py-2">
+          className="flex-row items-center gap-2 rounded-field bg-white px-3 py-2">
           <Icon icon={MapPin} tone="red" />
           <Text numberOfLines={1} tone={origin.point ? 'navy' : 'grey'} className="flex-1">
             {where}

@@ -130,7 +130,7 @@ export function DrawnMap(props: PlaceMapProps): ReactElement {
     <View
       role="group"
       aria-label={t('map.label')}
-      className="bg-mist flex-1 overflow-hidden"
+      className="flex-1 overflow-hidden bg-mist"
       // A screen behind another is measured as empty in a browser, and should keep its view.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
       {size && <Canvas {...props} size={size} />}

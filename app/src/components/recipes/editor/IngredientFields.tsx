@@ -33,7 +33,7 @@ export function IngredientFields({ form: { control, getValues } }: EditorPartPro
       {fields.map(({ id }, index) => {
         const number = index + 1;
         return (
-          <View key={id} className="border-line gap-2 border-b pb-3">
+          <View key={id} className="gap-2 border-b border-line pb-3">
             <FormField
               control={control}
               name={`ingredients.${index}.name`}

@@ -61,7 +61,7 @@ export function StepFields({ form, photos }: StepFieldsProps): ReactElement {
       {fields.map(({ id }, index) => {
         const number = index + 1;
         return (
-          <View key={id} className="border-line gap-1 border-b pb-1">
+          <View key={id} className="gap-1 border-b border-line pb-1">
             <FormField
               control={control}
               name={`steps.${index}.text`}
