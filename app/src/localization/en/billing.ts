@@ -1,1 +1,3 @@
-export const billing = {} as const;
+export const billing = {
+  banner: { label: 'Ad', pitch: 'Unlimited favourites, no ads', action: 'Go Premium' },
+} as const;

@@ -1,9 +1,11 @@
+import type { TierWish } from '@meal-decider/core/billing/tier';
+
 import { StillToCome } from '~/screens/StillToCome';
 
 import type { ScreenTable } from '../screenTable';
 
 export interface BillingParams {
-  Paywall: undefined;
+  Paywall: { reason?: TierWish['to'] } | undefined;
 }
 
 export const billingScreens: ScreenTable<BillingParams> = {
