@@ -1,4 +1,4 @@
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -9,7 +9,16 @@ export interface SocialParams {
 }
 
 export const socialScreens: ScreenTable<SocialParams> = {
-  Feed: { component: StillToCome, link: 'feed' },
-  Compose: { component: StillToCome, link: 'compose' },
-  Person: { component: StillToCome, link: 'people/:handle?' },
+  Feed: {
+    component: deferred(async () => (await import('~/screens/social/FeedScreen')).FeedScreen),
+    link: 'feed',
+  },
+  Compose: {
+    component: deferred(async () => (await import('~/screens/social/ComposeScreen')).ComposeScreen),
+    link: 'compose',
+  },
+  Person: {
+    component: deferred(async () => (await import('~/screens/social/PersonScreen')).PersonScreen),
+    link: 'people/:handle?',
+  },
 };

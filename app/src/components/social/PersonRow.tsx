@@ -1,0 +1,29 @@
+import type { Person } from '@meal-decider/core/accounts/user';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Avatar } from '~/components/kit/Avatar';
+import { ListRow } from '~/components/kit/ListRow';
+import { useOpenPerson } from '~/hooks/social/useOpenPerson';
+
+interface PersonRowProps {
+  person: Person;
+  /** Follows the handle. */
+  note?: string;
+  trailing?: ReactNode;
+  /** False on that person's own page. */
+  opens?: boolean;
+}
+
+export function PersonRow({ person, note, trailing, opens = true }: PersonRowProps): ReactElement {
+  const openPerson = useOpenPerson();
+  return (
+    <ListRow
+      last
+      title={person.displayName}
+      detail={[`@${person.handle}`, note].filter(Boolean).join(' · ')}
+      leading={<Avatar name={person.displayName} photoUrl={person.avatarUrl} />}
+      trailing={trailing}
+      onPress={opens ? () => openPerson(person.handle) : undefined}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { Post } from '@meal-decider/core/social/posts';
+import { useNavigation } from '@react-navigation/native';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Callout } from '~/components/kit/Callout';
+import { Chip, ChipRow } from '~/components/kit/Chip';
+import { IconButton } from '~/components/kit/IconButton';
+import { Photo } from '~/components/kit/Photo';
+import { Text } from '~/components/kit/Text';
+import { ReportButton } from '~/components/moderation/ReportButton';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useOpenPlace } from '~/hooks/places/useOpenPlace';
+import { deleteOwnPost } from '~/hooks/social/usePosts';
+import { radii } from '~/theme/tokens';
+
+import { PersonRow } from './PersonRow';
+
+export const POST_PHOTO = { width: '100%', aspectRatio: 1, borderRadius: radii.card } as const;
+
+export function PostCard({
+  post,
+  opensAuthor,
+}: {
+  post: Post;
+  opensAuthor: boolean;
+}): ReactElement {
+  const { t } = useTranslation('social');
+  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
+  const isOwn = useCurrentUser()?.id === post.authorId;
+  const { id, author, place, recipe } = post;
+  return (
+    <View role="article" className="gap-2 border-b border-line pb-3 pt-1">
+      <PersonRow
+        person={author}
+        opens={opensAuthor}
+        note={new Date(post.createdAt).toLocaleDateString(undefined, { dateStyle: 'medium' })}
+        trailing={
+          isOwn ? (
+            <IconButton
+              icon={Trash}
+              label={t('post.delete')}
+              onPress={() => void deleteOwnPost(id)}
+            />
+          ) : (
+            <ReportButton kind="post" id={id} />
+          )
+        }
+      />
+      {post.hidden && <Callout message={t('post.hidden')} />}
+      <Photo
+        url={post.photoUrl}
+        alt={t('post.photo', { name: author.displayName })}
+        style={POST_PHOTO}
+      />
+      {post.caption ? <Text>{post.caption}</Text> : null}
+      {(place || recipe) && (
+        <ChipRow>
+          {place && (
+            <Chip accent icon={MapPin} label={place.name} onPress={() => openPlace(place)} />
+          )}
+          {recipe && (
+            <Chip
+              accent
+              icon={ChefHat}
+              label={recipe.title}
+              onPress={() => navigation.navigate('RecipeDetail', { id: recipe.id })}
+            />
+          )}
+        </ChipRow>
+      )}
+      {post.recipeId && !recipe ? (
+        <Text variant="small" tone="grey">
+          {t('post.recipeGone')}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

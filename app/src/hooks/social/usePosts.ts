@@ -1,0 +1,51 @@
+import type { PostDraft, PostPage } from '@meal-decider/core/social/posts';
+import {
+  useInfiniteQuery,
+  useMutation,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { t } from 'i18next';
+
+import { deletePost, fetchPosts, sendPost } from '~/api/social';
+import { showNotice } from '~/hooks/kit/notices';
+import { ask } from '~/hooks/kit/questions';
+import { uploadPhoto } from '~/hooks/photos/usePhotoPicker';
+import { shareRecipeFirst } from '~/hooks/recipes/ownRecipeActions';
+import { describeFailure } from '~/utils/failure';
+
+import { BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
+
+/** One person's posts or, without a handle, the feed. */
+export function usePosts(handle?: string): UseInfiniteQueryResult<InfiniteData<PostPage>> {
+  return useInfiniteQuery({
+    queryKey: [SOCIAL, 'posts', handle],
+    queryFn: ({ pageParam }) => fetchPosts(handle, pageParam),
+    ...BY_CURSOR,
+  });
+}
+
+async function publish(draft: PostDraft): Promise<boolean> {
+  if (draft.recipeId && !(await shareRecipeFirst(draft.recipeId))) return false;
+  await sendPost({ ...draft, photoUrl: await uploadPhoto(draft.photoUrl) });
+  void refreshSocial();
+  return true;
+}
+
+/** Posts a draft with a local photo. Gives false if the person keeps its recipe private instead. */
+export function usePublish(): UseMutationResult<boolean, Error, PostDraft> {
+  return useMutation({ mutationFn: publish });
+}
+
+/** Asks first, and says how it went. */
+export async function deleteOwnPost(id: string): Promise<void> {
+  const agrees = await ask({
+    title: t('social:post.deleteQuestion'),
+    message: t('social:post.deleteMessage'),
+    yes: t('kit:delete'),
+  });
+  if (!agrees) return;
+  showNotice(await deletePost(id).then(() => t('social:post.deleted'), describeFailure));
+  await refreshSocial();
+}

@@ -1,0 +1,107 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { postDraftSchema, type PostDraft } from '@meal-decider/core/social/posts';
+import * as z from '@meal-decider/core/z';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/kit/Button';
+import { ActionFailure } from '~/components/kit/Failure';
+import { FieldNote } from '~/components/kit/Field';
+import { FormField } from '~/components/kit/FormField';
+import { SignedInOnly } from '~/components/kit/SignedInOnly';
+import { DraftPhoto } from '~/components/social/DraftPhoto';
+import { LinkRow } from '~/components/social/LinkRow';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { showNotice } from '~/hooks/kit/notices';
+import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
+import { useGoBack } from '~/hooks/kit/useGoBack';
+import { usePublish } from '~/hooks/social/usePosts';
+import { InnerFrame } from '~/layouts/InnerFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
+
+export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): ReactElement {
+  const { t } = useTranslation('social');
+  const user = useCurrentUser();
+  const goBack = useGoBack();
+  const publish = usePublish();
+  // Until it is posted, the photo has a local address.
+  const schema = z.extend(postDraftSchema, {
+    photoUrl: z.string().check(z.minLength(1, t('compose.needsPhoto'))),
+  });
+  const { control, handleSubmit, formState } = useForm<z.input<typeof schema>, unknown, PostDraft>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: {
+      photoUrl: '',
+      caption: '',
+      placeId: params?.placeId ?? null,
+      recipeId: params?.recipeId ?? null,
+    },
+  });
+  const markSaved = useDiscardGuard(formState.isDirty);
+
+  const post = handleSubmit((draft) =>
+    publish.mutate(draft, {
+      onSuccess(isPosted) {
+        if (!isPosted) return;
+        markSaved();
+        goBack();
+        showNotice(t('compose.posted'));
+      },
+    })
+  );
+
+  return (
+    <InnerFrame
+      title={t('compose.title')}
+      footer={
+        user && (
+          <>
+            <ActionFailure error={publish.error} />
+            <Button
+              label={t('compose.post')}
+              busy={publish.isPending}
+              onPress={() => void post()}
+            />
+          </>
+        )
+      }>
+      <SignedInOnly reason={t('compose.signIn')}>
+        <Controller
+          control={control}
+          name="photoUrl"
+          render={({ field, fieldState }) => (
+            <DraftPhoto
+              url={field.value}
+              error={fieldState.error?.message}
+              onPick={field.onChange}
+            />
+          )}
+        />
+        <FormField
+          control={control}
+          name="caption"
+          multiline
+          label={t('compose.caption')}
+          hint={t('compose.audience')}
+        />
+        <View>
+          {(['place', 'recipe'] as const).map((kind) => (
+            <Controller
+              key={kind}
+              control={control}
+              name={`${kind}Id`}
+              render={({ field, fieldState }) => (
+                <>
+                  <LinkRow kind={kind} id={field.value} onChange={field.onChange} />
+                  <FieldNote error={fieldState.error?.message} />
+                </>
+              )}
+            />
+          ))}
+        </View>
+      </SignedInOnly>
+    </InnerFrame>
+  );
+}

@@ -1,0 +1,123 @@
+import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
+import sharp from 'sharp';
+
+import { accessFaults, expect, signIn, test } from './support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const posts = (page) => page.getByRole('article');
+const picture = () =>
+  sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
+async function postAs(account, caption) {
+  const form = new FormData();
+  form.set('file', new Blob([await picture()], { type: 'image/png' }), 'meal.png');
+  const { url } = await account.call('POST', '/media', form);
+  return account.call('POST', '/posts', { photoUrl: url, caption });
+}
+
+async function addPhoto(page) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'meal.png', mimeType: 'image/png', buffer: await picture() });
+  await expect(button(page, 'Change photo')).toBeVisible();
+}
+
+test('a post tops a follower’s feed, and a non-follower does not see it', async ({
+  page,
+  signUp,
+  newDevice,
+}) => {
+  const [ana, ben, cy] = [await signUp('Ana'), await signUp('Ben'), await signUp('Cyril')];
+  const [place] = SAMPLE_PLACES;
+  await postAs(ana, 'Yesterday’s soup');
+  await signIn(page, ana);
+  await page.goto('/feed');
+  await page.getByRole('textbox', { name: 'Find people by handle' }).fill(' @BEN');
+  await button(page, 'Follow @ben').click();
+  await expect(button(page, 'Unfollow @ben')).toBeVisible();
+
+  const author = await newDevice(ben);
+  await author.goto(`/places/${place.id}`);
+  await button(author, 'Share to feed').click();
+  await expect(button(author, 'Remove the place')).toBeVisible();
+  await author.getByRole('textbox', { name: 'Caption' }).fill('<b>Lunch</b> & more');
+  await button(author, 'Post').click();
+  await expect(author.getByText('Add a photo to post.')).toBeVisible();
+  await button(author, 'Back').click();
+  await button(author, 'Keep editing').click();
+  await addPhoto(author);
+  expect(await accessFaults(author)).toEqual([]);
+  await button(author, 'Post').click();
+  await expect(author.getByText('Posted to your feed')).toBeVisible();
+
+  await page.reload();
+  await expect(posts(page)).toContainText(['<b>Lunch</b> & more', 'Yesterday’s soup']);
+  await expect(button(posts(page).first(), place.name)).toBeVisible();
+  await expect(page.getByAltText('Photo by Ben')).toHaveJSProperty('naturalWidth', 64);
+  expect(await accessFaults(page)).toEqual([]);
+
+  const stranger = await newDevice(cy);
+  await stranger.goto('/feed');
+  await expect(stranger.getByText('No posts yet')).toBeVisible();
+  await stranger.goto('/people/ben');
+  await expect(stranger.getByText('For followers only')).toBeVisible();
+  await expect(posts(stranger)).toHaveCount(0);
+
+  await author.goto('/people');
+  await button(author, 'Delete post').waitFor();
+  await button(author, 'Delete post').click();
+  await button(author, 'Delete').click();
+  await expect(author.getByText('No posts yet')).toBeVisible();
+  await page.reload();
+  await expect(posts(page)).toHaveText([/Yesterday’s soup/]);
+});
+
+test('followers can be removed, blocked and unblocked', async ({ page, signUp }) => {
+  const [ana, ben] = [await signUp('Ana'), await signUp('Ben')];
+  const follow = () => ben.call('PUT', '/follows/ana');
+  await follow();
+  await signIn(page, ana);
+  await page.goto('/people');
+  await expect(page.getByText('Your followers can see your posts and favourite')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Followers').click();
+  await button(page, 'Remove @ben').waitFor();
+  await button(page, 'Remove @ben').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('Nobody follows you yet')).toBeVisible();
+
+  await page.goto('/people/ben');
+  await button(page, 'Block @ben').click();
+  await button(page, 'Block').click();
+  await expect(page.getByText('You blocked this person')).toBeVisible();
+  await expect(follow()).rejects.toThrow('404');
+
+  await page.goto('/people');
+  await button(page, 'Blocked').click();
+  await button(page, 'Unblock @ben').click();
+  await expect(page.getByText('You have blocked nobody.')).toBeVisible();
+  await follow();
+});
+
+test('the feed says when there is no connection, and pages once there is', async ({
+  page,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  for (let meal = 1; meal <= 21; meal++) await postAs(ana, `Meal ${meal}.`);
+  await signIn(page, ana);
+  await page.route('**/api/feed*', (route) => route.abort());
+  await page.goto('/feed');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await page.getByText('Meal 21.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText('Meal 1.')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
