@@ -8,6 +8,7 @@ import { showNotice } from '~/hooks/kit/notices';
 import { navigationRef } from '~/navigation/navigationRef';
 import { onSessionEvent, restoreSession } from '~/store/session';
 
+import { keepEntitlementCurrent } from './billing/start';
 import { startDeletionWatch } from './deletion/start';
 import { keepRecipesOffline } from './recipes/start';
 import { startSync } from './sync/start';
@@ -38,4 +39,5 @@ export async function startUp(): Promise<void> {
   startSync();
   startDeletionWatch();
   keepRecipesOffline();
+  await keepEntitlementCurrent();
 }

@@ -7,7 +7,7 @@ import {
 } from '@meal-decider/core/billing/tier';
 import { create } from 'zustand';
 
-import { defineStore, onStorageEvent } from '~/services/storage';
+import { defineStore } from '~/services/storage';
 
 /** Timers stand still while a phone sleeps and overflow after 24 days, so waits are kept short. */
 const LONGEST_WAIT_MS = 60_000;
@@ -26,22 +26,12 @@ export const useEntitlement = create<{ entitlement: Entitlement; tier: Tier }>((
 
 let expiryCheck: ReturnType<typeof setTimeout> | undefined;
 
-function follow(entitlement: Entitlement): void {
+/** Shows an entitlement to the app, and turns the tier to free when it expires. */
+export function followEntitlement(entitlement: Entitlement): void {
   clearTimeout(expiryCheck);
   const tier = tierOf(entitlement, Date.now());
   useEntitlement.setState({ entitlement, tier });
   if (tier === 'free' || entitlement.expiresAt === null) return;
   const leftMs = Date.parse(entitlement.expiresAt) - Date.now();
-  expiryCheck = setTimeout(() => follow(entitlement), Math.min(leftMs, LONGEST_WAIT_MS));
+  expiryCheck = setTimeout(() => followEntitlement(entitlement), Math.min(leftMs, LONGEST_WAIT_MS));
 }
-
-export async function loadEntitlement(): Promise<void> {
-  follow((await storedEntitlement.get()) ?? NO_ENTITLEMENT);
-}
-
-onStorageEvent(async (event) => {
-  const mayHaveChanged =
-    event.type === 'cleared' ||
-    (event.type === 'value' && event.key === storedEntitlement.storageKey());
-  if (mayHaveChanged) await loadEntitlement();
-});

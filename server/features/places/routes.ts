@@ -1,5 +1,3 @@
-import { TIER_REFUSALS, tierAllows } from '@meal-decider/core/billing/tier';
-import { Refusal } from '@meal-decider/core/common/refusal';
 import { placeDetailSchema } from '@meal-decider/core/places/place';
 import {
   areaResultsSchema,
@@ -18,6 +16,7 @@ import * as z from 'zod';
 
 import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
+import { assertTierAllows } from '../billing/queries';
 import { findAreas } from './geocode/find-areas';
 import { openAt } from './opening-hours';
 import { findPlace, unknownPlace } from './queries';
@@ -42,15 +41,12 @@ export function routes(api: Api, platform: Platform): void {
         response: { 200: placeResultsSchema },
       },
     },
-    async ({ query }, reply) => {
-      const wish = {
+    async ({ query, session }, reply) => {
+      await assertTierAllows(db, session?.userId, {
         to: 'filter',
         cuisines: query.cuisine?.length,
         openNow: query.openNow,
-      } as const;
-      if (!tierAllows('free', wish)) {
-        throw new Refusal(403, 'premium_required', TIER_REFUSALS.filter);
-      }
+      });
       // Checking each place against the schema again would cost as much as finding it.
       return reply
         .serializer(JSON.stringify)

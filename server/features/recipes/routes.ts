@@ -1,4 +1,3 @@
-import { TIER_REFUSALS, tierAllows } from '@meal-decider/core/billing/tier';
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { refIdSchema } from '@meal-decider/core/food/choice';
 import {
@@ -14,6 +13,7 @@ import type { FastifyReply } from 'fastify';
 
 import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
+import { assertTierAllows } from '../billing/queries';
 import { Catalogue } from './catalogue';
 import { findPublicRecipes, findRecipeFor } from './queries';
 
@@ -36,12 +36,10 @@ export function routes(api: Api, { db }: Platform): void {
         response: { 200: recipePageSchema },
       },
     },
-    async ({ query }, reply) => {
+    async ({ query, session }, reply) => {
       const { q = '', cuisine = [], diet = [], maxMinutes = null, cursor = '' } = query;
       const search = { q, cuisines: cuisine, diets: diet, maxMinutes };
-      const wish = filterWish(search);
-      const tier = 'free';
-      if (!tierAllows(tier, wish)) throw new Refusal(403, 'premium_required', TIER_REFUSALS.filter);
+      await assertTierAllows(db, session?.userId, filterWish(search));
       return sendAsStored(reply, await catalogue.search(search, Number(cursor)));
     }
   );

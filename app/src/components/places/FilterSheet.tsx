@@ -40,7 +40,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
   const [draft, setDraft] = useState(filters);
   const { cuisine = [], price = [], minRating = 0, openNow = false } = draft;
   const change = (part: Partial<PlaceFilters>): void => setDraft((last) => ({ ...last, ...part }));
-  const openPaywall = (): void => navigation.navigate('Paywall');
+  const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'filter' });
   const hasSeveralCuisines = tierAllows(tier, { to: 'filter', cuisines: 2 });
   const hasOpenNow = tierAllows(tier, { to: 'filter', openNow: true });
 

@@ -44,7 +44,7 @@ export function RecipeFilterSheet({
   const mayCombine = tierAllows(tier, { to: 'filter', cuisines: 2, diets: 2 });
   const change = (fields: Partial<RecipeFilter>): void =>
     onChange(fitFilter({ ...filter, ...fields }, tier));
-  const offerPremium = (): void => navigation.navigate('Paywall');
+  const offerPremium = (): void => navigation.navigate('Paywall', { reason: 'filter' });
 
   return (
     <Sheet

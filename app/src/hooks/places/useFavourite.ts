@@ -28,7 +28,7 @@ export function useFavourite(place: PlaceSnapshot): { isFavourite: boolean; togg
   async function add(createdAt = new Date().toISOString()): Promise<void> {
     const others = (await replica.list(favourites)).filter(({ id }) => id !== place.id);
     if (!tierAllows(tier, { to: 'addFavourite', held: others.length }))
-      return navigation.navigate('Paywall');
+      return navigation.navigate('Paywall', { reason: 'addFavourite' });
     await saveRecord(favourites, { placeId: place.id, placeSnapshot: place, createdAt });
   }
 

@@ -28,7 +28,7 @@ export function useSavedRecipe(recipeId: string): Saving {
   async function save(title: string): Promise<void> {
     const others = (await replica.list(savedRecipes)).filter(({ id }) => id !== recipeId);
     if (!tierAllows(tier, { to: 'saveRecipe', held: others.length })) {
-      navigation.navigate('Paywall');
+      navigation.navigate('Paywall', { reason: 'saveRecipe' });
       showNotice(TIER_REFUSALS.saveRecipe);
       return;
     }

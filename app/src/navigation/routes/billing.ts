@@ -1,6 +1,6 @@
 import type { TierWish } from '@meal-decider/core/billing/tier';
 
-import { StillToCome } from '~/screens/StillToCome';
+import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
@@ -9,5 +9,10 @@ export interface BillingParams {
 }
 
 export const billingScreens: ScreenTable<BillingParams> = {
-  Paywall: { component: StillToCome, link: 'premium' },
+  Paywall: {
+    component: deferred(
+      async () => (await import('~/screens/billing/PaywallScreen')).PaywallScreen
+    ),
+    link: 'premium',
+  },
 };

@@ -12,6 +12,7 @@ import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { SignedInOnly } from '~/components/kit/SignedInOnly';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useTier } from '~/hooks/billing/useTier';
 import { useDeletionAttempt } from '~/hooks/deletion/useDeletion';
 import { InnerFrame } from '~/layouts/InnerFrame';
 
@@ -19,6 +20,7 @@ export function EraseAccountScreen(): ReactElement {
   const { t } = useTranslation('deletion');
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const tier = useTier();
   const attempt = useDeletionAttempt();
 
   if (!user && (attempt.isPending || attempt.isSuccess)) {
@@ -38,7 +40,7 @@ export function EraseAccountScreen(): ReactElement {
       />
       <SignedInOnly reason={t('signInReason')}>
         <ErasurePreview />
-        <Callout icon={Crown} message={t('subscription')} />
+        {tier === 'premium' && <Callout icon={Crown} message={t('subscription')} />}
         <DownloadButton label={t('downloadFirst')} />
         {user && <ConfirmDeletion key={user.id} user={user} attempt={attempt} />}
       </SignedInOnly>
