@@ -71,8 +71,8 @@ it.each([
   '/recipes?maxMinutes=30',
   '/recipes?diet=vegan,vegetarian',
   '/recipes?cuisine=italian,thai',
-  '/places?lat=0&lng=0&openNow=true',
-  '/places?lat=0&lng=0&cuisine=italian,thai',
+  '/places?lat=0&lng=0&radius=2&openNow=true',
+  '/places?lat=0&lng=0&radius=2&cuisine=italian,thai',
 ])('answers %s only while Premium lasts', async (search) => {
   const ana = await server.signUp();
   expect((await server.get(search)).status).toBe(403);

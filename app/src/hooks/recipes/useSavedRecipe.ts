@@ -1,4 +1,4 @@
-import { TIER_REFUSALS, tierAllows } from '@meal-decider/core/billing/tier';
+import { tierAllows } from '@meal-decider/core/billing/tier';
 import { savedRecipes } from '@meal-decider/core/recipes/collections';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -29,7 +29,6 @@ export function useSavedRecipe(recipeId: string): Saving {
     const others = (await replica.list(savedRecipes)).filter(({ id }) => id !== recipeId);
     if (!tierAllows(tier, { to: 'saveRecipe', held: others.length })) {
       navigation.navigate('Paywall', { reason: 'saveRecipe' });
-      showNotice(TIER_REFUSALS.saveRecipe);
       return;
     }
     await saveRecord(savedRecipes, { recipeId, title, savedAt: new Date().toISOString() });

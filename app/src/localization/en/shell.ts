@@ -1,7 +1,6 @@
 export const shell = {
   appName: 'Meal Decider',
   signedOut: 'You were signed out. Sign in to carry on.',
-  stillToCome: 'This part is still to come',
   tabs: { Wheel: 'Wheel', Nearby: 'Nearby', Planner: 'Planner', Recipes: 'Recipes', More: 'More' },
   more: {
     food: 'Food',

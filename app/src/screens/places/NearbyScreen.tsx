@@ -98,7 +98,10 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
             />
           </View>
         ) : (
-          <BannerSlot />
+          // The banner brings its own margins.
+          <View className="-mx-4 -mb-3 -mt-2">
+            <BannerSlot />
+          </View>
         )
       }>
       {(origin.point ?? stale) && (
