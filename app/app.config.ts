@@ -17,6 +17,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A cloud backup would bring back what a deletion erased.
     allowBackup: false,
+    // Expo's template asks to draw over other apps, which only its development menu does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './generated/mark.png', backgroundColor: RED },
   },
   web: { output: 'single', favicon: './generated/icon.png', themeColor: RED },
@@ -38,6 +40,8 @@ const config: ExpoConfig = {
           'Your position finds places to eat near you. It is not stored.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // The library links Core Motion, so the key stays. Its default text claims a use.
+        motionUsagePermission: 'Meal Decider does not use your motion activity.',
       },
     ],
     [
