@@ -1,7 +1,3 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
-
-::placeholder {
-  color: theme(colors.grey) !important;
-}

@@ -12,7 +12,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...tokens.colors, transparent: 'transparent' },
+    // Tailwind's base styles take the colour of placeholders from gray-400.
+    colors: { ...tokens.colors, transparent: 'transparent', gray: { 400: tokens.colors.grey } },
     // Text is in rem and space in px, so a browser's text size acts as a phone's does.
     spacing: mapValues(spacing, (size) =>
       size.endsWith('rem') ? px(parseFloat(size) * 16) : size
