@@ -60,6 +60,15 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   await expect(page.getByAltText('Photo by Ben')).toHaveJSProperty('naturalWidth', 64);
   expect(await accessFaults(page)).toEqual([]);
 
+  await button(author, `Add ${place.name} to favourites`).click();
+  await expect
+    .poll(async () => (await ana.call('GET', '/users/ben')).favourites, { timeout: 10_000 })
+    .toHaveLength(1);
+  await page.getByRole('button', { name: /^Ben/ }).click();
+  await button(page, 'Favourite places').click();
+  await expect(button(page, `Add ${place.name} to favourites`)).toBeVisible();
+  await button(page, 'Back').click();
+
   const stranger = await newDevice(cy);
   await stranger.goto('/feed');
   await expect(stranger.getByText('No posts yet')).toBeVisible();
@@ -120,4 +129,34 @@ test('the feed says when there is no connection, and pages once there is', async
     await page.mouse.wheel(0, 4000);
     await expect(page.getByText('Meal 1.')).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test('linking a private recipe asks first', async ({ page, signUp }) => {
+  const ana = await signUp('Ana');
+  await signIn(page, ana);
+  await page.goto('/recipes');
+  await button(page, 'New recipe').click();
+  const recipe = {
+    Title: 'Gran’s rice',
+    Minutes: '20',
+    Servings: '2',
+    'Ingredient 1': 'rice',
+    'Step 1': 'Boil it.',
+  };
+  for (const [name, value] of Object.entries(recipe))
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  await button(page, 'Save recipe').click();
+  await button(page, 'Share to feed').waitFor();
+
+  await page.goto('/feed');
+  await button(page, 'New post').click();
+  await addPhoto(page);
+  await button(page, 'Link a recipe').click();
+  await page.getByRole('button', { name: /Gran’s rice/ }).click();
+  await button(page, 'Post').click();
+  await button(page, 'Cancel').click();
+  expect((await ana.call('GET', '/feed')).posts).toEqual([]);
+  await button(page, 'Post').click();
+  await button(page, 'Share it').click();
+  await expect(button(posts(page), 'Gran’s rice')).toBeVisible();
 });
