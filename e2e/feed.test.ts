@@ -61,9 +61,7 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   expect(await accessFaults(page)).toEqual([]);
 
   await button(author, `Add ${place.name} to favourites`).click();
-  await expect
-    .poll(async () => (await ana.call('GET', '/users/ben')).favourites, { timeout: 10_000 })
-    .toHaveLength(1);
+  await expect.poll(async () => (await ana.call('GET', '/users/ben')).favourites).toHaveLength(1);
   await page.getByRole('button', { name: /^Ben/ }).click();
   await button(page, 'Favourite places').click();
   await expect(button(page, `Add ${place.name} to favourites`)).toBeVisible();
