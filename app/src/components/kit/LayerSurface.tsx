@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -20,14 +20,16 @@ export function LayerSurface({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
+  // The newest listener gets Android's Back, so a re-render must not register again.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isShown) return;
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => backButton.remove();
-  }, [isShown, onClose]);
+  }, [isShown]);
 
   return (
     <Portal>
