@@ -1,7 +1,13 @@
+import { journalled } from '@meal-decider/core/sync/journal';
 import { takingTurns, type DeviceStorage } from '@meal-decider/core/sync/storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
-export const backend: DeviceStorage = takingTurns(
+// iOS writes a multiSet key by key. Android's is one SQLite transaction, and could not read back
+// a journal of over 2 MB.
+const withTransactions = Platform.OS === 'ios' ? journalled : takingTurns;
+
+export const backend: DeviceStorage = withTransactions(
   {
     get: async (keys) => {
       const found = new Map(await AsyncStorage.multiGet(keys));
