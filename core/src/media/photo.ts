@@ -26,4 +26,5 @@ export function thumbnailOf(url: string): string {
 
 /** What a record holds for a photo that is still only on the device. */
 export const localPhotoOf = (id: string): string => `local-photo:${id}`;
+export const localPhotoIdOf = (url: string): string => url.slice(localPhotoOf('').length);
 export const isLocalPhoto = (url: string): boolean => LOCAL_PHOTO.test(url);

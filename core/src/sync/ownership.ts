@@ -1,16 +1,19 @@
+import { isLocalPhoto } from '../media/photo';
 import * as z from '../z';
+import { photosOf } from './collection';
 import { ACCOUNT_HAS_IT, entrySchema } from './entry';
+import { parkedPrefix, PHOTO_PREFIX } from './parked';
 import { collectionNamed } from './registry';
 import type { Replica, ReplicaTransaction } from './replica';
 import { setAside, unwrap, wrap } from './storage';
 
 const parkedSchema = z.object({ collection: z.string(), id: z.string(), entry: entrySchema });
 const PARKED_FORMAT = 1;
-const parkedPrefix = (accountId: string): string => `wipe/parked/${accountId}/`;
 
 /**
  * Makes the device's records this account's. Signed-out records join it. Another account's are
- * removed, except for its unsent and refused edits, which are parked out of sight until it returns.
+ * removed, except for its unsent and refused edits and their photos, which are parked out of sight
+ * until it returns.
  */
 export async function claimFor(replica: Replica, accountId: string): Promise<void> {
   // Removing and adopting are separate transactions, and another tab may act between them.
@@ -36,8 +39,29 @@ async function park(transaction: ReplicaTransaction, owner: string): Promise<voi
   await transaction.clear();
   for (const { collection, id, entry } of held) {
     const parked = { collection: collection.name, id, entry: { ...entry, saved: undefined } };
-    writes.set(`${parkedPrefix(owner)}${collection.name}/${id}`, wrap(parked, PARKED_FORMAT));
+    writes.set(
+      `${parkedPrefix(owner, 'edits')}${collection.name}/${id}`,
+      wrap(parked, PARKED_FORMAT)
+    );
   }
+  const photos = held.flatMap(({ collection, entry: { edit, refused } }) =>
+    [edit?.data, refused?.data].flatMap((data) => (data ? photosOf(collection, data) : []))
+  );
+  const [from, to] = [PHOTO_PREFIX, parkedPrefix(owner, 'photos')];
+  await move(transaction, photos.filter(isLocalPhoto), from, to);
+}
+
+async function move(
+  { reader, writes }: Pick<ReplicaTransaction, 'reader' | 'writes'>,
+  names: string[],
+  from: string,
+  to: string
+): Promise<void> {
+  if (names.length === 0) return;
+  const texts = await reader.get(names.map((name) => from + name));
+  names.forEach((name, index) =>
+    writes.set(from + name, null).set(to + name, texts[index] ?? null)
+  );
 }
 
 async function adopt(
@@ -45,7 +69,12 @@ async function adopt(
   accountId: string,
   now: number
 ): Promise<void> {
-  const keys = (await reader.keys()).filter((key) => key.startsWith(parkedPrefix(accountId)));
+  const stored = await reader.keys();
+  const from = parkedPrefix(accountId, 'photos');
+  const photos = stored.filter((key) => key.startsWith(from)).map((key) => key.slice(from.length));
+  await move({ reader, writes }, photos, from, PHOTO_PREFIX);
+
+  const keys = stored.filter((key) => key.startsWith(parkedPrefix(accountId, 'edits')));
   const texts = await reader.get(keys);
   const returning = keys.flatMap((key, index) => {
     const text = texts[index] ?? '';

@@ -7,7 +7,7 @@ import { onStorageEvent } from '~/services/storage';
 import { endSession, onSessionEvent, useSession } from '~/store/session';
 
 import { heldReceipt } from './request';
-import { removePersonalFiles, wipeDevice } from './wipeDevice';
+import { removeUnparkedFiles, wipeDevice } from './wipeDevice';
 
 /** Drops every open screen, with whatever it still shows or holds. */
 function startAfresh(receiptId?: string): void {
@@ -51,7 +51,7 @@ export function startDeletionWatch(): void {
     else if (event.reason === 'deleted') await leaveDeletedAccount(event.user.id);
   });
   // Signing out clears the stores, and the files that they pointed at go with them.
-  onStorageEvent(({ type }) => type === 'cleared' && removePersonalFiles().catch(() => undefined));
+  onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));
   // Offline, this waits for the next start, or for the 401 that the next call brings.
   resumeDeletion().catch(() => undefined);
 }

@@ -1,7 +1,11 @@
+import { localPhotoIdOf } from '@meal-decider/core/media/photo';
+import { listParked } from '@meal-decider/core/sync/parked';
+
 import { serverCache } from '~/api/serverCache';
 import { photoFiles } from '~/services/photos/photoFiles';
 import { pushService } from '~/services/push/pushService';
 import { wipeStorage } from '~/services/storage';
+import { deviceStorage } from '~/services/storage/device';
 import { tokenVault } from '~/services/tokenVault';
 
 import { removeExport } from './exportFile';
@@ -13,8 +17,13 @@ async function attemptAll(steps: (() => unknown)[]): Promise<void> {
 }
 
 /** Picked photos, cached pictures and the export: what lies outside the device's stores. */
-export function removePersonalFiles(): Promise<void> {
-  return attemptAll([photoFiles.removeAll, removeExport]);
+function removePersonalFiles(exceptPhotos: string[] = []): Promise<void> {
+  return attemptAll([() => photoFiles.removeAll(exceptPhotos.map(localPhotoIdOf)), removeExport]);
+}
+
+/** The same, but for the photos of edits that are parked until their account returns. */
+export async function removeUnparkedFiles(): Promise<void> {
+  await removePersonalFiles((await listParked(deviceStorage)).photos);
 }
 
 /** Removes everything that the app keeps on this device, but for a receipt's id. */

@@ -1,6 +1,7 @@
 import { randomHex128 } from '@meal-decider/core/common/random';
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { isLocalPhoto, localPhotoOf } from '@meal-decider/core/media/photo';
+import { PHOTO_STORE } from '@meal-decider/core/sync/parked';
 import * as z from '@meal-decider/core/z';
 import { t } from 'i18next';
 
@@ -12,9 +13,8 @@ import { photoFiles } from './photoFiles';
 
 /** By local address. After the upload, an entry only says where the photo went. */
 export const localPhotos = defineStore({
-  name: 'photos',
+  ...PHOTO_STORE,
   holds: 'Photos that you picked, until they are uploaded.',
-  keptUntil: 'signOut',
   schema: z.union([z.object({ kept: z.string() }), z.object({ uploadedAs: z.string() })]),
 });
 

@@ -9,11 +9,12 @@ export interface PhotoFiles {
   remove(kept: string): void;
   /** The picker's copy of an original, which still holds its location. */
   dropOriginal(uri: string): void;
-  /** Every picked photo, and every picture in the image cache. */
-  removeAll(): Promise<void>;
+  /** Every picked photo but those with these ids, and every picture in the image cache. */
+  removeAll(exceptIds: string[]): Promise<void>;
 }
 
 const pickedFolder = (): Directory => new Directory(Paths.document, 'photos');
+const fileNameOf = (id: string): string => `${id}.jpg`;
 const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
 
 function removeIfThere(entry: File | Directory): void {
@@ -24,8 +25,8 @@ function removeIfThere(entry: File | Directory): void {
 export const photoFiles: PhotoFiles = {
   async keep(temporaryUri, id) {
     pickedFolder().create({ idempotent: true });
-    await new File(temporaryUri).move(new File(pickedFolder(), `${id}.jpg`));
-    return `${id}.jpg`;
+    await new File(temporaryUri).move(new File(pickedFolder(), fileNameOf(id)));
+    return fileNameOf(id);
   },
   uriOf: (kept) => new File(pickedFolder(), kept).uri,
   // React Native's FormData streams a file that is described like this.
@@ -35,8 +36,12 @@ export const photoFiles: PhotoFiles = {
   dropOriginal(uri) {
     if (uri.startsWith(Paths.cache.uri)) removeIfThere(new File(uri));
   },
-  async removeAll() {
-    removeIfThere(pickedFolder());
+  async removeAll(exceptIds) {
+    const spared = exceptIds.map(fileNameOf);
+    if (spared.length === 0) removeIfThere(pickedFolder());
+    else if (pickedFolder().exists) {
+      for (const file of pickedFolder().list()) if (!spared.includes(file.name)) file.delete();
+    }
     for (const name of LIBRARY_CACHES) removeIfThere(new Directory(Paths.cache, name));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

@@ -1,0 +1,54 @@
+import { ownRecipes } from '@meal-decider/core/recipes/collections';
+import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
+import { act } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { saveRecord } from '~/hooks/records/edits';
+import { wipeDevice } from '~/services/deletion/wipeDevice';
+import { endSession, startSession } from '~/store/session';
+import { renderApp, SAM } from '~/testing/renderApp';
+
+import { keepPhoto, localPhotos } from './localPhotos';
+
+const mockFiles = new Set();
+jest.mock('expo-file-system', () => {
+  class Entry {
+    exists = true;
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+      this.name = this.uri.split('/').at(-1);
+    }
+    create() {}
+    move = (to) => mockFiles.add(to.uri);
+    list = () =>
+      [...mockFiles].filter((uri) => uri.startsWith(this.uri)).map((uri) => new Entry(uri));
+    delete = () => this.list().forEach(({ uri }) => mockFiles.delete(uri));
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'cache', document: 'document' } };
+});
+
+const BEN = { ...SAM, id: '0c1d7a52-5f0a-4c59-9f0e-3a1d2c4b5e70', handle: 'ben' };
+
+test('an expired account’s unsent photo waits out of sight while another has the device', async () => {
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await renderApp({ user: SAM });
+  const url = await keepPhoto('cache/pie.jpg');
+  const [photo, files] = [await localPhotos.get(url), [...mockFiles]];
+  await keepPhoto('cache/in-no-record.jpg');
+  await act(() => saveRecord(ownRecipes, sampleRecipe({ photoUrls: [url] })));
+  await act(() => endSession('expired'));
+
+  await act(() => startSession({ user: BEN, token: 'ben' }));
+  expect(await localPhotos.keys()).toEqual([]);
+  await act(() => endSession('signedOut'));
+  await act(() => startSession({ user: SAM, token: 'sam' }));
+
+  expect(await localPhotos.get(url)).toEqual(photo);
+  expect([...mockFiles]).toEqual(files);
+
+  await act(() => endSession('expired'));
+  await act(() => startSession({ user: BEN, token: 'ben' }));
+  await act(() => wipeDevice());
+  expect([...mockFiles]).toEqual([]);
+});
