@@ -6,7 +6,8 @@ import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { OwnerChanged } from '@meal-decider/core/sync/engine';
 import { clearAccountData } from '@meal-decider/core/sync/ownership';
 import { discardRefused, retryRefused } from '@meal-decider/core/sync/queue';
-import { wheels } from '@meal-decider/core/wheel/collections';
+import { wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
+import { listOptions } from '@meal-decider/core/wheel/options';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
@@ -66,6 +67,29 @@ describe('signing in', () => {
     await retryRefused(phone.replica, refused);
     await phone.sync(ana);
     expect(await wheelNames(ana)).toContain('Phone’s');
+  });
+
+  it('sets aside, and keeps, the options past the 20th of a wheel that both had filled', async () => {
+    const [ana, wheelId] = [await server.signUp(), randomUUID()];
+    const [laptop, phone] = [newDevice(), newDevice()];
+    for (const device of [laptop, phone]) {
+      for (let position = 0; position < 12; position += 1) {
+        const option = { kind: 'text', label: `Dish ${position}`, wheelId, position };
+        await device.save(wheelOptions, randomUUID(), option);
+      }
+      await device.sync(ana);
+    }
+    await laptop.sync(ana);
+
+    const optionsOn = async ({ replica }) =>
+      listOptions(await replica.list(wheelOptions, [wheelId]), '2026-03-02');
+    const options = await optionsOn(phone);
+    expect(options.map(({ standing }) => standing)).toEqual([
+      ...Array(20).fill('on'),
+      ...Array(4).fill('overflow'),
+    ]);
+    expect(await optionsOn(laptop)).toEqual(options);
+    expect(await phone.refused()).toEqual([]);
   });
 
   it('sends nothing from a fresh install', async () => {
