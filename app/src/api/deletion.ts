@@ -2,6 +2,7 @@ import { mailSentSchema, type MailSent } from '@meal-decider/core/accounts/reque
 import { receiptPath, receiptSchema, type Receipt } from '@meal-decider/core/deletion/receipt';
 import {
   deletionPreviewSchema,
+  deletionVerdictSchema,
   privacyNoticeSchema,
   type DeletionPreview,
   type DeletionRequest,
@@ -34,6 +35,13 @@ export async function fetchReceipt(receiptId: string): Promise<Receipt | null> {
     if (isRefusal(error) && error.status === 404) return null;
     throw error;
   }
+}
+
+/** Sent without a token, so that the server cannot link the two accounts of a shared device. */
+export async function fetchIsDeleted(accountId: string): Promise<boolean> {
+  const headers = { Authorization: false };
+  const { data } = await http.post('/deletions/lookup', { accountId }, { headers });
+  return deletionVerdictSchema.parse(data).deleted;
 }
 
 export async function mailConfirmationCode(email: string): Promise<MailSent> {

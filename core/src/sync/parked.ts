@@ -1,4 +1,4 @@
-import type { DeviceStorage } from './storage';
+import { removeKeys, type DeviceStorage } from './storage';
 
 const PARKED = 'wipe/parked/';
 
@@ -12,13 +12,20 @@ export const parkedPrefix = (accountId: string, kind: 'edits' | 'photos'): strin
 
 /** The accounts that have something parked, and the local addresses of their photos. */
 export async function listParked(
-  storage: DeviceStorage
+  storage: DeviceStorage,
+  onlyAccountId = ''
 ): Promise<{ accounts: string[]; photos: string[] }> {
   const parked = (await storage.transact((reader) => reader.keys()))
-    .filter((key) => key.startsWith(PARKED))
+    .filter((key) => key.startsWith(PARKED + onlyAccountId))
     .map((key) => key.slice(PARKED.length).split('/'));
   return {
     accounts: [...new Set(parked.map(([accountId = '']) => accountId))],
     photos: parked.flatMap(([, kind, url = '']) => (kind === 'photos' ? [url] : [])),
   };
+}
+
+export function dropParked(storage: DeviceStorage, accountId: string): Promise<void> {
+  return storage.transact((reader, writes) =>
+    removeKeys(reader, writes, [`${PARKED}${accountId}/`])
+  );
 }

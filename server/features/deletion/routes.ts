@@ -2,8 +2,10 @@ import { Refusal } from '@meal-decider/core/common/refusal';
 import { RECEIPT_DAYS, receiptSchema } from '@meal-decider/core/deletion/receipt';
 import {
   deletionAcceptedSchema,
+  deletionLookupSchema,
   deletionPreviewSchema,
   deletionRequestSchema,
+  deletionVerdictSchema,
   EXPORT_FILE_NAME,
   privacyNoticeSchema,
 } from '@meal-decider/core/deletion/request';
@@ -15,6 +17,7 @@ import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
 import { exportAccount } from './export';
 import { deleteAccount, newReceiptId } from './hide';
+import { isInLedger } from './ledger';
 import { findReceipt } from './receipts';
 
 export function routes(api: Api, platform: Platform): void {
@@ -76,6 +79,23 @@ export function routes(api: Api, platform: Platform): void {
       await deleteAccount(platform, userId, receiptId);
       return reply.code(202).send({ receiptId });
     }
+  );
+
+  // A POST, so that the id is in no address that a proxy might log.
+  api.post(
+    '/deletions/lookup',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Whether an account was deleted, for a device whose sign-in has ended',
+        body: deletionLookupSchema,
+        response: { 200: deletionVerdictSchema },
+      },
+    },
+    async ({ body: { accountId } }) => ({
+      deleted:
+        z.uuid().safeParse(accountId).success && (await isInLedger(platform.files, accountId)),
+    })
   );
 
   api.get(

@@ -1,4 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
 import { t } from 'i18next';
+import { AppState } from 'react-native';
 
 import { fetchReceipt } from '~/api/deletion';
 import { inform } from '~/hooks/kit/questions';
@@ -6,6 +8,7 @@ import { navigationRef } from '~/navigation/navigationRef';
 import { onStorageEvent } from '~/services/storage';
 import { endSession, onSessionEvent, useSession } from '~/store/session';
 
+import { dropDeletedParked, findDeletedOwner } from './formerAccounts';
 import { heldReceipt } from './request';
 import { removeUnparkedFiles, wipeDevice } from './wipeDevice';
 
@@ -45,6 +48,19 @@ async function resumeDeletion(): Promise<void> {
   else if (!signedInAs) await leaveDeletedAccount(held.askedFor);
 }
 
+let lastCheck: Promise<void> = Promise.resolve();
+
+/** Asks after the accounts that left data here and have no token. Checks run one at a time. */
+export function checkFormerAccounts(): Promise<void> {
+  return (lastCheck = lastCheck
+    .then(async () => {
+      const deleted = await findDeletedOwner();
+      await (deleted ? leaveDeletedAccount(deleted) : dropDeletedParked());
+    })
+    // Offline, the next occasion asks again.
+    .catch(() => undefined));
+}
+
 export function startDeletionWatch(): void {
   onSessionEvent(async (event) => {
     if (event.type === 'starting') await heldReceipt.remove();
@@ -53,5 +69,12 @@ export function startDeletionWatch(): void {
   // Signing out clears the stores, and the files that they pointed at go with them.
   onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));
   // Offline, this waits for the next start, or for the 401 that the next call brings.
-  resumeDeletion().catch(() => undefined);
+  lastCheck = resumeDeletion().catch(() => undefined);
+
+  const check = (): void => void checkFormerAccounts();
+  check();
+  AppState.addEventListener('change', (state) => state === 'active' && check());
+  NetInfo.addEventListener(({ isConnected }) => isConnected && check());
+  globalThis.addEventListener?.('online', check);
+  useSession.subscribe(({ token }, before) => token && !before.token && check());
 }

@@ -7,8 +7,10 @@ import { wheels } from '@meal-decider/core/wheel/collections';
 import { askToEraseDevice } from '~/hooks/deletion/eraseDevice';
 import { saveRecord } from '~/hooks/records/edits';
 import { tokenVault } from '~/services/tokenVault';
-import { endSession } from '~/store/session';
-import { renderApp, SAM } from '~/testing/renderApp';
+import { endSession, startSession } from '~/store/session';
+import { answerCalls, renderApp, SAM } from '~/testing/renderApp';
+
+import { checkFormerAccounts } from './start';
 
 const mockDeleted = new Set();
 jest.mock('expo-file-system', () => {
@@ -87,4 +89,44 @@ test('a receipt shows what is done, and by when the rest will be', async () => {
   expect(screen.getByText('14 photos erased')).toBeTruthy();
   expect(screen.getByText(/^By [78] January at the latest$/)).toBeTruthy();
   expect(screen.queryByText('Nothing of it is left on this device.')).toBeNull();
+});
+
+describe('after a sign-in has expired', () => {
+  const BEN = { ...SAM, id: '0c1d7a52-5f0a-4c59-9f0e-3a1d2c4b5e70', handle: 'ben' };
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const deleteSam = () =>
+    answerCalls({
+      'POST /deletions/lookup': ({ data }) => ({ deleted: JSON.parse(data).accountId === SAM.id }),
+    });
+
+  beforeEach(async () => {
+    await renderApp({ user: SAM, answers: { 'POST /deletions/lookup': { deleted: false } } });
+    await act(() => saveRecord(wheels, { name: 'Date night' }));
+    await act(() => endSession('expired'));
+  });
+
+  test('the device keeps its copy until the account is deleted, and then wipes itself', async () => {
+    await act(() => checkFormerAccounts());
+    expect(await stored()).toContain('Date night');
+
+    deleteSam();
+    await act(() => checkFormerAccounts());
+
+    expect(await screen.findByText('This account was deleted')).toBeTruthy();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+  });
+
+  test('a deleted account’s parked edits go, and the next account’s records stay', async () => {
+    await act(() => startSession({ user: BEN, token: 'ben' }));
+    await act(() => saveRecord(wheels, { name: 'Lunch' }));
+    expect(await stored()).toContain('Date night');
+
+    deleteSam();
+    await act(() => checkFormerAccounts());
+
+    expect(await stored()).not.toMatch(new RegExp(`Date night|${SAM.id}`));
+    expect(await stored()).toContain('Lunch');
+  });
 });

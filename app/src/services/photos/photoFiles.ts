@@ -7,6 +7,7 @@ export interface PhotoFiles {
   uriOf(kept: string): string;
   asFormPart(kept: string): Promise<Blob>;
   remove(kept: string): void;
+  removeById(id: string): void;
   /** The picker's copy of an original, which still holds its location. */
   dropOriginal(uri: string): void;
   /** Every picked photo but those with these ids, and every picture in the image cache. */
@@ -33,6 +34,7 @@ export const photoFiles: PhotoFiles = {
   asFormPart: async (kept) =>
     ({ uri: photoFiles.uriOf(kept), name: kept, type: 'image/jpeg' }) as unknown as Blob,
   remove: (kept) => removeIfThere(new File(pickedFolder(), kept)),
+  removeById: (id) => photoFiles.remove(fileNameOf(id)),
   dropOriginal(uri) {
     if (uri.startsWith(Paths.cache.uri)) removeIfThere(new File(uri));
   },

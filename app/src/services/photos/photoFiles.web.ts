@@ -18,6 +18,7 @@ export const photoFiles: PhotoFiles = {
   uriOf: (kept) => kept,
   asFormPart: blobAt,
   remove: () => undefined,
+  removeById: () => undefined,
   dropOriginal: (uri) => URL.revokeObjectURL(uri),
   removeAll: async () => undefined,
 };
