@@ -26,7 +26,13 @@ async function eaterWithWheels(signUp) {
     updatedAt: new Date().toISOString(),
     data: { name: `${MARKER} ${number}` },
   }));
-  await account.call('POST', '/sync', { changes });
+  const options = changes.map(({ id, updatedAt }) => ({
+    collection: 'wheelOptions',
+    id: crypto.randomUUID(),
+    updatedAt,
+    data: { wheelId: id, kind: 'text', label: 'Soup', position: 0 },
+  }));
+  await account.call('POST', '/sync', { changes: [...changes, ...options] });
   return account;
 }
 

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { GENERATED } from '../paths';
 
-const PIXELS = 256;
+const PIXELS = 192;
 
 export async function drawFoodPictures(): Promise<void> {
   await mkdir(path.join(GENERATED, 'food'));

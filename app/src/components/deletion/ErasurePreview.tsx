@@ -19,7 +19,8 @@ import { Sentences } from './Sentences';
 import { TallyRow } from './TallyRow';
 
 const HIGHLIGHTS = [
-  { name: 'wheels', icon: FerrisWheel, keys: ['wheels', 'spinResults'] },
+  // Options, since the wheel that everyone starts with has no record of its own to count.
+  { name: 'wheels', icon: FerrisWheel, keys: ['wheelOptions', 'spinResults'] },
   { name: 'meals', icon: CalendarDays, keys: ['planSlots'] },
   { name: 'expenses', icon: Wallet, keys: ['expenses'] },
   { name: 'posts', icon: ImageIcon, keys: ['posts', 'photos'] },

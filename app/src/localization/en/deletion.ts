@@ -11,7 +11,7 @@ export const deletion = {
     'Paying for Premium? Cancel it in the App Store or Google Play, or billing goes on.',
   willBeErased: 'What will be erased',
   highlights: {
-    wheels: 'Wheels and spins',
+    wheels: 'Wheel options and spins',
     meals: 'Planned meals',
     expenses: 'Expenses',
     posts: 'Posts and photos',
