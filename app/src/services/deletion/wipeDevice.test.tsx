@@ -6,6 +6,7 @@ import { wheels } from '@meal-decider/core/wheel/collections';
 
 import { askToEraseDevice } from '~/hooks/deletion/eraseDevice';
 import { saveRecord } from '~/hooks/records/edits';
+import { syncNow } from '~/services/sync/start';
 import { tokenVault } from '~/services/tokenVault';
 import { endSession, startSession } from '~/store/session';
 import { answerCalls, renderApp, SAM } from '~/testing/renderApp';
@@ -47,6 +48,9 @@ beforeEach(() => {
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.clearAllMocks();
 });
+
+// A sync must not outlive the test file.
+afterEach(() => act(() => endSession('signedOut').then(syncNow)));
 
 test('a deleted account leaves no record, token, file, cached picture or notice', async () => {
   await renderApp({ user: SAM });

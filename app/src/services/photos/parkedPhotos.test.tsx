@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 
 import { saveRecord } from '~/hooks/records/edits';
 import { wipeDevice } from '~/services/deletion/wipeDevice';
+import { syncNow } from '~/services/sync/start';
 import { endSession, startSession } from '~/store/session';
 import { renderApp, SAM } from '~/testing/renderApp';
 
@@ -28,6 +29,9 @@ jest.mock('expo-file-system', () => {
 });
 
 const BEN = { ...SAM, id: '0c1d7a52-5f0a-4c59-9f0e-3a1d2c4b5e70', handle: 'ben' };
+
+// A sync must not outlive the test file.
+afterEach(() => act(() => endSession('signedOut').then(syncNow)));
 
 test('an expired account’s unsent photo waits out of sight while another has the device', async () => {
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
