@@ -72,7 +72,13 @@ test('a photo is served by both, and deletion empties the bucket of it', async (
 });
 
 test('each job runs once, and an event reaches the other server without a poll', async () => {
-  const job = { kind: 'chore', run: vi.fn(async (_platform, _payload) => undefined) };
+  // A chore waits until both servers have one, so that the quicker cannot take them all.
+  const workers = new Set();
+  const run = async (platform, _payload) => {
+    workers.add(platform);
+    await vi.waitUntil(() => workers.size === 2, 15_000);
+  };
+  const job = { kind: 'chore', run: vi.fn(run) };
   const options = { storage: await storageForTest(), features: [{ name: 'chores', jobs: [job] }] };
   const [one, other] = [await serverForTest(options), await serverForTest(options)];
   const heard = new Promise<void>((resolve) => other.platform.events.subscribe('queued', resolve));
@@ -87,5 +93,5 @@ test('each job runs once, and an event reaches the other server without a poll',
     .poll(() => one.db.selectFrom('jobs').select('id').where('kind', '=', 'chore').execute())
     .toEqual([]);
   expect(job.run.mock.calls.map(([, n]) => n).sort((a, b) => a - b)).toEqual(numbers);
-  expect(new Set(job.run.mock.calls.map(([platform]) => platform)).size).toBe(2);
+  expect(workers.size).toBe(2);
 });
