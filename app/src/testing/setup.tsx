@@ -42,3 +42,21 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
 }));
+
+// The app runs until the phone ends it. Its timers must stop with the test file, or they fire
+// into the next one.
+const timers = new Set();
+let isOver = false;
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = start(...args);
+    if (isOver) clearTimeout(timer);
+    else timers.add(timer);
+    return timer;
+  };
+}
+afterAll(() => {
+  isOver = true;
+  timers.forEach((timer) => clearTimeout(timer));
+});
