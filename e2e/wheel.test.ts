@@ -89,10 +89,21 @@ test('a flick spins the wheel its own way, and nothing can be edited meanwhile',
 }) => {
   await addOptions(page, DINNERS);
   const { x, y, width } = await page.getByTestId('wheel-face').boundingBox();
-  await page.mouse.move(x + width * 0.12, y + width * 0.3);
-  await page.mouse.down();
-  await page.mouse.move(x + width * 0.12, y + width * 0.9, { steps: 5 });
-  await page.mouse.up();
+  // The events carry their own times, so the flick is as fast on a busy machine.
+  const input = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  const types = ['mousePressed', ...Array(5).fill('mouseMoved'), 'mouseReleased'];
+  for (const [step, type] of types.entries()) {
+    await input.send('Input.dispatchMouseEvent', {
+      type,
+      x: x + width * 0.12,
+      y: y + width * (0.3 + 0.12 * Math.min(step, 5)),
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+      timestamp: start + step * 0.012,
+    });
+  }
 
   await expect(button(page, 'Spinning…')).toBeVisible();
   const editors = page.getByRole('button', {
