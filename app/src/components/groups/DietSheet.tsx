@@ -1,13 +1,14 @@
-import { DIETS, type Diet } from '@meal-decider/core/food/diets';
+import type { Diet } from '@meal-decider/core/food/diets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DietChips } from '~/components/food/DietChips';
 import { Button } from '~/components/kit/Button';
-import { Chip, ChipRow } from '~/components/kit/Chip';
 import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
 import { useMove } from '~/hooks/groups/useMove';
 import { useSettings } from '~/hooks/settings/useSettings';
+import { toggled } from '~/utils/toggled';
 
 interface DietSheetProps {
   code: string;
@@ -17,14 +18,11 @@ interface DietSheetProps {
 
 /** Starts from the diets in Settings, and sends nothing until the person says so. */
 export function DietSheet({ code, shared, onClose }: DietSheetProps): ReactElement {
-  const { t } = useTranslation(['groups', 'kit']);
+  const { t } = useTranslation('groups');
   const { diets: own } = useSettings();
   const sharing = useMove(code, 'diets');
   const [edited, setEdited] = useState<Diet[]>();
   const chosen = edited ?? (shared.length > 0 ? shared : own);
-
-  const toggle = (diet: Diet): void =>
-    setEdited(chosen.includes(diet) ? chosen.filter((other) => other !== diet) : [...chosen, diet]);
 
   async function share(diets: Diet[]): Promise<void> {
     if (await sharing.attempt({ diets })) onClose();
@@ -35,16 +33,7 @@ export function DietSheet({ code, shared, onClose }: DietSheetProps): ReactEleme
       <Text variant="small" tone="grey">
         {t('dietMessage')}
       </Text>
-      <ChipRow>
-        {DIETS.map((diet) => (
-          <Chip
-            key={diet}
-            label={t(`kit:diets.${diet}`)}
-            selected={chosen.includes(diet)}
-            onPress={() => toggle(diet)}
-          />
-        ))}
-      </ChipRow>
+      <DietChips chosen={chosen} onToggle={(diet) => setEdited(toggled(chosen, diet))} />
       <Button
         label={t('shareWithGroup')}
         disabled={chosen.length === 0}

@@ -1,5 +1,4 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
-import { cuisineName } from '@meal-decider/core/food/cuisines';
 import {
   countFilters,
   fitFilter,
@@ -12,14 +11,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
+import { FilterFrame } from '~/components/filters/FilterFrame';
+import { PremiumHint } from '~/components/filters/PremiumHint';
+import { CuisineChips } from '~/components/food/CuisineChips';
+import { DietChips } from '~/components/food/DietChips';
 import { SectionTitle } from '~/components/kit/Card';
 import { Chip, ChipRow } from '~/components/kit/Chip';
-import { Sheet } from '~/components/kit/Sheet';
 import { useTier } from '~/hooks/billing/useTier';
+import { toggled } from '~/utils/toggled';
 
 import { describeMinutes } from './describe';
-import { DietChips, toggled } from './DietChips';
 
 const TIME_LIMITS = [15, 30, 45, 60];
 
@@ -47,33 +48,22 @@ export function RecipeFilterSheet({
   const offerPremium = (): void => navigation.navigate('Paywall', { reason: 'filter' });
 
   return (
-    <Sheet
+    <FilterFrame
       title={t('filters')}
       onClose={onClose}
-      footer={
-        <View className="flex-row gap-2">
-          <Button
-            variant="outline"
-            className="flex-1"
-            label={t('clearFilters')}
-            disabled={countFilters(filter) === 0}
-            onPress={() => onChange(NO_FILTER)}
-          />
-          <Button className="flex-1" label={t('showRecipes')} onPress={onClose} />
-        </View>
-      }>
-      {!mayCombine && (
-        <Button
-          variant="text"
-          icon={Crown}
-          className="self-start"
-          label={t('combineWithPremium')}
-          onPress={offerPremium}
-        />
-      )}
+      clear={{
+        label: t('clearFilters'),
+        disabled: countFilters(filter) === 0,
+        onPress: () => onChange(NO_FILTER),
+      }}
+      show={{ label: t('showRecipes'), onPress: onClose }}>
+      {!mayCombine && <PremiumHint label={t('combineWithPremium')} onPress={offerPremium} />}
       <View>
         <SectionTitle title={t('diet')} />
-        <DietChips diets={filter.diets} onChange={(diets) => change({ diets })} />
+        <DietChips
+          chosen={filter.diets}
+          onToggle={(diet) => change({ diets: toggled(filter.diets, diet) })}
+        />
       </View>
       <View>
         <SectionTitle title={t('maxTime')} />
@@ -95,17 +85,12 @@ export function RecipeFilterSheet({
       </View>
       <View>
         <SectionTitle title={t('cuisine')} />
-        <ChipRow>
-          {[...new Set([...cuisines, ...filter.cuisines])].map((key) => (
-            <Chip
-              key={key}
-              label={cuisineName(key)}
-              selected={filter.cuisines.includes(key)}
-              onPress={() => change({ cuisines: toggled(filter.cuisines, key) })}
-            />
-          ))}
-        </ChipRow>
+        <CuisineChips
+          offered={cuisines}
+          chosen={filter.cuisines}
+          onToggle={(key) => change({ cuisines: toggled(filter.cuisines, key) })}
+        />
       </View>
-    </Sheet>
+    </FilterFrame>
   );
 }

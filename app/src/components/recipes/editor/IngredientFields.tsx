@@ -1,33 +1,24 @@
 import { EMPTY_INGREDIENT } from '@meal-decider/core/recipes/form';
 import { MAX_INGREDIENTS } from '@meal-decider/core/recipes/recipe';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
-import { showNotice } from '~/hooks/kit/notices';
+import { useEditorRows, type EditorForm } from '~/hooks/recipes/useEditorRows';
 
-import type { EditorPartProps } from './form';
+import { AddButton } from './AddButton';
 
 // An amount may hold a slash and a space, which the number pads lack.
 const AMOUNT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
-export function IngredientFields({ form: { control, getValues } }: EditorPartProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'kit']);
-  const { fields, append, insert, remove } = useFieldArray({ control, name: 'ingredients' });
-
-  function removeWithUndo(index: number): void {
-    const row = getValues(`ingredients.${index}`);
-    remove(index);
-    showNotice(t('editor.removed'), { label: t('kit:undo'), onPress: () => insert(index, row) });
-  }
-
+export function IngredientFields({ form }: { form: EditorForm }): ReactElement {
+  const { t } = useTranslation('recipes');
+  const { control } = form;
+  const { fields, append, removeWithUndo } = useEditorRows(form, 'ingredients');
   return (
     <Card title={t('ingredients')} className="gap-3">
       {fields.map(({ id }, index) => {
@@ -70,10 +61,7 @@ export function IngredientFields({ form: { control, getValues } }: EditorPartPro
           </View>
         );
       })}
-      <Button
-        variant="text"
-        icon={Plus}
-        className="self-start"
+      <AddButton
         label={t('editor.addIngredient')}
         disabled={fields.length >= MAX_INGREDIENTS}
         onPress={() => append(EMPTY_INGREDIENT, { focusName: `ingredients.${fields.length}.name` })}

@@ -5,17 +5,20 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
 import type { EditorPhotos } from '~/hooks/recipes/useEditorPhotos';
+import type { EditorForm } from '~/hooks/recipes/useEditorRows';
 
-import type { EditorPartProps } from './form';
+import { AddButton } from './AddButton';
 import { PhotoTile } from './PhotoTile';
 
 export function PhotoFields({
   form,
   photos,
-}: EditorPartProps & { photos: EditorPhotos }): ReactElement {
+}: {
+  form: EditorForm;
+  photos: EditorPhotos;
+}): ReactElement {
   const { t } = useTranslation('recipes');
   const { value: urls, onChange } = useController({
     control: form.control,
@@ -41,10 +44,8 @@ export function PhotoFields({
           ))}
         </View>
       )}
-      <Button
-        variant="text"
+      <AddButton
         icon={ImagePlus}
-        className="self-start"
         label={t('editor.addPhoto')}
         busy={photos.isPicking}
         disabled={urls.length >= MAX_PHOTOS}

@@ -2,24 +2,25 @@ import { EMPTY_STEP } from '@meal-decider/core/recipes/form';
 import { MAX_STEPS } from '@meal-decider/core/recipes/recipe';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useController, useFieldArray } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
-import { showNotice } from '~/hooks/kit/notices';
+import { useEditorRows, type EditorForm } from '~/hooks/recipes/useEditorRows';
 import type { EditorPhotos } from '~/hooks/recipes/useEditorPhotos';
 
-import type { EditorPartProps } from './form';
+import { AddButton } from './AddButton';
 import { PhotoTile } from './PhotoTile';
 
-type StepFieldsProps = EditorPartProps & { photos: EditorPhotos };
+interface StepFieldsProps {
+  form: EditorForm;
+  photos: EditorPhotos;
+}
 
 function StepPhoto({ form, photos, index }: StepFieldsProps & { index: number }): ReactElement {
   const { t } = useTranslation('recipes');
@@ -46,16 +47,8 @@ function StepPhoto({ form, photos, index }: StepFieldsProps & { index: number })
 }
 
 export function StepFields({ form, photos }: StepFieldsProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'kit']);
-  const { control, getValues } = form;
-  const { fields, append, insert, remove, swap } = useFieldArray({ control, name: 'steps' });
-
-  function removeWithUndo(index: number): void {
-    const row = getValues(`steps.${index}`);
-    remove(index);
-    showNotice(t('editor.removed'), { label: t('kit:undo'), onPress: () => insert(index, row) });
-  }
-
+  const { t } = useTranslation('recipes');
+  const { fields, append, swap, removeWithUndo } = useEditorRows(form, 'steps');
   return (
     <Card title={t('steps')} className="gap-2">
       {fields.map(({ id }, index) => {
@@ -63,7 +56,7 @@ export function StepFields({ form, photos }: StepFieldsProps): ReactElement {
         return (
           <View key={id} className="gap-1 border-b border-line pb-1">
             <FormField
-              control={control}
+              control={form.control}
               name={`steps.${index}.text`}
               label={t('editor.step', { number })}
               multiline
@@ -88,10 +81,7 @@ export function StepFields({ form, photos }: StepFieldsProps): ReactElement {
           </View>
         );
       })}
-      <Button
-        variant="text"
-        icon={Plus}
-        className="self-start"
+      <AddButton
         label={t('editor.addStep')}
         disabled={fields.length >= MAX_STEPS}
         onPress={() => append(EMPTY_STEP)}

@@ -4,17 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '~/components/kit/Chip';
 
-export function toggled<T>(list: readonly T[], entry: T): T[] {
-  return list.includes(entry) ? list.filter((other) => other !== entry) : [...list, entry];
+interface DietChipsProps {
+  chosen: readonly Diet[];
+  onToggle: (diet: Diet) => void;
 }
 
-export function DietChips({
-  diets,
-  onChange,
-}: {
-  diets: Diet[];
-  onChange: (diets: Diet[]) => void;
-}): ReactElement {
+export function DietChips({ chosen, onToggle }: DietChipsProps): ReactElement {
   const { t } = useTranslation('kit');
   return (
     <ChipRow>
@@ -22,8 +17,8 @@ export function DietChips({
         <Chip
           key={diet}
           label={t(`diets.${diet}`)}
-          selected={diets.includes(diet)}
-          onPress={() => onChange(toggled(diets, diet))}
+          selected={chosen.includes(diet)}
+          onPress={() => onToggle(diet)}
         />
       ))}
     </ChipRow>
