@@ -14,6 +14,7 @@ import { serverUrl } from '~/utils/serverUrl';
 
 import { navigationRef } from './navigationRef';
 import type { StackParams } from './params';
+import { Scene, STACK_OPTIONS } from './Scene';
 import { stackScreens, tabScreens } from './screens';
 
 type AnyScreens = Record<string, { component: unknown; link: unknown }>;
@@ -42,7 +43,9 @@ const theme = {
 };
 
 const guarded = ({ children }: { children: ReactNode }): ReactElement => (
-  <CrashGuard>{children}</CrashGuard>
+  <Scene>
+    <CrashGuard>{children}</CrashGuard>
+  </Scene>
 );
 
 function Tabs(): ReactElement {
@@ -82,7 +85,7 @@ export function AppNavigation(): ReactElement {
         linking={linking}
         documentTitle={{ formatter: () => t('appName') }}
         onReady={() => void hideSplash()}>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {componentsOf(stackScreens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
