@@ -1,66 +1,99 @@
-import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
 
-import { expenses } from '../budget/collections';
 import { journalled } from './journal';
-import { claimFor, clearAccountData } from './ownership';
-import { summariseQueue } from './queue';
-import { Replica, updating } from './replica';
+import { UNREADABLE_PREFIX, type DeviceStorage, type Writes } from './storage';
 
-const coffee = { amount: 5, category: 'coffee' as const, date: '2026-01-05', note: '' };
-const spend = () => [updating(expenses, randomUUID(), () => coffee)];
-
-/** A disk that writes key by key, and stops for good after `writesLeft` of them. */
-function tearingDisk() {
-  const disk = { values: new Map<string, string>(), writesLeft: Infinity };
-  const start = () => {
-    const storage = journalled(
-      {
-        get: async (keys) => keys.map((key) => disk.values.get(key) ?? null),
-        keys: async () => [...disk.values.keys()],
-      },
-      async (writes) => {
-        for (const [key, value] of writes) {
-          if (disk.writesLeft-- <= 0) throw new Error('stopped');
-          if (value === null) disk.values.delete(key);
-          else disk.values.set(key, value);
-        }
+/** A disk that stops after `stepsLeft` steps: whole calls as on Android, or single keys as on iOS. */
+function tearingDisk(hasAtomicBatches: boolean) {
+  const disk = { values: new Map<string, string>(), stepsLeft: Infinity };
+  async function write(pairs: [string, string | null][]) {
+    for (const step of hasAtomicBatches ? [pairs] : pairs.map((pair) => [pair])) {
+      if (disk.stepsLeft-- <= 0) throw new Error('stopped');
+      for (const [key, value] of step) {
+        if (value === null) disk.values.delete(key);
+        else disk.values.set(key, value);
       }
-    );
-    return new Replica({ storage, now: Date.now, onChange() {} });
-  };
+    }
+  }
+  const start = () =>
+    journalled({
+      hasAtomicBatches,
+      get: async (keys) => keys.map((key) => disk.values.get(key) ?? null),
+      keys: async () => [...disk.values.keys()],
+      set: write,
+      remove: (keys) => write(keys.map((key) => [key, null])),
+    });
   return { disk, start };
 }
 
-const heldBy = async (replica: Replica) => ({
-  listed: (await replica.list(expenses)).length,
-  waiting: (await summariseQueue(replica)).waiting,
+const store = (storage: DeviceStorage, wanted: Iterable<[string, string | null]>) =>
+  storage.transact(async (_reader, writes: Writes) => {
+    for (const [key, value] of wanted) writes.set(key, value);
+  });
+
+const contentsOf = (storage: DeviceStorage) =>
+  storage.transact(async (reader) => {
+    const keys = await reader.keys();
+    const texts = await reader.get(keys);
+    return new Map(keys.map((key, index) => [key, texts[index]]));
+  });
+
+const attempts = fc.array(
+  fc.record({
+    writes: fc.array(fc.tuple(fc.constantFrom(...'abcd'), fc.option(fc.string(), { freq: 2 }))),
+    steps: fc.nat(6),
+    restarts: fc.boolean(),
+  }),
+  { minLength: 1 }
+);
+
+describe.each([
+  ['whole batches', true],
+  ['one key at a time', false],
+])('on a store that writes %s', (_name, hasAtomicBatches) => {
+  it('keeps each acknowledged transaction whole, and nothing of a failed one', async () => {
+    const property = fc.asyncProperty(attempts, async (run) => {
+      const { disk, start } = tearingDisk(hasAtomicBatches);
+      const expected = new Map<string, string>();
+      let storage = start();
+      for (const { writes, steps, restarts } of run) {
+        disk.stepsLeft = steps;
+        const [{ status }] = await Promise.allSettled([store(storage, writes)]);
+        for (const [key, value] of status === 'fulfilled' ? writes : []) {
+          if (value === null) expected.delete(key);
+          else expected.set(key, value);
+        }
+        if (restarts) storage = start();
+        expect(await contentsOf(storage)).toEqual(expected);
+      }
+      disk.stepsLeft = Infinity;
+      expect(await contentsOf(start())).toEqual(expected);
+      expect(disk.values).toEqual(expected);
+    });
+    await fc.assert(property, { seed: 4, numRuns: 500 });
+  });
+
+  it('sets a damaged journal aside, and goes on', async () => {
+    const { disk, start } = tearingDisk(hasAtomicBatches);
+    disk.values.set('journal', '{"format":1,"val');
+    await store(start(), [['a', 'kept']]);
+
+    expect([...disk.values]).toEqual([
+      [expect.stringContaining(UNREADABLE_PREFIX), '{"format":1,"val'],
+      ['a', 'kept'],
+    ]);
+  });
 });
 
-it.each([0, 1, 2, 3, 4, 5, 6])('keeps an edit whole or not at all after %i writes', async (n) => {
-  const { disk, start } = tearingDisk();
-  const replica = start();
-  await claimFor(replica, 'ana');
-  disk.writesLeft = n;
-  const [outcome] = await Promise.allSettled([replica.edit(spend())]);
-  const saved = n === 0 ? 0 : 1;
+it('keeps values out of the journal where batches are atomic', async () => {
+  const { disk, start } = tearingDisk(true);
+  disk.stepsLeft = 1;
+  await store(start(), [
+    ['new', 'a large value'],
+    ['old', null],
+  ]);
 
-  expect(outcome.status).toBe(saved ? 'fulfilled' : 'rejected');
-  expect(await heldBy(replica)).toEqual({ listed: saved, waiting: saved });
-  disk.writesLeft = Infinity;
-  expect(await heldBy(start())).toEqual({ listed: saved, waiting: saved });
-  expect(disk.values.has('journal')).toBe(false);
-});
-
-it('finishes an interrupted sign-out, and leaves nothing', async () => {
-  const { disk, start } = tearingDisk();
-  const replica = start();
-  await claimFor(replica, 'ana');
-  await replica.edit(spend());
-  disk.writesLeft = 2;
-  await clearAccountData(replica);
-  disk.writesLeft = Infinity;
-
-  expect(await heldBy(start())).toEqual({ listed: 0, waiting: 0 });
-  expect([...disk.values.keys()]).toEqual([]);
+  expect(disk.values.get('journal')).toContain('old');
+  expect(disk.values.get('journal')).not.toContain('a large value');
 });
