@@ -43,9 +43,19 @@ export const platformData: DataDeclaration[] = [
     holdings: [],
     erase: (subject, limit) => eraseOwned({ name: 'jobs', owner: 'user_id' }, subject, limit),
   },
-  impersonalTable(
-    'rate_limits',
-    'Counts of recent tries, under a hash of the address or network, kept for a day at most'
-  ),
+  {
+    name: 'rate_limits',
+    personal: true,
+    what: 'Counts of recent tries, such as wrong passwords, under a hash of your address, account or network',
+    why: 'To slow down guessing and floods',
+    keptFor: 'A day at most. Those of your address and account go when you delete it',
+    holdings: [],
+    async hide({ db, userId, platform }: Subject): Promise<void> {
+      const user = db.selectFrom('users').select('email').where('id', '=', userId);
+      await platform.limits.forgetAll(db, (await user.executeTakeFirstOrThrow()).email);
+    },
+    erase: ({ db, userId, platform }) => platform.limits.forgetAll(db, userId),
+  },
+  impersonalTable('seal_key', 'The key with which the server signs account ids'),
   impersonalTable('migrations', 'Which changes to the database’s layout have been made'),
 ];

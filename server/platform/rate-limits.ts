@@ -31,7 +31,13 @@ export class RateLimited extends Refusal {
 
 const keyHash = (limit: RateLimit, key: string): string => digest(`${limit.name} ${key}`);
 
-/** Counters that all servers share. Each use is a write of its own: call it outside transactions. */
+const subjectHash = (key: string): string => digest(key.replace(/ .*/s, ''));
+
+/**
+ * Counters that all servers share. A key starts with whom it counts (an address, an account's id or
+ * a network), and may narrow that after a space. Each use is a write of its own: call it outside
+ * transactions.
+ */
 export class RateLimits {
   constructor(private readonly db: Db) {}
 
@@ -56,7 +62,12 @@ export class RateLimits {
     const running = sql`rate_limits.resets_at > ${now}`;
     const { spent, resets_at } = await this.db
       .insertInto('rate_limits')
-      .values({ key_hash: keyHash(limit, key), spent: 1, resets_at: now + limit.windowMs })
+      .values({
+        key_hash: keyHash(limit, key),
+        subject_hash: subjectHash(key),
+        spent: 1,
+        resets_at: now + limit.windowMs,
+      })
       .onConflict((conflict) =>
         conflict.column('key_hash').doUpdateSet({
           spent: sql`case when ${running} then rate_limits.spent + 1 else 1 end`,
@@ -88,6 +99,15 @@ export class RateLimits {
       .where('key_hash', '=', keyHash(limit, key))
       .where('spent', '>', 0)
       .execute();
+  }
+
+  /** Drops every counter of an address or an account, and says how many. It may run in a transaction. */
+  async forgetAll(db: Db, subject: string): Promise<number> {
+    const { numDeletedRows } = await db
+      .deleteFrom('rate_limits')
+      .where('subject_hash', '=', subjectHash(subject))
+      .executeTakeFirstOrThrow();
+    return Number(numDeletedRows);
   }
 
   /** Drops a key's counter. This one may run in a transaction. */

@@ -4,12 +4,12 @@ import { batchReads } from './database/batch-reads';
 import type { Db, SessionsTable, Trx } from './database/tables';
 import { DAY } from './durations';
 import type { Logger } from './log';
+import { sealOf } from './seals';
 import { digest, newSecret } from './secrets';
 
 /** A sign-in ends after this long without use. */
 export const SESSION_IDLE_DAYS = 180;
 const LIFETIME_MS = SESSION_IDLE_DAYS * DAY;
-const TOKEN = /^([\da-f-]{36})\.[\w-]{43}$/;
 
 export interface Session {
   userId: string;
@@ -21,11 +21,6 @@ export interface Session {
 
 export const sessionEnded = (): Refusal =>
   new Refusal(401, 'session_ended', 'Your sign-in has ended. Sign in again to continue.');
-
-/** The account that a token names, whether or not the token is still good. */
-export function accountNamedBy(token: string): string | undefined {
-  return TOKEN.exec(token)?.[1];
-}
 
 /** Bearer tokens. Each call reads the database, so an ended sign-in is dead on every server. */
 export class Sessions {
@@ -52,7 +47,7 @@ export class Sessions {
 
   /** Returns the new token. The transaction must hold the account's row. */
   async start(trx: Trx, userId: string, method: Session['method']): Promise<string> {
-    const token = `${userId}.${newSecret()}`;
+    const token = `${userId}.${newSecret()}.${await sealOf(trx, userId)}`;
     const now = Date.now();
     await trx
       .insertInto('sessions')

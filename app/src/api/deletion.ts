@@ -38,9 +38,9 @@ export async function fetchReceipt(receiptId: string): Promise<Receipt | null> {
 }
 
 /** Sent without a token, so that the server cannot link the two accounts of a shared device. */
-export async function fetchIsDeleted(accountId: string): Promise<boolean> {
+export async function fetchIsDeleted(sealedId: string): Promise<boolean> {
   const headers = { Authorization: false };
-  const { data } = await http.post('/deletions/lookup', { accountId }, { headers });
+  const { data } = await http.post('/deletions/lookup', { sealedId }, { headers });
   return deletionVerdictSchema.parse(data).deleted;
 }
 

@@ -1,4 +1,6 @@
 import { userSchema, type User } from '@meal-decider/core/accounts/user';
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
+import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import { create } from 'zustand';
 
 import { defineStore, onStorageEvent } from '~/services/storage';
@@ -6,7 +8,8 @@ import { tokenVault } from '~/services/tokenVault';
 
 export type SessionEnding = 'signedOut' | 'expired' | 'deleted';
 export type SessionEvent =
-  { type: 'starting'; user: User } | { type: 'ended'; reason: SessionEnding; user: User };
+  | { type: 'starting'; user: User; sealedId: string }
+  | { type: 'ended'; reason: SessionEnding; user: User };
 
 interface Session {
   user: User | null;
@@ -16,9 +19,7 @@ interface Session {
 const SIGNED_OUT: Session = { user: null, token: null };
 
 const storedUser = defineStore({
-  name: 'account',
-  holds: 'Your name, handle and address, so that the app knows you while offline.',
-  keptUntil: 'wipe',
+  ...DEVICE_STORES.account,
   schema: userSchema,
 });
 
@@ -57,7 +58,7 @@ export async function startSession({ user, token }: { user: User; token: string 
     useSession.setState(SIGNED_OUT);
     await tokenVault.erase();
   }
-  await tellListeners({ type: 'starting', user });
+  await tellListeners({ type: 'starting', user, sealedId: sealedIdIn(token) });
   await tokenVault.write(token);
   await storedUser.set(user);
   useSession.setState({ user, token });

@@ -37,5 +37,7 @@ export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
 
-export const deletionLookupSchema = z.object({ accountId: z.string('Name an account by its id.') });
+export const deletionLookupSchema = z.object({
+  sealedId: z.string('Send the account’s sealed id.'),
+});
 export const deletionVerdictSchema = z.object({ deleted: z.boolean() });

@@ -1,7 +1,8 @@
+import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 import type * as z from '../z';
 import { setAside, unwrap, wrap, type StorageReader, type Writes } from './storage';
 
-const PREFIX = 'signOut/records/';
+const PREFIX = prefixOf(DEVICE_STORES.records);
 const FORMAT = 1;
 
 /** The stored values that one transaction has read, each parsed once and written back once. */

@@ -1,28 +1,35 @@
-import { isLocalPhoto } from '../media/photo';
+import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 import * as z from '../z';
-import { photosOf } from './collection';
 import { ACCOUNT_HAS_IT, entrySchema } from './entry';
-import { parkedPrefix, PHOTO_PREFIX } from './parked';
+import { PARKED_FORMAT, parkedPrefix } from './parked';
+import { unsentPhotosIn } from './queue';
 import { collectionNamed } from './registry';
 import type { Replica, ReplicaTransaction } from './replica';
 import { setAside, unwrap, wrap } from './storage';
 
 const parkedSchema = z.object({ collection: z.string(), id: z.string(), entry: entrySchema });
-const PARKED_FORMAT = 1;
+const PHOTO_PREFIX = prefixOf(DEVICE_STORES.photos);
 
 /**
  * Makes the device's records this account's. Signed-out records join it. Another account's are
  * removed, except for its unsent and refused edits and their photos, which are parked out of sight
  * until it returns.
  */
-export async function claimFor(replica: Replica, accountId: string): Promise<void> {
+export async function claimFor(
+  replica: Replica,
+  accountId: string,
+  sealedId?: string
+): Promise<void> {
   // Removing and adopting are separate transactions, and another tab may act between them.
   for (;;) {
     const claimed = await replica.transact(async (transaction) => {
       const { owner } = transaction.state;
       if (owner === null) await adopt(transaction, accountId, replica.parts.now());
       else if (owner !== accountId) await park(transaction, owner);
-      return transaction.state.owner === accountId;
+      const { state, setState } = transaction;
+      if (state.owner !== accountId) return false;
+      if (sealedId && state.sealedId !== sealedId) setState({ sealedId });
+      return true;
     });
     if (claimed) return;
   }
@@ -34,9 +41,12 @@ export function clearAccountData(replica: Replica): Promise<void> {
 }
 
 async function park(transaction: ReplicaTransaction, owner: string): Promise<void> {
-  const { shelves, writes } = transaction;
-  const held = [...(await shelves.queued('edit')), ...(await shelves.queued('refused'))];
+  const { shelves, state, writes } = transaction;
+  const held = await shelves.unsent();
   await transaction.clear();
+  if (held.length > 0 && state.sealedId) {
+    writes.set(parkedPrefix(owner, 'sealedId'), wrap(state.sealedId, PARKED_FORMAT));
+  }
   for (const { collection, id, entry } of held) {
     const parked = { collection: collection.name, id, entry: { ...entry, saved: undefined } };
     writes.set(
@@ -44,11 +54,7 @@ async function park(transaction: ReplicaTransaction, owner: string): Promise<voi
       wrap(parked, PARKED_FORMAT)
     );
   }
-  const photos = held.flatMap(({ collection, entry: { edit, refused } }) =>
-    [edit?.data, refused?.data].flatMap((data) => (data ? photosOf(collection, data) : []))
-  );
-  const [from, to] = [PHOTO_PREFIX, parkedPrefix(owner, 'photos')];
-  await move(transaction, photos.filter(isLocalPhoto), from, to);
+  await move(transaction, unsentPhotosIn(held), PHOTO_PREFIX, parkedPrefix(owner, 'photos'));
 }
 
 async function move(
@@ -89,5 +95,6 @@ async function adopt(
       ? { edit: entry.edit, refused: { data: edit.data, ...ACCOUNT_HAS_IT } }
       : { edit: entry.edit ?? edit, refused: entry.refused }
   );
+  writes.set(parkedPrefix(accountId, 'sealedId'), null);
   setState({ owner: accountId });
 }

@@ -1,6 +1,8 @@
+import { isLocalPhoto } from '../media/photo';
+import { photosOf } from './collection';
 import { withEdit } from './entry';
 import type { Replica } from './replica';
-import type { Address } from './shelves';
+import type { Address, Held } from './shelves';
 import { UNREADABLE_PREFIX } from './storage';
 
 export interface QueueSummary {
@@ -55,4 +57,13 @@ export function discardRefused(replica: Replica, addresses: Address[]): Promise<
 export async function countUnreadable(replica: Replica): Promise<number> {
   const keys = await replica.parts.storage.transact((reader) => reader.keys());
   return keys.filter((key) => key.startsWith(UNREADABLE_PREFIX)).length;
+}
+
+/** The photos in these entries' waiting and refused edits that are still only on the device. */
+export function unsentPhotosIn(held: Held[]): string[] {
+  return held
+    .flatMap(({ collection, entry: { edit, refused } }) =>
+      [edit?.data, refused?.data].flatMap((data) => (data ? photosOf(collection, data) : []))
+    )
+    .filter(isLocalPhoto);
 }

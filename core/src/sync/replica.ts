@@ -8,6 +8,8 @@ import { removeKeys, type DeviceStorage, type StorageReader, type Writes } from 
 const stateSchema = z.object({
   /** The account that the records belong to; null until someone signs in. */
   owner: z.nullable(z.string()),
+  /** Lets the device ask whether that account was deleted, once its token is gone. */
+  sealedId: z.optional(z.string()),
   cursor: z.nullable(z.string()),
   /** When the device last agreed with the server, by its own clock and to within a minute. */
   syncedAt: z.nullable(z.number()),
@@ -121,7 +123,7 @@ export class Replica {
         setState: (update) => documents.write(STATE, Object.assign(state, update)),
         clear: () => {
           cleared = true;
-          return removeKeys(reader, writes, ['signOut/']);
+          return removeKeys(reader, writes, (key) => key.startsWith('signOut/'));
         },
       });
       await shelves.flush();

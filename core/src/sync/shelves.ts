@@ -111,6 +111,12 @@ export class Shelves {
     return held.filter(({ entry }) => entry[kind]);
   }
 
+  /** The entries whose data the server does not have: waiting, or refused. */
+  async unsent(): Promise<Held[]> {
+    const held = await this.heldOn(Object.keys(await this.queue()));
+    return held.filter(({ entry }) => entry.edit || entry.refused);
+  }
+
   async counts(): Promise<{ waiting: number; refused: number }> {
     const counts = Object.values(await this.queue());
     return {

@@ -1,3 +1,5 @@
+import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
+
 /** A write of null removes the key. */
 export type Writes = Map<string, string | null>;
 
@@ -35,10 +37,7 @@ export function takingTurns(
   };
 }
 
-/** How long a key is kept. It is the key's first part, so that clearing needs no list of stores. */
-export type KeptUntil = 'signOut' | 'wipe' | 'removed';
-
-export const UNREADABLE_PREFIX = 'signOut/unreadable/';
+export const UNREADABLE_PREFIX = prefixOf(DEVICE_STORES.unreadable);
 
 /** The value in stored text, or undefined if the text is damaged or of another format. */
 export function unwrap<T>(
@@ -67,9 +66,7 @@ export function setAside(writes: Writes, key: string, text: string, now: number)
 export async function removeKeys(
   reader: StorageReader,
   writes: Writes,
-  prefixes: string[]
+  goes: (key: string) => boolean
 ): Promise<void> {
-  for (const key of await reader.keys()) {
-    if (prefixes.some((prefix) => key.startsWith(prefix))) writes.set(key, null);
-  }
+  for (const key of await reader.keys()) if (goes(key)) writes.set(key, null);
 }

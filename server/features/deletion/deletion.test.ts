@@ -217,7 +217,7 @@ describe('afterwards', () => {
     const receiptId = await leave(ana);
     await runJobsNow(server);
     expect(await receiptOf(server, receiptId)).toMatchObject({ status: FINAL_STATUS, photos: 0 });
-    await expectOnlyLedgerKnows(server, { id: ana.id, marker });
+    await expectOnlyLedgerKnows(server, { ...ana, marker });
   });
 
   test('the receipt shows each step, and expires; a device is told years later', async () => {
@@ -242,6 +242,20 @@ describe('afterwards', () => {
     await runJobsNow(server);
     expect(await db.selectFrom('deletions').selectAll().execute()).toEqual([]);
     expect((await ana.get('/sync')).body.code).toBe('account_deleted');
+  });
+
+  test('wrong passwords are forgotten with the account, and only its own', async () => {
+    const [ana, ben] = [await server.signUp(), await server.signUp()];
+    const logIn = async ({ email }, password: string) =>
+      (await server.post('/auth/login', { email, password })).status;
+    for (const account of [ana, ben]) {
+      while ((await logIn(account, 'not the password')) !== 429);
+    }
+
+    await leave(ana);
+    const next = await server.signUp({ email: ana.email });
+
+    expect([await logIn(next, next.password), await logIn(ben, ben.password)]).toEqual([200, 429]);
   });
 
   test('a token that merely ended does not wipe its device', async () => {

@@ -1,3 +1,4 @@
+import { storesByLifetime } from '@meal-decider/core/deletion/device-stores';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
@@ -16,12 +17,20 @@ function generate() {
   const { stored, stays } = privacyNoticeOf(FEATURES);
   const impersonal = FEATURES.flatMap(({ data = [] }) => data).filter((data) => !data.personal);
   return [
-    '',
+    '\n### On the server\n',
     ...table([
       ['Table or store', 'What', 'Why', 'Kept'],
       ...stored.map(({ name, what, why, keptFor }) => [`\`${name}\``, what, why, keptFor]),
     ]),
     `\nThese hold nothing personal: ${impersonal.map(({ name }) => `\`${name}\``).join(', ')}.`,
+    '\n### On a device\n',
+    ...table([
+      ['Store', 'What and why', 'Kept'],
+      ...storesByLifetime().flatMap(({ keptFor, stores }) =>
+        stores.map(({ name, holds }) => [`\`${name}\``, holds, keptFor])
+      ),
+    ]),
+    '\n### After a deletion',
     '\nBefore they confirm, a person is told what stays:\n',
     ...stays.map((sentence) => `- ${sentence}`),
     '\n',

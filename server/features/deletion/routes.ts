@@ -13,11 +13,11 @@ import * as z from 'zod';
 
 import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
+import { accountSealedIn } from '../../platform/seals';
 import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
 import { exportAccount } from './export';
-import { deleteAccount, newReceiptId } from './hide';
-import { isInLedger } from './ledger';
+import { deleteAccount, newReceiptId, wasDeleted } from './hide';
 import { findReceipt } from './receipts';
 
 export function routes(api: Api, platform: Platform): void {
@@ -81,7 +81,7 @@ export function routes(api: Api, platform: Platform): void {
     }
   );
 
-  // A POST, so that the id is in no address that a proxy might log.
+  // A POST, so that the sealed id is in no address that a proxy might log.
   api.post(
     '/deletions/lookup',
     {
@@ -92,10 +92,10 @@ export function routes(api: Api, platform: Platform): void {
         response: { 200: deletionVerdictSchema },
       },
     },
-    async ({ body: { accountId } }) => ({
-      deleted:
-        z.uuid().safeParse(accountId).success && (await isInLedger(platform.files, accountId)),
-    })
+    async ({ body }) => {
+      const userId = await accountSealedIn(db, body.sealedId);
+      return { deleted: userId !== undefined && (await wasDeleted(platform, userId)) };
+    }
   );
 
   api.get(

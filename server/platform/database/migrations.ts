@@ -1,5 +1,6 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
 
+import { newSecret } from '../secrets';
 import type { Migration } from './migrate';
 import type { Db } from './tables';
 
@@ -63,6 +64,24 @@ export const platformMigrations: Migration[] = [
         .addColumn('key_hash', 'text', primaryKey)
         .addColumn('spent', 'integer', required)
         .addColumn('resets_at', 'bigint', required)
+        .execute();
+    },
+  },
+  {
+    name: 'seal-key',
+    async up(db: Db): Promise<void> {
+      await db.schema.createTable('seal_key').addColumn('secret', 'text', primaryKey).execute();
+      await db.insertInto('seal_key').values({ secret: newSecret() }).execute();
+    },
+  },
+  {
+    name: 'rate-limit-subjects',
+    async up({ schema }: Db): Promise<void> {
+      await schema.alterTable('rate_limits').addColumn('subject_hash', 'text').execute();
+      await schema
+        .createIndex('rate_limits_by_subject')
+        .on('rate_limits')
+        .column('subject_hash')
         .execute();
     },
   },

@@ -11,7 +11,9 @@ export interface Tables {
   users: UsersTable;
   sessions: SessionsTable;
   jobs: JobsTable;
-  rate_limits: { key_hash: string; spent: number; resets_at: number };
+  rate_limits: { key_hash: string; subject_hash: string | null; spent: number; resets_at: number };
+  /** One row. */
+  seal_key: { secret: string };
 }
 
 export interface UsersTable {

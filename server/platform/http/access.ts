@@ -1,9 +1,11 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
+import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { accountDeleted } from '../database/transactions';
 import type { Platform } from '../platform';
-import { accountNamedBy, sessionEnded, type Session } from '../sessions';
+import { accountSealedIn } from '../seals';
+import { sessionEnded, type Session } from '../sessions';
 
 /**
  * Who may call a route. The token is checked here, before the body is read. From `owner` down, the
@@ -44,7 +46,7 @@ export function sessionOf(request: FastifyRequest): Session {
 /** Makes every route below `api` state an access rule, and enforces its sign-in. */
 export function enforceAccess(api: FastifyInstance, platform: Platform): void {
   async function refuseDead(token: string): Promise<never> {
-    const userId = accountNamedBy(token);
+    const userId = await accountSealedIn(platform.db, sealedIdIn(token));
     for (const feature of platform.features) {
       if (userId && (await feature.wasDeleted?.(platform, userId))) throw accountDeleted();
     }

@@ -1,7 +1,11 @@
-import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { localPhotoIdOf } from '@meal-decider/core/media/photo';
+import { ownRecipes } from '@meal-decider/core/recipes/collections';
+import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
+import { saveRecord } from '~/hooks/records/edits';
 import { uploadLocalPhotos } from '~/services/photos/uploadLocalPhotos';
 import { answerCalls, renderApp } from '~/testing/renderApp';
 import { NoConnectionError } from '~/utils/failure';
@@ -69,4 +73,18 @@ test('a HEIC picked offline becomes a JPEG, waits, and is uploaded once', async 
   expect([await uploadLocalPhotos(recipe), await uploadLocalPhotos(recipe)]).toEqual([sent, sent]);
   expect(upload).toHaveBeenCalledTimes(1);
   expect(mockFiles.size).toBe(0);
+});
+
+test('leaving a form removes the photos picked in it that no record took', async () => {
+  await renderApp();
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a.jpg', width: 9, height: 9 }] });
+  const { result, unmount } = renderHook(usePhotoPicker);
+  const saved = await act(() => result.current.pick());
+  await act(() => result.current.pick());
+  await act(() => saveRecord(ownRecipes, sampleRecipe({ photoUrls: [saved] })));
+
+  unmount();
+
+  await waitFor(() => expect([...mockFiles]).toEqual([localPhotoIdOf(saved)]));
 });

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { ask, inform } from '~/hooks/kit/questions';
+import { discardUnused } from '~/services/photos/unusedPhotos';
 import { describeFailure, isRefusal, NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
@@ -46,13 +47,19 @@ interface PhotoPicker {
   isPicking: boolean;
 }
 
+/** When its component goes, so does each picked photo that no saved record took. */
 export function usePhotoPicker(): PhotoPicker {
   const [isPicking, setPicking] = useState(false);
+  const [picked] = useState(() => new Set<string>());
+  useEffect(() => () => void discardUnused([...picked]).catch(() => undefined), [picked]);
   return {
     isPicking,
-    pick() {
+    async pick() {
       setPicking(true);
-      return pickOrExplain().finally(() => setPicking(false));
+      const url = await pickOrExplain();
+      if (url) picked.add(url);
+      setPicking(false);
+      return url;
     },
   };
 }

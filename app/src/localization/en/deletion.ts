@@ -96,10 +96,6 @@ export const deletion = {
     ],
     download: 'Download my data',
     onThisDeviceTitle: 'On this device',
-    onThisDevice: [
-      'Your sign-in, a copy of your records, edits and photos that wait to be sent, and what you last looked at, so that the app works offline.',
-      'Signing out removes them. Signed out, “Erase this device’s data” in Settings removes everything.',
-    ],
     onTheServer: 'On the server',
     why: 'Why: {{why}}',
     keptFor: 'How long: {{keptFor}}',

@@ -1,3 +1,4 @@
+import { storesByLifetime } from '@meal-decider/core/deletion/device-stores';
 import type { PrivacyNotice } from '@meal-decider/core/deletion/request';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -50,7 +51,12 @@ export function PrivacyNoticeScreen(): ReactElement {
       </Card>
       {user && <DownloadButton label={t('privacy.download')} />}
       <Card title={t('privacy.onThisDeviceTitle')}>
-        <Sentences sentences={t('privacy.onThisDevice', { returnObjects: true })} />
+        {storesByLifetime().map(({ keptFor, stores }) => (
+          <View key={keptFor} className="pt-2">
+            <Text variant="smallStrong">{keptFor}</Text>
+            <Sentences sentences={stores.map(({ holds }) => holds)} />
+          </View>
+        ))}
       </Card>
       <Loaded query={notice}>{(data) => <OnTheServer {...data} />}</Loaded>
       <Button

@@ -1,5 +1,6 @@
 import { randomHex128 } from '@meal-decider/core/common/random';
 import { Refusal } from '@meal-decider/core/common/refusal';
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import type { DeletionRequest } from '@meal-decider/core/deletion/request';
 import * as z from '@meal-decider/core/z';
 import { t } from 'i18next';
@@ -11,9 +12,7 @@ import { isRefusal } from '~/utils/failure';
 import { fillSecurely } from '~/utils/secureRandom';
 
 export const heldReceipt = defineStore({
-  name: 'receipt',
-  holds: 'The id of your deletion receipt, until you press Done.',
-  keptUntil: 'removed',
+  ...DEVICE_STORES.receipt,
   // The account is named only until the deletion is known to have happened and the device is wiped.
   schema: z.object({ receiptId: z.string(), askedFor: z.nullable(z.string()) }),
 });

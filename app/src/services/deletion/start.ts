@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { fetchReceipt } from '~/api/deletion';
 import { inform } from '~/hooks/kit/questions';
 import { navigationRef } from '~/navigation/navigationRef';
+import { sweepPickedPhotos } from '~/services/photos/unusedPhotos';
 import { onStorageEvent } from '~/services/storage';
 import { endSession, onSessionEvent, useSession } from '~/store/session';
 
@@ -21,7 +22,7 @@ function startAfresh(receiptId?: string): void {
 }
 
 async function leaveDeletedAccount(accountId: string): Promise<void> {
-  const isWiped = await wipeDevice().then(
+  const isWiped = await wipeDevice(accountId).then(
     () => true,
     () => false
   );
@@ -63,11 +64,13 @@ export function checkFormerAccounts(): Promise<void> {
 
 export function startDeletionWatch(): void {
   onSessionEvent(async (event) => {
-    if (event.type === 'starting') await heldReceipt.remove();
+    // A request whose answer never came must not wipe what the device's next user makes.
+    if (event.type === 'starting' || event.reason === 'signedOut') await heldReceipt.remove();
     else if (event.reason === 'deleted') await leaveDeletedAccount(event.user.id);
   });
   // Signing out clears the stores, and the files that they pointed at go with them.
   onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));
+  sweepPickedPhotos().catch(() => undefined);
   // Offline, this waits for the next start, or for the 401 that the next call brings.
   lastCheck = resumeDeletion().catch(() => undefined);
 

@@ -6,6 +6,7 @@ import { wheels } from '@meal-decider/core/wheel/collections';
 
 import { askToEraseDevice } from '~/hooks/deletion/eraseDevice';
 import { saveRecord } from '~/hooks/records/edits';
+import { replica } from '~/services/records/replica';
 import { syncNow } from '~/services/sync/start';
 import { tokenVault } from '~/services/tokenVault';
 import { endSession, startSession } from '~/store/session';
@@ -101,11 +102,14 @@ describe('after a sign-in has expired', () => {
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   const deleteSam = () =>
     answerCalls({
-      'POST /deletions/lookup': ({ data }) => ({ deleted: JSON.parse(data).accountId === SAM.id }),
+      'POST /deletions/lookup': ({ data }) => ({
+        deleted: JSON.parse(data).sealedId === `${SAM.id}.seal`,
+      }),
     });
 
   beforeEach(async () => {
-    await renderApp({ user: SAM, answers: { 'POST /deletions/lookup': { deleted: false } } });
+    await renderApp({ answers: { 'POST /deletions/lookup': { deleted: false } } });
+    await act(() => startSession({ user: SAM, token: `${SAM.id}.secret.seal` }));
     await act(() => saveRecord(wheels, { name: 'Date night' }));
     await act(() => endSession('expired'));
   });
@@ -113,6 +117,7 @@ describe('after a sign-in has expired', () => {
   test('the device keeps its copy until the account is deleted, and then wipes itself', async () => {
     await act(() => checkFormerAccounts());
     expect(await stored()).toContain('Date night');
+    expect(await stored()).not.toContain('secret');
 
     deleteSam();
     await act(() => checkFormerAccounts());
@@ -132,5 +137,17 @@ describe('after a sign-in has expired', () => {
 
     expect(await stored()).not.toMatch(new RegExp(`Date night|${SAM.id}`));
     expect(await stored()).toContain('Lunch');
+  });
+
+  test('deleting the next account leaves the parked edits for their own account', async () => {
+    await act(() => startSession({ user: BEN, token: 'ben' }));
+    await act(() => saveRecord(wheels, { name: 'Lunch' }));
+
+    await act(() => endSession('deleted'));
+    fireEvent.press(await screen.findByRole('button', { name: 'OK' }));
+    expect(await stored()).not.toMatch(new RegExp(`Lunch|${BEN.id}`));
+
+    await act(() => startSession({ user: SAM, token: 'sam' }));
+    expect(await replica.list(wheels)).toMatchObject([{ data: { name: 'Date night' } }]);
   });
 });

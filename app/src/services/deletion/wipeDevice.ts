@@ -1,5 +1,5 @@
 import { localPhotoIdOf } from '@meal-decider/core/media/photo';
-import { listParked } from '@meal-decider/core/sync/parked';
+import { dropParked, parkedPhotos } from '@meal-decider/core/sync/parked';
 
 import { serverCache } from '~/api/serverCache';
 import { photoFiles } from '~/services/photos/photoFiles';
@@ -10,29 +10,38 @@ import { tokenVault } from '~/services/tokenVault';
 
 import { removeExport } from './exportFile';
 
-/** Tries every step even if one fails, and then throws the first failure. */
+/** Takes every step in turn even if one fails, and then throws the first failure. */
 async function attemptAll(steps: (() => unknown)[]): Promise<void> {
-  const outcomes = await Promise.allSettled(steps.map(async (step) => step()));
-  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+  const failures: unknown[] = [];
+  for (const step of steps) {
+    try {
+      await step();
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0) throw failures[0];
 }
 
-/** Picked photos, cached pictures and the export: what lies outside the device's stores. */
-function removePersonalFiles(exceptPhotos: string[] = []): Promise<void> {
-  return attemptAll([() => photoFiles.removeAll(exceptPhotos.map(localPhotoIdOf)), removeExport]);
+/** What lies outside the stores: picked photos that are not parked, cached pictures, the export. */
+export function removeUnparkedFiles(): Promise<void> {
+  return attemptAll([
+    async () => photoFiles.removeAll((await parkedPhotos(deviceStorage)).map(localPhotoIdOf)),
+    removeExport,
+  ]);
 }
 
-/** The same, but for the photos of edits that are parked until their account returns. */
-export async function removeUnparkedFiles(): Promise<void> {
-  await removePersonalFiles((await listParked(deviceStorage)).photos);
-}
-
-/** Removes everything that the app keeps on this device, but for a receipt's id. */
-export function wipeDevice(): Promise<void> {
+/**
+ * Removes everything that the app keeps on this device, but for a receipt's id. After the deletion
+ * of one account, what is parked for the others stays: it is their only copy.
+ */
+export function wipeDevice(deletedAccountId?: string): Promise<void> {
   return attemptAll([
     tokenVault.erase,
+    () => dropParked(deviceStorage, deletedAccountId),
     wipeStorage,
     () => serverCache.clear(),
-    removePersonalFiles,
+    removeUnparkedFiles,
     () => pushService.cancelAll(),
   ]);
 }

@@ -1,29 +1,18 @@
-import {
-  removeKeys,
-  setAside,
-  unwrap,
-  wrap,
-  type KeptUntil,
-} from '@meal-decider/core/sync/storage';
+import { prefixOf, type DeclaredStore } from '@meal-decider/core/deletion/device-stores';
+import { PARKED_PREFIX } from '@meal-decider/core/sync/parked';
+import { removeKeys, setAside, unwrap, wrap } from '@meal-decider/core/sync/storage';
 import type * as z from '@meal-decider/core/z';
 
 import { announce, deviceStorage } from './device';
 
 export { onStorageEvent } from './device';
 
-export interface StoreDeclaration<T> {
-  name: string;
-  /** What it holds and why, in words for the privacy notice. */
-  holds: string;
-  /**
-   * `signOut` for anything about a person; `wipe` for what is about the device and outlives an
-   * account; `removed` only for what must outlive even a wipe.
-   */
-  keptUntil: KeptUntil;
+/** An entry of `DEVICE_STORES`, with the shape of its values. */
+export type StoreDeclaration<T> = DeclaredStore & {
   schema: z.ZodMiniType<T>;
   /** Raise it when the schema stops reading older values; those are then set aside. */
   format?: number;
-}
+};
 
 /** Values kept on this device only. A store with one value leaves `key` out. */
 export interface Store<T> {
@@ -37,8 +26,8 @@ export interface Store<T> {
 }
 
 export function defineStore<T>(declaration: StoreDeclaration<T>): Store<T> {
-  const { name, keptUntil, schema, format = 1 } = declaration;
-  const storageKey = (key = ''): string => `${keptUntil}/${name}/${key}`;
+  const { schema, format = 1 } = declaration;
+  const storageKey = (key = ''): string => prefixOf(declaration) + key;
 
   async function update(next: (current: T | null) => T | null, key?: string): Promise<T | null> {
     const at = storageKey(key);
@@ -69,10 +58,14 @@ export function defineStore<T>(declaration: StoreDeclaration<T>): Store<T> {
   };
 }
 
-/** Removes every record, the queue and every store but those kept until `removed`. */
+/** Removes every record, the queue and every store but for parked edits and those kept until `removed`. */
 export async function wipeStorage(): Promise<void> {
   await deviceStorage.transact((reader, writes) =>
-    removeKeys(reader, writes, ['signOut/', 'wipe/'])
+    removeKeys(
+      reader,
+      writes,
+      (key) => !key.startsWith('removed/') && !key.startsWith(PARKED_PREFIX)
+    )
   );
   await announce({ type: 'cleared' });
 }

@@ -1,3 +1,4 @@
+import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import { OwnerChanged, SyncEngine } from '@meal-decider/core/sync/engine';
 import { claimFor, clearAccountData } from '@meal-decider/core/sync/ownership';
 import { summariseQueue } from '@meal-decider/core/sync/queue';
@@ -34,7 +35,7 @@ async function syncOnce(): Promise<void> {
   const { user, token } = useSession.getState();
   if (!user || !token) return;
   try {
-    await claimFor(replica, user.id);
+    await claimFor(replica, user.id, sealedIdIn(token));
     const before = await summariseQueue(replica);
     const transport = { ...syncCalls(token), uploadPhotos: uploadLocalPhotos };
     await new SyncEngine(replica, transport, user.id).sync();
@@ -73,7 +74,7 @@ export function syncNow(): Promise<void> {
 /** Ties the device's records to the session, and syncs whenever there is a reason to. */
 export function startSync(): void {
   onSessionEvent(async (event) => {
-    if (event.type === 'starting') return claimFor(replica, event.user.id);
+    if (event.type === 'starting') return claimFor(replica, event.user.id, event.sealedId);
     // An expired token keeps the records and the queue for when that account signs in again.
     if (event.reason === 'expired') return;
     await clearAccountData(replica);

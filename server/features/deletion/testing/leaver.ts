@@ -2,6 +2,7 @@ import { wheels } from '@meal-decider/core/wheel/collections';
 import { randomBytes } from 'node:crypto';
 import { expect } from 'vitest';
 
+import { digest } from '../../../platform/secrets';
 import type { Account, Client } from '../../../testing/client';
 import type { TestServer } from '../../../testing/server';
 import { ENGINE } from '../../../testing/storage';
@@ -50,8 +51,8 @@ export async function runJobsNow({ db, platform }: TestServer) {
 
 export async function expectOnlyLedgerKnows(
   server: TestServer,
-  who: { id: string; marker: string }
+  who: { id: string; email: string; marker: string }
 ) {
-  expect(await tracesOf(server, [who.marker])).toEqual([]);
+  expect(await tracesOf(server, [who.marker, digest(who.email), digest(who.id)])).toEqual([]);
   expect(await tracesOf(server, [who.id])).toEqual([ledgerEntryOf(who.id)]);
 }

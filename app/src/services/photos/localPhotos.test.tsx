@@ -10,6 +10,7 @@ import { endSession, startSession } from '~/store/session';
 import { renderApp, SAM } from '~/testing/renderApp';
 
 import { keepPhoto, localPhotos } from './localPhotos';
+import { sweepPickedPhotos } from './unusedPhotos';
 
 const mockFiles = new Set();
 jest.mock('expo-file-system', () => {
@@ -46,6 +47,7 @@ test('an expired account’s unsent photo waits out of sight while another has t
   await act(() => startSession({ user: BEN, token: 'ben' }));
   expect(await localPhotos.keys()).toEqual([]);
   await act(() => endSession('signedOut'));
+  await act(() => wipeDevice(BEN.id));
   await act(() => startSession({ user: SAM, token: 'sam' }));
 
   expect(await localPhotos.get(url)).toEqual(photo);
@@ -55,4 +57,18 @@ test('an expired account’s unsent photo waits out of sight while another has t
   await act(() => startSession({ user: BEN, token: 'ben' }));
   await act(() => wipeDevice());
   expect([...mockFiles]).toEqual([]);
+});
+
+test('a picked photo that no record took is swept a day later', async () => {
+  await renderApp({ user: SAM });
+  const [used] = [await keepPhoto('cache/pie.jpg'), await keepPhoto('cache/abandoned.jpg')];
+  await act(() => saveRecord(ownRecipes, sampleRecipe({ photoUrls: [used] })));
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 25 * 3_600_000);
+  const inOpenForm = await keepPhoto('cache/soup.jpg');
+
+  await act(() => sweepPickedPhotos());
+  now.mockRestore();
+
+  expect((await localPhotos.keys()).sort()).toEqual([used, inOpenForm].sort());
+  expect(mockFiles.size).toBe(2);
 });

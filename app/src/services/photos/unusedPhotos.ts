@@ -1,0 +1,27 @@
+import { unsentPhotosIn } from '@meal-decider/core/sync/queue';
+
+import { replica } from '~/services/records/replica';
+
+import { discardPhoto, localPhotos } from './localPhotos';
+
+/** A form in another browser tab may hold a photo that no record has yet. */
+const GRACE_MS = 24 * 60 * 60 * 1000;
+
+/** Removes from the device each of these picked photos that no unsent record holds. */
+export async function discardUnused(urls: string[]): Promise<void> {
+  if (urls.length === 0) return;
+  const held = await replica.transact(async ({ shelves }) =>
+    unsentPhotosIn(await shelves.unsent())
+  );
+  for (const url of urls) if (!held.includes(url)) await discardPhoto(url);
+}
+
+/** Finds what no form could tidy: the app was closed, or the record changed before it was sent. */
+export async function sweepPickedPhotos(): Promise<void> {
+  const old: string[] = [];
+  for (const url of await localPhotos.keys()) {
+    const since = (await localPhotos.get(url))?.since ?? 0;
+    if (Date.now() - since > GRACE_MS) old.push(url);
+  }
+  await discardUnused(old);
+}

@@ -1,0 +1,106 @@
+type KeptUntil = 'signOut' | 'wipe' | 'removed';
+
+export interface DeviceStore {
+  name: string;
+  /** What it holds and why, in words for the privacy notice. */
+  holds: string;
+  /**
+   * `signOut` for anything about a person; `wipe` for what is about the device and outlives an
+   * account; `removed` only for what must outlive even a wipe.
+   */
+  keptUntil: KeptUntil;
+}
+
+/** Everything that the app keeps on a device. The privacy notice and the manual list these. */
+export const DEVICE_STORES = {
+  token: {
+    name: 'token',
+    holds: 'Your sign-in, so that you stay signed in.',
+    keptUntil: 'signOut',
+  },
+  account: {
+    name: 'account',
+    holds: 'While you are signed in, your name, handle and address, to show offline.',
+    keptUntil: 'wipe',
+  },
+  records: {
+    name: 'records',
+    holds: 'A copy of your records, and edits that wait to be sent, so that the app works offline.',
+    keptUntil: 'signOut',
+  },
+  photos: {
+    name: 'photos',
+    holds: 'Photos that you picked, until they are uploaded or you leave them unused.',
+    keptUntil: 'signOut',
+  },
+  recipes: {
+    name: 'recipes',
+    holds: 'Copies of the recipes that you saved or planned, so that they open offline.',
+    keptUntil: 'signOut',
+  },
+  lastWheel: {
+    name: 'lastWheel',
+    holds: 'Which wheel was open last, so that it opens again.',
+    keptUntil: 'signOut',
+  },
+  lastNearbyResults: {
+    name: 'lastNearbyResults',
+    holds: 'The places that Nearby last found, to show offline. Your position is not kept.',
+    keptUntil: 'signOut',
+  },
+  entitlement: {
+    name: 'entitlement',
+    holds: 'Whether you have Premium and until when, so that it works offline.',
+    keptUntil: 'signOut',
+  },
+  files: {
+    name: 'files',
+    holds: 'On a phone, pictures that you have seen and your last download of your data.',
+    keptUntil: 'signOut',
+  },
+  notices: {
+    name: 'notices',
+    holds: 'Notifications that the app has scheduled.',
+    keptUntil: 'signOut',
+  },
+  unreadable: {
+    name: 'unreadable',
+    holds: 'Any of this that was damaged, set aside so that nothing overwrites it.',
+    keptUntil: 'signOut',
+  },
+  parked: {
+    name: 'parked',
+    holds:
+      'Unsent edits and photos of an account that was signed in here before another, out of sight until it returns or is deleted.',
+    keptUntil: 'wipe',
+  },
+  sampleRetired: {
+    name: 'sampleRetired',
+    holds: 'Whether the server has real places, so that the sample district is no longer offered.',
+    keptUntil: 'wipe',
+  },
+  receipt: {
+    name: 'receipt',
+    holds: 'The id of your deletion receipt, until you press Done.',
+    keptUntil: 'removed',
+  },
+} as const satisfies Record<string, DeviceStore>;
+
+export type DeclaredStore = (typeof DEVICE_STORES)[keyof typeof DEVICE_STORES];
+
+/** How a store's keys begin. The first part says how long they stay, so clearing needs no list. */
+export const prefixOf = ({ keptUntil, name }: DeclaredStore): string => `${keptUntil}/${name}/`;
+
+const KEPT_FOR: Record<KeptUntil, string> = {
+  signOut: 'Until you sign out',
+  wipe: 'Until you erase this device’s data, at the latest',
+  removed: 'After a deletion',
+};
+
+/** The stores that are kept for each length of time, shortest first. */
+export function storesByLifetime(): { keptFor: string; stores: DeviceStore[] }[] {
+  return Object.entries(KEPT_FOR).map(([until, keptFor]) => ({
+    keptFor,
+    stores: Object.values(DEVICE_STORES).filter(({ keptUntil }) => keptUntil === until),
+  }));
+}
