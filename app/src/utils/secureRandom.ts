@@ -1,8 +1,4 @@
-import { randomUuid, type FillRandom } from '@meal-decider/core/common/random';
+import type { FillRandom } from '@meal-decider/core/common/random';
 import { getRandomValues } from 'expo-crypto';
 
 export const fillSecurely: FillRandom = (target) => getRandomValues(target);
-
-export function newId(): string {
-  return randomUuid(fillSecurely);
-}

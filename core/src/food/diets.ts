@@ -14,7 +14,7 @@ export const DIETS = [
 
 export type Diet = (typeof DIETS)[number];
 
-export const dietSchema = z.enum(DIETS, `Choose a diet from: ${DIETS.join(', ')}.`);
+const dietSchema = z.enum(DIETS, `Choose a diet from: ${DIETS.join(', ')}.`);
 export const dietListSchema = z.array(dietSchema).check(z.maxLength(DIETS.length));
 
 export function suitsDiets(tags: readonly string[], wanted: readonly Diet[]): boolean {

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -22,6 +23,8 @@ interface SheetProps {
   children: ReactNode;
   /** Stays under the scrolling content. */
   footer?: ReactNode;
+  /** Whether it holds unsaved input, in which case closing it asks first. */
+  hasDraft?: boolean;
   /** Keeps the title for screen readers only. */
   bare?: boolean;
   /** Takes most of the screen whatever it holds, so that a search's results do not move it. */
@@ -38,6 +41,7 @@ export function Sheet({
   onClose,
   children,
   footer,
+  hasDraft,
   bare,
   tall,
   scroll = true,
@@ -51,14 +55,18 @@ export function Sheet({
   }, [drop]);
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
+  async function close(): Promise<void> {
+    if (!hasDraft || (await askToDiscard())) onClose();
+  }
+
   return (
-    <Layer label={title} onClose={onClose}>
+    <Layer label={title} onClose={close}>
       {/* Not focusable: keyboards and screen readers have the Close button. */}
       <View
         aria-hidden
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={close}
       />
       <View style={styles.backdrop}>{backdrop}</View>
       <KeyboardAvoidingView
@@ -73,7 +81,7 @@ export function Sheet({
                 {title}
               </Text>
             )}
-            <IconButton icon={X} label={t('close')} onPress={onClose} />
+            <IconButton icon={X} label={t('close')} onPress={close} />
           </View>
           {scroll ? (
             <ScrollView

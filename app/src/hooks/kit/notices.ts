@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { describeFailure } from '~/utils/failure';
+
 interface Notice {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -27,4 +29,9 @@ export function showNotice(message: string, action?: Notice['action']): void {
   timer = setTimeout(dismissNotice, action ? WITH_ACTION_MS : PLAIN_MS);
   useNoticeStore.setState({ notice: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For a failure that has no form to show it in. */
+export function showFailure(error: unknown): void {
+  showNotice(describeFailure(error));
 }
