@@ -1,7 +1,8 @@
-// Builds what is stale: `build.ts [--quick] [assets] [server] [web]`, all three by default.
+// Builds what is stale: `build.ts [--quick] [assets] [cities] [server] [web]`, all by default.
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { buildCityShelves } from '../server/features/places/geocode/city-shelves';
 import { drawBrand } from './build/brand';
 import { drawFoodPictures } from './build/pictures';
 import { bundleServer } from './build/server';
@@ -36,6 +37,11 @@ const steps: Record<string, BuildStep> = {
       await Promise.all([bundleZod(), drawFoodPictures(), drawBrand()]);
     },
   },
+  cities: {
+    inputs: ['package-lock.json', 'core/src/common/text.ts', 'server/features/places/geocode'],
+    output: path.join(DIST, 'cities'),
+    run: buildCityShelves,
+  },
   server: {
     inputs: [...TOOLING, 'core/src', 'server'],
     output: path.join(DIST, 'server'),
@@ -49,7 +55,8 @@ const steps: Record<string, BuildStep> = {
   },
 };
 
-const wanted = positionals.includes('web') ? ['assets', ...positionals] : positionals;
+const NEEDS: Record<string, string> = { web: 'assets', server: 'cities' };
+const wanted = positionals.flatMap((name) => [name, NEEDS[name] ?? name]);
 for (const [name, step] of Object.entries(steps)) {
   if (wanted.length === 0 || wanted.includes(name)) await buildIfStale(name, step);
 }
