@@ -26,7 +26,7 @@ export interface PlacesTable {
   /** The name of the file that it was last imported from. */
   source: string;
   fetched_at: number;
-  /** 0 once that file no longer has it. The row stays, for the tips and posts that name it. */
+  /** 0 once the map data no longer has it. The row stays, for the tips and posts that name it. */
   listed: number;
   /** These three sum up its visible tips. */
   price: number | null;

@@ -1,4 +1,4 @@
-import { frameOf, type Box, type Point } from '@meal-decider/core/places/geometry';
+import { frameOf, type Point } from '@meal-decider/core/places/geometry';
 
 import { NodePositions } from './node-positions';
 import { readBlocks, unusableFile, type OsmElement, type Tags } from './osm-file';
@@ -15,8 +15,6 @@ export type OnProgress = (step: string, share: number) => void;
 
 /** What a first reading learns, so that the next can place every outline. */
 export interface Survey {
-  /** The stretch of the world that the file's nodes cover. */
-  bounds: Box;
   positions: NodePositions;
   /** The nodes of each way that is part of a multipolygon. */
   memberNodes: Map<number, number[]>;
@@ -42,19 +40,12 @@ function outerWaysOf({ members }: Extract<OsmElement, { type: 'relation' }>): nu
 
 /** Reads the whole file before anything is written, so that damage anywhere in it stops the import. */
 export async function surveyExtract(path: string, onProgress: OnProgress): Promise<Survey> {
-  const bounds: Box = { south: 90, north: -90, west: 180, east: -180 };
   const wanted: number[] = [];
   const memberNodes = new Map<number, number[]>();
   let eateries = 0;
 
   for await (const block of readBlocks(path, (share) => onProgress('Checking the file', share))) {
     for (const element of block) {
-      if (element.type === 'node') {
-        bounds.south = Math.min(bounds.south, element.lat);
-        bounds.north = Math.max(bounds.north, element.lat);
-        bounds.west = Math.min(bounds.west, element.lon);
-        bounds.east = Math.max(bounds.east, element.lon);
-      }
       const role = roleOf(element);
       if (role === 'eatery') eateries += 1;
       if (role && element.type === 'way') wanted.push(...anchorsOf(element.refs, role));
@@ -74,7 +65,7 @@ export async function surveyExtract(path: string, onProgress: OnProgress): Promi
       }
     }
   }
-  return { bounds, positions: new NodePositions(wanted), memberNodes };
+  return { positions: new NodePositions(wanted), memberNodes };
 }
 
 /** Streams the file's eateries, streets and districts. */

@@ -66,7 +66,7 @@ describe('admin import-places', { timeout: 120_000 }, () => {
     expect(await namesFound(server, 'lat=45.4642&lng=9.19&radius=25')).toEqual([]);
   });
 
-  it('can be run again with no twins or lost tips, and delists only what that file dropped', async () => {
+  it('can be run again with no twins or lost tips, and delists only what has vanished', async () => {
     const server = await serverForTest();
     const ana = await server.signUp();
     await importBytes(server, pbfFile([named(1, 'Stays'), named(2, 'Closes'), ...corners]));
@@ -74,7 +74,8 @@ describe('admin import-places', { timeout: 120_000 }, () => {
     await importBytes(server, pbfFile([eatery(4, 10, 10)]));
     for (const id of [1, 2]) await ana.put(`/places/osm-node-${id}/tip`, { rating: 8 });
 
-    const counts = await importBytes(server, pbfFile([named(1, 'Renamed'), ...corners]));
+    const newer = pbfFile([named(1, 'Renamed'), ...corners]);
+    const counts = await importBytes(server, newer, 'town-270106.osm.pbf');
     expect(counts.delisted).toBe(1);
     expect((await namesFound(server, HERE)).sort()).toEqual(['Neighbour', 'Renamed']);
     expect(await namesFound(server, `${HERE}&minRating=8`)).toEqual(['Renamed']);
@@ -83,6 +84,15 @@ describe('admin import-places', { timeout: 120_000 }, () => {
       listed: false,
       rating: 8,
     });
+  });
+
+  it('leaves the rest of a region on the map when its city is imported alone', async () => {
+    const server = await serverForTest();
+    const city = [named(1, 'One'), named(2, 'Two'), named(3, 'Three')];
+    const suburb = eatery(4, 60.18, 24.95, { name: 'Suburb' });
+    await importBytes(server, pbfFile([...city, suburb, eatery(5, 60.4, 25.6)]));
+    expect((await importBytes(server, pbfFile(city))).delisted).toBe(0);
+    expect(await namesFound(server, HERE)).toContain('Suburb');
   });
 
   it('refuses a file that it cannot use, and changes nothing', async () => {

@@ -1,4 +1,3 @@
-import type { Box } from '@meal-decider/core/places/geometry';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { sql, type Insertable } from 'kysely';
 import { basename } from 'node:path';
@@ -7,8 +6,9 @@ import type { Db } from '../../../platform/database/tables';
 import type { Platform } from '../../../platform/platform';
 import { nameKey } from '../geocode/names';
 import { countryName } from '../geocode/regions';
-import { columnsOf, SAMPLE_SOURCE } from '../rows';
+import { columnsOf } from '../rows';
 import type { AreaRow, PlacesTable } from '../tables';
+import { BATCH_ROWS, countByImport, delistSample, delistVanished, Reach } from './delist';
 import { readFeatures, surveyExtract, type MapFeature, type OnProgress } from './extract';
 import { eateryOf, kindOf, nameOf } from './tags';
 import { loadTowns, type Town } from './towns';
@@ -18,14 +18,11 @@ export interface ImportCounts {
   places: Map<string, number>;
   /** Streets and districts that were not known before. */
   newAreas: number;
-  /** Places of an earlier import of this file that it no longer has. */
+  /** Places that earlier imports of this area had, and that this file lacks. */
   delisted: number;
 }
 
 type NewPlace = Insertable<PlacesTable>;
-
-// Each batch is a write of its own, so that a running server's writes get their turn.
-const BATCH_ROWS = 1000;
 
 function placeRow(feature: MapFeature, town: Town | null, source: string, now: number): NewPlace {
   const { id, lat, lng, tags } = feature;
@@ -72,33 +69,6 @@ async function saveAreas(db: Db, rows: AreaRow[]): Promise<number> {
   return Number(numInsertedOrUpdatedRows);
 }
 
-/**
- * Takes off the map what an earlier file of the same name had within these bounds. The name keeps
- * a neighbouring extract's places safe, and the bounds those of another file that shares the name.
- */
-async function delist(db: Db, source: string, before: number, bounds?: Box): Promise<number> {
-  let outdated = db
-    .selectFrom('places')
-    .select('id')
-    .where('source', '=', source)
-    .where('fetched_at', '<', before)
-    .where('listed', '=', 1);
-  if (bounds) {
-    outdated = outdated
-      .where((eb) => eb.between('lat', bounds.south, bounds.north))
-      .where((eb) => eb.between('lng', bounds.west, bounds.east));
-  }
-  const ids = (await outdated.execute()).map(({ id }) => id);
-  for (let start = 0; start < ids.length; start += BATCH_ROWS) {
-    await db
-      .updateTable('places')
-      .set({ listed: 0 })
-      .where('id', 'in', ids.slice(start, start + BATCH_ROWS))
-      .execute();
-  }
-  return ids.length;
-}
-
 export async function importPlaces(
   { db }: Platform,
   path: string,
@@ -107,6 +77,8 @@ export async function importPlaces(
   const survey = await surveyExtract(path, onProgress);
   const townAt = await loadTowns();
   const source = basename(path);
+  const countsBefore = await countByImport(db);
+  const reach = new Reach();
   const now = Date.now();
   const counts: ImportCounts = { places: new Map(), newAreas: 0, delisted: 0 };
   const places: NewPlace[] = [];
@@ -117,6 +89,7 @@ export async function importPlaces(
       areas.push(areaRow(feature, townAt(feature)));
     } else {
       places.push(placeRow(feature, townAt(feature), source, now));
+      reach.add(feature);
       const kind = kindOf(feature.tags) ?? 'restaurant';
       counts.places.set(kind, (counts.places.get(kind) ?? 0) + 1);
     }
@@ -126,7 +99,7 @@ export async function importPlaces(
   await savePlaces(db, places);
   counts.newAreas += await saveAreas(db, areas);
 
-  counts.delisted = await delist(db, source, now, survey.bounds);
-  await delist(db, SAMPLE_SOURCE, Number.MAX_SAFE_INTEGER);
+  counts.delisted = await delistVanished(db, countsBefore, reach);
+  await delistSample(db);
   return counts;
 }
