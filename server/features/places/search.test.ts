@@ -5,7 +5,7 @@ import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { serverForFile } from '../../testing/fixtures';
+import { serverForFile, serverForTest } from '../../testing/fixtures';
 import { searchPlaces } from './search';
 import { importBytes, namesFound } from './testing/extracts';
 import { eatery, node, pbfFile, way } from './testing/osm-pbf';
@@ -144,6 +144,20 @@ describe('GET /places', () => {
     ]);
   });
 
+  it('finds an open place behind thousands of closed ones', async () => {
+    const night = await serverForTest();
+    const closed = Array.from({ length: 2500 }, (_, index) =>
+      eatery(index + 1, 60.17 + index / 1e6, 24.94, { opening_hours: 'off' })
+    );
+    const open = eatery(9000, 60.25, 24.94, { name: 'Open', opening_hours: '24/7' });
+    await importBytes(night, pbfFile([...closed, open]));
+    const search = { lat: 60.17, lng: 24.94, radius: 25, openNow: true, limit: 1 };
+    expect(await searchPlaces(night.db, search)).toMatchObject({
+      places: [{ name: 'Open' }],
+      more: false,
+    });
+  });
+
   it('logs no position', async () => {
     await server.get('/places?lat=12.3456&lng=65.4321&radius=2');
     await server.get('/places?lat=12.3456&lng=654.321&radius=2');
@@ -151,7 +165,7 @@ describe('GET /places', () => {
   });
 });
 
-describe('GET /geocode', { timeout: 120_000 }, () => {
+describe('GET /geocode', () => {
   const best = async (from, q) =>
     (await from.get(`/geocode?q=${encodeURIComponent(q)}`)).body.results[0];
 

@@ -24,8 +24,7 @@ import { packList, placeOf, type PlaceRow } from './rows';
 
 /** Smaller circles that are tried first, so that a wide search of a city does not sort all of it. */
 const INNER_RADII_KM = [0.7, 2, 6];
-/** Hours cannot be judged in SQL, so "open now" looks at this many of the nearest places. */
-const MAX_HOURS_CHECKED = 2000;
+const WIDENING = 4;
 const HOURS_CHECKED_PER_TURN = 25;
 // Rounding in the cosine must not lose a place at the very edge; haversine has the last word.
 const EDGE_KM = 0.001;
@@ -79,7 +78,12 @@ async function holdsAtLeast(db: Db, search: PlaceSearch, count: number): Promise
   );
 }
 
-async function nearestRows(db: Db, search: PlaceSearch, count: number): Promise<PlaceRow[]> {
+interface Found {
+  row: PlaceRow;
+  distanceKm: number;
+}
+
+async function findNearest(db: Db, search: PlaceSearch, count: number): Promise<Found[]> {
   let { radius } = search;
   for (const inner of INNER_RADII_KM.filter((km) => km * 1.5 < search.radius)) {
     if (!(await holdsAtLeast(db, { ...search, radius: inner }, count))) continue;
@@ -89,38 +93,38 @@ async function nearestRows(db: Db, search: PlaceSearch, count: number): Promise<
   const nearest = matching(db, { ...search, radius })
     .orderBy(closenessTo(search), 'desc')
     .limit(count);
-  return db.selectFrom('places').selectAll().where('id', 'in', nearest).execute();
+  const rows = await db.selectFrom('places').selectAll().where('id', 'in', nearest).execute();
+  return rows
+    .map((row) => ({ row, distanceKm: haversineKm(search, row) }))
+    .filter(({ distanceKm }) => distanceKm <= search.radius)
+    .sort((a, b) => a.distanceKm - b.distanceKm);
 }
 
-async function firstOpen<Found extends { row: PlaceRow }>(
-  found: Found[],
-  count: number
-): Promise<Found[]> {
+/** Hours cannot be judged in SQL, so ever more places are read until enough of them are open. */
+async function findNearestOpen(db: Db, search: PlaceSearch, count: number): Promise<Found[]> {
   const isOpen = await openAt(new Date());
-  const open: Found[] = [];
-  for (const [index, entry] of found.entries()) {
-    if (isOpen(entry.row) && open.push(entry) === count) break;
-    // Reading hours for the first time is slow, and other requests should not wait for it.
-    if ((index + 1) % HOURS_CHECKED_PER_TURN === 0) await setImmediate();
+  for (let wanted = count * 2; ; wanted *= WIDENING) {
+    const nearest = await findNearest(db, search, wanted);
+    const open: Found[] = [];
+    for (const [index, found] of nearest.entries()) {
+      if (isOpen(found.row) && open.push(found) === count) return open;
+      // Reading hours for the first time is slow, and other requests should not wait for it.
+      if ((index + 1) % HOURS_CHECKED_PER_TURN === 0) await setImmediate();
+    }
+    if (nearest.length < wanted) return open;
   }
-  return open;
 }
 
 export async function searchPlaces(db: Db, search: PlaceSearch): Promise<PlaceResults> {
-  const { lat, lng, radius, openNow, limit = MAX_RESULTS } = search;
-  const wanted = (openNow ? MAX_HOURS_CHECKED : limit) + 1;
-  const nearest = (await nearestRows(db, search, wanted))
-    .map((row) => ({ row, distanceKm: haversineKm(search, row) }))
-    .filter(({ distanceKm }) => distanceKm <= radius)
-    .sort((a, b) => a.distanceKm - b.distanceKm);
-  const found = openNow ? await firstOpen(nearest, limit + 1) : nearest;
+  const { lat, lng, openNow, limit = MAX_RESULTS } = search;
+  const found = await (openNow ? findNearestOpen : findNearest)(db, search, limit + 1);
   const sample = await findPlace(db, SAMPLE_PLACES[0]?.id ?? '');
   return {
     places: found
       .slice(0, limit)
       .map(({ row, distanceKm }) => Object.assign(placeOf(row), { distanceKm })),
-    more: found.length > limit || nearest.length === wanted,
-    covered: nearest.length > 0 || (await holdsAtLeast(db, { lat, lng, radius: MAX_RADIUS_KM }, 1)),
+    more: found.length > limit,
+    covered: found.length > 0 || (await holdsAtLeast(db, { lat, lng, radius: MAX_RADIUS_KM }, 1)),
     sampleArea: sample?.listed ? SAMPLE_AREA : null,
   };
 }
