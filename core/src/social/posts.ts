@@ -21,6 +21,8 @@ export const postDraftSchema = z.object({
   caption: z._default(captionSchema, ''),
   placeId: z.nullish(placeIdSchema),
   recipeId: z.nullish(refIdSchema),
+  /** Names the draft, so that sending it again after a lost answer makes no second post. */
+  clientId: z.optional(z.uuid('The client id must be a UUID.')),
 });
 
 export const postSchema = z.object({

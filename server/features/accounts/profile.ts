@@ -6,7 +6,8 @@ import { isUniqueViolation } from '../../platform/database/faults';
 import { MINUTE } from '../../platform/durations';
 import type { Platform } from '../../platform/platform';
 import type { Session } from '../../platform/sessions';
-import { assertUsablePhotos, releasePhoto } from '../media/photos';
+import { assertUsablePhotos } from '../media/photos';
+import { releaseUnusedPhotos } from '../media/unused';
 import { confirmIdentity } from './confirm-identity';
 import { hashPassword } from './passwords';
 import { endProofs } from './proofs';
@@ -20,10 +21,8 @@ export function changeProfile(
   return platform.writeAs(userId, async (trx) => {
     const before = await signedInUser(trx, userId);
     const avatar_url = avatarUrl === undefined ? before.avatar_url : avatarUrl;
-    if (avatar_url !== before.avatar_url) {
-      if (avatar_url !== null) await assertUsablePhotos(trx, userId, [avatar_url]);
-      if (before.avatar_url) await releasePhoto(trx, userId, before.avatar_url);
-    }
+    const isNewAvatar = avatar_url !== before.avatar_url;
+    if (isNewAvatar && avatar_url) await assertUsablePhotos(trx, userId, [avatar_url]);
     const display_name = displayName ?? before.display_name;
     const chosen =
       handle === null ? await freeHandle(trx, display_name) : (handle ?? before.handle);
@@ -38,6 +37,8 @@ export function changeProfile(
     } catch (error) {
       throw isUniqueViolation(error) ? handleTaken() : error;
     }
+    if (isNewAvatar && before.avatar_url)
+      await releaseUnusedPhotos(trx, userId, [before.avatar_url]);
     return describeUser(trx, { ...before, ...changed });
   });
 }

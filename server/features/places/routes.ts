@@ -22,7 +22,7 @@ import { openAt } from './opening-hours';
 import { findPlace, unknownPlace } from './queries';
 import { placeOf } from './rows';
 import { searchPlaces } from './search';
-import { deleteTip, listTips, saveTip } from './tips';
+import { deleteTip, listTips, saveTip, withoutBlockedPhotos } from './tips';
 
 const params = z.object({ id: placeIdSchema });
 
@@ -47,25 +47,29 @@ export function routes(api: Api, platform: Platform): void {
         cuisines: query.cuisine?.length,
         openNow: query.openNow,
       });
+      const found = await searchPlaces(db, query);
+      const places = await withoutBlockedPhotos(db, session?.userId, found.places);
       // Checking each place against the schema again would cost as much as finding it.
       return reply
         .serializer(JSON.stringify)
         .type('application/json')
-        .send(await searchPlaces(db, query));
+        .send({ ...found, places });
     }
   );
 
   api.get(
     '/places/:id',
     {
-      config: { access: 'anyone' },
+      config: { access: 'optional' },
       schema: { summary: 'One place', params, response: { 200: placeDetailSchema } },
     },
-    async (request) => {
-      const row = await findPlace(db, request.params.id);
+    async ({ params: { id }, session }) => {
+      const row = await findPlace(db, id);
       if (!row) throw unknownPlace();
       const openNow = row.hours === null ? null : (await openAt(new Date()))(row);
-      return { ...placeOf(row), openNow, listed: row.listed === 1 };
+      const place = { ...placeOf(row), openNow, listed: row.listed === 1 };
+      const [shown = place] = await withoutBlockedPhotos(db, session?.userId, [place]);
+      return shown;
     }
   );
 

@@ -30,6 +30,27 @@ describe('tips', () => {
     expect((await fetchPhoto(server, photoUrl)).status).toBe(404);
   });
 
+  it('and their photos are kept from both sides of a block, until it ends', async () => {
+    const place = '/places/sample-nine-seats';
+    const [ana, ben, cy] = await signUpMany(3);
+    for (const author of [ana, ben])
+      await author.put(`${place}/tip`, { photoUrl: await uploadPhoto(author) });
+    const seenBy = async (viewer) => {
+      const { lat, lng, photoUrls } = (await viewer.get(place)).body;
+      const { places } = (await viewer.get(`/places?lat=${lat}&lng=${lng}&radius=1`)).body;
+      expect(places[0].photoUrls).toEqual(photoUrls);
+      const { tips } = (await viewer.get(`${place}/tips`)).body;
+      return { others: tips.filter(({ author }) => author).length, photos: photoUrls.length };
+    };
+
+    await ana.put(`/blocks/${ben.user.handle}`);
+    for (const viewer of [ana, ben]) expect(await seenBy(viewer)).toEqual({ others: 0, photos: 1 });
+    for (const viewer of [cy, server])
+      expect(await seenBy(viewer)).toEqual({ others: 2, photos: 2 });
+    await ana.delete(`/blocks/${ben.user.handle}`);
+    expect(await seenBy(ana)).toEqual({ others: 1, photos: 2 });
+  });
+
   it('let go of a photo that an edit replaces, and keep one that it does not', async () => {
     const ana = await server.signUp();
     const tip = '/places/sample-first-pour/tip';

@@ -1,3 +1,4 @@
+import type { Place } from '@meal-decider/core/places/place';
 import { sampleTips } from '@meal-decider/core/places/sample/district';
 import {
   summariseTips,
@@ -10,8 +11,10 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 import type { Db, Trx } from '../../platform/database/tables';
-import { assertUsablePhotos, releasePhoto } from '../media/photos';
+import { assertUsablePhotos } from '../media/photos';
+import { releaseUnusedPhotos } from '../media/unused';
 import type { Reportable } from '../moderation/reportable';
+import { blockedEitherWay } from '../social/blocks';
 import { findPlace, unknownPlace } from './queries';
 
 const PAGE_SIZE = 20;
@@ -74,6 +77,7 @@ export async function listTips(
   const rows = await tipsOn(db, placeId)
     .where('tips.hidden_at', 'is', null)
     .where('tips.author_id', '!=', viewerId)
+    .where('tips.author_id', 'not in', blockedEitherWay(db, viewerId))
     .$if(cursor !== undefined, (query) =>
       query.where(sql<boolean>`(tips.created_at, tips.id) < (${Number(before)}, ${beforeId})`)
     )
@@ -88,6 +92,27 @@ export async function listTips(
   };
 }
 
+/** A place's photos come from tips, so a block takes those out too. */
+export async function withoutBlockedPhotos<Shown extends Place>(
+  db: Db,
+  viewerId: string | undefined,
+  places: Shown[]
+): Promise<Shown[]> {
+  const pictured = places.filter(({ photoUrls }) => photoUrls.length > 0).map(({ id }) => id);
+  if (!viewerId || pictured.length === 0) return places;
+  const tips = await db
+    .selectFrom('tips')
+    .select('photo_url')
+    .where('author_id', 'in', blockedEitherWay(db, viewerId))
+    .where('place_id', 'in', pictured)
+    .execute();
+  const blocked = new Set(tips.map(({ photo_url }) => photo_url));
+  return places.map((place) => ({
+    ...place,
+    photoUrls: place.photoUrls.filter((url) => !blocked.has(url)),
+  }));
+}
+
 /** Writes the author's one tip on a place. Editing a hidden tip leaves it hidden. */
 export async function saveTip(
   trx: Trx,
@@ -100,7 +125,6 @@ export async function saveTip(
   if (photoUrl) await assertUsablePhotos(trx, authorId, [photoUrl]);
   const own = tipsOn(trx, placeId).where('tips.author_id', '=', authorId);
   const oldPhoto = (await own.executeTakeFirst())?.photo_url;
-  if (oldPhoto && oldPhoto !== photoUrl) await releasePhoto(trx, authorId, oldPhoto);
 
   const content = { text, rating, price, photo_url: photoUrl };
   await trx
@@ -114,6 +138,7 @@ export async function saveTip(
     })
     .onConflict((conflict) => conflict.columns(['author_id', 'place_id']).doUpdateSet(content))
     .execute();
+  if (oldPhoto) await releaseUnusedPhotos(trx, authorId, [oldPhoto]);
   await refreshSummary(trx, placeId);
   return ownTipOf(await own.executeTakeFirstOrThrow());
 }
@@ -128,7 +153,7 @@ export async function deleteTip(
     .returningAll()
     .executeTakeFirst();
   if (!tip) return;
-  if (tip.photo_url) await releasePhoto(trx, tip.author_id, tip.photo_url);
+  if (tip.photo_url) await releaseUnusedPhotos(trx, tip.author_id, [tip.photo_url]);
   await refreshSummary(trx, tip.place_id);
 }
 

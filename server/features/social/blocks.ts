@@ -1,4 +1,18 @@
-import type { Db } from '../../platform/database/tables';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Db, Tables } from '../../platform/database/tables';
+
+/** A query for everyone who has blocked the account, or whom it has blocked. */
+export function blockedEitherWay(
+  db: Db,
+  userId: string
+): SelectQueryBuilder<Tables, 'blocks', { id: string }> {
+  const blocks = db.selectFrom('blocks');
+  return blocks
+    .select('blocked_id as id')
+    .where('blocker_id', '=', userId)
+    .unionAll(blocks.select('blocker_id as id').where('blocked_id', '=', userId));
+}
 
 /** Those of `otherIds` who have blocked the account, or whom it has blocked. */
 export async function blockedAmong(
@@ -7,14 +21,10 @@ export async function blockedAmong(
   otherIds: readonly string[]
 ): Promise<Set<string>> {
   if (otherIds.length === 0) return new Set();
-  const either = (own: 'blocker_id' | 'blocked_id', other: 'blocker_id' | 'blocked_id') =>
-    db
-      .selectFrom('blocks')
-      .select(`${other} as id`)
-      .where(own, '=', userId)
-      .where(other, 'in', otherIds);
-  const rows = await either('blocker_id', 'blocked_id')
-    .unionAll(either('blocked_id', 'blocker_id'))
+  const rows = await db
+    .selectFrom(blockedEitherWay(db, userId).as('blocked'))
+    .select('id')
+    .where('id', 'in', otherIds)
     .execute();
   return new Set(rows.map(({ id }) => id));
 }

@@ -10,7 +10,7 @@ import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
 import { readFeed, readPostsOf } from './feed';
 import { handleParams } from './people-routes';
-import { createPost, deletePost } from './posts';
+import { savePost, deletePost } from './posts';
 
 const paged = { querystring: postPageQuerySchema, response: { 200: postPageSchema } };
 
@@ -39,11 +39,12 @@ export function postRoutes(api: Api, platform: Platform): void {
       config: { access: 'self' },
       schema: {
         summary: 'Post an uploaded photo to your followers',
+        description: 'A request that repeats a `clientId` replaces the post that it made before.',
         body: postDraftSchema,
         response: { 200: postSchema },
       },
     },
-    ({ userId, body }) => platform.writeAs(userId, (trx) => createPost(trx, userId, body))
+    ({ userId, body }) => platform.writeAs(userId, (trx) => savePost(trx, userId, body))
   );
 
   api.delete(

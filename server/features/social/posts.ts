@@ -1,9 +1,10 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import type { Post, PostDraft } from '@meal-decider/core/social/posts';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import type { Trx } from '../../platform/database/tables';
-import { assertUsablePhotos, releasePhoto } from '../media/photos';
+import { assertUsablePhotos } from '../media/photos';
+import { releaseUnusedPhotos } from '../media/unused';
 import type { Reportable } from '../moderation/reportable';
 import { findPlace, unknownPlace } from '../places/queries';
 import { findRecipeFor } from '../recipes/queries';
@@ -21,44 +22,46 @@ async function assertLinkable(trx: Trx, authorId: string, recipeId: string): Pro
   }
 }
 
-export async function createPost(trx: Trx, authorId: string, draft: PostDraft): Promise<Post> {
-  const { photoUrl, caption, placeId, recipeId } = draft;
+/** A UUID that follows from both ids, so that nobody can choose another post's or a tip's. */
+function postIdFor(authorId: string, clientId: string): string {
+  const hex = createHash('sha256').update(`${authorId} ${clientId.toLowerCase()}`).digest('hex');
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+/** A draft that is sent again replaces its post, since it may have been edited in between. */
+export async function savePost(trx: Trx, authorId: string, draft: PostDraft): Promise<Post> {
+  const { photoUrl, caption, placeId = null, recipeId = null, clientId = randomUUID() } = draft;
   await assertUsablePhotos(trx, authorId, [photoUrl]);
   if (placeId && !(await findPlace(trx, placeId))) throw unknownPlace();
   if (recipeId) await assertLinkable(trx, authorId, recipeId);
-  const id = randomUUID();
+
+  const id = postIdFor(authorId, clientId);
+  const earlier = await trx
+    .selectFrom('posts')
+    .select('photo_url')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const content = { photo_url: photoUrl, caption, place_id: placeId, recipe_id: recipeId };
   await trx
     .insertInto('posts')
-    .values({
-      id,
-      author_id: authorId,
-      photo_url: photoUrl,
-      caption,
-      place_id: placeId ?? null,
-      recipe_id: recipeId ?? null,
-      created_at: Date.now(),
-    })
+    .values({ id, author_id: authorId, created_at: Date.now(), ...content })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(content))
     .execute();
+  if (earlier) await releaseUnusedPhotos(trx, authorId, [earlier.photo_url]);
+
   const [post] = await describePosts(trx, [id]);
   if (!post) throw unknownPost();
   return post;
 }
 
-/** The photo goes too, unless another of the author's posts shows it. */
 export async function deletePost(trx: Trx, authorId: string, id: string): Promise<void> {
   const post = await trx
     .deleteFrom('posts')
     .where((eb) => eb.and({ id, author_id: authorId }))
-    .returning(['author_id', 'photo_url'])
+    .returning('photo_url')
     .executeTakeFirst();
   if (!post) throw unknownPost();
-  const twin = await trx
-    .selectFrom('posts')
-    .select('id')
-    .where((eb) => eb.and(post))
-    .limit(1)
-    .executeTakeFirst();
-  if (!twin) await releasePhoto(trx, authorId, post.photo_url);
+  await releaseUnusedPhotos(trx, authorId, [post.photo_url]);
 }
 
 export const reportablePosts: Reportable = {

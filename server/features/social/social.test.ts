@@ -159,6 +159,19 @@ test('a post needs your own photo, a known link and a caption that fits', async 
   expect((await publish(reader, { caption: '🍜'.repeat(500) })).status).toBe(200);
 });
 
+test('a draft that is sent again makes one post, as it was last sent', async () => {
+  const [ana, ben] = [await server.signUp(), await server.signUp()];
+  const draft = { clientId: randomUUID(), photoUrl: await uploadPhoto(ana), caption: 'Sopu' };
+  const [first, twin] = await Promise.all([ana.post('/posts', draft), ana.post('/posts', draft)]);
+  expect(twin.body).toEqual(first.body);
+  expect([await feedOf(ana), await photoStatus(draft)]).toEqual([[first.body], 200]);
+
+  const edited = await publish(ana, { clientId: draft.clientId });
+  await publish(ben, { clientId: draft.clientId, caption: 'Not hers' });
+  expect(await feedOf(ana)).toMatchObject([{ id: first.body.id, caption: 'Soup' }]);
+  expect([await photoStatus(draft), await photoStatus(edited.body)]).toEqual([404, 200]);
+});
+
 test('a recipe is linked only while it is shared', async () => {
   const { author, reader } = await scene();
   const recipeId = randomUUID();
