@@ -56,7 +56,7 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
 
   await page.reload();
   await expect(posts(page)).toContainText(['<b>Lunch</b> & more', 'Yesterday’s soup']);
-  await expect(button(posts(page).first(), place.name)).toBeVisible();
+  await expect(button(posts(page).first(), `${place.name} (Sample)`)).toBeVisible();
   await expect(page.getByAltText('Photo by Ben')).toHaveJSProperty('naturalWidth', 64);
   expect(await accessFaults(page)).toEqual([]);
 
@@ -81,6 +81,59 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   await expect(author.getByText('No posts yet')).toBeVisible();
   await page.reload();
   await expect(posts(page)).toHaveText([/Yesterday’s soup/]);
+});
+
+test('a post with a picked place is made once, though its answer is lost', async ({
+  page,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  await signIn(page, ana);
+  await page.goto('/feed');
+  await button(page, 'New post').click();
+  await addPhoto(page);
+  await button(page, 'Link a place').click();
+  await button(page, 'Try the sample area').click();
+  await page.getByRole('textbox', { name: 'Search places by name' }).fill('ember');
+  await page.getByRole('button', { name: /Ember & Crust/ }).click();
+
+  await page.route('**/api/posts', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'Post').click();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await button(page, 'Post').click();
+  await expect(page.getByText('Posted to your feed')).toBeVisible();
+  await expect(button(posts(page), 'Ember & Crust (Sample)')).toHaveCount(1);
+  expect((await ana.call('GET', '/feed')).posts).toHaveLength(1);
+
+  await button(page, 'Photo by Ana').click();
+  await expect(page.getByRole('dialog').getByAltText('Photo by Ana')).toHaveCSS(
+    'object-fit',
+    'contain'
+  );
+});
+
+test('the third report hides a post, and its author is told', async ({
+  page,
+  signUp,
+  newDevice,
+}) => {
+  const [ana, ben, ...others] = await Promise.all(['Ana', 'Ben', 'Cyril', 'Dora'].map(signUp));
+  const { id } = await postAs(ana, 'Buy my pans');
+  for (const follower of [ben, ...others]) await follower.call('PUT', '/follows/ana');
+  for (const other of others) await other.call('POST', '/reports', { kind: 'post', id });
+
+  await signIn(page, ben);
+  await page.goto('/feed');
+  await button(page, 'Report post').click();
+  await button(page, 'Report').click();
+  await expect(page.getByText('Reported. Thank you.')).toBeVisible();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+
+  const author = await newDevice(ana);
+  await author.goto('/feed');
+  await expect(posts(author)).toContainText('Only you can see it until it is reviewed.');
 });
 
 test('followers can be removed, blocked and unblocked', async ({ page, signUp }) => {

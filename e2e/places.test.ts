@@ -4,6 +4,7 @@ import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
 
 import { plainPicture } from '../server/features/media/testing/pictures';
 import { accessFaults, expect, signIn, test } from './support/test';
+import { sliceLabels } from './support/wheel';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rows = (page) => page.getByTestId('place-row').filter({ visible: true });
@@ -73,6 +74,7 @@ test.describe('in the sample district', () => {
     await expect(page.getByText('no room for 31 more')).toBeVisible();
     await page.getByRole('tab', { name: 'Wheel' }).click();
     await expect(page.getByTestId('wheel-slice')).toHaveCount(20);
+    for (const label of await sliceLabels(page)) expect(label).toMatch(/ \(Sample\)$/);
   });
 
   test('a tip with a photo gives a place its rating, until it is deleted', async ({
@@ -115,10 +117,22 @@ test('without location, a typed city and then the sample area can be searched', 
   await page.goto('/nearby');
   await button(page, 'Search an area').click();
   await page.getByRole('textbox', { name: 'City or address' }).fill('münchen');
-  await button(page, 'Munich, Germany').click({ timeout: 60_000 });
+  await button(page, 'Munich, Germany').click();
   await expect(page.getByText('No places are loaded here')).toBeVisible();
   await button(page, 'Try the sample area').click();
   await expect(page.getByText('51 places within')).toBeVisible();
+});
+
+test('with location allowed, a chosen area is searched and measured from the device', async ({
+  newDevice,
+}) => {
+  const page = await newDevice(null, at({ lat: SAMPLE_AREA.lat + 1, lng: SAMPLE_AREA.lng }));
+  await page.goto('/nearby');
+  await expect(page.getByText('No places are loaded here')).toBeVisible();
+  await button(page, 'Try the sample area').click();
+  await expect(rows(page).first()).toContainText(/69\smi/);
+  await rows(page).first().click();
+  await expect(page.getByText(/^69\smi$/)).toBeVisible();
 });
 
 test('offline, the last results are marked as stale and hold no position', async ({

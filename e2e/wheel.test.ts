@@ -246,7 +246,7 @@ test('a cuisine leads to its recipes, a place to directions, and either to the p
   const place = await expectPointerOnResult(page);
   await page.evaluate(() => (window.open = (url) => void (globalThis.opened = url)));
   await button(page, 'Directions').click();
-  const { lat, lng } = SAMPLE_PLACES.find(({ name }) => name === place);
+  const { lat, lng } = SAMPLE_PLACES.find(({ name }) => `${name} (Sample)` === place);
   expect(decodeURIComponent(await page.evaluate(() => globalThis.opened))).toContain(
     `${lat},${lng}`
   );

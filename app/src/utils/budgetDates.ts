@@ -1,10 +1,10 @@
 import { firstDayOf, type Month } from '@meal-decider/core/budget/month';
 import { noonOf, type Day } from '@meal-decider/core/common/calendar';
 
-import { dateLocale } from './dateLocale';
+import { formatDate } from './formatDate';
 
 const written = (day: Day, parts: Intl.DateTimeFormatOptions): string =>
-  noonOf(day).toLocaleDateString(dateLocale(), parts);
+  formatDate(noonOf(day), parts);
 
 export const monthName = (month: Month): string =>
   written(firstDayOf(month), { month: 'long', year: 'numeric' });

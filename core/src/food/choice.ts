@@ -1,5 +1,5 @@
 import { cleanLine, shorten, typedText } from '../common/text';
-import { placeSnapshotSchema, type PlaceSnapshot } from '../places/snapshot';
+import { markedName, placeSnapshotSchema, type PlaceSnapshot } from '../places/snapshot';
 import * as z from '../z';
 import { cuisineName } from './cuisines';
 
@@ -33,7 +33,7 @@ export function recipeChoice(recipe: { id: string; title: string }): Choice {
 export function placeChoice(place: PlaceSnapshot): Choice {
   return {
     kind: 'place',
-    label: labelFor(place.name),
+    label: labelFor(markedName(place)),
     refId: place.id,
     place: placeSnapshotSchema.parse(place),
   };

@@ -4,13 +4,16 @@ type Units = Settings['units'];
 
 const KM_PER_MILE = 1.609344;
 
+// Making a format costs far more than using one, and a list has a distance in every row.
+const formats = new Map<string | undefined, Intl.NumberFormat>();
+
 /** "0.8 km", "14 km" or "1.2 mi", with the decimal mark of `locale` (by default the device's). */
 export function formatDistance(km: number, units: Units, locale?: string): string {
   const amount = units === 'imperial' ? km / KM_PER_MILE : km;
+  const format = formats.get(locale) ?? new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  formats.set(locale, format);
   // Next door still reads as a distance, not as zero.
-  const shown = Math.max(0.1, amount).toLocaleString(locale, {
-    maximumFractionDigits: amount < 10 ? 1 : 0,
-  });
+  const shown = format.format(amount < 10 ? Math.max(0.1, amount) : Math.round(amount));
   return `${shown}\u00a0${units === 'imperial' ? 'mi' : 'km'}`;
 }
 

@@ -34,3 +34,8 @@ export const placeSnapshotSchema = z.object({
 });
 
 export type PlaceSnapshot = z.infer<typeof placeSnapshotSchema>;
+
+/** The name for wherever there is no room for a badge. An invented place must never pass as real. */
+export function markedName({ name, sample }: Pick<PlaceSnapshot, 'name' | 'sample'>): string {
+  return sample ? `${name} (Sample)` : name;
+}

@@ -4,6 +4,7 @@ import { expenseFormSchema, type ExpenseFields } from '@meal-decider/core/budget
 import { amountText } from '@meal-decider/core/budget/money';
 import type { Day } from '@meal-decider/core/common/calendar';
 import type { Choice } from '@meal-decider/core/food/choice';
+import { markedName } from '@meal-decider/core/places/snapshot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormSheet } from '~/components/forms/FormSheet';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
@@ -23,7 +25,6 @@ import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
 import { AmountField } from './AmountField';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { DayField } from './DayField';
-import { FormSheet } from './FormSheet';
 
 interface ExpenseSheetProps {
   /** The entry to edit; without one, a new entry is made for `day`. */
@@ -60,7 +61,7 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
   );
   const setPlace = (choice: Choice | null): void => {
     setValue('placeId', choice?.place?.id ?? null, EDITED);
-    setValue('placeName', choice?.place?.name ?? null, EDITED);
+    setValue('placeName', choice?.place ? markedName(choice.place) : null, EDITED);
     setChoosingPlace(false);
   };
   const state = { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting };
@@ -101,7 +102,7 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
         <FormField control={control} name="note" label={t('note')} onSubmitEditing={save} />
       </FormSheet>
       {isChoosingPlace && (
-        <Sheet tall title={t('place')} onClose={() => setChoosingPlace(false)}>
+        <Sheet tall scroll={false} title={t('place')} onClose={() => setChoosingPlace(false)}>
           <PlacePicker onPick={setPlace} />
         </Sheet>
       )}

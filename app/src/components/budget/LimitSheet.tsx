@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '~/components/forms/FormSheet';
 import { Text } from '~/components/kit/Text';
 import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
 import { monthName } from '~/utils/budgetDates';
 
 import { AmountField } from './AmountField';
-import { FormSheet } from './FormSheet';
 
 interface LimitSheetProps {
   spending: MonthSpending;

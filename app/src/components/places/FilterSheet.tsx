@@ -1,30 +1,27 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
-import { cuisineName, CUISINES } from '@meal-decider/core/food/cuisines';
+import { CUISINES } from '@meal-decider/core/food/cuisines';
 import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM, type PlaceFilters } from '@meal-decider/core/places/search';
 import { useNavigation } from '@react-navigation/native';
-import Crown from 'lucide-react-native/icons/crown';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
+import { FilterFrame } from '~/components/filters/FilterFrame';
+import { PremiumHint } from '~/components/filters/PremiumHint';
+import { CuisineChips } from '~/components/food/CuisineChips';
 import { SectionTitle } from '~/components/kit/Card';
 import { Chip, ChipRow } from '~/components/kit/Chip';
-import { Sheet } from '~/components/kit/Sheet';
 import { Tick } from '~/components/kit/Tick';
 import { useTier } from '~/hooks/billing/useTier';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { NO_FILTERS } from '~/hooks/places/useNearby';
+import { toggled } from '~/utils/toggled';
 
 import { StepSlider } from './StepSlider';
 
 const RADII_KM = [MIN_RADIUS_KM, 1, 2, 3, 5, 8, 10, 15, 20, MAX_RADIUS_KM];
 const RATINGS = [0, 5, 6, 7, 7.5, 8, 8.5, 9, 9.5];
-
-function toggled<Value>(list: readonly Value[], value: Value): Value[] {
-  return list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
-}
 
 interface FilterSheetProps {
   filters: PlaceFilters;
@@ -55,20 +52,11 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
   }
 
   return (
-    <Sheet
+    <FilterFrame
       title={t('filters.title')}
-      onClose={onClose}
-      footer={
-        <View className="flex-row gap-2">
-          <Button
-            variant="outline"
-            className="flex-1"
-            label={t('filters.clear')}
-            onPress={() => apply(NO_FILTERS)}
-          />
-          <Button className="flex-[2]" label={t('filters.apply')} onPress={() => apply(draft)} />
-        </View>
-      }>
+      clear={{ label: t('filters.clear'), onPress: () => apply(NO_FILTERS) }}
+      show={{ label: t('filters.apply'), onPress: () => apply(draft) }}
+      onClose={onClose}>
       <StepSlider
         title={t('filters.distance')}
         steps={RADII_KM}
@@ -104,26 +92,11 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       />
       <View>
         <SectionTitle title={t('filters.cuisine')} />
-        <ChipRow>
-          {[...new Set([...CUISINES, ...(filters.cuisine ?? [])])].map((key) => (
-            <Chip
-              key={key}
-              label={cuisineName(key)}
-              selected={cuisine.includes(key)}
-              onPress={() => toggleCuisine(key)}
-            />
-          ))}
-        </ChipRow>
+        <CuisineChips offered={CUISINES} chosen={cuisine} onToggle={toggleCuisine} />
         {!hasSeveralCuisines && (
-          <Button
-            variant="text"
-            className="self-start"
-            icon={Crown}
-            label={t('filters.severalCuisines')}
-            onPress={openPaywall}
-          />
+          <PremiumHint label={t('filters.severalCuisines')} onPress={openPaywall} />
         )}
       </View>
-    </Sheet>
+    </FilterFrame>
   );
 }

@@ -1,11 +1,12 @@
-import type { Point } from '@meal-decider/core/places/geometry';
 import type { Place } from '@meal-decider/core/places/place';
+import { markedName } from '@meal-decider/core/places/snapshot';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tick } from '~/components/kit/Tick';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
+import type { Origin } from '~/hooks/places/useOrigin';
 import type { Selection } from '~/hooks/places/useSelection';
 
 import { FavouriteButton } from './FavouriteButton';
@@ -15,7 +16,7 @@ import { PlaceRow, PlaceSummary } from './PlaceRow';
 
 interface NearbyResultsProps {
   places: Place[];
-  origin: Point | null;
+  origin: Origin;
   asMap: boolean;
   selection: Selection;
   /** What is said about the results, above them. */
@@ -24,7 +25,7 @@ interface NearbyResultsProps {
 
 export function NearbyResults({
   places,
-  origin,
+  origin: { point, from },
   asMap,
   selection,
   notes,
@@ -39,7 +40,7 @@ export function NearbyResults({
         <View className="flex-1 overflow-hidden rounded-card">
           <PlaceMap
             places={places}
-            origin={origin}
+            origin={point}
             selectedIds={ids}
             onPressPlace={ids ? toggle : openPlace}
           />
@@ -51,7 +52,7 @@ export function NearbyResults({
   return (
     <FlashList
       data={places}
-      extraData={[ids, origin]}
+      extraData={[ids, from]}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16 }}
@@ -60,18 +61,18 @@ export function NearbyResults({
       renderItem={({ item: place }) =>
         ids ? (
           <Tick
-            label={place.name}
+            label={markedName(place)}
             checked={ids.has(place.id)}
             onChange={() => toggle(place)}
             className="border-b border-line">
             <View className="py-1">
-              <PlaceSummary place={place} from={origin} />
+              <PlaceSummary place={place} from={from} />
             </View>
           </Tick>
         ) : (
           <PlaceRow
             place={place}
-            from={origin}
+            from={from}
             onPress={() => openPlace(place)}
             trailing={<FavouriteButton place={place} />}
           />

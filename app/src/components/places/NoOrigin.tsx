@@ -11,7 +11,8 @@ import { Skeleton } from '~/components/kit/Skeleton';
 import { useSampleArea } from '~/hooks/places/useAreas';
 import { chooseArea, searchFromDevice, type Origin } from '~/hooks/places/useOrigin';
 
-interface AreaOffer {
+interface NoOriginProps {
+  origin: Origin;
   onSearchArea: () => void;
 }
 
@@ -26,7 +27,7 @@ export function SampleButton(): ReactElement | null {
 }
 
 /** Stands in for results until there is somewhere to search from. It explains before the system asks. */
-export function NoOrigin({ origin, onSearchArea }: AreaOffer & { origin: Origin }): ReactElement {
+export function NoOrigin({ origin, onSearchArea }: NoOriginProps): ReactElement {
   const { t } = useTranslation('places');
   const { whyNoDevice, isLocating } = origin;
   const searchArea = { label: t('area.title'), icon: Search, onPress: onSearchArea };
@@ -60,23 +61,5 @@ export function NoOrigin({ origin, onSearchArea }: AreaOffer & { origin: Origin 
       <Button variant="outline" {...useLocation} />
       <SampleButton />
     </>
-  );
-}
-
-/** Says that no places are loaded around the point, and offers the sample district while it lasts. */
-export function NothingLoaded({ onSearchArea }: AreaOffer): ReactElement {
-  const { t } = useTranslation('places');
-  const sampleArea = useSampleArea();
-  return (
-    <EmptyState
-      icon={MapPinOff}
-      title={t('uncovered.title')}
-      message={t(sampleArea ? 'uncovered.withSample' : 'uncovered.message')}
-      action={
-        sampleArea
-          ? { label: t('trySample'), onPress: () => chooseArea(sampleArea) }
-          : { label: t('area.title'), onPress: onSearchArea }
-      }
-    />
   );
 }

@@ -11,8 +11,8 @@ import { FoodPicture } from '~/components/food/FoodPicture';
 import { Badge } from '~/components/kit/Badge';
 import { Card } from '~/components/kit/Card';
 import { ListRow } from '~/components/kit/ListRow';
-import { Photo } from '~/components/kit/Photo';
 import { Text } from '~/components/kit/Text';
+import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import type { KnownPlace } from '~/hooks/places/usePlace';
@@ -40,7 +40,7 @@ export function PlacePhotos({ place }: { place: KnownPlace }): ReactElement {
   return (
     <ScrollView horizontal tabIndex={0} className="grow-0" contentContainerClassName="gap-2">
       {photoUrls.map((url, index) => (
-        <Photo
+        <OpenablePhoto
           key={index}
           url={url}
           alt={t('detail.photo', { name: place.name })}
@@ -53,13 +53,13 @@ export function PlacePhotos({ place }: { place: KnownPlace }): ReactElement {
 
 export function PlaceHeading({ place }: { place: KnownPlace }): ReactElement {
   const { t } = useTranslation(['places', 'kit']);
-  const { point } = useOrigin();
+  const { from } = useOrigin();
   const distanceWords = useDistanceWords();
   const { rating = null, price = null, diets = [] } = place;
   const figures = {
     rating: rating === null ? null : t('outOfTen', { rating }),
     price: price === null ? null : priceSigns(price),
-    distance: point && distanceWords(haversineKm(point, place)),
+    distance: from && distanceWords(haversineKm(from, place)),
   };
   return (
     <View className="gap-3">

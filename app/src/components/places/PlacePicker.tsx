@@ -19,7 +19,8 @@ import { usePlaceSearch } from '~/hooks/places/usePlaceSearch';
 
 import { AreaSheet } from './AreaSheet';
 import { MapCredit } from './MapCredit';
-import { NoOrigin, NothingLoaded } from './NoOrigin';
+import { NoOrigin } from './NoOrigin';
+import { NothingLoaded } from './NothingLoaded';
 import { PlaceRow, type ShownPlace } from './PlaceRow';
 
 const SHOWN = 30;
@@ -41,7 +42,7 @@ export function PlacePicker({ onPick }: { onPick: (choice: Choice) => void }): R
         <PlaceRow
           key={place.id}
           place={place}
-          from={origin.point}
+          from={origin.from}
           onPress={() => onPick(placeChoice(place))}
         />
       ))}

@@ -1,22 +1,17 @@
-import { thumbnailOf } from '@meal-decider/core/media/photo';
-import { priceSigns } from '@meal-decider/core/places/place';
-import type { Tip } from '@meal-decider/core/places/tips';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '~/components/kit/Avatar';
 import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { SectionTitle } from '~/components/kit/Card';
 import { ActionFailure } from '~/components/kit/Failure';
 import { IconButton } from '~/components/kit/IconButton';
 import { Loaded } from '~/components/kit/Loaded';
-import { Photo } from '~/components/kit/Photo';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { Text } from '~/components/kit/Text';
 import { ReportButton } from '~/components/moderation/ReportButton';
@@ -24,43 +19,9 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 import { useTipChange, useTips } from '~/hooks/places/useTips';
-import { radii } from '~/theme/tokens';
 
+import { TipEntry } from './TipEntry';
 import { TipSheet } from './TipSheet';
-
-function TipEntry({ tip, actions }: { tip: Tip; actions: ReactNode }): ReactElement {
-  const { t } = useTranslation('places');
-  const name = tip.author?.displayName ?? t('tips.sampleAuthor');
-  const facts = [
-    tip.rating !== null && t('outOfTen', { rating: tip.rating }),
-    tip.price && priceSigns(tip.price),
-    tip.createdAt && new Date(tip.createdAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
-  ];
-  return (
-    <View className="gap-2 border-b border-line py-3">
-      <View className="flex-row items-center">
-        <Avatar name={name} photoUrl={tip.author?.avatarUrl} />
-        <View className="flex-1 items-start ps-3">
-          <Text variant="label" className="max-w-full">
-            {name}
-          </Text>
-          <Text variant="small" tone="grey">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        {actions}
-      </View>
-      {tip.text ? <Text>{tip.text}</Text> : null}
-      {tip.photoUrl && (
-        <Photo
-          url={thumbnailOf(tip.photoUrl)}
-          alt={t('tips.photo', { name })}
-          style={{ width: 160, height: 120, borderRadius: radii.field }}
-        />
-      )}
-    </View>
-  );
-}
 
 /** A place's tips, the person's own first, with the way to write, edit or delete it. */
 export function TipList({ placeId }: { placeId: string }): ReactElement {

@@ -8,17 +8,15 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormSheet } from '~/components/forms/FormSheet';
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
 import { Chip, ChipRow } from '~/components/kit/Chip';
-import { ActionFailure } from '~/components/kit/Failure';
 import { FormField } from '~/components/kit/FormField';
 import { Photo } from '~/components/kit/Photo';
-import { Sheet } from '~/components/kit/Sheet';
 import { showNotice } from '~/hooks/kit/notices';
-import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
+import { useDraftPhoto } from '~/hooks/photos/useDraftPhoto';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
-import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
 import { useTipChange } from '~/hooks/places/useTips';
 import { radii } from '~/theme/tokens';
 
@@ -51,13 +49,6 @@ function Scale({ title, steps, value, describe, onChange }: ScaleProps): ReactEl
   );
 }
 
-function PickedPhoto({ url }: { url: string }): ReactElement | null {
-  const uri = usePhotoUri(url);
-  return uri ? (
-    <Photo url={uri} style={{ width: 96, height: 72, borderRadius: radii.field }} />
-  ) : null;
-}
-
 interface TipSheetProps {
   placeId: string;
   /** The person's tip so far, if any. */
@@ -66,7 +57,7 @@ interface TipSheetProps {
 }
 
 export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement {
-  const { t } = useTranslation(['places', 'kit']);
+  const { t } = useTranslation('places');
   const change = useTipChange(placeId);
   const { pick, isPicking } = usePhotoPicker();
   const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
@@ -81,6 +72,7 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     defaultValues: { text, rating, price, photoUrl },
   });
   const draft = useWatch({ control });
+  useDraftPhoto(draft.photoUrl);
 
   function set<Name extends 'rating' | 'price' | 'photoUrl'>(
     name: Name,
@@ -99,20 +91,13 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     })
   );
 
-  async function leave(): Promise<void> {
-    if (!isDirty || (await askToDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t(tip ? 'tips.edit' : 'tips.write')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <ActionFailure error={change.error} />
-          <Button label={t('kit:save')} busy={change.isPending} onPress={() => void save()} />
-        </>
-      }>
+      state={{ isDirty, isSubmitting: change.isPending }}
+      failure={change.error}
+      onSave={() => void save()}
+      onClose={onClose}>
       <FormField
         control={control}
         name="text"
@@ -136,7 +121,10 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
       />
       {draft.photoUrl ? (
         <View className="flex-row flex-wrap items-center gap-3">
-          <PickedPhoto url={draft.photoUrl} />
+          <Photo
+            url={draft.photoUrl}
+            style={{ width: 96, height: 72, borderRadius: radii.field }}
+          />
           <Button
             variant="text"
             label={t('tips.removePhoto')}
@@ -154,6 +142,6 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
           onPress={() => void pick().then((url) => url && set('photoUrl', url))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

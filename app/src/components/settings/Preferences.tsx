@@ -1,11 +1,12 @@
 import { HEADS_UP_PERCENT } from '@meal-decider/core/budget/spending';
-import { DIETS, type Diet } from '@meal-decider/core/food/diets';
+import type { Diet } from '@meal-decider/core/food/diets';
 import type { Setting } from '@meal-decider/core/settings/collections';
 import Coins from 'lucide-react-native/icons/coins';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DietChips } from '~/components/food/DietChips';
 import { Card } from '~/components/kit/Card';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { ListRow } from '~/components/kit/ListRow';
@@ -21,7 +22,7 @@ const change = (setting: Setting): void => void changeSetting(setting).catch(sho
 const toggle = (diet: Diet): void => void toggleDiet(diet).catch(showFailure);
 
 export function Preferences(): ReactElement {
-  const { t } = useTranslation(['settings', 'kit']);
+  const { t } = useTranslation('settings');
   const { diets, currency, units, notifications } = useSettings();
   const [isChoosingCurrency, setChoosingCurrency] = useState(false);
   const pickCurrency = (value: string): void => {
@@ -34,16 +35,7 @@ export function Preferences(): ReactElement {
         <Text variant="small" tone="grey">
           {t('dietNote')}
         </Text>
-        <ChipRow>
-          {DIETS.map((diet) => (
-            <Chip
-              key={diet}
-              label={t(`kit:diets.${diet}`)}
-              selected={diets.includes(diet)}
-              onPress={() => toggle(diet)}
-            />
-          ))}
-        </ChipRow>
+        <DietChips chosen={diets} onToggle={toggle} />
       </Card>
       <Card title={t('preferences')}>
         <ListRow

@@ -1,25 +1,15 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { FieldNote } from '~/components/kit/Field';
 import { Photo } from '~/components/kit/Photo';
-import { discardPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
-import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
+import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { radii } from '~/theme/tokens';
 
-import { POST_PHOTO } from './PostCard';
-
-function Preview({ url }: { url: string }): ReactElement | null {
-  const { t } = useTranslation('social');
-  const uri = usePhotoUri(url);
-  // Once it is replaced, posted or abandoned, nothing needs the device's copy.
-  useEffect(() => () => void discardPhoto(url), [url]);
-  return uri ? (
-    <Photo url={uri} alt={t('compose.photo')} style={{ ...POST_PHOTO, width: 160 }} />
-  ) : null;
-}
+const PREVIEW = { width: 160, height: 160, borderRadius: radii.card };
 
 interface DraftPhotoProps {
   /** Empty until one is picked. */
@@ -33,7 +23,7 @@ export function DraftPhoto({ url, error, onPick }: DraftPhotoProps): ReactElemen
   const { pick, isPicking } = usePhotoPicker();
   return (
     <View className="min-h-40 items-center justify-center gap-3 rounded-card border border-line p-4">
-      {url ? <Preview url={url} /> : null}
+      {url ? <Photo url={url} alt={t('compose.photo')} style={PREVIEW} /> : null}
       <Button
         compact
         variant="outline"

@@ -1,3 +1,4 @@
+import { markedName } from '@meal-decider/core/places/snapshot';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
@@ -39,7 +40,8 @@ function Linked({ kind, name, onChange }: LinkedProps & { name?: string }): Reac
 }
 
 function LinkedPlace(props: LinkedProps): ReactElement {
-  return <Linked {...props} name={usePlace(props.id).place?.name} />;
+  const { place } = usePlace(props.id);
+  return <Linked {...props} name={place && markedName(place)} />;
 }
 
 function LinkedRecipe(props: LinkedProps): ReactElement {

@@ -1,3 +1,4 @@
+import { markedName } from '@meal-decider/core/places/snapshot';
 import type { Post } from '@meal-decider/core/social/posts';
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
@@ -10,17 +11,18 @@ import { View } from 'react-native';
 import { Callout } from '~/components/kit/Callout';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { IconButton } from '~/components/kit/IconButton';
-import { Photo } from '~/components/kit/Photo';
 import { Text } from '~/components/kit/Text';
 import { ReportButton } from '~/components/moderation/ReportButton';
+import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
 import { deleteOwnPost } from '~/hooks/social/usePosts';
 import { radii } from '~/theme/tokens';
+import { dateOf } from '~/utils/moments';
 
 import { PersonRow } from './PersonRow';
 
-export const POST_PHOTO = { width: '100%', aspectRatio: 1, borderRadius: radii.card } as const;
+const POST_PHOTO = { width: '100%', aspectRatio: 1, borderRadius: radii.card } as const;
 
 export function PostCard({
   post,
@@ -39,7 +41,7 @@ export function PostCard({
       <PersonRow
         person={author}
         opens={opensAuthor}
-        note={new Date(post.createdAt).toLocaleDateString(undefined, { dateStyle: 'medium' })}
+        note={dateOf(post.createdAt)}
         trailing={
           isOwn ? (
             <IconButton
@@ -53,7 +55,7 @@ export function PostCard({
         }
       />
       {post.hidden && <Callout message={t('post.hidden')} />}
-      <Photo
+      <OpenablePhoto
         url={post.photoUrl}
         alt={t('post.photo', { name: author.displayName })}
         style={POST_PHOTO}
@@ -62,7 +64,7 @@ export function PostCard({
       {(place || recipe) && (
         <ChipRow>
           {place && (
-            <Chip accent icon={MapPin} label={place.name} onPress={() => openPlace(place)} />
+            <Chip accent icon={MapPin} label={markedName(place)} onPress={() => openPlace(place)} />
           )}
           {recipe && (
             <Chip

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { postReport } from '~/api/reports';
+import { serverCache } from '~/api/serverCache';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
@@ -23,5 +24,7 @@ export function useReport(): (report: Report) => Promise<void> {
     }
     if (!(await ask({ title, message: t('explanation'), yes: t('report') }))) return;
     showNotice(await postReport(report).then(() => t('thanks'), describeFailure));
+    // This report may be the one that hides it.
+    await serverCache.invalidateQueries();
   };
 }

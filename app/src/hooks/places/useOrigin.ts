@@ -12,8 +12,10 @@ import { chooseArea, locate, useWhereabouts } from '~/store/whereabouts';
 export { chooseArea };
 
 export interface Origin {
-  /** Where distances are measured from: the chosen area, or else the device. */
+  /** Where to search: the chosen area, or else the device. */
   point: Point | null;
+  /** Where distances are measured from: the device, or else the chosen area. */
+  from: Point | null;
   area: Area | null;
   device: Point | null;
   whyNoDevice: NoPosition | null;
@@ -45,5 +47,6 @@ export function useOrigin(): Origin {
       return () => watch.remove();
     }, [])
   );
-  return { ...whereabouts, point: whereabouts.area ?? whereabouts.device };
+  const { area, device } = whereabouts;
+  return { ...whereabouts, point: area ?? device, from: device ?? area };
 }

@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { t } from 'i18next';
 
+import { serverCache } from '~/api/serverCache';
 import {
   addToCircle,
   fetchPeople,
@@ -57,7 +58,8 @@ async function changeTie(change: TieChange, handle: string): Promise<void> {
     if (!agrees) return;
   }
   await TIE_CHANGES[change](handle);
-  await refreshSocial();
+  // A block also hides tips.
+  await Promise.all([refreshSocial(), serverCache.invalidateQueries({ queryKey: ['places'] })]);
 }
 
 /** Changes your tie to someone. It asks before cutting them off, and shows a failure. */

@@ -7,12 +7,14 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { t } from 'i18next';
+import { useState } from 'react';
 
 import { deletePost, fetchPosts, sendPost } from '~/api/social';
 import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 import { uploadPhoto } from '~/hooks/photos/usePhotoPicker';
 import { shareRecipeFirst } from '~/hooks/recipes/ownRecipeActions';
+import { newRecordId } from '~/hooks/records/edits';
 import { describeFailure } from '~/utils/failure';
 
 import { BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
@@ -35,7 +37,9 @@ async function publish(draft: PostDraft): Promise<boolean> {
 
 /** Posts a draft with a local photo. Gives false if the person keeps its recipe private instead. */
 export function usePublish(): UseMutationResult<boolean, Error, PostDraft> {
-  return useMutation({ mutationFn: publish });
+  // One id for every try, so that a retry after a lost answer does not post twice.
+  const [clientId] = useState(newRecordId);
+  return useMutation({ mutationFn: (draft) => publish({ ...draft, clientId }) });
 }
 
 /** Asks first, and says how it went. */

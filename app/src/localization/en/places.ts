@@ -48,6 +48,7 @@ export const places = {
   found_one: '{{count}} place within {{distance}}',
   found_other: '{{count}} places within {{distance}}',
   foundNearest: 'The nearest {{count}}. Filter to find others.',
+  fromDevice: 'Distances are from where you are now.',
   stale: 'These are your last results, from {{when}}. They may be out of date.',
   noMatch: {
     title: 'No places match',
@@ -79,7 +80,6 @@ export const places = {
   },
   map: {
     label: 'Map of places',
-    samplePin: '{{name}} (Sample)',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     recentre: 'Show all places',

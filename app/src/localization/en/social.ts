@@ -66,7 +66,8 @@ export const social = {
     block: {
       label: 'Block',
       question: 'Block @{{handle}}?',
-      message: 'They won’t be able to follow you, see your posts or invite you to a group.',
+      message:
+        'They won’t be able to follow you, see your posts or invite you to a group. You won’t see their tips.',
     },
     remove: {
       label: 'Remove',

@@ -12,13 +12,13 @@ import { useExpiry } from '~/hooks/billing/useBilling';
 import { useTier } from '~/hooks/billing/useTier';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
+import { dateOf } from '~/utils/moments';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('billing');
   const isPremium = useTier() === 'premium';
   const expiresAt = useExpiry();
-  const date =
-    expiresAt && new Date(expiresAt).toLocaleDateString(undefined, { dateStyle: 'long' });
+  const date = expiresAt && dateOf(expiresAt);
   // On the web the reason comes from the address, so it can be any text.
   const refusal = Object.entries(TIER_REFUSALS).find(([to]) => to === route.params?.reason)?.[1];
 

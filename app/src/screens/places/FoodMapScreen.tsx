@@ -22,7 +22,7 @@ import { openTab } from '~/navigation/openTab';
 export function FoodMapScreen(): ReactElement {
   const { t } = useTranslation('places');
   const { places, loading } = useFavouritePlaces();
-  const { point } = useOrigin();
+  const { from } = useOrigin();
   const openPlace = useOpenPlace();
   const count = places.length;
   const isLimited = useTier() === 'free' && count <= FREE_KEEP_LIMIT;
@@ -50,7 +50,7 @@ export function FoodMapScreen(): ReactElement {
       </View>
       <FlashList
         data={places}
-        extraData={point}
+        extraData={from}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         ListHeaderComponent={
@@ -66,7 +66,7 @@ export function FoodMapScreen(): ReactElement {
         renderItem={({ item: place }) => (
           <PlaceRow
             place={place}
-            from={point}
+            from={from}
             onPress={() => openPlace(place)}
             trailing={<FavouriteButton place={place} />}
           />

@@ -20,7 +20,8 @@ import { Text } from '~/components/kit/Text';
 import { AreaSheet } from '~/components/places/AreaSheet';
 import { FilterSheet } from '~/components/places/FilterSheet';
 import { NearbyResults } from '~/components/places/NearbyResults';
-import { NoOrigin, NothingLoaded, SampleButton } from '~/components/places/NoOrigin';
+import { NoOrigin, SampleButton } from '~/components/places/NoOrigin';
+import { NothingLoaded } from '~/components/places/NothingLoaded';
 import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
 import { NO_FILTERS, useNearby, useNearbyFilters } from '~/hooks/places/useNearby';
 import { useOrigin } from '~/hooks/places/useOrigin';
@@ -28,8 +29,7 @@ import { useSelection } from '~/hooks/places/useSelection';
 import { FrameBody } from '~/layouts/FrameBody';
 import { TabFrame } from '~/layouts/TabFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
-
-const WHEN = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+import { dayAndTimeOf } from '~/utils/moments';
 
 function countFilters({ radius, cuisine, price, minRating, openNow }: PlaceFilters): number {
   return [radius !== NO_FILTERS.radius, cuisine?.length, price?.length, minRating, openNow].filter(
@@ -54,9 +54,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
 
   const staleNote = stale && (
-    <NoConnection
-      detail={t('stale', { when: new Date(stale.savedAt).toLocaleString(undefined, WHEN) })}
-    />
+    <NoConnection detail={t('stale', { when: dayAndTimeOf(stale.savedAt) })} />
   );
   const noMatch = (
     <EmptyState
@@ -131,7 +129,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
         <NearbyResults
           key={JSON.stringify([filters, origin.area])}
           places={places}
-          origin={origin.point}
+          origin={origin}
           asMap={asMap}
           selection={selection}
           notes={
@@ -142,6 +140,11 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
                   more={Boolean(search.data?.more)}
                   filters={filters}
                 />
+              )}
+              {origin.area && origin.device && (
+                <Text variant="small" tone="grey">
+                  {t('fromDevice')}
+                </Text>
               )}
               <LeftOutNote filters={filters} />
             </View>

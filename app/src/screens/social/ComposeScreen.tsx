@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { postDraftSchema, type PostDraft } from '@meal-decider/core/social/posts';
 import * as z from '@meal-decider/core/z';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
+import { useDraftPhoto } from '~/hooks/photos/useDraftPhoto';
 import { usePublish } from '~/hooks/social/usePosts';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
@@ -40,6 +41,7 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
     },
   });
   const markSaved = useDiscardGuard(formState.isDirty);
+  useDraftPhoto(useWatch({ control, name: 'photoUrl' }));
 
   const post = handleSubmit((draft) =>
     publish.mutate(draft, {

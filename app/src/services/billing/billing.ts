@@ -18,7 +18,9 @@ function keepAnswer(call: () => Promise<Entitlement>): Promise<Entitlement> {
   const answer = lastCall.then(async () => {
     if (!isSameSession()) return NO_ENTITLEMENT;
     const entitlement = await call();
-    await storedEntitlement.update((held) => (isSameSession() ? entitlement : held));
+    await storedEntitlement.update((held) =>
+      isSameSession() && JSON.stringify(held) !== JSON.stringify(entitlement) ? entitlement : held
+    );
     return entitlement;
   });
   lastCall = answer.catch(() => undefined);

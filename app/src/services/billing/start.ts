@@ -7,15 +7,23 @@ import { useSession } from '~/store/session';
 
 import { billing } from './billing';
 
+const CHECK_EVERY_MS = 10_000;
+
 async function showWhatIsHeld(): Promise<void> {
   // A storage failure is announced by the store.
   const held = await billing.entitlement().catch(() => NO_ENTITLEMENT);
   followEntitlement(useSession.getState().token ? held : NO_ENTITLEMENT);
 }
 
-function askServer(): void {
+let nextCheck: ReturnType<typeof setTimeout> | undefined;
+
+/** Asks now, and again and again for as long as the app is in front and signed in. */
+async function askServer(): Promise<void> {
   // Offline, what the device holds stands until the next occasion.
-  billing.restore().catch(() => undefined);
+  await billing.restore().catch(() => undefined);
+  clearTimeout(nextCheck);
+  if (useSession.getState().token && focusManager.isFocused())
+    nextCheck = setTimeout(() => void askServer(), CHECK_EVERY_MS);
 }
 
 /** Ties the tier to the session, and picks up what was bought or ended on another device. */
@@ -29,11 +37,11 @@ export function keepEntitlementCurrent(): Promise<void> {
   useSession.subscribe(({ token }, before) => {
     if (token === before.token) return;
     void showWhatIsHeld();
-    askServer();
+    void askServer();
   });
   for (const manager of [onlineManager, focusManager]) {
-    manager.subscribe((isBack) => isBack && askServer());
+    manager.subscribe((isBack) => isBack && void askServer());
   }
-  askServer();
+  void askServer();
   return showWhatIsHeld();
 }

@@ -13,10 +13,3 @@ export const lastResults = defineStore({
   keptUntil: 'signOut',
   schema,
 });
-
-export const sampleRetired = defineStore({
-  name: 'sampleRetired',
-  holds: 'Whether the server has real places, so that the sample district is no longer offered.',
-  keptUntil: 'wipe',
-  schema: z.boolean(),
-});

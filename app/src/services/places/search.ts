@@ -7,17 +7,24 @@ import {
   type PlaceResults,
   type PlaceSearch,
 } from '@meal-decider/core/places/search';
+import * as z from '@meal-decider/core/z';
 
 import { fetchPlaces } from '~/api/places';
+import { defineStore } from '~/services/storage';
 import { isNoConnection } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
-import { sampleRetired } from './lastResults';
+const sampleRetired = defineStore({
+  name: 'sampleRetired',
+  holds: 'Whether the server has real places, so that the sample district is no longer offered.',
+  keptUntil: 'wipe',
+  schema: z.boolean(),
+});
 
 const loadSample = () => import('@meal-decider/core/places/sample/district');
 fetchAhead(loadSample);
 
-export function isSampleArea({ lat, lng }: Point): boolean {
+function isSampleArea({ lat, lng }: Point): boolean {
   return lat === SAMPLE_AREA.lat && lng === SAMPLE_AREA.lng;
 }
 

@@ -1,5 +1,5 @@
 import type { Spot } from '@meal-decider/core/places/map-view';
-import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
+import { markedName, type PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import { pictureFor } from '@meal-decider/core/wheel/picture';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, type ReactElement } from 'react';
@@ -10,8 +10,6 @@ import { Icon } from '~/components/kit/Icon';
 import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
 import { MIN_TARGET } from '~/theme/tokens';
-
-import { pinLabel } from './mapProps';
 
 export const NAME_WIDTH = 96;
 
@@ -35,7 +33,7 @@ export function MapPin({ place, x, y, isSelected, showsName, onPress }: MapPinPr
         testID="map-pin"
         role={isSelected === undefined ? 'button' : 'checkbox'}
         aria-checked={isSelected}
-        aria-label={pinLabel(place)}
+        aria-label={markedName(place)}
         onPress={onPress}
         className="items-center justify-center">
         <View

@@ -1,4 +1,5 @@
 import { frameOf } from '@meal-decider/core/places/geometry';
+import { markedName } from '@meal-decider/core/places/snapshot';
 import Constants from 'expo-constants';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import MapView, { Marker, type Region } from 'react-native-maps';
 import { colors } from '~/theme/tokens';
 
 import { DrawnMap } from './DrawnMap';
-import { pinLabel, type PlaceMapProps } from './mapProps';
+import type { PlaceMapProps } from './mapProps';
 
 const MARGIN = 1.3;
 const MIN_SPAN_DEGREES = 0.008;
@@ -56,8 +57,8 @@ function PhoneMap({ places, onPressPlace, origin, selectedIds }: PlaceMapProps):
           <Marker
             key={`${place.id} ${isSelected}`}
             coordinate={{ latitude: place.lat, longitude: place.lng }}
-            title={pinLabel(place)}
-            accessibilityLabel={pinLabel(place)}
+            title={markedName(place)}
+            accessibilityLabel={markedName(place)}
             pinColor={isSelected ? colors.yellow : colors.red}
             onPress={() => onPressPlace(place)}
           />

@@ -1,6 +1,5 @@
 import type { Point } from '@meal-decider/core/places/geometry';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
-import { t } from 'i18next';
 
 /** A map fills its parent, and starts with every place in view. */
 export interface PlaceMapProps {
@@ -10,8 +9,4 @@ export interface PlaceMapProps {
   /** The point that was searched from. */
   origin?: Point | null;
   selectedIds?: ReadonlySet<string>;
-}
-
-export function pinLabel({ name, sample }: PlaceSnapshot): string {
-  return sample ? t('places:map.samplePin', { name }) : name;
 }
