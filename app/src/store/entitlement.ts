@@ -5,6 +5,7 @@ import {
   type Entitlement,
   type Tier,
 } from '@meal-decider/core/billing/tier';
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import { create } from 'zustand';
 
 import { defineStore } from '~/services/storage';
@@ -13,9 +14,7 @@ import { defineStore } from '~/services/storage';
 const LONGEST_WAIT_MS = 60_000;
 
 export const storedEntitlement = defineStore({
-  name: 'entitlement',
-  holds: 'Whether you have Premium and until when, so that it works offline.',
-  keptUntil: 'signOut',
+  ...DEVICE_STORES.entitlement,
   schema: entitlementSchema,
 });
 

@@ -11,6 +11,7 @@ import { IconButton } from '~/components/kit/IconButton';
 import { ListRow } from '~/components/kit/ListRow';
 import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
 import { dayName } from '~/utils/budgetDates';
+import { dotted } from '~/utils/dotted';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 
@@ -44,9 +45,7 @@ export function ExpenseRow({ expense, last, onEdit, onDelete }: ExpenseRowProps)
         <ListRow
           icon={CATEGORY_ICONS[expense.category]}
           title={`${amount} · ${category}`}
-          detail={[dayName(expense.date), expense.placeName, expense.note]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted(dayName(expense.date), expense.placeName, expense.note)}
           last={last}
           onPress={() => isSwiping.current || onEdit()}
           trailing={

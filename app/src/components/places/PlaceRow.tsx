@@ -17,6 +17,7 @@ import { Text } from '~/components/kit/Text';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { colorFor } from '~/theme/colorFor';
 import { pastelColors, radii } from '~/theme/tokens';
+import { dotted } from '~/utils/dotted';
 
 /** A snapshot, with what its tips say where that is known. */
 export type ShownPlace = PlaceSnapshot & Partial<Pick<Place, 'price' | 'rating' | 'photoUrls'>>;
@@ -33,11 +34,11 @@ export function PlaceSummary({ place, from }: PlaceSummaryProps): ReactElement {
   const { t } = useTranslation('places');
   const distanceWords = useDistanceWords();
   const photo = place.photoUrls?.[0];
-  const facts = [
+  const facts = dotted(
     describeCategories(place.categories),
     place.price && priceSigns(place.price),
-    from && distanceWords(haversineKm(from, place)),
-  ];
+    from && distanceWords(haversineKm(from, place))
+  );
   return (
     <View className="flex-row items-center gap-3">
       {photo ? (
@@ -54,7 +55,7 @@ export function PlaceSummary({ place, from }: PlaceSummaryProps): ReactElement {
           {place.name}
         </Text>
         <Text variant="small" tone="grey" className="max-w-full">
-          {facts.filter(Boolean).join(' · ')}
+          {facts}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
           {place.rating !== undefined && (

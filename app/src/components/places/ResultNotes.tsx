@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '~/components/kit/Text';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
+import { dotted } from '~/utils/dotted';
 
 /** Says which places a filter leaves out for want of knowing. */
 export function LeftOutNote({
@@ -41,7 +42,7 @@ export function FoundNote({
   const found = more ? t('foundNearest', { count }) : t('found', { count, distance });
   return (
     <Text variant="smallLabel" aria-live="polite">
-      {[cuisines, found].filter(Boolean).join(' · ')}
+      {dotted(cuisines, found)}
     </Text>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '~/components/kit/Text';
 import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
 import { useOpenPerson } from '~/hooks/social/useOpenPerson';
 import { radii } from '~/theme/tokens';
+import { dotted } from '~/utils/dotted';
 import { dateOf } from '~/utils/moments';
 
 /** A tip under its author, whose row leads to their profile and so to following or blocking. */
@@ -18,17 +19,17 @@ export function TipEntry({ tip, actions }: { tip: Tip; actions: ReactNode }): Re
   const openPerson = useOpenPerson();
   const { author } = tip;
   const name = author?.displayName ?? t('tips.sampleAuthor');
-  const facts = [
+  const facts = dotted(
     tip.rating !== null && t('outOfTen', { rating: tip.rating }),
     tip.price && priceSigns(tip.price),
-    tip.createdAt && dateOf(tip.createdAt),
-  ];
+    tip.createdAt && dateOf(tip.createdAt)
+  );
   return (
     <View className="gap-1 border-b border-line pb-3 pt-1">
       <ListRow
         last
         title={name}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={facts}
         leading={<Avatar name={name} photoUrl={author?.avatarUrl} />}
         trailing={actions}
         onPress={author ? () => openPerson(author.handle) : undefined}

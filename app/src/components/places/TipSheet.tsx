@@ -15,7 +15,6 @@ import { Chip, ChipRow } from '~/components/kit/Chip';
 import { FormField } from '~/components/kit/FormField';
 import { Photo } from '~/components/kit/Photo';
 import { showNotice } from '~/hooks/kit/notices';
-import { useDraftPhoto } from '~/hooks/photos/useDraftPhoto';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { useTipChange } from '~/hooks/places/useTips';
 import { radii } from '~/theme/tokens';
@@ -72,7 +71,6 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     defaultValues: { text, rating, price, photoUrl },
   });
   const draft = useWatch({ control });
-  useDraftPhoto(draft.photoUrl);
 
   function set<Name extends 'rating' | 'price' | 'photoUrl'>(
     name: Name,

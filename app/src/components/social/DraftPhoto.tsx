@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Button } from '~/components/kit/Button';
 import { FieldNote } from '~/components/kit/Field';
 import { Photo } from '~/components/kit/Photo';
-import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { radii } from '~/theme/tokens';
 
 const PREVIEW = { width: 160, height: 160, borderRadius: radii.card };
@@ -15,12 +14,12 @@ interface DraftPhotoProps {
   /** Empty until one is picked. */
   url: string;
   error?: string;
-  onPick: (url: string) => void;
+  isPicking: boolean;
+  onPick: () => void;
 }
 
-export function DraftPhoto({ url, error, onPick }: DraftPhotoProps): ReactElement {
+export function DraftPhoto({ url, error, isPicking, onPick }: DraftPhotoProps): ReactElement {
   const { t } = useTranslation('social');
-  const { pick, isPicking } = usePhotoPicker();
   return (
     <View className="min-h-40 items-center justify-center gap-3 rounded-card border border-line p-4">
       {url ? <Photo url={url} alt={t('compose.photo')} style={PREVIEW} /> : null}
@@ -31,7 +30,7 @@ export function DraftPhoto({ url, error, onPick }: DraftPhotoProps): ReactElemen
         icon={ImagePlus}
         label={t(url ? 'compose.changePhoto' : 'compose.addPhoto')}
         busy={isPicking}
-        onPress={() => void pick().then((picked) => picked && onPick(picked))}
+        onPress={onPick}
       />
       <FieldNote error={error} />
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '~/components/kit/Avatar';
 import { ListRow } from '~/components/kit/ListRow';
 import { useOpenPerson } from '~/hooks/social/useOpenPerson';
+import { dotted } from '~/utils/dotted';
 
 interface PersonRowProps {
   person: Person;
@@ -20,7 +21,7 @@ export function PersonRow({ person, note, trailing, opens = true }: PersonRowPro
     <ListRow
       last
       title={person.displayName}
-      detail={[`@${person.handle}`, note].filter(Boolean).join(' · ')}
+      detail={dotted(`@${person.handle}`, note)}
       leading={<Avatar name={person.displayName} photoUrl={person.avatarUrl} />}
       trailing={trailing}
       onPress={opens ? () => openPerson(person.handle) : undefined}

@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { postDraftSchema, type PostDraft } from '@meal-decider/core/social/posts';
 import * as z from '@meal-decider/core/z';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
-import { useDraftPhoto } from '~/hooks/photos/useDraftPhoto';
+import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { usePublish } from '~/hooks/social/usePosts';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
@@ -27,6 +27,8 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
   const user = useCurrentUser();
   const goBack = useGoBack();
   const publish = usePublish();
+  // Held here, so that the photo outlasts a sign-in that ends mid-draft.
+  const { pick, isPicking } = usePhotoPicker();
   // Until it is posted, the photo has a local address.
   const schema = z.extend(postDraftSchema, {
     photoUrl: z.string().check(z.minLength(1, t('compose.needsPhoto'))),
@@ -41,7 +43,6 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
     },
   });
   const markSaved = useDiscardGuard(formState.isDirty);
-  useDraftPhoto(useWatch({ control, name: 'photoUrl' }));
 
   const post = handleSubmit((draft) =>
     publish.mutate(draft, {
@@ -77,7 +78,8 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
             <DraftPhoto
               url={field.value}
               error={fieldState.error?.message}
-              onPick={field.onChange}
+              isPicking={isPicking}
+              onPick={() => void pick().then((url) => url && field.onChange(url))}
             />
           )}
         />

@@ -1,3 +1,4 @@
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import { placeSchema } from '@meal-decider/core/places/place';
 import * as z from '@meal-decider/core/z';
 
@@ -8,8 +9,6 @@ const schema = z.object({ places: z.array(placeSchema), savedAt: z.number() });
 export type LastResults = z.infer<typeof schema>;
 
 export const lastResults = defineStore({
-  name: 'lastNearbyResults',
-  holds: 'The places that Nearby last found, to show offline. Your position is not kept.',
-  keptUntil: 'signOut',
+  ...DEVICE_STORES.lastNearbyResults,
   schema,
 });

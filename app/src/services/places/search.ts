@@ -1,3 +1,4 @@
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import type { Point } from '@meal-decider/core/places/geometry';
 import type { Place } from '@meal-decider/core/places/place';
 import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
@@ -15,9 +16,7 @@ import { isNoConnection } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
 const sampleRetired = defineStore({
-  name: 'sampleRetired',
-  holds: 'Whether the server has real places, so that the sample district is no longer offered.',
-  keptUntil: 'wipe',
+  ...DEVICE_STORES.sampleRetired,
   schema: z.boolean(),
 });
 
