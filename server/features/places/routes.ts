@@ -33,6 +33,8 @@ export function routes(api: Api, platform: Platform): void {
     '/places',
     {
       config: { access: 'optional' },
+      // A screenful compresses in less time than a stream takes to start.
+      compress: { syncThreshold: 64 * 1024 },
       schema: {
         summary: 'Places near a position, nearest first',
         description:

@@ -12,6 +12,25 @@ type OwnColumns = Omit<
   'time_zone' | 'country' | 'source' | 'fetched_at' | 'price' | 'rating' | 'photo_urls'
 >;
 
+/** What a place is shown from. */
+export const SHOWN_COLUMNS = [
+  'id',
+  'name',
+  'lat',
+  'lng',
+  'address',
+  'categories',
+  'diets',
+  'lacks_diets',
+  'hours',
+  'source',
+  'fetched_at',
+  'price',
+  'rating',
+  'photo_urls',
+] as const;
+export type ShownRow = Pick<PlaceRow, (typeof SHOWN_COLUMNS)[number]>;
+
 /** No file has this name, so no import can be mistaken for the sample. */
 export const SAMPLE_SOURCE = '';
 
@@ -34,7 +53,7 @@ export function columnsOf(place: PlaceSnapshot & Pick<Place, 'hours'>): OwnColum
   };
 }
 
-export function snapshotOf(row: PlaceRow): PlaceSnapshot {
+export function snapshotOf(row: ShownRow): PlaceSnapshot {
   return {
     id: row.id,
     name: row.name,
@@ -48,7 +67,7 @@ export function snapshotOf(row: PlaceRow): PlaceSnapshot {
   };
 }
 
-export function placeOf(row: PlaceRow): Place {
+export function placeOf(row: ShownRow): Place {
   return Object.assign(snapshotOf(row), {
     price: row.price,
     rating: row.rating,

@@ -20,13 +20,20 @@ import { setImmediate } from 'node:timers/promises';
 import type { Db, Tables } from '../../platform/database/tables';
 import { openAt } from './opening-hours';
 import { findPlace } from './queries';
-import { packList, placeOf, type PlaceRow } from './rows';
+import {
+  packList,
+  placeOf,
+  SAMPLE_SOURCE,
+  SHOWN_COLUMNS,
+  type PlaceRow,
+  type ShownRow,
+} from './rows';
 
 /** Smaller circles that are tried first, so that a wide search of a city does not sort all of it. */
 const INNER_RADII_KM = [0.7, 2, 6];
 const WIDENING = 4;
 const HOURS_CHECKED_PER_TURN = 25;
-// Rounding in the cosine must not lose a place at the very edge; haversine has the last word.
+// Rounding must not lose a place at the very edge; haversine has the last word.
 const EDGE_KM = 0.001;
 
 /** The cosine of the angle to a point: 1 at the point itself, and less with distance. */
@@ -44,13 +51,13 @@ function contains(column: 'categories' | 'name_key', text: string): RawBuilder<S
   return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
+/** The places that pass the filters, within a box around the circle. */
 function matching(
   db: Db,
   search: PlaceSearch
 ): SelectQueryBuilder<Tables, 'places', { id: string }> {
   const { cuisine = [], price = [], minRating = 0, name = '', openNow = false } = search;
-  const radius = search.radius + EDGE_KM;
-  const boxes = boxesAround(search, radius);
+  const boxes = boxesAround(search, search.radius + EDGE_KM);
   return db
     .selectFrom('places')
     .select('id')
@@ -63,23 +70,20 @@ function matching(
     .$if(price.length > 0, (query) => query.where('price', 'in', price))
     .$if(minRating > 0, (query) => query.where('rating', '>=', minRating))
     .$if(name !== '', (query) => query.where(contains('name_key', foldText(name))))
-    .$if(openNow, (query) => query.where('hours', 'is not', null))
-    .where(closenessTo(search), '>=', Math.cos(radius / EARTH_RADIUS_KM));
+    .$if(openNow, (query) => query.where('hours', 'is not', null));
 }
 
 async function holdsAtLeast(db: Db, search: PlaceSearch, count: number): Promise<boolean> {
-  return (
-    (
-      await matching(db, search)
-        .limit(1)
-        .offset(count - 1)
-        .execute()
-    ).length > 0
-  );
+  const last = await matching(db, search)
+    .where(closenessTo(search), '>=', Math.cos(search.radius / EARTH_RADIUS_KM))
+    .limit(1)
+    .offset(count - 1)
+    .executeTakeFirst();
+  return last !== undefined;
 }
 
 interface Found {
-  row: PlaceRow;
+  row: ShownRow & Partial<PlaceRow>;
   distanceKm: number;
 }
 
@@ -93,7 +97,12 @@ async function findNearest(db: Db, search: PlaceSearch, count: number): Promise<
   const nearest = matching(db, { ...search, radius })
     .orderBy(closenessTo(search), 'desc')
     .limit(count);
-  const rows = await db.selectFrom('places').selectAll().where('id', 'in', nearest).execute();
+  const rows = await db
+    .selectFrom('places')
+    .select(SHOWN_COLUMNS)
+    .$if(search.openNow === true, (query) => query.select(['time_zone', 'country']))
+    .where('id', 'in', nearest)
+    .execute();
   return rows
     .map((row) => ({ row, distanceKm: haversineKm(search, row) }))
     .filter(({ distanceKm }) => distanceKm <= search.radius)
@@ -107,7 +116,7 @@ async function findNearestOpen(db: Db, search: PlaceSearch, count: number): Prom
     const nearest = await findNearest(db, search, wanted);
     const open: Found[] = [];
     for (const [index, found] of nearest.entries()) {
-      if (isOpen(found.row) && open.push(found) === count) return open;
+      if (isOpen(found.row as PlaceRow) && open.push(found) === count) return open;
       // Reading hours for the first time is slow, and other requests should not wait for it.
       if ((index + 1) % HOURS_CHECKED_PER_TURN === 0) await setImmediate();
     }
@@ -115,16 +124,21 @@ async function findNearestOpen(db: Db, search: PlaceSearch, count: number): Prom
   }
 }
 
+/** The sample is on the map only until real places are, so any place that was found tells. */
+async function isSampleListed(db: Db, [first]: Found[]): Promise<boolean> {
+  if (first) return first.row.source === SAMPLE_SOURCE;
+  return (await findPlace(db, SAMPLE_PLACES[0]?.id ?? ''))?.listed === 1;
+}
+
 export async function searchPlaces(db: Db, search: PlaceSearch): Promise<PlaceResults> {
   const { lat, lng, openNow, limit = MAX_RESULTS } = search;
   const found = await (openNow ? findNearestOpen : findNearest)(db, search, limit + 1);
-  const sample = await findPlace(db, SAMPLE_PLACES[0]?.id ?? '');
   return {
     places: found
       .slice(0, limit)
       .map(({ row, distanceKm }) => Object.assign(placeOf(row), { distanceKm })),
     more: found.length > limit,
     covered: found.length > 0 || (await holdsAtLeast(db, { lat, lng, radius: MAX_RADIUS_KM }, 1)),
-    sampleArea: sample?.listed ? SAMPLE_AREA : null,
+    sampleArea: (await isSampleListed(db, found)) ? SAMPLE_AREA : null,
   };
 }

@@ -17,7 +17,7 @@ import type { Reportable } from '../moderation/reportable';
 import { blockedEitherWay } from '../social/blocks';
 import { findPlace, unknownPlace } from './queries';
 
-const PAGE_SIZE = 20;
+const TIPS_PER_PAGE = 20;
 
 /** A place's tips, newest first, but for those of accounts that are being deleted. */
 const tipsOn = (db: Db, placeId: string) =>
@@ -81,12 +81,12 @@ export async function listTips(
     .$if(cursor !== undefined, (query) =>
       query.where(sql<boolean>`(tips.created_at, tips.id) < (${Number(before)}, ${beforeId})`)
     )
-    .limit(PAGE_SIZE + 1)
+    .limit(TIPS_PER_PAGE + 1)
     .execute();
   const mine = await tipsOn(db, placeId).where('tips.author_id', '=', viewerId).executeTakeFirst();
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const last = rows.length > TIPS_PER_PAGE ? rows[TIPS_PER_PAGE - 1] : undefined;
   return {
-    tips: [...rows.slice(0, PAGE_SIZE).map(tipOf), ...(last ? [] : sampleTips(placeId))],
+    tips: [...rows.slice(0, TIPS_PER_PAGE).map(tipOf), ...(last ? [] : sampleTips(placeId))],
     mine: mine ? ownTipOf(mine) : null,
     cursor: last ? `${last.created_at}_${last.id}` : null,
   };

@@ -3,7 +3,7 @@ import { POSTS_PER_PAGE, type Post, type PostPage } from '@meal-decider/core/soc
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
-import { findPlaceSnapshot } from '../places/queries';
+import { findPlaceSnapshots } from '../places/queries';
 import { findPublicRecipes } from '../recipes/queries';
 import { hasBlocked, maySee, personNamed, unknownPerson } from './ties';
 
@@ -26,7 +26,7 @@ export async function describePosts(db: Db, ids: string[]): Promise<Post[]> {
   const linked = (column: 'place_id' | 'recipe_id'): string[] => [
     ...new Set(rows.flatMap((row) => row[column] ?? [])),
   ];
-  const places = await Promise.all(linked('place_id').map((id) => findPlaceSnapshot(db, id)));
+  const places = await findPlaceSnapshots(db, linked('place_id'));
   const recipes = await findPublicRecipes(db, linked('recipe_id'));
   return rows.map((row) => {
     const recipe = recipes.find(({ id }) => id === row.recipe_id);
@@ -42,7 +42,7 @@ export async function describePosts(db: Db, ids: string[]): Promise<Post[]> {
       photoUrl: row.photo_url,
       caption: row.caption,
       placeId: row.place_id,
-      place: places.find((place) => place?.id === row.place_id) ?? null,
+      place: places.find(({ id }) => id === row.place_id) ?? null,
       recipeId: row.recipe_id,
       recipe: recipe ? { id: recipe.id, title: recipe.title } : null,
       createdAt: new Date(row.created_at).toISOString(),
