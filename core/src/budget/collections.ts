@@ -8,7 +8,7 @@ import { monthOf, monthSchema } from './month';
 
 export const CATEGORIES = ['dining_out', 'groceries', 'coffee', 'delivery', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
-export const MAX_NOTE_LENGTH = 140;
+const MAX_NOTE_LENGTH = 140;
 
 function moneySchema(max: number, tooMuch: string): z.ZodMiniType<number, number> {
   return z

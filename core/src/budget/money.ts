@@ -32,7 +32,7 @@ function formatFor({ currency, locale }: MoneyStyle, decimals?: number): Intl.Nu
   return format;
 }
 
-export function decimalsOf(style: MoneyStyle): number {
+function decimalsOf(style: MoneyStyle): number {
   return formatFor(style).resolvedOptions().maximumFractionDigits ?? 2;
 }
 

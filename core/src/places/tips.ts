@@ -3,7 +3,7 @@ import { typedText } from '../common/text';
 import * as z from '../z';
 import { priceSchema, ratingSchema } from './snapshot';
 
-export const MAX_TIP_LENGTH = 500;
+const MAX_TIP_LENGTH = 500;
 const MAX_PLACE_PHOTOS = 6;
 
 /** What a person writes. Every part is optional, but a tip says something. */

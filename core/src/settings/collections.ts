@@ -2,7 +2,7 @@ import { dietListSchema } from '../food/diets';
 import { defineCollection, type AnyCollection } from '../sync/collection';
 import * as z from '../z';
 
-export const currencySchema = z
+const currencySchema = z
   .string('Choose a currency.')
   .check(
     z.trim(),

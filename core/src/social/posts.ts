@@ -6,10 +6,10 @@ import { photoUrlSchema } from '../media/photo';
 import { placeIdSchema, placeSnapshotSchema } from '../places/snapshot';
 import * as z from '../z';
 
-export const MAX_CAPTION_LENGTH = 500;
+const MAX_CAPTION_LENGTH = 500;
 export const POSTS_PER_PAGE = 20;
 
-export const captionSchema = typedText({
+const captionSchema = typedText({
   what: 'a caption',
   max: MAX_CAPTION_LENGTH,
   mayBeEmpty: true,

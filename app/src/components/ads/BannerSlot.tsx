@@ -23,10 +23,10 @@ export function BannerSlot(): ReactElement | null {
       <Text variant="caption" tone="slate">
         {t('banner.label')}
       </Text>
-      <Text variant="small" className="flex-1">
+      <Text variant="small" numberOfLines={1} className="flex-1">
         {t('banner.pitch')}
       </Text>
-      <Text variant="smallStrong" tone="brick">
+      <Text variant="smallStrong" tone="brick" numberOfLines={1} className="shrink">
         {t('banner.action')}
       </Text>
     </Tappable>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/kit/Button';
 import { ActionFailure } from '~/components/kit/Failure';
 import { Sheet } from '~/components/kit/Sheet';
-import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 
 interface FormSheetProps {
   title: string;
@@ -20,9 +19,6 @@ export function FormSheet(props: FormSheetProps): ReactElement {
   const { title, state, failure, onSave, onClose, children } = props;
   const { isDirty, isSubmitting } = state;
   const { t } = useTranslation('kit');
-  const close = async (): Promise<void> => {
-    if (!isDirty || (await askToDiscard())) onClose();
-  };
   const footer = (
     <>
       <ActionFailure error={failure} />
@@ -30,7 +26,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
     </>
   );
   return (
-    <Sheet title={title} onClose={close} footer={footer}>
+    <Sheet title={title} hasDraft={isDirty} onClose={onClose} footer={footer}>
       {children}
     </Sheet>
   );

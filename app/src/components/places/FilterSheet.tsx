@@ -15,7 +15,7 @@ import { Chip, ChipRow } from '~/components/kit/Chip';
 import { Tick } from '~/components/kit/Tick';
 import { useTier } from '~/hooks/billing/useTier';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
-import { NO_FILTERS } from '~/hooks/places/useNearby';
+import { NO_FILTERS } from '~/hooks/places/useNearbyFilters';
 import { toggled } from '~/utils/toggled';
 
 import { StepSlider } from './StepSlider';

@@ -12,7 +12,7 @@ import { Chip, ChipRow } from '~/components/kit/Chip';
 import { ListRow } from '~/components/kit/ListRow';
 import { Text } from '~/components/kit/Text';
 import { Tick } from '~/components/kit/Tick';
-import { showFailure } from '~/hooks/settings/showFailure';
+import { showFailure } from '~/hooks/kit/notices';
 import { switchNotifications } from '~/hooks/settings/notifications';
 import { changeSetting, toggleDiet, useSettings } from '~/hooks/settings/useSettings';
 

@@ -5,12 +5,11 @@ import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/search';
 import { t } from 'i18next';
 
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure } from '~/hooks/kit/notices';
 import { ask, inform } from '~/hooks/kit/questions';
 import { openTab } from '~/navigation/openTab';
 import { isSampleOffered, searchPlaces } from '~/services/places/search';
 import { locate, useWhereabouts } from '~/store/whereabouts';
-import { describeFailure } from '~/utils/failure';
 import { fillSecurely } from '~/utils/secureRandom';
 
 const CANDIDATES = 30;
@@ -63,7 +62,7 @@ export async function findNearMe(): Promise<Choice[] | null> {
       await inform(title, t('places:uncovered.message'));
     }
   } catch (error) {
-    showNotice(describeFailure(error));
+    showFailure(error);
   }
   return null;
 }

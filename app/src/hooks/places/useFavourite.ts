@@ -1,22 +1,19 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
+import { oneAtATime } from '@meal-decider/core/common/turns';
 import { favourites } from '@meal-decider/core/places/collections';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useTier } from '~/hooks/billing/useTier';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { deleteRecord, saveRecord } from '~/hooks/records/edits';
 import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
-import { describeFailure } from '~/utils/failure';
 
 // Taps take turns, so that two quick ones cannot both take the last free place.
-let lastTap: Promise<void> = Promise.resolve();
-
-function inTurn(work: () => Promise<void>): void {
-  lastTap = lastTap.then(work).catch((error: unknown) => showNotice(describeFailure(error)));
-}
+const taps = oneAtATime();
+const inTurn = (work: () => Promise<void>): void => void taps(work).catch(showFailure);
 
 /** Whether a place is a favourite, and the one tap that changes it or opens the paywall. */
 export function useFavourite(place: PlaceSnapshot): { isFavourite: boolean; toggle: () => void } {

@@ -1,12 +1,10 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 
-import { showNotice } from '~/hooks/kit/notices';
-import { describeFailure, NoConnectionError } from '~/utils/failure';
+import { showFailure } from '~/hooks/kit/notices';
+import { NoConnectionError } from '~/utils/failure';
 
 async function findNearMe(): Promise<Choice[] | null> {
-  const loaded = await import('./nearMe').catch(() =>
-    showNotice(describeFailure(new NoConnectionError()))
-  );
+  const loaded = await import('./nearMe').catch(() => showFailure(new NoConnectionError()));
   return loaded ? loaded.findNearMe() : null;
 }
 

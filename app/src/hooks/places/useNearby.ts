@@ -1,46 +1,18 @@
-import { tierAllows } from '@meal-decider/core/billing/tier';
 import type { Point } from '@meal-decider/core/places/geometry';
-import { cuisinesIn } from '@meal-decider/core/places/place';
 import {
-  DEFAULT_RADIUS_KM,
   NEARBY_RESULTS,
   type PlaceFilters,
   type PlaceResults,
 } from '@meal-decider/core/places/search';
 import { useNetInfo } from '@react-native-community/netinfo';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useTier } from '~/hooks/billing/useTier';
 import { useStored } from '~/hooks/records/useStored';
 import { lastResults, type LastResults } from '~/services/places/lastResults';
 import { isNoConnection } from '~/utils/failure';
 
 import { usePlaceSearch } from './usePlaceSearch';
-
-export const NO_FILTERS: PlaceFilters = { radius: DEFAULT_RADIUS_KM };
-
-/** The chosen filters, less those that the tier no longer has. A link's cuisine replaces them. */
-export function useNearbyFilters(
-  link: { cuisine?: string } | undefined
-): [PlaceFilters, (filters: PlaceFilters) => void] {
-  const tier = useTier();
-  const [chosen, setChosen] = useState(NO_FILTERS);
-  const [followed, setFollowed] = useState<typeof link>();
-  if (link !== followed) {
-    setFollowed(link);
-    if (link?.cuisine) setChosen({ radius: chosen.radius, cuisine: cuisinesIn(link.cuisine) });
-  }
-  const isAllowed = tierAllows(tier, {
-    to: 'filter',
-    cuisines: chosen.cuisine?.length,
-    openNow: chosen.openNow,
-  });
-  return [
-    isAllowed ? chosen : { ...chosen, cuisine: chosen.cuisine?.slice(0, 1), openNow: undefined },
-    setChosen,
-  ];
-}
 
 export interface Nearby {
   search: UseQueryResult<PlaceResults>;

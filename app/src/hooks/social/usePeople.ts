@@ -18,9 +18,8 @@ import {
   removeFromCircle,
   type PeopleSource,
 } from '~/api/social';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
-import { describeFailure } from '~/utils/failure';
 
 import { BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
 
@@ -63,9 +62,9 @@ async function changeTie(change: TieChange, handle: string): Promise<void> {
 }
 
 /** Changes your tie to someone. It asks before cutting them off, and shows a failure. */
-export function useTieChange(handle: string): UseMutationResult<void, Error, TieChange> {
+export function useTieChange(handle: string): UseMutationResult<void, unknown, TieChange> {
   return useMutation({
     mutationFn: (change) => changeTie(change, handle),
-    onError: (error) => showNotice(describeFailure(error)),
+    onError: showFailure,
   });
 }

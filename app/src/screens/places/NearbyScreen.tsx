@@ -1,4 +1,4 @@
-import { nearestFirst, passesFilters, type PlaceFilters } from '@meal-decider/core/places/search';
+import { nearestFirst, passesFilters } from '@meal-decider/core/places/search';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -23,19 +23,14 @@ import { NearbyResults } from '~/components/places/NearbyResults';
 import { NoOrigin, SampleButton } from '~/components/places/NoOrigin';
 import { NothingLoaded } from '~/components/places/NothingLoaded';
 import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
-import { NO_FILTERS, useNearby, useNearbyFilters } from '~/hooks/places/useNearby';
+import { useNearby } from '~/hooks/places/useNearby';
+import { countFilters, useNearbyFilters } from '~/hooks/places/useNearbyFilters';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import { useSelection } from '~/hooks/places/useSelection';
 import { FrameBody } from '~/layouts/FrameBody';
 import { TabFrame } from '~/layouts/TabFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 import { dayAndTimeOf } from '~/utils/moments';
-
-function countFilters({ radius, cuisine, price, minRating, openNow }: PlaceFilters): number {
-  return [radius !== NO_FILTERS.radius, cuisine?.length, price?.length, minRating, openNow].filter(
-    Boolean
-  ).length;
-}
 
 export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const { t } = useTranslation('places');

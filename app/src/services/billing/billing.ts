@@ -1,5 +1,6 @@
 import { OFFER_IDS } from '@meal-decider/core/billing/offers';
 import { NO_ENTITLEMENT, type Entitlement } from '@meal-decider/core/billing/tier';
+import { oneAtATime } from '@meal-decider/core/common/turns';
 import { t } from 'i18next';
 
 import { endPremium, fetchEntitlement, startPremium } from '~/api/entitlement';
@@ -9,13 +10,13 @@ import { useSession } from '~/store/session';
 
 import type { Billing } from './types';
 
-let lastCall: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Calls take turns, so that a slow check cannot overwrite a purchase made after it. */
 function keepAnswer(call: () => Promise<Entitlement>): Promise<Entitlement> {
   const { token } = useSession.getState();
   const isSameSession = (): boolean => token !== null && useSession.getState().token === token;
-  const answer = lastCall.then(async () => {
+  return inTurn(async () => {
     if (!isSameSession()) return NO_ENTITLEMENT;
     const entitlement = await call();
     await storedEntitlement.update((held) =>
@@ -23,8 +24,6 @@ function keepAnswer(call: () => Promise<Entitlement>): Promise<Entitlement> {
     );
     return entitlement;
   });
-  lastCall = answer.catch(() => undefined);
-  return answer;
 }
 
 /** The local version: the server grants Premium for nothing, and a dialog is the checkout. */
