@@ -14,7 +14,7 @@ export interface Storage {
   remove(): Promise<void>;
 }
 
-export async function administer(statement: string) {
+async function administer(statement: string) {
   if (!process.env.TEST_DATABASE_URL) throw new Error('TEST_DATABASE_URL is not set');
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();

@@ -1,4 +1,3 @@
-import { mailSentSchema, type MailSent } from '@meal-decider/core/accounts/requests';
 import { receiptPath, receiptSchema, type Receipt } from '@meal-decider/core/deletion/receipt';
 import {
   deletionPreviewSchema,
@@ -42,10 +41,4 @@ export async function fetchIsDeleted(sealedId: string): Promise<boolean> {
   const headers = { Authorization: false };
   const { data } = await http.post('/deletions/lookup', { sealedId }, { headers });
   return deletionVerdictSchema.parse(data).deleted;
-}
-
-export async function mailConfirmationCode(email: string): Promise<MailSent> {
-  return mailSentSchema.parse(
-    (await http.post('/auth/magic-link', { email, purpose: 'confirm' })).data
-  );
 }

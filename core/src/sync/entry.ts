@@ -24,7 +24,6 @@ export const entrySchema = z.object({
 });
 
 export type Entry = z.infer<typeof entrySchema>;
-export type Edit = NonNullable<Entry['edit']>;
 
 export const ACCOUNT_HAS_IT = {
   code: 'account_has_it',

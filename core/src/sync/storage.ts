@@ -1,3 +1,4 @@
+import { oneAtATime } from '../common/turns';
 import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 
 /** A write of null removes the key. */
@@ -22,18 +23,15 @@ export function takingTurns(
   reader: StorageReader,
   write: (writes: Writes) => Promise<void>
 ): DeviceStorage {
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   return {
-    transact(work) {
-      const turn = last.then(async () => {
+    transact: (work) =>
+      inTurn(async () => {
         const writes: Writes = new Map();
         const result = await work(reader, writes);
         if (writes.size > 0) await write(writes);
         return result;
-      });
-      last = turn.catch(() => undefined);
-      return turn;
-    },
+      }),
   };
 }
 

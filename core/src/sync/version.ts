@@ -6,7 +6,7 @@ export interface Version {
 }
 
 /** JSON with sorted keys, so that equal data is equal text on every device. */
-export function canonicalJson(data: unknown): string {
+function canonicalJson(data: unknown): string {
   return JSON.stringify(data, (_key, value: unknown) =>
     value === null || typeof value !== 'object' || Array.isArray(value)
       ? value

@@ -2,7 +2,7 @@ import type { FileStore } from '../../platform/files/file-store';
 
 // The ids of deleted accounts, as one empty file each. It lives beside the photos and outside the
 // database, so that every server sees it and no restore of the database can roll it back.
-export const LEDGER_FOLDER = 'ledger';
+const LEDGER_FOLDER = 'ledger';
 
 const keyOf = (userId: string): string => `${LEDGER_FOLDER}/${userId}`;
 

@@ -31,7 +31,7 @@ export const wipeStorage: Job = {
       .where('wiped_at', 'is', null)
       .execute();
     if (!sqlite || waiting.length === 0) return;
-    await sqlite.withWritesPaused(() => vacuum(sqlite.path));
+    await vacuum(sqlite);
     for (const { receipt_id } of waiting) {
       await updateDeletion(db, receipt_id).set({ wiped_at: Date.now() }).execute();
     }

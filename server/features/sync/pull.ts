@@ -1,19 +1,23 @@
 import { SYNC_LIMITS } from '@meal-decider/core/sync/protocol';
+import { sql } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
 
 /** Where a page that starts after `from` ends, by count or by size. */
 async function pageEnd(db: Db, userId: string, from: number): Promise<number> {
-  const sizes = await db
+  const next = db
     .selectFrom('sync_records')
     .select(['seq', 'bytes'])
     .where('user_id', '=', userId)
     .where('seq', '>', from)
     .orderBy('seq')
-    .limit(SYNC_LIMITS.pageChanges)
-    .execute();
-  let room = SYNC_LIMITS.pageBytes;
-  return sizes.filter(({ bytes }) => (room -= bytes) >= 0).at(-1)?.seq ?? from;
+    .limit(SYNC_LIMITS.pageChanges);
+  const { rows } = await sql<{ last: number | null }>`
+    select max(seq) as last
+    from (select seq, sum(bytes) over (order by seq) as total from ${next} as sizes) as sums
+    where total <= ${SYNC_LIMITS.pageBytes}
+  `.execute(db);
+  return rows[0]?.last ?? from;
 }
 
 async function changesBetween(db: Db, userId: string, from: number, to: number): Promise<string[]> {
@@ -26,7 +30,11 @@ async function changesBetween(db: Db, userId: string, from: number, to: number):
     .orderBy('seq')
     .execute();
   return rows.map(({ collection, id, updated_at, data }) =>
-    withJson({ collection, id, updatedAt: new Date(updated_at) }, 'data', data ?? 'null')
+    withJson(
+      { collection, id, updatedAt: new Date(updated_at).toISOString() },
+      'data',
+      data ?? 'null'
+    )
   );
 }
 

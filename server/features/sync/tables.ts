@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
 import type { Migration } from '../../platform/database/migrate';
@@ -69,6 +70,18 @@ export const migrations: Migration[] = [
         .addColumn('format', 'integer', required)
         .execute();
       await db.insertInto('sync_state').values({ epoch: newEpoch(), format: 1 }).execute();
+    },
+  },
+  {
+    name: 'live-records-index',
+    async up({ schema }: Db): Promise<void> {
+      // Counts a collection without reading its rows.
+      await schema
+        .createIndex('sync_records_live')
+        .on('sync_records')
+        .columns(['user_id', 'collection'])
+        .where(sql.ref('data'), 'is not', null)
+        .execute();
     },
   },
 ];

@@ -17,6 +17,8 @@ import { MINUTE } from '../durations';
 import { codeOf } from '../log';
 
 const CACHED_STATEMENTS = 500;
+/** A log of 32 MB lets many large transactions share the copying of the pages that they touch. */
+const CHECKPOINTS = 'wal_autocheckpoint = 8000';
 const BUSY_PAUSE_MS = 5;
 const BUSY_PATIENCE_MS = 2 * MINUTE;
 
@@ -66,6 +68,9 @@ export class SqliteFile implements Dialect {
       'journal_mode = WAL',
       'synchronous = FULL',
       'foreign_keys = ON',
+      // Otherwise a statement that changes many pages first copies each to a temporary file.
+      'temp_store = MEMORY',
+      CHECKPOINTS,
     ]);
     this.reader = new Handle(path, ['query_only = ON']);
   }
@@ -77,6 +82,16 @@ export class SqliteFile implements Dialect {
       return await work();
     } finally {
       endTurn();
+    }
+  }
+
+  /** Runs `work`, which copies the write-ahead log back itself, so that this thread does not. */
+  async withoutCheckpoints<T>(work: () => Promise<T>): Promise<T> {
+    this.writer.sqlite.pragma('wal_autocheckpoint = 0');
+    try {
+      return await work();
+    } finally {
+      this.writer.sqlite.pragma(CHECKPOINTS);
     }
   }
 

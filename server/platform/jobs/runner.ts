@@ -1,3 +1,4 @@
+import { oneAtATime } from '@meal-decider/core/common/turns';
 import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
@@ -18,7 +19,7 @@ const MAX_BACK_OFF_MS = 10 * MINUTE;
 export class Jobs {
   private readonly byKind: Map<string, Job>;
   private readonly running = new Map<string, Promise<void>>();
-  private claiming: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
   private pollQueued = false;
   private stopPolling?: () => void;
 
@@ -65,7 +66,7 @@ export class Jobs {
   async stop(): Promise<void> {
     this.stopPolling?.();
     this.stopPolling = undefined;
-    await this.claiming;
+    await this.inTurn(async () => undefined);
     await Promise.all(this.running.values());
   }
 
@@ -83,9 +84,7 @@ export class Jobs {
   };
 
   private claimInTurn(): Promise<number> {
-    const claimed = this.claiming.then(() => this.claim());
-    this.claiming = claimed.catch(() => undefined);
-    return claimed;
+    return this.inTurn(() => this.claim());
   }
 
   private async claim(): Promise<number> {

@@ -1,5 +1,4 @@
 import { stepsOf, type Receipt, type ReceiptStep } from '@meal-decider/core/deletion/receipt';
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 
 import { Card } from '~/components/kit/Card';
 
+import { dayOf, timeOf } from './receiptDates';
 import { TallyRow } from './TallyRow';
 
 export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
@@ -23,8 +23,8 @@ export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
   }
 
   function detailOf({ doneAt, dueBy }: ReceiptStep): string | undefined {
-    if (doneAt) return isToday(doneAt) ? undefined : format(doneAt, 'd MMMM yyyy');
-    return dueBy ? t('steps.dueBy', { day: format(dueBy, 'd MMMM') }) : t('steps.afterErasure');
+    if (doneAt) return isToday(doneAt) ? undefined : dayOf(doneAt);
+    return dueBy ? t('steps.dueBy', { day: dayOf(dueBy) }) : t('steps.afterErasure');
   }
 
   return (
@@ -37,7 +37,7 @@ export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
             muted={!step.doneAt}
             title={titleOf(step)}
             detail={detailOf(step)}
-            value={step.doneAt ? format(step.doneAt, 'HH:mm:ss') : undefined}
+            value={step.doneAt ? timeOf(step.doneAt) : undefined}
             last={step === steps.at(-1)}
           />
         ))}

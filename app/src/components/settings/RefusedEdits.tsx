@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
 import { Text } from '~/components/kit/Text';
+import { showFailure } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
-import { showFailure } from '~/hooks/settings/showFailure';
 import { discardEdits, retryEdits } from '~/hooks/sync/useSyncStatus';
+import { dotted } from '~/utils/dotted';
 
 const SHOWN = 20;
 
@@ -43,7 +44,7 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
   return (
     <Card title={t('refused', { count: edits.length })} className="gap-3">
       {edits.slice(0, SHOWN).map((edit) => {
-        const name = [edit.collection.noun[0], edit.description].filter(Boolean).join(' · ');
+        const name = dotted(edit.collection.noun[0], edit.description);
         const what = edit.isDeletion ? t('deletionOf', { name }) : name;
         return (
           <View key={`${edit.collection.name}/${edit.id}`}>

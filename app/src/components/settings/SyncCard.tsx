@@ -9,7 +9,7 @@ import { ActionFailure } from '~/components/kit/Failure';
 import { ListRow } from '~/components/kit/ListRow';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { syncNow, type SyncStatus } from '~/hooks/sync/useSyncStatus';
-import { dateLocale } from '~/utils/dateLocale';
+import { formatDate } from '~/utils/formatDate';
 
 const MOMENT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
@@ -19,9 +19,7 @@ export function SyncCard({ status }: { status: SyncStatus }): ReactElement {
   const [busy, setBusy] = useState(false);
   const { waiting, syncedAt, owner, failure, unreadable } = status;
 
-  const lastSync = syncedAt
-    ? t('lastSync', { time: new Date(syncedAt).toLocaleString(dateLocale(), MOMENT) })
-    : t('never');
+  const lastSync = syncedAt ? t('lastSync', { time: formatDate(syncedAt, MOMENT) }) : t('never');
   const queue = waiting > 0 ? t('waiting', { count: waiting }) : t('nothingWaiting');
   const sync = (): void => {
     setBusy(true);

@@ -11,7 +11,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { fetchDeletionPreview, fetchPrivacyNotice, mailConfirmationCode } from '~/api/deletion';
+import { requestMail } from '~/api/account';
+import { fetchDeletionPreview, fetchPrivacyNotice } from '~/api/deletion';
 import { saveExport } from '~/services/deletion/exportFile';
 import { requestDeletion } from '~/services/deletion/request';
 
@@ -38,5 +39,5 @@ export function useDeletionAttempt(): DeletionAttempt {
 }
 
 export function useConfirmationCode(): UseMutationResult<MailSent, Error, string> {
-  return useMutation({ mutationFn: (email) => mailConfirmationCode(email) });
+  return useMutation({ mutationFn: (email) => requestMail({ email, purpose: 'confirm' }) });
 }

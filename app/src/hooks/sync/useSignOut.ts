@@ -3,12 +3,11 @@ import { t } from 'i18next';
 import { useState } from 'react';
 
 import { http } from '~/api/http';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 import { replica } from '~/services/records/replica';
 import { syncNow } from '~/services/sync/start';
 import { endSession } from '~/store/session';
-import { describeFailure } from '~/utils/failure';
 
 /** A poor connection must not keep someone from signing out. */
 const PATIENCE_MS = 4000;
@@ -45,7 +44,7 @@ export function useSignOut(): { signOut: () => Promise<void>; busy: boolean } {
       await endSession('signedOut');
       showNotice(t('sync:signOut.done'));
     } catch (error) {
-      showNotice(describeFailure(error));
+      showFailure(error);
     } finally {
       setBusy(false);
     }

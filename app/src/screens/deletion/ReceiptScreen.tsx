@@ -1,12 +1,12 @@
 import { receiptPath, type Receipt } from '@meal-decider/core/deletion/receipt';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import Copy from 'lucide-react-native/icons/copy';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Outcome } from '~/components/deletion/Outcome';
+import { dayOf } from '~/components/deletion/receiptDates';
 import { ReceiptSteps } from '~/components/deletion/ReceiptSteps';
 import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
@@ -28,7 +28,7 @@ interface ProgressProps {
 function Progress({ receipt, isWipedHere }: ProgressProps): ReactElement {
   const { t } = useTranslation('deletion');
   const isGone = receipt.status !== 'hidden';
-  const deletedOn = t('receipt.deletedOn', { day: format(receipt.hiddenAt, 'd MMMM yyyy') });
+  const deletedOn = t('receipt.deletedOn', { day: dayOf(receipt.hiddenAt) });
   const goneMessage = isWipedHere ? t('receipt.nothingLeft') : deletedOn;
   return (
     <>
@@ -69,9 +69,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
       {query.data !== null && (
         <Card title={t('receipt.title')} className="gap-2 pb-4">
           <Text variant="small" tone="grey">
-            {expiresAt
-              ? t('receipt.aboutUntil', { day: format(expiresAt, 'd MMMM yyyy') })
-              : t('receipt.about')}
+            {expiresAt ? t('receipt.aboutUntil', { day: dayOf(expiresAt) }) : t('receipt.about')}
           </Text>
           <Button
             variant="outline"

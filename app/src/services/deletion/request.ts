@@ -21,7 +21,7 @@ const failure = (code: 'notDeleted' | 'outcomeUnknown'): Refusal =>
   new Refusal(503, code, t(`deletion:${code}`));
 
 /** Resolves once the server has taken the request, and throws if it has not or may not have. */
-async function ask(accountId: string, proof: DeletionRequest): Promise<void> {
+async function sendOnce(accountId: string, proof: DeletionRequest): Promise<void> {
   const held = await heldReceipt.get();
   const wasAsked = held?.askedFor === accountId;
   const receiptId = wasAsked ? held.receiptId : randomHex128(fillSecurely);
@@ -47,6 +47,6 @@ async function ask(accountId: string, proof: DeletionRequest): Promise<void> {
 
 /** Deletes the account. Ending the session is what wipes the device and opens the receipt. */
 export async function requestDeletion(accountId: string, proof: DeletionRequest): Promise<void> {
-  await ask(accountId, proof);
+  await sendOnce(accountId, proof);
   await endSession('deleted');
 }

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import { oneAtATime } from '@meal-decider/core/common/turns';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 
@@ -7,6 +7,7 @@ import { inform } from '~/hooks/kit/questions';
 import { navigationRef } from '~/navigation/navigationRef';
 import { sweepPickedPhotos } from '~/services/photos/unusedPhotos';
 import { onStorageEvent } from '~/services/storage';
+import { onReconnect } from '~/services/sync/reconnection';
 import { endSession, onSessionEvent, useSession } from '~/store/session';
 
 import { dropDeletedParked, findDeletedOwner } from './formerAccounts';
@@ -49,17 +50,14 @@ async function resumeDeletion(): Promise<void> {
   else if (!signedInAs) await leaveDeletedAccount(held.askedFor);
 }
 
-let lastCheck: Promise<void> = Promise.resolve();
+const inTurn = oneAtATime();
 
-/** Asks after the accounts that left data here and have no token. Checks run one at a time. */
+/** Asks after the accounts that left data here and have no token. Offline, the next occasion does. */
 export function checkFormerAccounts(): Promise<void> {
-  return (lastCheck = lastCheck
-    .then(async () => {
-      const deleted = await findDeletedOwner();
-      await (deleted ? leaveDeletedAccount(deleted) : dropDeletedParked());
-    })
-    // Offline, the next occasion asks again.
-    .catch(() => undefined));
+  return inTurn(async () => {
+    const deleted = await findDeletedOwner();
+    await (deleted ? leaveDeletedAccount(deleted) : dropDeletedParked());
+  }).catch(() => undefined);
 }
 
 export function startDeletionWatch(): void {
@@ -72,12 +70,11 @@ export function startDeletionWatch(): void {
   onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));
   sweepPickedPhotos().catch(() => undefined);
   // Offline, this waits for the next start, or for the 401 that the next call brings.
-  lastCheck = resumeDeletion().catch(() => undefined);
+  inTurn(resumeDeletion).catch(() => undefined);
 
   const check = (): void => void checkFormerAccounts();
   check();
   AppState.addEventListener('change', (state) => state === 'active' && check());
-  NetInfo.addEventListener(({ isConnected }) => isConnected && check());
-  globalThis.addEventListener?.('online', check);
+  onReconnect(check);
   useSession.subscribe(({ token }, before) => token && !before.token && check());
 }

@@ -92,7 +92,7 @@ test('a receipt shows what is done, and by when the rest will be', async () => {
 
   expect(await screen.findByText('431 records erased')).toBeTruthy();
   expect(screen.getByText('14 photos erased')).toBeTruthy();
-  expect(screen.getByText(/^By [78] January at the latest$/)).toBeTruthy();
+  expect(screen.getByText(/^By ([78] January|January [78],) 2027 at the latest$/)).toBeTruthy();
   expect(screen.queryByText('Nothing of it is left on this device.')).toBeNull();
 });
 

@@ -1,5 +1,5 @@
-import { randomUuid } from '@meal-decider/core/common/random';
 import { checkData, type Collection } from '@meal-decider/core/sync/collection';
+import { recordIdAt } from '@meal-decider/core/sync/record-id';
 import { Replica, updating, type RecordEdit } from '@meal-decider/core/sync/replica';
 import { getRandomValues } from 'expo-crypto';
 
@@ -17,7 +17,7 @@ export const replica = new Replica({
 });
 
 export function newRecordId(): string {
-  return randomUuid(getRandomValues);
+  return recordIdAt(Date.now(), getRandomValues);
 }
 
 /** Without `id`, the record takes the one that follows from its data, or else a new one. */

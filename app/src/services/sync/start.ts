@@ -2,7 +2,6 @@ import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import { OwnerChanged, SyncEngine } from '@meal-decider/core/sync/engine';
 import { claimFor, clearAccountData } from '@meal-decider/core/sync/ownership';
 import { summariseQueue } from '@meal-decider/core/sync/queue';
-import NetInfo from '@react-native-community/netinfo';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 
@@ -15,6 +14,8 @@ import { replica } from '~/services/records/replica';
 import { onStorageEvent } from '~/services/storage';
 import { onSessionEvent, useSession } from '~/store/session';
 import { useSyncState } from '~/store/syncState';
+
+import { onReconnect } from './reconnection';
 
 const POLL_MS = 4000;
 const LONGEST_WAIT_MS = 30_000;
@@ -95,8 +96,6 @@ export function startSync(): void {
   });
   // Leaving counts too: it is the last chance to send an edit that was just made.
   AppState.addEventListener('change', () => void syncNow());
-  NetInfo.addEventListener(({ isConnected }) => isConnected && syncIn(0));
-  // On the web NetInfo listens only to `navigator.connection`, which can miss a reconnection.
-  globalThis.addEventListener?.('online', () => syncIn(0));
+  onReconnect(() => syncIn(0));
   syncIn(0);
 }

@@ -33,9 +33,10 @@ const POINTS = {
     const pause = platform.sqlite!.withWritesPaused.bind(platform.sqlite);
     platform.sqlite!.withWritesPaused = (work) =>
       pause(() => {
-        if (String(work).includes('vacuum')) setTimeout(die, 30);
+        if (!String(work).includes('vacuum')) return work();
+        setTimeout(die, 5);
         // The wipe is never let to be recorded, however quickly it ends.
-        return String(work).includes('vacuum') ? work().then(() => new Promise(() => {})) : work();
+        return work().then(() => new Promise(() => {}));
       });
   },
 };

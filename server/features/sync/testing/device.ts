@@ -14,7 +14,7 @@ function bodyOf({ status, body }: Answer) {
   return body;
 }
 
-export function transportOf(client: Client): Transport {
+function transportOf(client: Client): Transport {
   return {
     pull: async (since) => pageSchema.parse(bodyOf(await client.get(`/sync?since=${since ?? ''}`))),
     push: async (changes) =>
