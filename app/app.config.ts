@@ -22,6 +22,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './generated/mark.png', backgroundColor: RED },
   },
   web: { output: 'single', favicon: './generated/icon.png', themeColor: RED },
+  experiments: { reactCompiler: true },
   extra: { hasMapKey: Boolean(mapKey) },
   plugins: [
     'expo-font',

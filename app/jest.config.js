@@ -6,6 +6,13 @@ const ALSO_TRANSFORM = ['@shopify/flash-list', 'nativewind', 'standard-navigatio
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  // With the React Compiler, as the app is built.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
