@@ -10,6 +10,8 @@ const rem = (points) => `${points / 16}rem`;
 module.exports = {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // Otherwise every element carries fifty unused variables, which slows each restyle.
+  experimental: { optimizeUniversalDefaults: true },
   darkMode: 'class',
   theme: {
     // Tailwind's base styles take the colour of placeholders from gray-400.

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
+
 export interface FrameBodyProps {
   children: ReactNode;
   /** Stays under the content. */
@@ -11,7 +13,7 @@ export interface FrameBodyProps {
 
 export function FrameBody({ children, footer, scroll = true }: FrameBodyProps): ReactElement {
   return (
-    <>
+    <AfterPaint>
       {scroll ? (
         <ScrollView
           className="flex-1"
@@ -23,6 +25,6 @@ export function FrameBody({ children, footer, scroll = true }: FrameBodyProps): 
         <View className="flex-1">{children}</View>
       )}
       {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
-    </>
+    </AfterPaint>
   );
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 
+import { AfterPaint } from './AfterPaint';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Text } from './Text';
@@ -35,6 +36,15 @@ interface SheetProps {
   backdrop?: ReactNode;
 }
 
+function Rising({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  const drop = useSharedValue(80);
+  useEffect(() => {
+    drop.set(withTiming(0, { duration: 200, easing: Easing.out(Easing.cubic) }));
+  }, [drop]);
+  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  return <Animated.View style={[style, rise]}>{children}</Animated.View>;
+}
+
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({
   title,
@@ -49,15 +59,12 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(80);
-  useEffect(() => {
-    drop.set(withTiming(0, { duration: 200, easing: Easing.out(Easing.cubic) }));
-  }, [drop]);
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   async function close(): Promise<void> {
     if (!hasDraft || (await askToDiscard())) onClose();
   }
+  // Safari raises the keyboard only for a field that takes the focus within the tap.
+  const Panel = hasDraft === undefined ? AfterPaint : Fragment;
 
   return (
     <Layer label={title} onClose={close}>
@@ -68,33 +75,36 @@ export function Sheet({
         onStartShouldSetResponder={() => true}
         onResponderRelease={close}
       />
-      <View style={styles.backdrop}>{backdrop}</View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.floor, { paddingTop: insets.top + 24 }]}>
-        <Animated.View
-          style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }, rise]}>
-          <View
-            className={bare ? 'absolute end-2 top-2 z-10' : 'flex-row items-center pe-2 ps-5 pt-3'}>
-            {!bare && (
-              <Text variant="heading" role="heading" aria-level={2} className="flex-1">
-                {title}
-              </Text>
+      <Panel>
+        <View style={styles.backdrop}>{backdrop}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.floor, { paddingTop: insets.top + 24 }]}>
+          <Rising style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+            <View
+              className={
+                bare ? 'absolute end-2 top-2 z-10' : 'flex-row items-center pe-2 ps-5 pt-3'
+              }>
+              {!bare && (
+                <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+                  {title}
+                </Text>
+              )}
+              <IconButton icon={X} label={t('close')} onPress={close} />
+            </View>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName={`gap-3 px-5 pb-5 ${bare ? 'pt-5' : 'pt-1'}`}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="shrink grow gap-3 px-5 pt-1">{children}</View>
             )}
-            <IconButton icon={X} label={t('close')} onPress={close} />
-          </View>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={`gap-3 px-5 pb-5 ${bare ? 'pt-5' : 'pt-1'}`}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View className="shrink grow gap-3 px-5 pt-1">{children}</View>
-          )}
-          {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+            {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+          </Rising>
+        </KeyboardAvoidingView>
+      </Panel>
     </Layer>
   );
 }
