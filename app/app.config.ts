@@ -26,9 +26,12 @@ const config: ExpoConfig = {
   extra: { hasMapKey: Boolean(mapKey) },
   plugins: [
     'expo-font',
-    'expo-localization',
+    // English is the only language, and Android would mirror it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { color: RED }],
+    // Plugins run last to first, so this one must come before the library's.
+    './plugins/withoutRemotePush',
+    ['expo-notifications', { color: RED, icon: './generated/notice.png' }],
     [
       'expo-splash-screen',
       { image: './generated/mark.png', imageWidth: 240, backgroundColor: RED },
@@ -61,6 +64,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withStorageSize',
+    './plugins/withoutCloudBackup',
   ],
 };
 

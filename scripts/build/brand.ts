@@ -103,6 +103,13 @@ export async function drawBrand(): Promise<void> {
       1024,
       `${ground}<g transform="translate(512 530) scale(1.1)">${mark}</g>`
     ),
+    // Android shows only the outline of a notification's icon.
+    savePng(
+      'notice.png',
+      96,
+      96,
+      `<g transform="scale(4)">${stroked(colors.white, 2.2, await strokesOf('utensils'))}</g>`
+    ),
     // Android may crop an adaptive icon to its middle 61%.
     savePng('mark.png', 1024, 1024, `<g transform="translate(512 512) scale(0.76)">${mark}</g>`),
   ]);
