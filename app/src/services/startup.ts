@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { keepServerCacheCurrent } from '~/api/serverCache';
 import { showNotice } from '~/hooks/kit/notices';
 import { navigationRef } from '~/navigation/navigationRef';
-import { onSessionEvent, restoreSession } from '~/store/session';
+import { onSessionEvent, resumeSession } from '~/store/session';
 
 import { keepEntitlementCurrent } from './billing/start';
 import { startDeletionWatch } from './deletion/start';
@@ -32,7 +32,7 @@ function signInAgainOnExpiry(): void {
 /** Everything that runs once, before the first screen. */
 export async function startUp(): Promise<void> {
   // Unreadable storage is reported by the stores themselves; the app then opens signed out.
-  await restoreSession().catch(() => undefined);
+  await resumeSession().catch(() => undefined);
   watchConnection();
   keepServerCacheCurrent();
   signInAgainOnExpiry();

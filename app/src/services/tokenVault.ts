@@ -1,8 +1,8 @@
 import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 
 const KEY = 'session-token';
@@ -15,7 +15,8 @@ export interface TokenVault {
 
 export const tokenVault: TokenVault = {
   read: () => getItemAsync(KEY),
+  // A read that failed behind the lock screen would open the app signed out.
   write: (token) =>
-    setItemAsync(KEY, token, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+    setItemAsync(KEY, token, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   erase: () => deleteItemAsync(KEY),
 };

@@ -18,7 +18,7 @@ interface Session {
 
 const SIGNED_OUT: Session = { user: null, token: null };
 
-const storedUser = defineStore({
+const heldAccount = defineStore({
   ...DEVICE_STORES.account,
   schema: userSchema,
 });
@@ -41,11 +41,11 @@ async function tellListeners(event: SessionEvent): Promise<void> {
 }
 
 async function readSession(): Promise<Session> {
-  const [user, token] = await Promise.all([storedUser.get(), tokenVault.read()]);
+  const [user, token] = await Promise.all([heldAccount.get(), tokenVault.read()]);
   return user && token ? { user, token } : SIGNED_OUT;
 }
 
-export async function restoreSession(): Promise<void> {
+export async function resumeSession(): Promise<void> {
   const session = await readSession();
   // iOS keeps the secure store across a reinstall; a token with no user beside it is a leftover.
   if (!session.token) await tokenVault.erase();
@@ -60,14 +60,14 @@ export async function startSession({ user, token }: { user: User; token: string 
   }
   await tellListeners({ type: 'starting', user, sealedId: sealedIdIn(token) });
   await tokenVault.write(token);
-  await storedUser.set(user);
+  await heldAccount.set(user);
   useSession.setState({ user, token });
 }
 
 export async function updateSessionUser(user: User): Promise<void> {
   if (useSession.getState().user?.id !== user.id) return;
   useSession.setState({ user });
-  await storedUser.update((stored) => (stored?.id === user.id ? user : stored));
+  await heldAccount.update((stored) => (stored?.id === user.id ? user : stored));
 }
 
 export async function endSession(reason: SessionEnding): Promise<void> {
@@ -75,13 +75,13 @@ export async function endSession(reason: SessionEnding): Promise<void> {
   if (!user) return;
   useSession.setState(SIGNED_OUT);
   await tokenVault.erase();
-  await storedUser.remove();
+  await heldAccount.remove();
   await tellListeners({ type: 'ended', reason, user });
 }
 
 // Browser tabs share one storage, so they share one session.
 onStorageEvent(async (event) => {
   const mayHaveChanged =
-    event.type === 'cleared' || (event.type === 'value' && event.key === storedUser.storageKey());
+    event.type === 'cleared' || (event.type === 'value' && event.key === heldAccount.storageKey());
   if (mayHaveChanged) useSession.setState(await readSession());
 });

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
 
 import type { PushNotice, PushService } from './types';
 
@@ -18,7 +19,7 @@ Notifications.setNotificationHandler({
 // Android 13 asks for permission only once a channel exists. Elsewhere this does nothing.
 const openChannel = (): Promise<unknown> =>
   Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Budget',
+    name: t('budget:title'),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
