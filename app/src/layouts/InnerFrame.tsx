@@ -3,9 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
 import { IconButton } from '~/components/kit/IconButton';
 import { Text } from '~/components/kit/Text';
 import { useGoBack } from '~/hooks/kit/useGoBack';
@@ -28,26 +29,26 @@ export function InnerFrame({ title, action, onBack, ...body }: InnerFrameProps):
   const isFocused = useIsFocused();
   const goBack = useGoBack();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.white }}>
+    <AboveKeyboard
+      inset={insets.bottom}
+      style={{ paddingTop: insets.top, backgroundColor: colors.white }}>
       {isFocused && <StatusBar style="dark" />}
-      <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-        {title !== undefined && (
-          <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
-            <IconButton
-              icon={ArrowLeft}
-              tone="red"
-              label={t('back')}
-              onPress={onBack ?? goBack}
-              className="border border-red"
-            />
-            <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
-              {title}
-            </Text>
-            <View className="min-w-11 items-end">{action}</View>
-          </View>
-        )}
-        <FrameBody {...body} />
-      </View>
-    </KeyboardAvoidingView>
+      {title !== undefined && (
+        <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
+          <IconButton
+            icon={ArrowLeft}
+            tone="red"
+            label={t('back')}
+            onPress={onBack ?? goBack}
+            className="border border-red"
+          />
+          <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
+            {title}
+          </Text>
+          <View className="min-w-11 items-end">{action}</View>
+        </View>
+      )}
+      <FrameBody {...body} />
+    </AboveKeyboard>
   );
 }

@@ -3,9 +3,10 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
 import { Text } from '~/components/kit/Text';
 import { scaled } from '~/theme/sizes';
 import { colors, radii } from '~/theme/tokens';
@@ -27,7 +28,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.white }}>
+    <AboveKeyboard style={{ backgroundColor: colors.white }}>
       {isFocused && <StatusBar style="light" />}
       <View
         className="justify-center gap-2 bg-red px-4"
@@ -67,6 +68,6 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
         style={{ marginTop: -radii.sheet }}>
         <FrameBody {...body} />
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

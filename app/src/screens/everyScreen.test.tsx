@@ -23,14 +23,19 @@ const routes = [
   }),
 ];
 
-// Sign-in leaves by itself when someone is signed in, and has tests of its own.
-test.each(routes.filter(([name]) => name !== 'SignIn'))(
-  '%s opens with no connection',
-  async (name, route, params) => {
-    await renderApp({ route, params, user: SAM });
-    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
-    expect(navigationRef.getCurrentRoute().name).toBe(name);
-    expect(screen.queryByText('Something went wrong')).toBeNull();
-    expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
-  }
-);
+describe.each([
+  ['signed out', undefined],
+  ['signed in', SAM],
+])('%s, with no connection', (_who, user) => {
+  // Sign-in leaves by itself when someone is signed in.
+  test.each(routes.filter(([name]) => !user || name !== 'SignIn'))(
+    '%s opens',
+    async (name, route, params) => {
+      await renderApp({ route, params, user });
+      await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+      expect(navigationRef.getCurrentRoute().name).toBe(name);
+      expect(screen.queryByText('Something went wrong')).toBeNull();
+      expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
+    }
+  );
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colors, MIN_TARGET, type Tone } from '~/theme/tokens';
@@ -21,6 +21,9 @@ const LOOKS = {
   light: { ground: 'white', ink: 'navy' },
   text: { ink: 'red' },
 } satisfies Record<string, Look>;
+
+// On a phone, a growing child makes a parent of no fixed height take all the room there is.
+const AS_TALL_AS_ITS_ROW = Platform.select({ web: { flexGrow: 1 } });
 
 export interface ButtonProps {
   label: string;
@@ -68,7 +71,7 @@ export function Button({
         onPress={() => onPress()}
         rippleColor={`${colors[look.ink]}29`}
         style={{
-          flexGrow: 1,
+          ...AS_TALL_AS_ITS_ROW,
           minHeight: isSmall ? MIN_TARGET : 50,
           justifyContent: 'center',
           borderRadius: 25,

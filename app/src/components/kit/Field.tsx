@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useTypedValue } from '~/hooks/kit/useTypedValue';
 import { colors } from '~/theme/tokens';
 
 import { Icon, type LucideIcon } from './Icon';
@@ -25,11 +26,14 @@ export function Field({
   icon,
   trailing,
   className = '',
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: FieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
+  const [shown, onType] = useTypedValue(value);
   const edge = error ? 'border-red' : isFocused ? 'border-navy' : 'border-grey';
   return (
     <View className={`gap-1 ${className}`}>
@@ -50,6 +54,11 @@ export function Field({
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-3 pe-3 font-regular text-body text-navy web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          value={shown}
+          onChangeText={(text) => {
+            onType(text);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

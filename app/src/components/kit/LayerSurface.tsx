@@ -1,6 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 export interface LayerSurfaceProps {
@@ -19,6 +26,9 @@ export function LayerSurface({
 }: LayerSurfaceProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+
+  // Typing must not go on in a covered field. The portal mounts later, so its own may take focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // The newest listener gets Android's Back, so a re-render must not register again.
   const close = useEffectEvent(onClose);

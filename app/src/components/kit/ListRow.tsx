@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Tone } from '~/theme/tokens';
 
 import { Icon, IconCircle, type LucideIcon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+const NARROWEST_TITLE = 96;
 
 interface ListRowProps {
   title: string;
@@ -40,21 +42,26 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconCircle icon={icon} /> : leading}
-      <View className="flex-1 items-start">
-        <Text variant="label" tone={tone} className="max-w-full">
-          {title}
-        </Text>
-        {detail ? (
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        {/* Large text drops the value under the title: by the font scale, or on the web by rem. */}
+        <View
+          className="shrink grow items-start web:!basis-[6rem]"
+          style={{ flexBasis: NARROWEST_TITLE * PixelRatio.getFontScale() }}>
+          <Text variant="label" tone={tone} className="max-w-full">
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="grey" className="max-w-full">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
           <Text variant="small" tone="grey" className="max-w-full">
-            {detail}
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="small" tone="grey" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {onPress && !trailing && <Icon icon={ChevronRight} size={18} tone="red" />}
     </>
   );

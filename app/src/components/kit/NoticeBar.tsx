@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTopLayer } from '~/hooks/kit/layers';
 import { dismissNotice, useNotice } from '~/hooks/kit/notices';
+import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
 import { cardShadow } from '~/theme/tokens';
 
 import { Tappable } from './Tappable';
@@ -16,16 +17,21 @@ export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | nul
   const notice = useNotice();
   const topLayer = useTopLayer();
   const insets = useSafeAreaInsets();
+  const isTyping = useKeyboardTop() !== undefined;
   if (!notice || topLayer !== layerId) return null;
   const { message, action } = notice;
-  // Over a sheet it goes to the top, clear of the sheet's buttons and the keyboard.
-  const edge = layerId ? { top: insets.top + 8 } : { bottom: insets.bottom + ABOVE_TAB_BAR };
+  // At the top it is clear of a sheet's buttons and of the keyboard.
+  const edge =
+    layerId || isTyping ? { top: insets.top + 8 } : { bottom: insets.bottom + ABOVE_TAB_BAR };
   return (
     <View pointerEvents="box-none" className="absolute end-0 start-0 items-center" style={edge}>
       <View pointerEvents="box-none" className="w-full max-w-column px-4">
         <View
           role="status"
+          // A tap goes through a plain notice, and puts one with an action out of the way.
           pointerEvents={action ? 'auto' : 'none'}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismissNotice}
           className="min-h-12 flex-row items-center rounded-field bg-navy ps-4"
           style={{ boxShadow: cardShadow }}>
           <Text variant="small" tone="white" className="flex-1 py-3 pe-4">

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -11,8 +11,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
+import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { AfterPaint } from './AfterPaint';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
@@ -59,6 +61,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
+  const paddingBottom = useKeyboardTop() ? 0 : insets.bottom;
 
   async function close(): Promise<void> {
     if (!hasDraft || (await askToDiscard())) onClose();
@@ -77,10 +80,8 @@ export function Sheet({
       />
       <Panel>
         <View style={styles.backdrop}>{backdrop}</View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.floor, { paddingTop: insets.top + 24 }]}>
-          <Rising style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <AboveKeyboard style={[styles.floor, { paddingTop: insets.top + 24 }]}>
+          <Rising style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
             <View
               className={
                 bare ? 'absolute end-2 top-2 z-10' : 'flex-row items-center pe-2 ps-5 pt-3'
@@ -103,7 +104,7 @@ export function Sheet({
             )}
             {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
           </Rising>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </Panel>
     </Layer>
   );
@@ -113,7 +114,6 @@ const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
   floor: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',

@@ -44,7 +44,7 @@ export function Tick({
       {...{ onKeyDown }}
       className={`flex-row items-center gap-3 py-1.5 ${disabled ? 'opacity-50' : ''} ${className}`}>
       <View
-        className={`h-6 w-6 items-center justify-center rounded-md border-2 ${checked ? 'border-red bg-red' : 'border-grey bg-white'}`}>
+        className={`h-6 w-6 items-center justify-center rounded-[6px] border-2 ${checked ? 'border-red bg-red' : 'border-grey bg-white'}`}>
         {checked && <Icon icon={Check} size={16} tone="white" />}
       </View>
       <View className="flex-1">
