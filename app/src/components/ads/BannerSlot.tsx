@@ -24,10 +24,10 @@ export function BannerSlot(): ReactElement | null {
         {t('banner.label')}
       </Text>
       <Text variant="small" numberOfLines={1} className="flex-1">
-        {t('banner.pitch')}
-      </Text>
-      <Text variant="smallStrong" tone="brick" numberOfLines={1} className="shrink">
-        {t('banner.action')}
+        <Text variant="smallStrong" tone="brick">
+          {t('banner.action')}
+        </Text>
+        {` · ${t('banner.pitch')}`}
       </Text>
     </Tappable>
   );

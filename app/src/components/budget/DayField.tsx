@@ -66,7 +66,7 @@ export function DayField({ day, onChange }: DayFieldProps): ReactElement {
       <ListRow
         icon={CalendarDays}
         title={t('date')}
-        value={dayName(day)}
+        detail={dayName(day)}
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && <Calendar day={day} onChange={choose} />}

@@ -89,8 +89,8 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
           <DayField day={date} onChange={(chosen) => setValue('date', chosen, EDITED)} />
           <ListRow
             icon={MapPin}
-            title={placeName ?? t('place')}
-            value={placeName ? undefined : t('optional')}
+            title={t('place')}
+            detail={placeName ?? t('optional')}
             onPress={() => setChoosingPlace(true)}
             trailing={
               placeName && (

@@ -1,5 +1,6 @@
 import { thumbnailOf } from '@meal-decider/core/media/photo';
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Photo } from '~/components/kit/Photo';
@@ -15,6 +16,7 @@ interface OpenablePhotoProps extends Pick<ComponentProps<typeof Photo>, 'url' | 
 
 /** A photo cut to its frame, which a tap shows whole. */
 export function OpenablePhoto({ url, alt, style, small }: OpenablePhotoProps): ReactElement {
+  const { t } = useTranslation('social');
   const [opened, setOpened] = useState<string>();
   return (
     <>
@@ -23,7 +25,7 @@ export function OpenablePhoto({ url, alt, style, small }: OpenablePhotoProps): R
       </Tappable>
       {/* A list reuses this component for other photos. */}
       {opened === url && (
-        <Sheet tall scroll={false} title={alt} onClose={() => setOpened(undefined)}>
+        <Sheet tall scroll={false} title={t('photo')} onClose={() => setOpened(undefined)}>
           <View className="-mx-5 flex-1">
             <Photo
               url={url}

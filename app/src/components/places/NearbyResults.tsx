@@ -2,7 +2,7 @@ import type { Place } from '@meal-decider/core/places/place';
 import { markedName } from '@meal-decider/core/places/snapshot';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Tick } from '~/components/kit/Tick';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
@@ -35,9 +35,10 @@ export function NearbyResults({
 
   if (asMap) {
     return (
-      <View className="flex-1 px-4">
+      // It scrolls only where large text would otherwise squeeze the map away.
+      <ScrollView contentContainerClassName="grow px-4">
         {notes}
-        <View className="flex-1 overflow-hidden rounded-card">
+        <View className="min-h-48 flex-1 overflow-hidden rounded-card">
           <PlaceMap
             places={places}
             origin={point}
@@ -46,7 +47,7 @@ export function NearbyResults({
           />
         </View>
         <MapCredit />
-      </View>
+      </ScrollView>
     );
   }
   return (

@@ -80,7 +80,7 @@ export function PlaceHeading({ place }: { place: KnownPlace }): ReactElement {
           <View
             key={name}
             accessible
-            className="min-w-20 flex-1 items-center rounded-field bg-mist p-2">
+            className="min-w-20 grow items-center rounded-field bg-mist p-2">
             <Text variant="caption" tone="slate">
               {t(`detail.${name}`)}
             </Text>

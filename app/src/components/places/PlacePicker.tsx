@@ -84,7 +84,7 @@ export function PlacePicker({ onPick }: { onPick: (choice: Choice) => void }): R
               {({ places, covered }) => {
                 if (!covered) return <NothingLoaded onSearchArea={searchArea} />;
                 return places.length > 0 ? (
-                  rowsOf(places)
+                  rowsOf(places.filter(({ id }) => !favourites.some((kept) => kept.id === id)))
                 ) : (
                   <Text tone="grey">{t('picker.none')}</Text>
                 );

@@ -24,8 +24,11 @@ export interface Origin {
 
 /** Goes back to the device's position, asking for permission if need be. */
 export async function searchFromDevice(): Promise<void> {
+  const { whyNoDevice, area } = useWhereabouts.getState();
   const found = await locate(true);
   if (typeof found !== 'string') return chooseArea(null);
+  // The screen itself then changes to say so.
+  if (!area && found !== whyNoDevice) return;
   const canOpenSettings = found === 'denied' && Platform.OS !== 'web';
   showNotice(
     t(found === 'denied' ? 'places:denied.advice' : 'places:unavailable.title'),

@@ -1,5 +1,5 @@
 export const billing = {
-  banner: { label: 'Ad', pitch: 'Unlimited favourites, no ads', action: 'Go Premium' },
+  banner: { label: 'Ad', pitch: 'No ads or limits', action: 'Go Premium' },
   title: 'Premium',
   included: 'What Premium gives you',
   benefits: {

@@ -99,6 +99,8 @@ export const places = {
     photo: 'Photo of {{name}}',
     invented: 'Sample: an invented place',
     delisted: 'This place is no longer in the map data. It may have closed.',
+    goneTitle: 'Place not found',
+    goneMessage: 'This server does not know that place. Check the link.',
     offline: 'Directions still works. Tips need a connection.',
     directions: 'Directions',
     addToWheel: 'Add to wheel',

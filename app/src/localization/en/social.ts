@@ -1,4 +1,5 @@
 export const social = {
+  photo: 'Photo',
   feed: {
     title: 'Feed',
     signIn: 'Follow friends to see what they cook and where they eat.',

@@ -1,9 +1,5 @@
 import { nearestFirst, passesFilters } from '@meal-decider/core/places/search';
-import List from 'lucide-react-native/icons/list';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +16,7 @@ import { Text } from '~/components/kit/Text';
 import { AreaSheet } from '~/components/places/AreaSheet';
 import { FilterSheet } from '~/components/places/FilterSheet';
 import { NearbyResults } from '~/components/places/NearbyResults';
+import { NearbyTools } from '~/components/places/NearbyTools';
 import { NoOrigin, SampleButton } from '~/components/places/NoOrigin';
 import { NothingLoaded } from '~/components/places/NothingLoaded';
 import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
@@ -45,7 +42,6 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const kept = stale?.places.filter((place) => passesFilters(place, filters));
   const places =
     kept && origin.point ? nearestFirst(kept, origin.point) : (kept ?? search.data?.places ?? []);
-  const filterCount = countFilters(filters);
   const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
 
   const staleNote = stale && (
@@ -77,19 +73,11 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
       }
       footer={
         selection.ids ? (
-          <View className="flex-row gap-2">
-            <Button
-              variant="text"
-              label={t('selectAll')}
-              onPress={() => selection.selectAll(places)}
-            />
-            <Button
-              className="flex-1"
-              label={t('addSelected', { count: selection.ids.size })}
-              disabled={selection.ids.size === 0}
-              onPress={() => void selection.addToWheel()}
-            />
-          </View>
+          <Button
+            label={t('addSelected', { count: selection.ids.size })}
+            disabled={selection.ids.size === 0}
+            onPress={() => void selection.addToWheel()}
+          />
         ) : (
           // The banner brings its own margins.
           <View className="-mx-4 -mb-3 -mt-2">
@@ -98,27 +86,13 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
         )
       }>
       {(origin.point ?? stale) && (
-        <ChipRow className="px-4 pt-2">
-          <Chip
-            icon={asMap ? List : MapIcon}
-            label={t(asMap ? 'showList' : 'showMap')}
-            onPress={() => setAsMap(!asMap)}
-          />
-          <Chip
-            icon={SlidersHorizontal}
-            accent={filterCount > 0}
-            label={
-              filterCount > 0 ? t('filters.counted', { count: filterCount }) : t('filters.title')
-            }
-            onPress={() => setSheet('filters')}
-          />
-          <Chip
-            icon={ListChecks}
-            label={t('select')}
-            selected={Boolean(selection.ids)}
-            onPress={selection.toggleMode}
-          />
-        </ChipRow>
+        <NearbyTools
+          asMap={asMap}
+          filterCount={countFilters(filters)}
+          selection={selection}
+          onSwitchView={() => setAsMap(!asMap)}
+          onFilter={() => setSheet('filters')}
+        />
       )}
       {places.length > 0 ? (
         <NearbyResults
@@ -142,6 +116,11 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
                 </Text>
               )}
               <LeftOutNote filters={filters} />
+              {selection.ids && (
+                <ChipRow>
+                  <Chip accent label={t('selectAll')} onPress={() => selection.selectAll(places)} />
+                </ChipRow>
+              )}
             </View>
           }
         />

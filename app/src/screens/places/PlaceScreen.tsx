@@ -1,6 +1,7 @@
 import { placeChoice } from '@meal-decider/core/food/choice';
 import { useNavigation } from '@react-navigation/native';
 import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { Chip, ChipRow } from '~/components/kit/Chip';
+import { EmptyState } from '~/components/kit/EmptyState';
 import { NoConnection } from '~/components/kit/Failure';
 import { Loaded } from '~/components/kit/Loaded';
 import { FavouriteButton } from '~/components/places/FavouriteButton';
@@ -19,6 +21,7 @@ import { useDirections } from '~/hooks/places/useDirections';
 import { usePlace } from '~/hooks/places/usePlace';
 import { useAddToWheel } from '~/hooks/wheel/useAddToWheel';
 import { InnerFrame } from '~/layouts/InnerFrame';
+import { openTab } from '~/navigation/openTab';
 import type { ScreenProps } from '~/navigation/screenTable';
 import { isNoConnection, isRefusal } from '~/utils/failure';
 
@@ -28,16 +31,25 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): 
   const { place, query } = usePlace(params.id, params.snapshot);
   const openDirections = useDirections();
   const addToWheel = useAddToWheel();
+  const isUnknown = isRefusal(query.error, 'place_not_found');
 
   if (!place) {
     return (
       <InnerFrame title={t('detail.title')}>
-        <Loaded query={query}>{() => null}</Loaded>
+        {isUnknown ? (
+          <EmptyState
+            icon={MapPinOff}
+            title={t('detail.goneTitle')}
+            message={t('detail.goneMessage')}
+            action={{ label: t('favourites.findPlaces'), onPress: () => openTab('Nearby') }}
+          />
+        ) : (
+          <Loaded query={query}>{() => null}</Loaded>
+        )}
       </InnerFrame>
     );
   }
   const isOffline = isNoConnection(query.error);
-  const isUnknown = isRefusal(query.error, 'place_not_found');
   return (
     <InnerFrame
       title={t('detail.title')}
