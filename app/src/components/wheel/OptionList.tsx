@@ -1,33 +1,38 @@
 import type { ListedOption } from '@meal-decider/core/wheel/options';
-import { memo, useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { OptionRow } from './OptionRow';
 
+const LOCKED: ViewStyle = { opacity: 0.5, pointerEvents: 'none' };
+
 export interface OptionListProps {
   options: ListedOption[];
-  isLocked: boolean;
   onEdit: (id: string) => void;
   /** Scrolls when a row is dragged to its edge. */
   scroller: AnimatedRef<Animated.ScrollView>;
 }
 
-function PlainOptions({ options, isLocked, onEdit }: OptionListProps): ReactElement {
+function PlainOptions({ options, onEdit }: OptionListProps): ReactElement {
   return (
     <View>
       {options.map((option) => (
-        <OptionRow key={option.id} {...{ option, isLocked, onEdit }} />
+        <OptionRow key={option.id} {...{ option, onEdit }} />
       ))}
     </View>
   );
 }
 
 /** Shows at once, and becomes draggable when the drag library has loaded. */
-export const OptionList = memo(function OptionList(props: OptionListProps) {
+export function OptionList({
+  isLocked,
+  options,
+  onEdit,
+  scroller,
+}: OptionListProps & { isLocked: boolean }): ReactElement {
   const [List, setList] = useState<ComponentType<OptionListProps>>(() => PlainOptions);
-  const { isLocked } = props;
   useEffect(() => {
     // Swapping the list is work that must not land in the middle of a spin.
     if (isLocked) return;
@@ -41,5 +46,14 @@ export const OptionList = memo(function OptionList(props: OptionListProps) {
       isWanted = false;
     };
   }, [isLocked]);
-  return <List {...props} />;
-});
+  return (
+    // Locked as a whole, since disabling each row would delay the start of a spin.
+    <View
+      {...{ inert: isLocked }}
+      aria-hidden={isLocked}
+      collapsable={false}
+      style={isLocked && LOCKED}>
+      <List options={options} onEdit={onEdit} scroller={scroller} />
+    </View>
+  );
+}

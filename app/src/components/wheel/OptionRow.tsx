@@ -16,18 +16,12 @@ import { ChoicePicture } from './ChoicePicture';
 
 interface OptionRowProps {
   option: ListedOption;
-  isLocked: boolean;
   onEdit: (id: string) => void;
   /** Makes the grip draggable. */
   Handle?: ComponentType<{ children?: ReactNode }>;
 }
 
-export function OptionRow({
-  option,
-  isLocked,
-  onEdit,
-  Handle = View,
-}: OptionRowProps): ReactElement {
+export function OptionRow({ option, onEdit, Handle = View }: OptionRowProps): ReactElement {
   const { t } = useTranslation('wheel');
   const { id, choice, standing } = option;
   const { label } = choice;
@@ -39,7 +33,6 @@ export function OptionRow({
     <View testID="wheel-option" className="flex-row items-center border-b border-line bg-white">
       <Tappable
         aria-label={note ? `${name}. ${note}` : name}
-        disabled={isLocked}
         onPress={() => onEdit(id)}
         className="flex-1 flex-row items-center gap-3 py-2.5">
         <View className={note ? 'opacity-40' : ''}>
@@ -60,13 +53,10 @@ export function OptionRow({
         icon={isAside ? EyeOff : Eye}
         tone={isAside ? 'red' : 'grey'}
         label={t(isAside ? 'bringBackNamed' : 'notTonightNamed', { label })}
-        disabled={isLocked}
         onPress={() => attempt(isAside ? bringBack(option) : setAside(option))}
       />
       <Handle>
-        <View
-          testID="option-grip"
-          className={`h-11 w-11 items-center justify-center ${isLocked ? 'opacity-30' : ''}`}>
+        <View testID="option-grip" className="h-11 w-11 items-center justify-center">
           <Icon icon={GripVertical} tone="grey" />
         </View>
       </Handle>

@@ -6,18 +6,12 @@ import { attempt, moveOption } from '~/hooks/wheel/optionEdits';
 import type { OptionListProps } from './OptionList';
 import { OptionRow } from './OptionRow';
 
-export function SortableOptions({
-  options,
-  isLocked,
-  onEdit,
-  scroller,
-}: OptionListProps): ReactElement {
+export function SortableOptions({ options, onEdit, scroller }: OptionListProps): ReactElement {
   return (
     <Sortable.Grid
       data={options}
       columns={1}
       customHandle
-      sortEnabled={!isLocked}
       scrollableRef={scroller}
       overDrag="vertical"
       dragActivationDelay={0}
@@ -28,7 +22,7 @@ export function SortableOptions({
       itemExiting={null}
       itemsLayoutTransitionMode="reorder"
       renderItem={({ item }) => (
-        <OptionRow option={item} isLocked={isLocked} onEdit={onEdit} Handle={Sortable.Handle} />
+        <OptionRow option={item} onEdit={onEdit} Handle={Sortable.Handle} />
       )}
       onDragEnd={({ key, toIndex }) => {
         const dragged = options.find(({ id }) => id === key);

@@ -1,6 +1,6 @@
 import { sliceUnderPointer } from '@meal-decider/core/wheel/geometry';
 import { landingRotation, restingAngle, slowDown, TAP_SPEED } from '@meal-decider/core/wheel/spin';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import {
   cancelAnimation,
   ReduceMotion,
@@ -86,5 +86,6 @@ export function useWheelMotion(count: number, spin: WheelSpin | null | undefined
 
   const [restsAt, setRestsAt] = useState(0);
   if (restAt !== undefined && restAt !== restsAt && (hasStopped || !isCalm)) setRestsAt(restAt);
-  return { rotation, restsAt, hasStopped };
+  // Turning the labels repaints the wheel, which must not hold up its start.
+  return { rotation, restsAt: useDeferredValue(restsAt), hasStopped };
 }
