@@ -14,7 +14,7 @@ type Spell = [from: Date, to: Date, isUnsure: boolean, ...rest: unknown[]];
 const SUN_TIMES = /sunrise|sunset|dawn|dusk/i;
 
 // A day's spells are kept and the parsed rules are not, since those are far larger.
-const spellsByDay = new LRUCache<string, Spell[] | 'unknown'>({ max: 10_000 });
+const spellsByDay = new LRUCache<string, Spell[] | 'unknown'>({ max: 50_000 });
 
 /** The library reads a date in the process's zone, so it is handed the place's clock in that zone. */
 function wallClock(moment: Date, timeZone: string): Date {

@@ -32,7 +32,7 @@ import {
 /** Smaller circles that are tried first, so that a wide search of a city does not sort all of it. */
 const INNER_RADII_KM = [0.7, 2, 6];
 const WIDENING = 4;
-const HOURS_CHECKED_PER_TURN = 25;
+const LONGEST_TURN_MS = 5;
 // Rounding must not lose a place at the very edge; haversine has the last word.
 const EDGE_KM = 0.001;
 
@@ -115,10 +115,13 @@ async function findNearestOpen(db: Db, search: PlaceSearch, count: number): Prom
   for (let wanted = count * 2; ; wanted *= WIDENING) {
     const nearest = await findNearest(db, search, wanted);
     const open: Found[] = [];
-    for (const [index, found] of nearest.entries()) {
+    let turnBegan = performance.now();
+    for (const found of nearest) {
       if (isOpen(found.row as PlaceRow) && open.push(found) === count) return open;
       // Reading hours for the first time is slow, and other requests should not wait for it.
-      if ((index + 1) % HOURS_CHECKED_PER_TURN === 0) await setImmediate();
+      if (performance.now() - turnBegan < LONGEST_TURN_MS) continue;
+      await setImmediate();
+      turnBegan = performance.now();
     }
     if (nearest.length < wanted) return open;
   }

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { Tick } from '~/components/kit/Tick';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
 import type { Origin } from '~/hooks/places/useOrigin';
@@ -39,46 +40,50 @@ export function NearbyResults({
       <ScrollView contentContainerClassName="grow px-4">
         {notes}
         <View className="min-h-48 flex-1 overflow-hidden rounded-card">
-          <PlaceMap
-            places={places}
-            origin={point}
-            selectedIds={ids}
-            onPressPlace={ids ? toggle : openPlace}
-          />
+          <AfterPaint>
+            <PlaceMap
+              places={places}
+              origin={point}
+              selectedIds={ids}
+              onPressPlace={ids ? toggle : openPlace}
+            />
+          </AfterPaint>
         </View>
         <MapCredit />
       </ScrollView>
     );
   }
   return (
-    <FlashList
-      data={places}
-      extraData={[ids, from]}
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16 }}
-      ListHeaderComponent={<>{notes}</>}
-      ListFooterComponent={MapCredit}
-      renderItem={({ item: place }) =>
-        ids ? (
-          <Tick
-            label={markedName(place)}
-            checked={ids.has(place.id)}
-            onChange={() => toggle(place)}
-            className="border-b border-line">
-            <View className="py-1">
-              <PlaceSummary place={place} from={from} />
-            </View>
-          </Tick>
-        ) : (
-          <PlaceRow
-            place={place}
-            from={from}
-            onPress={() => openPlace(place)}
-            trailing={<FavouriteButton place={place} />}
-          />
-        )
-      }
-    />
+    <AfterPaint>
+      <FlashList
+        data={places}
+        extraData={[ids, from]}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        ListHeaderComponent={<>{notes}</>}
+        ListFooterComponent={MapCredit}
+        renderItem={({ item: place }) =>
+          ids ? (
+            <Tick
+              label={markedName(place)}
+              checked={ids.has(place.id)}
+              onChange={() => toggle(place)}
+              className="border-b border-line">
+              <View className="py-1">
+                <PlaceSummary place={place} from={from} />
+              </View>
+            </Tick>
+          ) : (
+            <PlaceRow
+              place={place}
+              from={from}
+              onPress={() => openPlace(place)}
+              trailing={<FavouriteButton place={place} />}
+            />
+          )
+        }
+      />
+    </AfterPaint>
   );
 }

@@ -5,6 +5,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DietChips } from '~/components/food/DietChips';
 import { Card } from '~/components/kit/Card';
@@ -41,25 +42,24 @@ export function Preferences(): ReactElement {
         <ListRow
           icon={Coins}
           title={t('currency')}
-          value={currency}
+          detail={currency}
           onPress={() => setChoosingCurrency(true)}
         />
-        <ListRow
-          icon={Ruler}
-          title={t('units')}
-          trailing={
-            <ChipRow className="max-w-[60%] justify-end">
-              {(['metric', 'imperial'] as const).map((value) => (
-                <Chip
-                  key={value}
-                  label={t(value)}
-                  selected={units === value}
-                  onPress={() => change({ key: 'units', value })}
-                />
-              ))}
-            </ChipRow>
-          }
-        />
+        <View className="flex-row flex-wrap items-center justify-end border-b border-line">
+          <View className="min-w-[8rem] flex-1">
+            <ListRow last icon={Ruler} title={t('units')} />
+          </View>
+          <ChipRow>
+            {(['metric', 'imperial'] as const).map((value) => (
+              <Chip
+                key={value}
+                label={t(value)}
+                selected={units === value}
+                onPress={() => change({ key: 'units', value })}
+              />
+            ))}
+          </ChipRow>
+        </View>
         <Tick
           className="ps-1.5 pt-3"
           label={t('notifications')}

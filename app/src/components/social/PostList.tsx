@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { Button } from '~/components/kit/Button';
 import { ActionFailure } from '~/components/kit/Failure';
 import { Loaded } from '~/components/kit/Loaded';
@@ -42,38 +43,40 @@ export function PostList({ handle, header, empty }: PostListProps): ReactElement
   );
 
   return (
-    <FlashList
-      data={query.data?.pages.flatMap((page) => page.posts) ?? []}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PostCard post={item} opensAuthor={!handle} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-      refreshing={isPulled}
-      onRefresh={pull}
-      onEndReachedThreshold={2}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
-      ListHeaderComponent={
-        <>
-          {header}
-          {query.isRefetchError && failure(query.refetch)}
-        </>
-      }
-      ListEmptyComponent={
-        <View className="pt-3">
-          <Loaded query={query} skeleton={<Skeleton rows={2} height={240} />}>
-            {() => empty}
-          </Loaded>
-        </View>
-      }
-      ListFooterComponent={
-        <>
-          {query.isFetchNextPageError
-            ? failure(query.fetchNextPage)
-            : query.isFetchingNextPage && <Skeleton rows={1} />}
-        </>
-      }
-    />
+    <AfterPaint>
+      <FlashList
+        data={query.data?.pages.flatMap((page) => page.posts) ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PostCard post={item} opensAuthor={!handle} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        refreshing={isPulled}
+        onRefresh={pull}
+        onEndReachedThreshold={2}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        }}
+        ListHeaderComponent={
+          <>
+            {header}
+            {query.isRefetchError && failure(query.refetch)}
+          </>
+        }
+        ListEmptyComponent={
+          <View className="pt-3">
+            <Loaded query={query} skeleton={<Skeleton rows={2} height={240} />}>
+              {() => empty}
+            </Loaded>
+          </View>
+        }
+        ListFooterComponent={
+          <>
+            {query.isFetchNextPageError
+              ? failure(query.fetchNextPage)
+              : query.isFetchingNextPage && <Skeleton rows={1} />}
+          </>
+        }
+      />
+    </AfterPaint>
   );
 }

@@ -1,6 +1,5 @@
 import type { Expense } from '@meal-decider/core/budget/collections';
 import { firstDayOf, monthOf } from '@meal-decider/core/budget/month';
-import { dayOf } from '@meal-decider/core/common/calendar';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -8,14 +7,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryChart } from '~/components/budget/CategoryChart';
-import { ExpenseRow } from '~/components/budget/ExpenseRow';
+import { ExpenseList } from '~/components/budget/ExpenseList';
 import { ExpenseSheet } from '~/components/budget/ExpenseSheet';
 import { LimitSheet } from '~/components/budget/LimitSheet';
 import { MonthStepper } from '~/components/budget/MonthStepper';
 import { StandingCard } from '~/components/budget/StandingCard';
 import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
-import { Card } from '~/components/kit/Card';
 import { EmptyState } from '~/components/kit/EmptyState';
 import { LoadFailure } from '~/components/kit/Failure';
 import { SignedInOnly } from '~/components/kit/SignedInOnly';
@@ -25,16 +23,17 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useBudgetActions } from '~/hooks/budget/useBudgetActions';
 import { useMonthSpending } from '~/hooks/budget/useMonthSpending';
 import { newRecordId } from '~/hooks/records/edits';
+import { useToday } from '~/hooks/wheel/useToday';
 import { InnerFrame } from '~/layouts/InnerFrame';
 
 function MonthlyBudget(): ReactElement {
   const { t } = useTranslation(['budget', 'kit']);
-  const [month, setMonth] = useState(() => monthOf(dayOf(new Date())));
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(today));
   const [isSettingLimit, setSettingLimit] = useState(false);
   const [editing, setEditing] = useState<{ id: string; data?: Expense } | null>(null);
   const { data: spending, error, refetch } = useMonthSpending(month);
   const { headsUp, ...actions } = useBudgetActions();
-  const today = dayOf(new Date());
   const setLimit = (): void => setSettingLimit(true);
 
   async function save(id: string, data: Expense): Promise<boolean> {
@@ -78,17 +77,11 @@ function MonthlyBudget(): ReactElement {
       {spending && spending.entries.length > 0 ? (
         <>
           <CategoryChart spending={spending} />
-          <Card title={t('entries')}>
-            {spending.entries.map((entry, index) => (
-              <ExpenseRow
-                key={entry.id}
-                expense={entry.data}
-                last={index === spending.entries.length - 1}
-                onEdit={() => setEditing(entry)}
-                onDelete={() => actions.deleteEntry(entry)}
-              />
-            ))}
-          </Card>
+          <ExpenseList
+            entries={spending.entries}
+            onEdit={setEditing}
+            onDelete={actions.deleteEntry}
+          />
         </>
       ) : (
         Boolean(spending?.limit) && (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { SectionTitle } from '~/components/kit/Card';
 import { EmptyState } from '~/components/kit/EmptyState';
 import { Skeleton } from '~/components/kit/Skeleton';
@@ -45,33 +46,35 @@ export function FoodMapScreen(): ReactElement {
   }
   return (
     <InnerFrame title={t('favourites.title')} scroll={false}>
-      <View className="mx-4 my-3 h-[38%] overflow-hidden rounded-card">
-        <PlaceMap places={places} onPressPlace={openPlace} />
-      </View>
-      <FlashList
-        data={places}
-        extraData={from}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        ListHeaderComponent={
-          <SectionTitle
-            title={
-              isLimited
-                ? t('favourites.countOfLimit', { count, limit: FREE_KEEP_LIMIT })
-                : t('favourites.count', { count })
-            }
-          />
-        }
-        ListFooterComponent={MapCredit}
-        renderItem={({ item: place }) => (
-          <PlaceRow
-            place={place}
-            from={from}
-            onPress={() => openPlace(place)}
-            trailing={<FavouriteButton place={place} />}
-          />
-        )}
-      />
+      <AfterPaint>
+        <View className="mx-4 my-3 h-[38%] overflow-hidden rounded-card">
+          <PlaceMap places={places} onPressPlace={openPlace} />
+        </View>
+        <FlashList
+          data={places}
+          extraData={from}
+          keyExtractor={({ id }) => id}
+          contentContainerStyle={{ paddingHorizontal: 16 }}
+          ListHeaderComponent={
+            <SectionTitle
+              title={
+                isLimited
+                  ? t('favourites.countOfLimit', { count, limit: FREE_KEEP_LIMIT })
+                  : t('favourites.count', { count })
+              }
+            />
+          }
+          ListFooterComponent={MapCredit}
+          renderItem={({ item: place }) => (
+            <PlaceRow
+              place={place}
+              from={from}
+              onPress={() => openPlace(place)}
+              trailing={<FavouriteButton place={place} />}
+            />
+          )}
+        />
+      </AfterPaint>
     </InnerFrame>
   );
 }

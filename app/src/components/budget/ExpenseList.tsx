@@ -1,0 +1,31 @@
+import type { Expense } from '@meal-decider/core/budget/collections';
+import type { StoredRecord } from '@meal-decider/core/sync/replica';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '~/components/kit/Card';
+
+import { ExpenseRow } from './ExpenseRow';
+
+interface ExpenseListProps {
+  entries: StoredRecord<Expense>[];
+  onEdit: (entry: StoredRecord<Expense>) => void;
+  onDelete: (entry: StoredRecord<Expense>) => void;
+}
+
+export function ExpenseList({ entries, onEdit, onDelete }: ExpenseListProps): ReactElement {
+  const { t } = useTranslation('budget');
+  return (
+    <Card title={t('entries')}>
+      {entries.map((entry, index) => (
+        <ExpenseRow
+          key={entry.id}
+          expense={entry.data}
+          last={index === entries.length - 1}
+          onEdit={() => onEdit(entry)}
+          onDelete={() => onDelete(entry)}
+        />
+      ))}
+    </Card>
+  );
+}
