@@ -16,7 +16,7 @@ export const billing: Feature = {
       owner: 'user_id',
       orderBy: ['user_id'],
       key: 'premium',
-      label: 'Premium subscriptions',
+      label: 'Premium status',
       what: 'When your Premium ends, and where you got it',
       why: 'So that each of your devices has Premium',
       keptFor: 'Until you end Premium or delete your account',

@@ -70,7 +70,7 @@ export const personalData: DataDeclaration[] = [
     name: 'blocks',
     personal: true,
     what: 'Whom you have blocked, and when',
-    why: 'To keep them from following you, seeing your posts or inviting you',
+    why: 'To keep them from following you, seeing your posts or inviting you, and to hide their tips',
     keptFor: UNTIL_DELETED,
     // Who has blocked this account is those people's data, so it is erased but not exported.
     holdings: [circleHolding('blocks', 'People you blocked')],
