@@ -11,8 +11,8 @@ import { dropAddress } from './wipe';
 
 // A batch holds the write lock, and on SQLite the thread, for a few milliseconds. The rest after
 // it leaves most of the server to other people.
-const BATCH_ROWS = 100;
-const REST_MS = 15;
+const BATCH_ROWS = 50;
+const REST_MS = 10;
 
 function eraseBatch(data: PersonalData, subject: Subject, receiptId: string): Promise<number> {
   if (data.outsideDatabase || data.usesFiles) return data.erase(subject, BATCH_ROWS);
