@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
+import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 import { addOptions } from './support/wheel';
 
@@ -8,12 +9,6 @@ const MARKER = 'Zanzibarquiche';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const goneHeading = (page) => page.getByRole('heading', { name: 'Your account is gone' });
-
-/** Every key and value that the browser keeps for the site, as one text. */
-async function storageOf(page) {
-  const { cookies, origins } = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify([cookies, origins, await page.evaluate(() => ({ ...sessionStorage }))]);
-}
 
 const tracesOf = ({ user, token, email }) =>
   new RegExp([MARKER, user.id, token, email].join('|'), 'i');
@@ -149,6 +144,32 @@ test('a device that was offline with queued edits wipes itself and uploads nothi
   await signIn(page, ben);
   await synced;
   expect((await ben.call('GET', '/sync')).changes).toEqual([]);
+});
+
+test('parked edits outlast another account’s deletion, and go with their own', async ({
+  page,
+  signUp,
+}) => {
+  const [ana, ben] = [await signUp(MARKER), await signUp('Ben')];
+  await signIn(page, ana);
+  await page.route('**/api/sync*', (route) => route.abort());
+  await addOptions(page, [MARKER]);
+  const token = await page.evaluate(() => localStorage.getItem('session-token'));
+  await page.request.post('/api/auth/logout', { headers: { authorization: `Bearer ${token}` } });
+  await page.reload();
+  await expect.poll(() => storageOf(page)).not.toContain(token);
+  await page.unrouteAll();
+  await signIn(page, ben);
+
+  await ben.call('DELETE', '/account', { password: ben.password });
+  await page.reload();
+  await expect(page.getByText('This account was deleted')).toBeVisible();
+  expect(await storageOf(page)).toContain(MARKER);
+  expect(await storageOf(page)).not.toContain(ben.user.id);
+
+  await ana.call('DELETE', '/account', { password: ana.password });
+  await page.reload();
+  await expect.poll(() => storageOf(page)).not.toMatch(tracesOf(ana));
 });
 
 test('anyone can read the privacy notice', async ({ page }) => {

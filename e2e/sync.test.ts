@@ -1,3 +1,4 @@
+import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 import { addOptions, sliceLabels } from './support/wheel';
 
@@ -113,4 +114,59 @@ test('the queue outlasts a restart, and signing out warns before clearing it', a
   await button(page, 'Sign out anyway').click();
   await expect(page.getByText('Kept on this device only')).toBeVisible();
   await expect(button(page, 'Keto')).toHaveAttribute('aria-pressed', 'false');
+});
+
+test('a full disk is reported, and what was typed can be saved once there is room', async ({
+  page,
+  server,
+}) => {
+  const devtools = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize?: number) =>
+    devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+  await page.goto('/api/health');
+  await setQuota(1);
+  await page.goto('/');
+  await button(page, 'Add options').click();
+  await page.getByRole('textbox', { name: 'Option' }).fill('Tacos');
+  await page.keyboard.press('Enter');
+
+  await expect(
+    page
+      .getByRole('alert')
+      .filter({ hasText: /out of space/ })
+      .first()
+  ).toBeVisible();
+  expect(await sliceLabels(page)).toEqual([]);
+  await setQuota();
+  await page.keyboard.press('Enter');
+  await expect.poll(() => sliceLabels(page)).toEqual(['Tacos']);
+});
+
+test('damaged data is set aside, reported and fetched again', async ({ page, signUp }) => {
+  const sam = await signUp();
+  await signIn(page, sam);
+  const sent = page.waitForResponse((answer) => answer.request().postData()?.includes('Tacos'));
+  await addOptions(page, ['Tacos']);
+  await sent;
+  await page.goto('/api/health');
+  await page.evaluate(`new Promise((resolve) => {
+    indexedDB.open('meal-decider').onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('values', 'readwrite');
+      transaction.oncomplete = resolve;
+      transaction.objectStore('values').openCursor().onsuccess = ({ target: { result } }) => {
+        if (result?.value.includes('Tacos')) result.update('{"torn');
+        result?.continue();
+      };
+    };
+  })`);
+
+  await page.goto('/');
+  await button(page, 'Review').click();
+  await expect(page.getByText('your account’s copy is fetched again')).toBeInViewport();
+  expect(await storageOf(page)).toContain('torn');
+  await button(page, 'Discard the unreadable data').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => storageOf(page)).not.toContain('torn');
+  await button(page, 'Back').click();
+  await expect.poll(() => sliceLabels(page), SOON).toEqual(['Tacos']);
 });

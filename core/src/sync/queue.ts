@@ -3,7 +3,7 @@ import { photosOf } from './collection';
 import { withEdit } from './entry';
 import type { Replica } from './replica';
 import type { Address, Held } from './shelves';
-import { UNREADABLE_PREFIX } from './storage';
+import { removeKeys, UNREADABLE_PREFIX } from './storage';
 
 export interface QueueSummary {
   waiting: number;
@@ -53,10 +53,16 @@ export function discardRefused(replica: Replica, addresses: Address[]): Promise<
   );
 }
 
+const isSetAside = (key: string): boolean => key.startsWith(UNREADABLE_PREFIX);
+
 /** How many stored values could not be read and were set aside. */
 export async function countUnreadable(replica: Replica): Promise<number> {
   const keys = await replica.parts.storage.transact((reader) => reader.keys());
-  return keys.filter((key) => key.startsWith(UNREADABLE_PREFIX)).length;
+  return keys.filter(isSetAside).length;
+}
+
+export function discardUnreadable(replica: Replica): Promise<void> {
+  return replica.parts.storage.transact((reader, writes) => removeKeys(reader, writes, isSetAside));
 }
 
 /** The photos in these entries' waiting and refused edits that are still only on the device. */

@@ -34,6 +34,7 @@ function Everything({ erased, stays }: DeletionPreview): ReactElement {
       <View role="list">
         {erased
           .filter(({ count }) => count > 0)
+          .sort((a, b) => b.count - a.count)
           .map(({ key, label, count }) => (
             <View key={key} role="listitem" className="flex-row gap-3 border-b border-line py-2">
               <Text className="flex-1">{label}</Text>

@@ -15,7 +15,7 @@ interface OutcomeProps {
 /** The head of the progress and done steps. */
 export function Outcome({ isDone, title, message }: OutcomeProps): ReactElement {
   return (
-    <View aria-live="polite" className="items-center gap-1 pt-8">
+    <View aria-live="polite" className="items-center gap-1 pb-2 pt-8">
       <View className="mb-1 h-20 w-20 items-center justify-center">
         {isDone ? (
           <Icon icon={CircleCheck} size={80} tone="red" />

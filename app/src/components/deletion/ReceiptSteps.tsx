@@ -19,7 +19,10 @@ export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
     if (name === 'hidden' || name === 'signedOut') return t(`steps.${name}`);
     if (name === 'wiped') return t(doneAt ? 'steps.wiped' : 'steps.wiping');
     const count = receipt[name] ?? 0;
-    return t(doneAt ? `steps.${name}` : `steps.${name}Pending`, { count });
+    return t(doneAt ? `steps.${name}` : `steps.${name}Pending`, {
+      count,
+      total: count.toLocaleString(),
+    });
   }
 
   function detailOf({ doneAt, dueBy }: ReceiptStep): string | undefined {

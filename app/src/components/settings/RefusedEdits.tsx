@@ -23,7 +23,7 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
     if (await ask({ ...question, yes: t('kit:discard') })) await discardEdits(chosen);
   };
   const choices = (chosen: RefusedEdit[], what?: string): ReactElement => (
-    <View className="flex-row flex-wrap gap-2 pt-1">
+    <View className="flex-row flex-wrap gap-2 pt-2">
       <Button
         compact
         variant="secondary"

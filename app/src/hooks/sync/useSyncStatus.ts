@@ -1,6 +1,7 @@
 import {
   countUnreadable,
   discardRefused,
+  discardUnreadable,
   listRefused,
   retryRefused,
   summariseQueue,
@@ -45,3 +46,8 @@ export function useSyncStatus(): SyncStatus | null {
 
 export const retryEdits = (edits: RefusedEdit[]): Promise<void> => retryRefused(replica, edits);
 export const discardEdits = (edits: RefusedEdit[]): Promise<void> => discardRefused(replica, edits);
+
+export async function discardSetAside(): Promise<void> {
+  await discardUnreadable(replica);
+  await views.invalidateQueries({ queryKey: [QUEUE_VIEW] });
+}

@@ -22,11 +22,16 @@ export const sync = {
   discardTitle_one: 'Discard this edit?',
   discardTitle_other: 'Discard {{count}} edits?',
   discardMessage: 'What is in your account stays as it is.',
-  unreadableNotice: 'Some data on this device could not be read, and was set aside.',
-  unreadable_one:
-    'One piece of this device’s data could not be read, and was set aside. Whatever your account holds of it is fetched again.',
-  unreadable_other:
-    '{{count}} pieces of this device’s data could not be read, and were set aside. Whatever your account holds of them is fetched again.',
+  unreadable: {
+    notice: 'Some data on this device could not be read.',
+    title: 'Some data could not be read',
+    fetchedAgain:
+      'It was set aside, and your account’s copy is fetched again. Edits in it that had not been sent are missing.',
+    missing: 'It was set aside, and is missing from your lists. Everything else is as it was.',
+    discard: 'Discard the unreadable data',
+    question: 'Discard the unreadable data?',
+    warning: 'It can’t be recovered afterwards. Nothing else changes.',
+  },
   signOut: {
     title_one: '1 edit has not been sent',
     title_other: '{{count}} edits have not been sent',

@@ -19,6 +19,9 @@ function OnTheServer({ stored, stays }: PrivacyNotice): ReactElement {
   const { t } = useTranslation('deletion');
   return (
     <>
+      <Card title={t('privacy.afterDeletion')}>
+        <Sentences sentences={[t('privacy.deletion'), ...stays]} />
+      </Card>
       <Card title={t('privacy.onTheServer')}>
         {stored.map(({ name, what, why, keptFor }, index) => (
           <View key={name} className={`gap-0.5 py-3 ${index > 0 ? 'border-t border-line' : ''}`}>
@@ -31,9 +34,6 @@ function OnTheServer({ stored, stays }: PrivacyNotice): ReactElement {
             </Text>
           </View>
         ))}
-      </Card>
-      <Card title={t('privacy.afterDeletion')}>
-        <Sentences sentences={[t('privacy.deletion'), ...stays]} />
       </Card>
     </>
   );
@@ -50,6 +50,12 @@ export function PrivacyNoticeScreen(): ReactElement {
         <Sentences sentences={t('privacy.inShort', { returnObjects: true })} />
       </Card>
       {user && <DownloadButton label={t('privacy.download')} />}
+      <Button
+        variant="outline"
+        label={t(user ? 'title' : 'privacy.toDeletion')}
+        onPress={() => navigation.navigate('EraseAccount')}
+      />
+      <Loaded query={notice}>{(data) => <OnTheServer {...data} />}</Loaded>
       <Card title={t('privacy.onThisDeviceTitle')}>
         {storesByLifetime().map(({ keptFor, stores }) => (
           <View key={keptFor} className="pt-2">
@@ -58,12 +64,6 @@ export function PrivacyNoticeScreen(): ReactElement {
           </View>
         ))}
       </Card>
-      <Loaded query={notice}>{(data) => <OnTheServer {...data} />}</Loaded>
-      <Button
-        variant="outline"
-        label={t('privacy.toDeletion')}
-        onPress={() => navigation.navigate('EraseAccount')}
-      />
     </InnerFrame>
   );
 }

@@ -52,6 +52,9 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
 
   return (
     <InnerFrame>
+      {isWipedHere && query.isLoadingError && (
+        <Outcome isDone title={t('receipt.deleted')} message={t('receipt.nothingLeft')} />
+      )}
       <Loaded query={query}>
         {(receipt) =>
           receipt ? (

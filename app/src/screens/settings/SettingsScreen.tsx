@@ -14,6 +14,7 @@ import { ListRow } from '~/components/kit/ListRow';
 import { Preferences } from '~/components/settings/Preferences';
 import { RefusedEdits } from '~/components/settings/RefusedEdits';
 import { SyncCard } from '~/components/settings/SyncCard';
+import { UnreadableData } from '~/components/settings/UnreadableData';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useSignOut } from '~/hooks/sync/useSignOut';
 import { useSyncStatus } from '~/hooks/sync/useSyncStatus';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
   const { signOut, busy } = useSignOut();
   return (
     <InnerFrame title={t('title')}>
+      {status && <UnreadableData status={status} />}
       {status && <RefusedEdits edits={status.refusedEdits} />}
       <Preferences />
       {status && <SyncCard status={status} />}

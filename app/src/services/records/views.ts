@@ -30,9 +30,13 @@ function outdates(event: StorageEvent, source: unknown): boolean {
   }
 }
 
-onStorageEvent((event) => {
+onStorageEvent(async (event) => {
   const predicate = ({ queryKey }: Query): boolean => outdates(event, queryKey[0]);
   // A screen that opens later must not flash what was true before.
   views.removeQueries({ predicate: (query) => predicate(query) && !query.getObserversCount() });
-  return views.invalidateQueries({ predicate });
+  // Invalidating alone would let a first read that is under way finish, and count as current.
+  await views.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await views.invalidateQueries({ predicate });
 });

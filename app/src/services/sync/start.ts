@@ -92,7 +92,7 @@ export function startSync(): void {
       else syncIn(AFTER_EDIT_MS);
     }
     if (event.type === 'failed') showNotice(event.message);
-    if (event.type === 'unreadable') showNotice(t('sync:unreadableNotice'), review());
+    if (event.type === 'unreadable') showNotice(t('sync:unreadable.notice'), review());
   });
   // Leaving counts too: it is the last chance to send an edit that was just made.
   AppState.addEventListener('change', () => void syncNow());
