@@ -42,7 +42,11 @@ export function InnerFrame({ title, action, onBack, ...body }: InnerFrameProps):
             onPress={onBack ?? goBack}
             className="border border-red"
           />
-          <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            className="min-w-0 flex-1 text-center">
             {title}
           </Text>
           <View className="min-w-11 items-end">{action}</View>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
 import { Text } from '~/components/kit/Text';
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { scaled } from '~/theme/sizes';
 import { colors, radii } from '~/theme/tokens';
 
@@ -26,6 +27,7 @@ interface TabFrameProps extends FrameBodyProps {
 /** The frame of a tab: a patterned red header under a white body. */
 export function TabFrame({ title, action, header, ...body }: TabFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const titleRoom = useTextRoom(112);
   const isFocused = useIsFocused();
   return (
     <AboveKeyboard style={{ backgroundColor: colors.white }}>
@@ -50,7 +52,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
           style={StyleSheet.absoluteFill}
         />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <View className="min-w-[7rem] flex-1">
+          <View style={titleRoom}>
             {typeof title === 'string' ? (
               <Text variant="title" tone="white" role="heading">
                 {title}

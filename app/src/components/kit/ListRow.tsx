@@ -1,14 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import type { Tone } from '~/theme/tokens';
 
 import { Icon, IconCircle, type LucideIcon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-const NARROWEST_TITLE = 96;
 
 interface ListRowProps {
   title: string;
@@ -38,15 +37,14 @@ export function ListRow({
   disabled,
   last,
 }: ListRowProps): ReactElement {
-  const layout = 'min-h-14 flex-1 flex-row items-center gap-3 py-2';
+  const rowRoom = useTextRoom(88);
+  const titleRoom = useTextRoom(96);
+  const layout = 'min-h-14 flex-row items-center gap-3 py-2';
   const content = (
     <>
       {icon ? <IconCircle icon={icon} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        {/* Large text drops the value under the title: by the font scale, or on the web by rem. */}
-        <View
-          className="shrink grow items-start web:!basis-[6rem]"
-          style={{ flexBasis: NARROWEST_TITLE * PixelRatio.getFontScale() }}>
+        <View className="items-start" style={titleRoom}>
           <Text variant="label" tone={tone} className="max-w-full">
             {title}
           </Text>
@@ -66,13 +64,16 @@ export function ListRow({
     </>
   );
   return (
-    <View className={`flex-row items-center gap-1 ${last ? '' : 'border-b border-line'}`}>
+    <View
+      className={`flex-row flex-wrap items-center justify-end gap-x-1 ${last ? '' : 'border-b border-line'}`}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} disabled={disabled} className={layout}>
+        <Tappable onPress={() => onPress()} disabled={disabled} className={layout} style={rowRoom}>
           {content}
         </Tappable>
       ) : (
-        <View className={layout}>{content}</View>
+        <View className={layout} style={rowRoom}>
+          {content}
+        </View>
       )}
       {trailing}
     </View>

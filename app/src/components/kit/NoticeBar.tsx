@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTopLayer } from '~/hooks/kit/layers';
 import { dismissNotice, useNotice } from '~/hooks/kit/notices';
 import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { cardShadow } from '~/theme/tokens';
 
 import { Tappable } from './Tappable';
@@ -18,6 +19,7 @@ export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | nul
   const topLayer = useTopLayer();
   const insets = useSafeAreaInsets();
   const isTyping = useKeyboardTop() !== undefined;
+  const messageRoom = useTextRoom(112);
   if (!notice || topLayer !== layerId) return null;
   const { message, action } = notice;
   // At the top it is clear of a sheet's buttons and of the keyboard.
@@ -32,9 +34,9 @@ export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | nul
           pointerEvents={action ? 'auto' : 'none'}
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismissNotice}
-          className="min-h-12 flex-row items-center rounded-field bg-navy ps-4"
+          className="min-h-12 flex-row flex-wrap items-center justify-end rounded-field bg-navy ps-4"
           style={{ boxShadow: cardShadow }}>
-          <Text variant="small" tone="white" className="flex-1 py-3 pe-4">
+          <Text variant="small" tone="white" className="py-3 pe-4" style={messageRoom}>
             {message}
           </Text>
           {action && (

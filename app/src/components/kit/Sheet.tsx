@@ -87,7 +87,7 @@ export function Sheet({
                 bare ? 'absolute end-2 top-2 z-10' : 'flex-row items-center pe-2 ps-5 pt-3'
               }>
               {!bare && (
-                <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+                <Text variant="heading" role="heading" aria-level={2} className="min-w-0 flex-1">
                   {title}
                 </Text>
               )}
