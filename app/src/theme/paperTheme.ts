@@ -1,14 +1,15 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know `MD3LightTheme`, so that name would bundle the whole library.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, fonts } from './tokens';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.red,
     onPrimary: colors.white,
     primaryContainer: colors.blush,
@@ -25,6 +26,6 @@ export const paperTheme: MD3Theme = {
     outlineVariant: colors.line,
     error: colors.red,
     backdrop: colors.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.white },
+    elevation: { ...DefaultTheme.colors.elevation, level3: colors.white },
   },
 };
