@@ -1,7 +1,8 @@
 import { sliceUnderPointer } from '@meal-decider/core/wheel/geometry';
 import { act, render, screen } from '@testing-library/react-native';
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Profiler } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +13,8 @@ import { DecisionWheel } from './DecisionWheel';
 
 jest.mock('~/hooks/wheel/useCalmMotion');
 jest.mock('expo-haptics', () => ({
+  AndroidHaptics: { Clock_Tick: 'clock-tick' },
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
   NotificationFeedbackType: { Success: 'success' },
   selectionAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
@@ -58,7 +61,8 @@ test('it turns without rendering, ticks, and stops on the winner at the given mo
   await wait(2399);
   expect(rotation()).toBeGreaterThan(720);
   expect(onRender).not.toHaveBeenCalled();
-  expect(selectionAsync.mock.calls.length).toBeGreaterThan(10);
+  const tick = Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync;
+  expect(tick.mock.calls.length).toBeGreaterThan(10);
   expect(isLit()).toBe(false);
 
   await wait(1);

@@ -9,7 +9,6 @@ export const kit = {
   discardMessage: 'What you typed has not been saved.',
   discardTitle: 'Discard your changes?',
   done: 'Done',
-  edit: 'Edit',
   failedMessage: 'That didn’t work. Try again in a moment.',
   failedTitle: 'Something went wrong',
   keepEditing: 'Keep editing',
