@@ -61,9 +61,7 @@ export async function vacuum(sqlite: SqliteFile): Promise<void> {
       await sqlite.withWritesPaused(() =>
         flushingMeanwhile(`${sqlite.path}-wal`, () => run('vacuum'))
       );
-      // Writes go on while the log is copied back. The second pass catches up with them, which is
-      // when SQLite flushes the file.
-      await run('pragma wal_checkpoint(PASSIVE)');
+      // Writes go on while the log is copied back, which leaves the last step little to do.
       await run('pragma wal_checkpoint(PASSIVE)');
       const { busy } = await sqlite.withWritesPaused(() => run('pragma wal_checkpoint(TRUNCATE)'));
       if (busy) throw new Error('A reader kept the write-ahead log from being emptied');
