@@ -43,8 +43,10 @@ export interface GroupPick {
 export interface Group {
   id: string;
   code: string;
-  /** Shared by the groups that "Same people again" made from one another. */
+  /** Shared by the groups of the same people, for their tally and their count of spins. */
   circleId: string;
+  /** Until it spins: the circle that these people already have, if the group was made afresh. */
+  recognisedCircleId?: string;
   version: number;
   title: string;
   titleAuthorId: string | null;

@@ -84,7 +84,8 @@ export function addSeat(group: Group, act: Act, name: string): void {
     ({ seat }) => seat && foldText(seat.name) === foldText(name)
   );
   if (taken) throw groupRefusal('seat_name_taken');
-  admit(group, undefined, { seat: { key: randomUuid(act.fill), name, addedBy: act.userId } }, act);
+  const seat = { key: `${act.userId} ${foldText(name)}`, name, addedBy: act.userId };
+  admit(group, undefined, { seat }, act);
 }
 
 function close(group: Group, now: number): void {

@@ -9,6 +9,7 @@ import { randomFillSync } from 'node:crypto';
 import type { Trx } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { blockedAmong } from '../social/blocks';
+import { companyOf, recogniseSamePeople } from './same-people';
 import { insertGroup, lockGroup, saveGroup, withPeople } from './store';
 
 export type Rule = (group: Group, act: Act, trx: Trx) => unknown;
@@ -29,7 +30,9 @@ export function changeGroup(
     const act = actOf(userId);
     const [group] = stored ? (await withPeople(trx, [stored], act.now)).groups : [];
     if (!stored || !group) throw groupRefusal(whenMissing);
+    const company = companyOf(group);
     await rule(group, act, trx);
+    if (companyOf(group) !== company) await recogniseSamePeople(trx, group);
     if (JSON.stringify(group) !== stored.document) {
       await saveGroup(trx, platform.events, group, stored);
     }
@@ -86,6 +89,7 @@ export async function spinAgain(
     if (nextCode) return;
     const others = previous.members.flatMap((member) => member.userId ?? []);
     const next = repeatGroup(previous, act, request, await blockedAmong(trx, userId, others));
+    await recogniseSamePeople(trx, next);
     nextCode = await insertWithFreeCode(trx, next);
     // Those still looking at the last result learn of the next group at once.
     previous.version += 1;

@@ -13,6 +13,8 @@ export interface LoadedGroup extends Surroundings {
   group: Group;
 }
 
+const circleOf = (group: Group): string => group.recognisedCircleId ?? group.circleId;
+
 export const topicOf = (code: string): string => `group:${code}`;
 
 function rowOf(group: Group): GroupSessionsTable {
@@ -74,13 +76,14 @@ export async function loadGroups(db: Db, rows: StoredGroup[]): Promise<LoadedGro
   if (rows.length === 0) return [];
   const now = Date.now();
   const { groups, people } = await withPeople(db, rows, now);
+  const circles = groups.flatMap((group) => [group.circleId, circleOf(group)]);
+  const spins = new Map(circles.map((id): [string, CircleSpin[]] => [id, []]));
   const related = await db
     .selectFrom('group_sessions')
     .select(['id', 'circle_id', 'closes_at', 'reveal_at', 'winner_key'])
-    .where('circle_id', 'in', [...new Set(groups.map(({ circleId }) => circleId))])
+    .where('circle_id', 'in', [...spins.keys()])
     .execute();
 
-  const spins = new Map(groups.map(({ circleId }): [string, CircleSpin[]] => [circleId, []]));
   const open = new Set<string>();
   for (const { id, circle_id, closes_at, reveal_at, winner_key } of related) {
     if (reveal_at !== null) {
@@ -91,7 +94,7 @@ export async function loadGroups(db: Db, rows: StoredGroup[]): Promise<LoadedGro
     group,
     people,
     now,
-    circle: spins.get(group.circleId) ?? [],
+    circle: spins.get(circleOf(group)) ?? [],
     circleOpen: open.has(group.circleId),
   }));
 }
