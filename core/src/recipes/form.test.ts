@@ -37,6 +37,23 @@ test('what was typed becomes a private recipe, without its empty rows', () => {
   });
 });
 
+test('a whole line in the name field scales like one in three fields, or is refused', () => {
+  const withLines = (...names) => ({
+    ...typed,
+    ingredients: names.map((name) => ({ ...EMPTY_INGREDIENT, name })),
+  });
+  const saved = save(withLines('2 eggs, boiled', '1,5 kg potatoes', '00 flour', '7 Up', 'salt'));
+  expect(saved.ingredients).toMatchObject([
+    { quantity: 2, unit: null, name: 'eggs', note: 'boiled', aisle: 'dairy' },
+    { quantity: 1.5, unit: 'kg', name: 'potatoes' },
+    { quantity: null, name: '00 flour' },
+    { quantity: null, name: '7 Up' },
+    { quantity: null, name: 'salt' },
+  ]);
+  expect(save(formOfRecipe(saved))).toEqual(saved);
+  expect(errors(withLines('1,500 almonds'))).toEqual(['ingredients.0.name']);
+});
+
 test('opening a recipe and saving it changes nothing', () => {
   expect(save(formOfRecipe(save(typed)))).toEqual(save(typed));
 });

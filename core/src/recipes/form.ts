@@ -3,9 +3,10 @@ import { cuisineKey, cuisineName } from '../food/cuisines';
 import * as z from '../z';
 import { amountForEditing, parseAmount, typedAmountSchema } from './amounts';
 import type { OwnRecipe } from './collections';
+import { readIngredientLine, UnreadableLine } from './ingredient-line';
 import { splitName } from './ingredient-name';
 import { aisleOf } from './pantry';
-import { minutesSchema, recipeSchema, servingsSchema } from './recipe';
+import { minutesSchema, recipeSchema, servingsSchema, type Ingredient } from './recipe';
 import { normaliseUnit } from './units';
 
 const DEFAULT_SERVINGS = 4;
@@ -15,6 +16,24 @@ const typedNumber = z.pipe(
   z.string(),
   z.transform((text) => parseAmount(text) ?? NaN)
 );
+
+type TypedIngredient = Omit<Ingredient, 'aisle'> & { isUnclear?: true };
+
+function withoutAmount(text: string): TypedIngredient {
+  const { name, note } = splitName(text);
+  return { name, quantity: null, unit: null, ...(note && { note }) };
+}
+
+/** People also write the whole line in the first field: "2 eggs, boiled". */
+export function readTypedName(text: string): TypedIngredient {
+  try {
+    const line = readIngredientLine(text);
+    return line?.quantity ? line : withoutAmount(text);
+  } catch (error) {
+    if (!(error instanceof UnreadableLine)) throw error;
+    return { ...withoutAmount(text), isUnclear: true };
+  }
+}
 
 // A row that was left empty is dropped, so only a half-filled one is an error.
 const ingredientRowSchema = z
@@ -28,7 +47,14 @@ const ingredientRowSchema = z
     z.refine(({ amount, unit, name }) => name !== '' || (!amount && !unit), {
       path: ['name'],
       error: 'Name this ingredient.',
-    })
+    }),
+    z.refine(
+      ({ amount, unit, name }) => Boolean(amount || unit) || !readTypedName(name).isUnclear,
+      {
+        path: ['name'],
+        error: 'That amount can be read in two ways. Put it in the Amount field.',
+      }
+    )
   );
 
 const stepRowSchema = z
@@ -99,15 +125,12 @@ export function recipeOfForm({ minutes, ...form }: CheckedRecipeForm): OwnRecipe
     cookMinutes: minutes,
     ingredients: form.ingredients
       .filter(({ name }) => name)
-      .map(({ amount, unit, name: typed }) => {
-        const { name, note } = splitName(typed);
-        const ingredient = {
-          name,
-          quantity: amount,
-          unit: normaliseUnit(unit),
-          aisle: aisleOf(name),
-        };
-        return note ? { ...ingredient, note } : ingredient;
+      .map(({ amount, unit, name }) => {
+        const ingredient =
+          amount || unit
+            ? { ...withoutAmount(name), quantity: amount, unit: normaliseUnit(unit) }
+            : readTypedName(name);
+        return { ...ingredient, aisle: aisleOf(ingredient.name) };
       }),
     steps: form.steps
       .filter(({ text }) => text)

@@ -14,7 +14,9 @@ const MEASURE = String.raw`${NUMBER}(?:[-–]${NUMBER})?[- ]{0,2}(?:${UNIT}|in\b
 const atStart = (pattern: string): RegExp => new RegExp(`^(?:${pattern}) ?`, 'i');
 const FILLER = atStart(String.raw`[•*▢] ?|[-–] |(?:about|approx\.?|approximately) |~`);
 const WORD_AMOUNT = atStart(`(?:(half)(?: an?)?|an?|one) (?!few |little |couple |bit )`);
-const AMOUNT = atStart(`(?!00)(${NUMBER})(?:(?: ?[-–] ?| to | or )(${NUMBER}))?(?![\\d%]|-[a-z])`);
+const AMOUNT = atStart(
+  `(?!00)(${NUMBER})(?:(?: ?[-–] ?| to | or )(${NUMBER}))?(?![\\d%]|-[a-z]| (?:spice|up)\\b)`
+);
 const PACK_SIZE = atStart(String.raw`[x×] ?(${MEASURE})|\((${MEASURE})\)|(${MEASURE})`);
 const SIZED_UNIT = atStart(
   `(?:(small|medium|large|big|heaped|heaping|level|generous|good|scant) )?(${UNIT})`
