@@ -53,6 +53,8 @@ test('a couple joins one code, picks, and sees one result', async ({ signUp, new
   await codeField.fill('000 000');
   await expect(alex.getByText('No group has that code.')).toBeVisible();
   expect(await accessFaults(alex)).toEqual([]);
+  await alex.keyboard.press('Shift+Tab');
+  await expect(button(alex, 'Start a group spin')).toBeFocused();
   await codeField.fill(`${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
 
   await addPick(sam, 'Tacos');
@@ -225,4 +227,34 @@ test('a host locks, removes and leaves, and each person is told', async ({ signU
   await expect(jo.getByText('It closes for everyone')).toBeVisible();
   await button(jo, 'Cancel the group').click();
   await expect(jo.getByText('This group was cancelled')).toBeVisible();
+});
+
+test('a host picks a recipe for a seat, hears of its veto, and sees the result on a small screen', async ({
+  signUp,
+  newDevice,
+}) => {
+  const [account, jo] = [await signUp('Sam'), await signUp('Jo')];
+  const { code } = await account.call('POST', '/groups', { title: 'Supper', oneVetoEach: true });
+  const at = `/groups/${code}`;
+  await jo.call('POST', `${at}/join`);
+  await jo.call('PUT', `${at}/diets`, { diets: ['vegan'] });
+  for (const each of [account, jo]) await each.call('PUT', `${at}/pick`, { label: 'Dal' });
+  await account.call('POST', `${at}/seats`, { name: 'Nana' });
+  const sam = await newDevice(account, { viewport: { width: 320, height: 568 } });
+  await sam.goto(`/join/${code}`);
+
+  await button(sam, 'Pick for Nana').click();
+  await sam.getByRole('tab', { name: 'Recipe', exact: true }).click();
+  await sam.getByRole('textbox', { name: 'Search recipes' }).fill('beef tibs');
+  await sam.getByRole('button', { name: /^Beef tibs/ }).click();
+  await expect(rowOf(sam, 'Nana')).toContainText('Not vegan');
+  await jo.call('POST', `${at}/veto`, { pickId: (await jo.call('GET', at)).picks[2].id });
+  await button(sam, 'Pick again for Nana').click();
+  await typePick(sam, 'Soup');
+  await expect(sam.getByText('3 of 3 have picked')).toBeVisible();
+
+  await sam.evaluate("document.documentElement.style.fontSize = '200%'");
+  await button(sam, 'Spin for everyone').click();
+  await resultOn(sam).waitFor();
+  await expect(resultOn(sam)).toBeInViewport({ ratio: 1 });
 });

@@ -99,7 +99,7 @@ for (const [timezoneId, moment] of [
     await openPlanner(page, moment);
     await planText(page, 'Dinner, Monday', 'Soup');
     await page.reload();
-    await expect(button(page, 'Dinner, Monday, Jan 4: Soup')).toBeVisible();
+    await expect(button(page, 'Dinner, Monday 4 Jan: Soup')).toBeVisible();
   });
 }
 

@@ -21,14 +21,14 @@ async function expectPointerOnResult(page) {
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('acceptance 1: one option cannot be spun', async ({ page }) => {
+test('one option cannot be spun', async ({ page }) => {
   expect(await accessFaults(page)).toEqual([]);
   await addOptions(page, ['Tacos']);
   await expect(button(page, 'Spin')).toBeDisabled();
   await expect(page.getByText('Add at least 2 options to spin')).toBeVisible();
 });
 
-test('acceptance 2: thirty spins each name the slice under the pointer', async ({ page }) => {
+test('thirty spins each name the slice under the pointer', async ({ page }) => {
   test.setTimeout(240_000);
   await addOptions(page, DINNERS);
   await button(page, 'Spin').click();

@@ -1,5 +1,5 @@
 import type {
-  Login,
+  PasswordSignIn,
   MagicLinkRequest,
   MailSent,
   PasswordChange,
@@ -16,7 +16,7 @@ export async function register(details: Registration): Promise<SignedIn | MailSe
   return (await http.post<SignedIn | MailSent>('/auth/register', details)).data;
 }
 
-export async function logIn(login: Login): Promise<SignedIn> {
+export async function logIn(login: PasswordSignIn): Promise<SignedIn> {
   return (await http.post<SignedIn>('/auth/login', login)).data;
 }
 

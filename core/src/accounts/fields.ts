@@ -2,9 +2,9 @@ import { cleanLine, foldText, typedText } from '../common/text';
 import * as z from '../z';
 
 export const PASSWORD_MIN = 8;
-export const PASSWORD_MAX = 200;
-export const HANDLE_MIN = 3;
-export const HANDLE_MAX = 20;
+const PASSWORD_MAX = 200;
+const HANDLE_MIN = 3;
+const HANDLE_MAX = 20;
 export const CODE_LENGTH = 6;
 /** How long a mailed link and its code work. */
 export const PROOF_MINUTES = 15;

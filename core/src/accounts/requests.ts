@@ -68,7 +68,7 @@ export const signedInSchema = z.object({
 });
 
 export type Registration = z.infer<typeof registerSchema>;
-export type Login = z.infer<typeof loginSchema>;
+export type PasswordSignIn = z.infer<typeof loginSchema>;
 export type MagicLinkRequest = z.infer<typeof magicLinkSchema>;
 export type Verification = z.infer<typeof verifySchema>;
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

@@ -1,7 +1,7 @@
 import { statusOf, withdrawPick, type Group } from './group';
 import { dropMembers, replaceHost } from './membership';
 
-export const NEUTRAL_TITLE = 'Group spin';
+const NEUTRAL_TITLE = 'Group spin';
 export const FORMER_MEMBER_PICK = 'Pick of a former member';
 
 /**

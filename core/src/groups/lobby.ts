@@ -51,6 +51,20 @@ export function stillAwaited({ members, invited }: UntimedState): string[] {
   );
 }
 
+/** How many have picked or passed, of all who are here or invited and do not sit out. */
+export function progressOf(state: UntimedState): { done: number; count: number } {
+  const done = state.members.filter(({ turn }) => turn === 'picked' || turn === 'passed').length;
+  return { done, count: done + stillAwaited(state).length };
+}
+
+/** The pick that a veto took from a member who has not chosen again. */
+export function vetoAwaitingAnswer(
+  { struck }: UntimedState,
+  { id, turn }: LobbyMember
+): UntimedState['struck'][number] | undefined {
+  return turn === 'choosing' ? struck.findLast(({ memberId }) => memberId === id) : undefined;
+}
+
 export const canSpin = ({ picks }: UntimedState): boolean => picks.length >= MIN_PICKS;
 export const hasRoom = ({ members }: UntimedState): boolean => members.length < MAX_MEMBERS;
 

@@ -33,7 +33,7 @@ export const ingredientSchema = z.object({
   note: z.optional(typedText({ what: 'a note', max: 200 })),
 });
 
-export const stepSchema = z.object({
+const stepSchema = z.object({
   order: z.int().check(z.gte(1)),
   text: typedText({ what: 'a step', max: 2000, multiline: true }),
   photoUrl: z.nullish(photoUrlSchema),
@@ -71,7 +71,6 @@ export const recipeSchema = z.object({
 });
 
 export type Ingredient = z.infer<typeof ingredientSchema>;
-export type Step = z.infer<typeof stepSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
 export function mapRecipePhotos<R extends Pick<Recipe, 'photoUrls' | 'steps'>>(

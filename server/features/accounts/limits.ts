@@ -32,5 +32,3 @@ export const CODES_BY_ADDRESS = limit(
 export const PASSWORDS_BY_CALLER = limit('password-caller', 10, 15 * MINUTE, WRONG_PASSWORDS);
 export const PASSWORDS_BY_ADDRESS = limit('password', 100, HOUR, WRONG_PASSWORDS);
 export const CONFIRMATIONS_BY_ACCOUNT = limit('confirm', 10, 15 * MINUTE, WRONG_PASSWORDS);
-
-export const LIMITS_BY_ADDRESS = [MAILS_BY_ADDRESS, CODES_BY_ADDRESS, PASSWORDS_BY_ADDRESS];

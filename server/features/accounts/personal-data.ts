@@ -2,7 +2,6 @@ import { PROOF_MINUTES } from '@meal-decider/core/accounts/fields';
 
 import { countOwned, type DataDeclaration, type Subject } from '../../platform/personal-data';
 import { platformData } from '../../platform/platform-data';
-import { CONFIRMATIONS_BY_ACCOUNT, LIMITS_BY_ADDRESS } from './limits';
 import { endProofs } from './proofs';
 import { describeUser, findUser, signedInUser } from './users';
 
@@ -12,8 +11,6 @@ async function hideAccount({ db, userId, platform }: Subject): Promise<void> {
   if (!email) return;
   await endProofs(db, email);
   await platform.mail.discardFor(email);
-  for (const limit of LIMITS_BY_ADDRESS) await platform.limits.forget(db, limit, email);
-  await platform.limits.forget(db, CONFIRMATIONS_BY_ACCOUNT, userId);
   // Unique, and neither a possible address nor a possible handle.
   const vacated = `~${userId}`;
   await db

@@ -1,5 +1,5 @@
 import type {
-  Login,
+  PasswordSignIn,
   MailSent,
   Registration,
   SignedIn,
@@ -89,7 +89,7 @@ export async function register(
 
 export async function logIn(
   platform: Platform,
-  { email, password }: Login,
+  { email, password }: PasswordSignIn,
   network: string
 ): Promise<SignedIn> {
   const checkedHash = await platform.limits.countFailure(

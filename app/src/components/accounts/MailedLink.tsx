@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { signInByProof, type OnAccepted } from '~/hooks/account/signIn';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
@@ -24,14 +23,12 @@ export function MailedLink({ token, onAccepted, onAskAgain }: MailedLinkProps): 
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => signInByProof({ token }, onAccepted),
   });
+  // Trying a spent link again cannot help, so the button asks for a new one.
+  const isSpent = !user && isRefusal(error, 'proof_expired');
   return (
     <FormBody
-      form={{ submit: mutate, isSending: isPending, failure: error }}
-      action={t('continue')}
-      after={
-        !user &&
-        isRefusal(error) && <Button variant="text" label={t('resend')} onPress={onAskAgain} />
-      }>
+      form={{ submit: isSpent ? onAskAgain : mutate, isSending: isPending, failure: error }}
+      action={t(isSpent ? 'resend' : 'continue')}>
       <StepHeading title={t('link.title')} message={t('link.message')} />
       {user && <Callout message={t('link.switching', { email: user.email })} />}
     </FormBody>

@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '@meal-decider/core/accounts/requests';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/kit/Button';
@@ -19,6 +19,8 @@ interface NewPasswordFormProps {
   email: string;
   asksForCurrent: boolean;
   onSaved(): void;
+  /** Tells the owner whether anything is typed, so that it can ask before closing. */
+  onDraft?(hasDraft: boolean): void;
 }
 
 /** Falls back on a mailed code when the current password is forgotten or the server wants proof. */
@@ -26,6 +28,7 @@ export function NewPasswordForm({
   email,
   asksForCurrent,
   onSaved,
+  onDraft,
 }: NewPasswordFormProps): ReactElement {
   const { t } = useTranslation('accounts');
   const mail = useMutation({ mutationFn: () => requestMail({ email, purpose: 'confirm' }) });
@@ -46,6 +49,8 @@ export function NewPasswordForm({
     fieldOf: { wrong_password: 'currentPassword', wrong_code: 'code', proof_expired: 'code' },
   });
   const { control, submit } = form;
+  const { isDirty } = form.formState;
+  useEffect(() => onDraft?.(isDirty), [onDraft, isDirty]);
 
   function askForCode(): void {
     form.reset({ password: form.getValues('password'), code: '' });

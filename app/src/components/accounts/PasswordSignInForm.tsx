@@ -30,6 +30,7 @@ export function PasswordSignInForm({ onForgot }: { onForgot(email: string): void
         name="email"
         autoFocus
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} name="password" onSubmitEditing={submit} />

@@ -31,6 +31,7 @@ export function SignUpForm(): ReactElement {
         control={control}
         name="displayName"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
       <EmailField
@@ -38,6 +39,7 @@ export function SignUpForm(): ReactElement {
         name="email"
         hint={t('emailHint')}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} name="password" isNew onSubmitEditing={submit} />

@@ -9,7 +9,6 @@ import { Button } from '~/components/kit/Button';
 import { ActionFailure } from '~/components/kit/Failure';
 import { FormField } from '~/components/kit/FormField';
 import { Sheet } from '~/components/kit/Sheet';
-import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 
 interface AddItemSheetProps {
   onAdd: (item: ManualItem) => Promise<void>;
@@ -20,12 +19,8 @@ export function AddItemSheet({ onAdd, onClose }: AddItemSheetProps): ReactElemen
   const { t } = useTranslation('planner');
   const [hasInput, setHasInput] = useState(false);
 
-  async function leave(): Promise<void> {
-    if (!hasInput || (await askToDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={t('grocery.add')} onClose={leave}>
+    <Sheet title={t('grocery.add')} hasDraft={hasInput} onClose={onClose}>
       <ItemForm onInput={setHasInput} onAdd={(item) => onAdd(item).then(onClose)} />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '~/components/kit/IconButton';
 import { Text } from '~/components/kit/Text';
 import { Tick } from '~/components/kit/Tick';
+import { unbroken } from '~/utils/unbroken';
 
 interface GroceryRowProps {
   line: GroceryLine;
@@ -35,7 +36,7 @@ export function GroceryRow({ line, onTick, onRemove }: GroceryRowProps): ReactEl
         <Text tone={tone} className={checked ? 'line-through' : ''}>
           {name}{' '}
           <Text variant="strong" tone={tone}>
-            {amount}
+            {unbroken(amount)}
           </Text>
         </Text>
       </Tick>

@@ -13,6 +13,7 @@ import { useJoinByCode } from '~/hooks/groups/useGroupEntry';
 import { colors, fonts, radii } from '~/theme/tokens';
 import { describeFailure, isRefusal } from '~/utils/failure';
 
+import { CodeBoxes } from './CodeBoxes';
 import { ScanButton } from './ScanButton';
 
 const boxesIn = (borderColor: string): Theme => ({
@@ -62,26 +63,28 @@ export function CodeEntry(): ReactElement {
   return (
     <View className="gap-2 pt-2">
       <SectionTitle title={t('joinTitle')} action={<ScanButton onCode={type} />} />
-      <OtpInput
-        ref={boxes}
-        type="alphanumeric"
-        numberOfDigits={CODE_LENGTH}
-        autoFocus={false}
-        focusColor={colors.navy}
-        theme={boxesIn(error ? colors.red : colors.grey)}
-        onFilled={join}
-        textProps={{ maxFontSizeMultiplier: 1.4, 'aria-hidden': true }}
-        // The library would drop a paste that holds a space, and offer codes from text messages.
-        textInputProps={{
-          'aria-label': t('codeField'),
-          onChangeText: type,
-          maxLength: undefined,
-          autoCapitalize: 'characters',
-          autoCorrect: false,
-          autoComplete: 'off',
-          textContentType: 'none',
-        }}
-      />
+      <CodeBoxes>
+        <OtpInput
+          ref={boxes}
+          type="alphanumeric"
+          numberOfDigits={CODE_LENGTH}
+          autoFocus={false}
+          focusColor={colors.navy}
+          theme={boxesIn(error ? colors.red : colors.grey)}
+          onFilled={join}
+          textProps={{ maxFontSizeMultiplier: 1.4, 'aria-hidden': true }}
+          // The library would drop a paste that holds a space, and offer codes from text messages.
+          textInputProps={{
+            'aria-label': t('codeField'),
+            onChangeText: type,
+            maxLength: undefined,
+            autoCapitalize: 'characters',
+            autoCorrect: false,
+            autoComplete: 'off',
+            textContentType: 'none',
+          }}
+        />
+      </CodeBoxes>
       <FieldNote error={error} hint={t(joining.isPending ? 'joining' : 'codeHint')} />
       {failure && triedCode && !isRefusal(failure, 'wrong_code') && (
         <Button compact variant="outline" label={t('tryAgain')} onPress={() => join(triedCode)} />

@@ -11,7 +11,8 @@ import { ResultActions } from '~/components/wheel/ResultActions';
 import { ResultSummary } from '~/components/wheel/ResultSummary';
 import { useSpinAgain } from '~/hooks/groups/useSpinAgain';
 import { shareText } from '~/hooks/kit/sharing';
-import { describeOutcome, dotted, respinLabel } from '~/utils/groups/wording';
+import { dotted } from '~/utils/dotted';
+import { describeOutcome, respinLabel } from '~/utils/groups/wording';
 
 import { Tally } from './Tally';
 
@@ -22,9 +23,16 @@ interface GroupResultProps {
   state: UntimedState;
   outcome: Outcome;
   viewerId: string;
+  /** Told how far down the panel the winner's name ends. */
+  onSummaryEnd: (y: number) => void;
 }
 
-export function GroupResult({ state, outcome, viewerId }: GroupResultProps): ReactElement {
+export function GroupResult({
+  state,
+  outcome,
+  viewerId,
+  onSummaryEnd,
+}: GroupResultProps): ReactElement {
   const { t } = useTranslation('groups');
   const [sitsOut, setSitsOut] = useState(state.rules.lastWinnerSitsOut);
   const again = useSpinAgain(state, sitsOut && maySitOutNext(state));
@@ -39,7 +47,9 @@ export function GroupResult({ state, outcome, viewerId }: GroupResultProps): Rea
     <View
       className="gap-3 rounded-t-sheet bg-white px-5 pb-4 pt-5"
       style={{ boxShadow: PANEL_SHADOW }}>
-      <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
+      <View onLayout={({ nativeEvent: { layout } }) => onSummaryEnd(layout.y + layout.height)}>
+        <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
+      </View>
       <ResultActions choice={choice}>
         <Button compact variant="outline" label={t('shareResult')} onPress={share} />
         <Button compact variant={state.followUpOpen ? 'primary' : 'outline'} {...again} />

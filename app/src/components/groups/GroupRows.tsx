@@ -11,7 +11,9 @@ import { IconCircle } from '~/components/kit/Icon';
 import { ListRow } from '~/components/kit/ListRow';
 import { Text } from '~/components/kit/Text';
 import { ChoicePicture } from '~/components/wheel/ChoicePicture';
-import { dotted, respinLabel } from '~/utils/groups/wording';
+import { dotted } from '~/utils/dotted';
+import { formatDate } from '~/utils/formatDate';
+import { respinLabel } from '~/utils/groups/wording';
 
 export function OpenGroups({ groups }: { groups: GroupSummary[] }): ReactElement {
   const { t } = useTranslation('groups');
@@ -37,7 +39,7 @@ export function OpenGroups({ groups }: { groups: GroupSummary[] }): ReactElement
 }
 
 function PastGroup({ group, last }: { group: GroupSummary; last: boolean }): ReactElement {
-  const { t, i18n } = useTranslation('groups');
+  const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { code, title, status, cancelled, result, spinOfDay, createdAt } = group;
   const ending =
@@ -54,7 +56,7 @@ function PastGroup({ group, last }: { group: GroupSummary; last: boolean }): Rea
       }
       title={result?.choice.label ?? t(ending)}
       detail={dotted(title, whose, result && respinLabel(spinOfDay))}
-      value={new Date(createdAt).toLocaleDateString(i18n.language, {
+      value={formatDate(createdAt, {
         day: 'numeric',
         month: 'short',
       })}

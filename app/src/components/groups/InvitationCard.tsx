@@ -8,7 +8,8 @@ import { Avatar } from '~/components/kit/Avatar';
 import { Button } from '~/components/kit/Button';
 import { Text } from '~/components/kit/Text';
 import { useDecline } from '~/hooks/groups/useGroupEntry';
-import { dotted, respinLabel } from '~/utils/groups/wording';
+import { dotted } from '~/utils/dotted';
+import { respinLabel } from '~/utils/groups/wording';
 
 export function InvitationCard({ group }: { group: GroupSummary }): ReactElement {
   const { t } = useTranslation('groups');

@@ -1,5 +1,10 @@
 import { MIN_PICKS } from '@meal-decider/core/groups/limits';
-import { canSpin, stillAwaited } from '@meal-decider/core/groups/lobby';
+import {
+  canSpin,
+  powersOver,
+  stillAwaited,
+  vetoAwaitingAnswer,
+} from '@meal-decider/core/groups/lobby';
 import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -18,53 +23,93 @@ import { listOfNames } from '~/utils/groups/wording';
 interface LobbyFooterProps {
   state: UntimedState;
   viewer: LobbyMember;
-  onPick: () => void;
+  onPickFor: (member: LobbyMember) => void;
 }
 
 /** The viewer's next step: pick, spin or wait. */
-export function LobbyFooter({ state, viewer, onPick }: LobbyFooterProps): ReactElement {
+export function LobbyFooter(props: LobbyFooterProps): ReactElement {
   const { t } = useTranslation('groups');
-  const isChoosing = viewer.turn === 'choosing';
+  const { state, viewer, onPickFor } = props;
   const isHost = state.hostId === viewer.userId;
-  const host = state.members.find(({ userId }) => userId === state.hostId);
+  if (viewer.turn === 'choosing') {
+    return (
+      <>
+        <YourTurn {...props} />
+        {isHost && canSpin(state) && <SpinButton state={state} isNext={false} />}
+      </>
+    );
+  }
+
+  const vetoedSeat = state.members.find(
+    (member) =>
+      vetoAwaitingAnswer(state, member) && powersOver(state, viewer.userId ?? '', member).choose
+  );
+  // With too many passes and nobody left to wait for, only one of those who passed can help.
+  const isStalled = viewer.turn === 'passed' && !canSpin(state) && stillAwaited(state).length === 0;
   return (
     <>
-      {isChoosing && <YourTurn {...{ state, viewer, onPick }} />}
-      {isHost && (!isChoosing || canSpin(state)) && (
-        <SpinButton state={state} isNext={!isChoosing} />
+      {vetoedSeat && (
+        <>
+          <VetoNote state={state} member={vetoedSeat} />
+          <Button
+            label={t('pickAgainFor', { name: vetoedSeat.displayName })}
+            onPress={() => onPickFor(vetoedSeat)}
+          />
+        </>
       )}
-      {!isHost && !isChoosing && (
-        <View
-          role="status"
-          className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-mist px-4 py-2">
-          <Icon icon={Hourglass} size={18} tone="slate" />
-          <Text variant="label" tone="slate" className="shrink">
-            {t('waitingForHost', { name: host?.displayName ?? '' })}
-          </Text>
-        </View>
-      )}
+      {isStalled && <Button label={t('addPick')} onPress={() => onPickFor(viewer)} />}
+      {isHost ? <SpinButton state={state} isNext={!vetoedSeat} /> : <Waiting state={state} />}
     </>
   );
 }
 
-function YourTurn({ state, viewer, onPick }: LobbyFooterProps): ReactElement {
+function Waiting({ state }: { state: UntimedState }): ReactElement {
+  const { t } = useTranslation('groups');
+  const name = state.members.find(({ userId }) => userId === state.hostId)?.displayName ?? '';
+  return (
+    <View
+      role="status"
+      className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-mist px-4 py-2">
+      <Icon icon={Hourglass} size={18} tone="slate" />
+      <Text variant="label" tone="slate" className="shrink">
+        {canSpin(state) ? t('waitingForHost', { name }) : t('needsPicks', { count: MIN_PICKS })}
+      </Text>
+    </View>
+  );
+}
+
+function VetoNote({
+  state,
+  member,
+}: {
+  state: UntimedState;
+  member: LobbyMember;
+}): ReactElement | null {
+  const { t } = useTranslation('groups');
+  const veto = vetoAwaitingAnswer(state, member);
+  if (!veto) return null;
+  const words = { label: veto.label, name: veto.struckBy ?? t('formerMember') };
+  return (
+    <Callout
+      kind="warning"
+      icon={Ban}
+      message={t(member.seatedBy ? 'seatPickVetoed' : 'yourPickVetoed', words)}
+    />
+  );
+}
+
+function YourTurn({ state, viewer, onPickFor }: LobbyFooterProps): ReactElement {
   const { t } = useTranslation('groups');
   const pass = useMove(state.code, 'pass');
-  const vetoed = state.struck.filter(({ memberId }) => memberId === viewer.id).at(-1);
   return (
     <>
-      {vetoed && (
-        <Callout
-          kind="warning"
-          icon={Ban}
-          message={t('yourPickVetoed', {
-            label: vetoed.label,
-            name: vetoed.struckBy ?? t('formerMember'),
-          })}
-        />
-      )}
+      <VetoNote state={state} member={viewer} />
       <View className="flex-row flex-wrap gap-2">
-        <Button className="max-w-full grow" label={t('addPick')} onPress={onPick} />
+        <Button
+          className="max-w-full grow"
+          label={t('addPick')}
+          onPress={() => onPickFor(viewer)}
+        />
         <Button
           className="max-w-full grow"
           variant="outline"

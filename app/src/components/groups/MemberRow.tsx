@@ -16,7 +16,7 @@ import { describeMember } from '~/utils/groups/wording';
 
 import { MemberActions } from './MemberActions';
 
-interface PersonRowProps {
+interface LobbyLineProps {
   avatar: ReactNode;
   headline: string;
   who: string;
@@ -25,14 +25,14 @@ interface PersonRowProps {
   children: ReactNode;
 }
 
-function PersonRow({
+function LobbyLine({
   avatar,
   headline,
   who,
   isPending,
   badges = [],
   children,
-}: PersonRowProps): ReactElement {
+}: LobbyLineProps): ReactElement {
   return (
     <View testID="lobby-person" className="min-h-14 flex-row items-center border-b border-line">
       {avatar}
@@ -82,7 +82,7 @@ export function MemberRow({
       : avatarColors[state.members.indexOf(member) % avatarColors.length];
 
   return (
-    <PersonRow
+    <LobbyLine
       avatar={<Avatar name={name} photoUrl={member.avatarUrl} color={color} />}
       headline={turn === 'picked' ? (pick?.label ?? '') : t(`turn.${turn}`)}
       who={describeMember(state, member, viewerId)}
@@ -96,7 +96,7 @@ export function MemberRow({
         />
       )}
       <MemberActions code={state.code} {...{ member, pick, powers }} />
-    </PersonRow>
+    </LobbyLine>
   );
 }
 
@@ -109,7 +109,7 @@ export function InvitedRow({
   const remove = useMove(state.code, 'remove');
   const { id: memberId, displayName: name } = guest;
   return (
-    <PersonRow
+    <LobbyLine
       avatar={<Avatar name={name} color={colors.grey} />}
       headline={t('invitedRow')}
       who={name}
@@ -122,6 +122,6 @@ export function InvitedRow({
           onPress={() => void remove.attempt({ memberId })}
         />
       )}
-    </PersonRow>
+    </LobbyLine>
   );
 }

@@ -9,7 +9,7 @@ import { SectionTitle } from '~/components/kit/Card';
 import { ActionFailure } from '~/components/kit/Failure';
 import { FormField } from '~/components/kit/FormField';
 import { Tick } from '~/components/kit/Tick';
-import { DraftSheet } from '~/components/wheel/DraftSheet';
+import { Sheet } from '~/components/kit/Sheet';
 import { useNewGroup } from '~/hooks/groups/useGroupEntry';
 import { suggestedTitle } from '~/utils/groups/wording';
 
@@ -26,7 +26,7 @@ export function NewGroupSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
 
   return (
-    <DraftSheet
+    <Sheet
       title={t('newTitle')}
       hasDraft={formState.dirtyFields.title === true}
       onClose={onClose}
@@ -53,6 +53,6 @@ export function NewGroupSheet({ onClose }: { onClose: () => void }): ReactElemen
         )}
       />
       <ActionFailure error={creating.error} />
-    </DraftSheet>
+    </Sheet>
   );
 }

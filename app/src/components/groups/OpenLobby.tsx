@@ -1,4 +1,4 @@
-import { hasRoom } from '@meal-decider/core/groups/lobby';
+import { hasRoom, progressOf } from '@meal-decider/core/groups/lobby';
 import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -48,8 +48,6 @@ export function OpenLobby({ state, viewerId, banner, onLeave }: OpenLobbyProps):
   const { code, members, picks } = state;
   const viewer = members.find(({ userId }) => userId === viewerId);
   const chooser = members.find(({ id }) => sheet?.kind === 'pick' && id === sheet.memberId);
-  const choosers = members.filter(({ turn }) => turn !== 'sittingOut');
-  const done = choosers.filter(({ turn }) => turn !== 'choosing').length;
 
   return (
     <InnerFrame
@@ -65,7 +63,7 @@ export function OpenLobby({ state, viewerId, banner, onLeave }: OpenLobbyProps):
       footer={
         <>
           {banner}
-          {viewer && <LobbyFooter state={state} viewer={viewer} onPick={() => pickFor(viewer)} />}
+          {viewer && <LobbyFooter state={state} viewer={viewer} onPickFor={pickFor} />}
         </>
       }>
       <InviteCard state={state} />
@@ -74,7 +72,7 @@ export function OpenLobby({ state, viewerId, banner, onLeave }: OpenLobbyProps):
       <View>
         <View aria-live="polite">
           <SectionTitle
-            title={t('picked', { done, count: choosers.length })}
+            title={t('picked', progressOf(state))}
             action={
               state.hostId === viewerId &&
               hasRoom(state) && (

@@ -13,7 +13,7 @@ import { ActionFailure } from '~/components/kit/Failure';
 import { ListRow } from '~/components/kit/ListRow';
 import { ChoicePicker } from '~/components/wheel/ChoicePicker';
 import { ChoicePicture } from '~/components/wheel/ChoicePicture';
-import { DraftSheet } from '~/components/wheel/DraftSheet';
+import { Sheet } from '~/components/kit/Sheet';
 import { useMove } from '~/hooks/groups/useMove';
 import { useOwnChoices } from '~/hooks/wheel/useOwnChoices';
 
@@ -47,7 +47,7 @@ export function PickSheet({ state, member, onClose }: PickSheetProps): ReactElem
     closeAfter(pick.submit({ ...pickRequestFor(choice), seatId }));
 
   return (
-    <DraftSheet
+    <Sheet
       tall
       scroll={false}
       title={seatId ? t('pickFor', { name: member.displayName }) : t('yourPick')}
@@ -77,6 +77,6 @@ export function PickSheet({ state, member, onClose }: PickSheetProps): ReactElem
           </View>
         )}
       </ChoicePicker>
-    </DraftSheet>
+    </Sheet>
   );
 }

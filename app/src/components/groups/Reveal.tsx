@@ -1,6 +1,6 @@
 import type { Outcome } from '@meal-decider/core/groups/lobby';
 import type { UntimedState } from '@meal-decider/core/groups/state';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -14,6 +14,9 @@ import { useColumnWidth } from '~/theme/sizes';
 import { GroupResult } from './GroupResult';
 import { GroupWheel } from './GroupWheel';
 import { RuleBadges } from './RuleBadges';
+
+/** Room under the winner's name for its first action. */
+const FIRST_ACTION_HEIGHT = 74;
 
 interface RevealProps {
   state: UntimedState;
@@ -41,10 +44,26 @@ export function Reveal({ state, outcome, stopsAt, viewerId, banner }: RevealProp
     if (sawItTurn) AccessibilityInfo.announceForAccessibility(t('spinning'));
   }, [sawItTurn, t]);
 
+  // On a short screen, or with large text, the result starts out below the edge.
+  const scroller = useRef<ScrollView>(null);
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [stageHeight, setStageHeight] = useState(0);
+  const [summaryEnd, setSummaryEnd] = useState(0);
+  const overhang = stageHeight + summaryEnd + FIRST_ACTION_HEIGHT - visibleHeight;
+  const scrollBy = summaryEnd > 0 ? Math.min(overhang, stageHeight) : 0;
+  useEffect(() => {
+    if (scrollBy > 0) scroller.current?.scrollTo({ y: scrollBy, animated: false });
+  }, [scrollBy]);
+
   return (
     <InnerFrame title={state.title} scroll={false}>
-      <ScrollView contentContainerClassName="grow">
-        <View className="grow gap-3 px-4 pb-5 pt-2">
+      <ScrollView
+        ref={scroller}
+        contentContainerClassName="grow"
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}>
+        <View
+          className="grow gap-3 px-4 pb-5 pt-2"
+          onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}>
           <RuleBadges state={state} />
           <GroupWheel
             picks={state.picks}
@@ -58,7 +77,9 @@ export function Reveal({ state, outcome, stopsAt, viewerId, banner }: RevealProp
           )}
           {banner}
         </View>
-        {hasStopped && <GroupResult {...{ state, outcome, viewerId }} />}
+        {hasStopped && (
+          <GroupResult {...{ state, outcome, viewerId }} onSummaryEnd={setSummaryEnd} />
+        )}
       </ScrollView>
       {hasStopped && sawItTurn && <Confetti />}
     </InnerFrame>

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '~/components/kit/Text';
-import { DraftSheet } from '~/components/wheel/DraftSheet';
-import { LineForm } from '~/components/wheel/LineForm';
+import { Sheet } from '~/components/kit/Sheet';
+import { LineForm } from '~/components/forms/LineForm';
 import { useMove } from '~/hooks/groups/useMove';
 
 interface SeatSheetProps {
@@ -26,7 +26,7 @@ export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElem
   }
 
   return (
-    <DraftSheet title={t('addSeat')} hasDraft={draft.trim() !== ''} onClose={onClose}>
+    <Sheet title={t('addSeat')} hasDraft={draft.trim() !== ''} onClose={onClose}>
       <Text variant="small" tone="grey">
         {t('addSeatMessage')}
       </Text>
@@ -39,6 +39,6 @@ export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElem
         action={t('addSeatAction')}
         onSubmit={add}
       />
-    </DraftSheet>
+    </Sheet>
   );
 }

@@ -7,6 +7,9 @@ import { View } from 'react-native';
 import { Badge } from '~/components/kit/Badge';
 import { SectionTitle } from '~/components/kit/Card';
 
+/** In a group larger than this, those who have not won yet are left out. */
+const LISTED_IN_FULL = 6;
+
 /** Who has won how often. A group's first spin has no tally. */
 export function Tally({
   state,
@@ -16,12 +19,14 @@ export function Tally({
   isRevealed: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('groups');
-  if (state.earlierSpins === 0) return null;
+  const everyone = tallyOf(state, isRevealed);
+  const listed = everyone.filter(({ wins }) => wins > 0 || everyone.length <= LISTED_IN_FULL);
+  if (state.earlierSpins === 0 || listed.length === 0) return null;
   return (
     <View className="gap-2">
       <SectionTitle title={t('tally')} />
       <View className="flex-row flex-wrap gap-1.5">
-        {tallyOf(state, isRevealed).map(({ id, displayName: name, wins }) => (
+        {listed.map(({ id, displayName: name, wins }) => (
           <Badge
             key={id}
             ground={wins > 0 ? 'blush' : 'mist'}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/kit/Button';
 import { Sheet } from '~/components/kit/Sheet';
 import { ChoicePicker } from '~/components/wheel/ChoicePicker';
-import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { fillSlot } from '~/hooks/planner/slotEdits';
 import { describeSlot } from '~/utils/plannerWords';
 
@@ -33,12 +32,13 @@ export function FillSlotSheet({
     } else if (await fillSlot(slotFor(choice, time, USUAL_SERVINGS))) onClose();
   }
 
-  async function leave(): Promise<void> {
-    if (!typed.trim() || (await askToDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={describeSlot(time)} onClose={leave} tall={!recipe} scroll={Boolean(recipe)}>
+    <Sheet
+      title={describeSlot(time)}
+      hasDraft={typed.trim() !== ''}
+      onClose={onClose}
+      tall={!recipe}
+      scroll={Boolean(recipe)}>
       {recipe ? (
         <>
           <MealHeading choice={recipe} />

@@ -4,8 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '~/components/kit/Sheet';
-import { LineForm } from '~/components/wheel/LineForm';
-import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
+import { LineForm } from '~/components/forms/LineForm';
 import { useMenus } from '~/hooks/planner/useMenus';
 
 export interface MenuSheetProps {
@@ -19,12 +18,8 @@ export function SaveMenuSheet({ monday, slots, onClose }: MenuSheetProps): React
   const { saveWeek } = useMenus(monday, slots);
   const [name, setName] = useState('');
 
-  async function leave(): Promise<void> {
-    if (!name.trim() || (await askToDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={t('menus.save')} onClose={leave}>
+    <Sheet title={t('menus.save')} hasDraft={name.trim() !== ''} onClose={onClose}>
       <LineForm
         autoFocus
         label={t('menus.name')}

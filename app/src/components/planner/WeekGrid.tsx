@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { FoodPicture } from '~/components/food/FoodPicture';
 import { Icon } from '~/components/kit/Icon';
 import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
+import { useMealFace } from '~/hooks/planner/useMealFace';
 import { useToday } from '~/hooks/wheel/useToday';
 import { describeDay, describeSlot } from '~/utils/plannerWords';
-
-import { MealPicture } from './MealPicture';
 
 const NARROWEST_SLOT = 68;
 
@@ -25,8 +25,9 @@ export function WeekGrid({ monday, slots, onOpen }: WeekGridProps): ReactElement
   const today = useToday();
   return (
     <View className="gap-1.5">
-      {daysOfWeek(monday).map((date) => (
-        <View key={date} className="flex-row gap-1.5">
+      {daysOfWeek(monday).map((date, weekday) => (
+        // By weekday, so that another week reuses these rows.
+        <View key={weekday} className="flex-row gap-1.5">
           <DayMark date={date} isToday={date === today} />
           <View className="flex-1 flex-row flex-wrap gap-1.5">
             {MEALS.map((meal) => {
@@ -64,21 +65,26 @@ function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
   const { t } = useTranslation('planner');
   // Large text wraps the row: by the font scale on phones, and by the rem width on the web.
   const flexBasis = NARROWEST_SLOT * useWindowDimensions().fontScale;
+  const { label, picture } = useMealFace(slot ?? { kind: 'text', label: t(`meals.${time.meal}`) });
   const name = { slot: describeSlot(time) };
   const ground = slot ? 'border-blush bg-blush' : 'border-dashed border-line';
   return (
     <Tappable
-      aria-label={slot ? t('filledSlot', { ...name, label: slot.label }) : t('emptySlot', name)}
+      aria-label={slot ? t('filledSlot', { ...name, label }) : t('emptySlot', name)}
       onPress={() => onOpen(time)}
       style={{ flexBasis, minHeight: 60 }}
       className={`grow items-center justify-center gap-0.5 rounded-field border p-1 web:!min-w-[4.25rem] ${ground}`}>
-      {slot ? <MealPicture choice={slot} size={26} /> : <Icon icon={Plus} size={18} tone="grey" />}
+      {slot ? (
+        <FoodPicture picture={picture} size={26} />
+      ) : (
+        <Icon icon={Plus} size={18} tone="grey" />
+      )}
       <Text
         variant="captionLabel"
         tone={slot ? 'navy' : 'grey'}
         numberOfLines={3}
         className="max-w-full text-center">
-        {slot?.label ?? t(`meals.${time.meal}`)}
+        {label}
       </Text>
     </Tappable>
   );

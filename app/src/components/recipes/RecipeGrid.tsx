@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { Icon } from '~/components/kit/Icon';
 import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
@@ -61,19 +62,24 @@ function RecipeTile({ tile }: { tile: Tile }): ReactElement {
 
 const renderTile = ({ item }: { item: Tile }): ReactElement => <RecipeTile tile={item} />;
 
-type RecipeGridProps = Pick<FlashListProps<Tile>, 'data' | 'onEndReached' | 'ListEmptyComponent'>;
+type RecipeGridProps = Pick<
+  FlashListProps<Tile>,
+  'data' | 'onEndReached' | 'ListHeaderComponent' | 'ListEmptyComponent'
+>;
 
 export function RecipeGrid(props: RecipeGridProps): ReactElement {
   return (
-    <FlashList
-      {...props}
-      numColumns={2}
-      renderItem={renderTile}
-      keyExtractor={({ id }) => id}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={PADDING}
-    />
+    <AfterPaint>
+      <FlashList
+        {...props}
+        numColumns={2}
+        renderItem={renderTile}
+        keyExtractor={({ id }) => id}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={PADDING}
+      />
+    </AfterPaint>
   );
 }

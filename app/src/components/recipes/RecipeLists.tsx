@@ -43,19 +43,18 @@ export function CatalogueList({
   const { t } = useTranslation(['recipes', 'kit']);
   const { recipes, error, isSearching, loadMore } = catalogue;
   if (error && !recipes) return <LoadFailure error={error} onRetry={retryRecipes} />;
+  const offlineNote = (
+    <View className="p-1.5">
+      <Callout kind="quiet" message={`${t('kit:noConnection')}. ${t('builtInOnly')}`} />
+    </View>
+  );
   return (
-    <>
-      {isNoConnection(error) && (
-        <View className="px-4 pb-1">
-          <Callout kind="quiet" message={`${t('kit:noConnection')}. ${t('builtInOnly')}`} />
-        </View>
-      )}
-      <RecipeGrid
-        data={recipes}
-        onEndReached={loadMore}
-        ListEmptyComponent={isSearching ? WAITING : <NoMatch onShowAll={onShowAll} />}
-      />
-    </>
+    <RecipeGrid
+      data={recipes}
+      onEndReached={loadMore}
+      ListHeaderComponent={isNoConnection(error) ? offlineNote : null}
+      ListEmptyComponent={isSearching ? WAITING : <NoMatch onShowAll={onShowAll} />}
+    />
   );
 }
 

@@ -1,5 +1,7 @@
 import { recipeChoice, type Choice } from '@meal-decider/core/food/choice';
+import type { Recipe } from '@meal-decider/core/recipes/recipe';
 import { NO_FILTER } from '@meal-decider/core/recipes/search';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,19 +16,27 @@ import { Text } from '~/components/kit/Text';
 import { useBook } from '~/hooks/recipes/useBook';
 import { useCatalogue } from '~/hooks/recipes/useCatalogue';
 import { retryRecipes } from '~/hooks/recipes/useRecipesById';
+import { dotted } from '~/utils/dotted';
 
 import { describeRecipe } from './describe';
 import { RecipeArt } from './RecipeArt';
 import { RecipeSearchField } from './RecipeSearchField';
 
+interface RecipePickerProps {
+  /** What is chosen already. */
+  held?: readonly Choice[];
+  onPick: (choice: Choice) => void;
+}
+
 /** The body of a sheet: searches the person's book and the catalogue. It scrolls by itself. */
-export function RecipePicker({ onPick }: { onPick: (choice: Choice) => void }): ReactElement {
+export function RecipePicker({ held = [], onPick }: RecipePickerProps): ReactElement {
   const { t } = useTranslation('recipes');
   const [q, setQ] = useState('');
   const search = useMemo(() => ({ ...NO_FILTER, q }), [q]);
   const book = useBook(search).recipes;
   const { recipes, error, isSearching, loadMore } = useCatalogue(search);
   const inBook = new Set(book.map(({ id }) => id));
+  const isHeld = (id: string): boolean => held.some(({ refId }) => refId === id);
 
   function whenEmpty(): ReactElement {
     if (isSearching) return <Skeleton />;
@@ -43,22 +53,38 @@ export function RecipePicker({ onPick }: { onPick: (choice: Choice) => void }): 
         onEndReached={loadMore}
         ListEmptyComponent={whenEmpty()}
         renderItem={({ item }) => (
-          <Tappable
-            onPress={() => onPick(recipeChoice(item))}
-            className="flex-row items-center gap-3 border-b border-line py-2">
-            <RecipeArt recipe={item} height={48} className="w-12 rounded-field" />
-            <View className="flex-1">
-              <Text variant="label">{item.title}</Text>
-              <Text variant="small" tone="grey">
-                {[inBook.has(item.id) && t('inBook'), describeRecipe(item)]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </Text>
-            </View>
-            <Icon icon={Plus} tone="red" />
-          </Tappable>
+          <RecipeLine
+            recipe={item}
+            isHeld={isHeld(item.id)}
+            isInBook={inBook.has(item.id)}
+            onPick={onPick}
+          />
         )}
       />
     </View>
+  );
+}
+
+interface RecipeLineProps extends Pick<RecipePickerProps, 'onPick'> {
+  recipe: Recipe;
+  isHeld: boolean;
+  isInBook: boolean;
+}
+
+function RecipeLine({ recipe, isHeld, isInBook, onPick }: RecipeLineProps): ReactElement {
+  const { t } = useTranslation('recipes');
+  return (
+    <Tappable
+      onPress={() => onPick(recipeChoice(recipe))}
+      className="flex-row items-center gap-3 border-b border-line py-2">
+      <RecipeArt recipe={recipe} height={48} className="w-12 rounded-field" />
+      <View className="flex-1">
+        <Text variant="label">{recipe.title}</Text>
+        <Text variant="small" tone="grey">
+          {dotted(isHeld && t('onWheel'), isInBook && t('inBook'), describeRecipe(recipe))}
+        </Text>
+      </View>
+      <Icon icon={isHeld ? Check : Plus} tone="red" />
+    </Tappable>
   );
 }

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { Button } from '~/components/kit/Button';
 import { IconButton } from '~/components/kit/IconButton';
 import { ListRow } from '~/components/kit/ListRow';
@@ -19,7 +20,7 @@ import { wheelName } from '~/hooks/wheel/useShelf';
 
 import { ChoicePicker } from './ChoicePicker';
 import { ChoicePicture } from './ChoicePicture';
-import { DraftSheet } from './DraftSheet';
+import { Sheet } from '~/components/kit/Sheet';
 import { OptionEntry } from './OptionEntry';
 
 interface AddOptionsSheetProps {
@@ -43,7 +44,7 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
   }
 
   return (
-    <DraftSheet
+    <Sheet
       tall
       scroll={false}
       title={t('addOptions')}
@@ -61,23 +62,25 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
         held={options.map(({ choice }) => choice)}
         onPick={(choice) => attempt(addPicked(choice))}
         entry={<OptionEntry {...entry} />}>
-        <View>
-          {[...options].reverse().map((option) => (
-            <ListRow
-              key={option.id}
-              title={option.choice.label}
-              leading={<ChoicePicture choice={option.choice} />}
-              trailing={
-                <IconButton
-                  icon={Trash}
-                  label={t('deleteNamed', { label: option.choice.label })}
-                  onPress={() => attempt(deleteOption(option))}
-                />
-              }
-            />
-          ))}
-        </View>
+        <AfterPaint>
+          <View>
+            {[...options].reverse().map((option) => (
+              <ListRow
+                key={option.id}
+                title={option.choice.label}
+                leading={<ChoicePicture choice={option.choice} />}
+                trailing={
+                  <IconButton
+                    icon={Trash}
+                    label={t('deleteNamed', { label: option.choice.label })}
+                    onPress={() => attempt(deleteOption(option))}
+                  />
+                }
+              />
+            ))}
+          </View>
+        </AfterPaint>
       </ChoicePicker>
-    </DraftSheet>
+    </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
 
 import { CuisinePicker } from './CuisinePicker';
-import { LineForm } from './LineForm';
+import { LineForm } from '~/components/forms/LineForm';
 
 const KINDS = ['text', 'cuisine', 'recipe', 'place'] as const;
 
@@ -26,7 +26,7 @@ interface ChoicePickerProps {
   kinds?: readonly Choice['kind'][];
   /** Tells the owner what is typed, so that it can ask before closing. */
   onType?: (text: string) => void;
-  /** What is chosen already, so that its cuisines show as such. */
+  /** What is chosen already, so that its cuisines and recipes show as such. */
   held?: readonly Choice[];
   /** Stands in for the plain text field. */
   entry?: ReactNode;
@@ -64,7 +64,7 @@ export function ChoicePicker({
           />
         ))}
       </View>
-      {kind === 'recipe' && <RecipePicker onPick={onPick} />}
+      {kind === 'recipe' && <RecipePicker held={held} onPick={onPick} />}
       {kind === 'place' && <PlacePicker onPick={onPick} />}
       {(kind === 'text' || kind === 'cuisine') && (
         <ScrollView

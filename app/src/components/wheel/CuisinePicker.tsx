@@ -3,7 +3,7 @@ import { CUISINES } from '@meal-decider/core/food/cuisines';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '~/components/kit/Icon';
 import { Tappable } from '~/components/kit/Tappable';
@@ -11,6 +11,7 @@ import { Text } from '~/components/kit/Text';
 
 import { ChoicePicture } from './ChoicePicture';
 
+const NARROWEST_TILE = 132;
 const CHOICES = CUISINES.map(cuisineChoice);
 
 interface CuisinePickerProps {
@@ -20,6 +21,8 @@ interface CuisinePickerProps {
 
 export function CuisinePicker({ held = [], onPick }: CuisinePickerProps): ReactElement {
   const { t } = useTranslation('wheel');
+  // Large text means fewer columns: by the font scale on phones, and by the rem width on the web.
+  const flexBasis = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
     <View className="flex-row flex-wrap gap-2">
       {CHOICES.map((choice) => {
@@ -30,7 +33,8 @@ export function CuisinePicker({ held = [], onPick }: CuisinePickerProps): ReactE
             key={refId}
             aria-label={isHeld ? t('heldNamed', { label }) : label}
             onPress={() => onPick(choice)}
-            className={`min-w-[45%] grow flex-row items-center gap-2 rounded-field border px-2.5 py-2 ${isHeld ? 'border-brick bg-blush' : 'border-line'}`}>
+            style={{ flexBasis }}
+            className={`max-w-full grow flex-row items-center gap-1.5 rounded-field border p-2 web:!min-w-[8.25rem] ${isHeld ? 'border-brick bg-blush' : 'border-line'}`}>
             <View className="h-8 w-8 items-center justify-center">
               {isHeld ? <Icon icon={Check} tone="brick" /> : <ChoicePicture choice={choice} />}
             </View>

@@ -15,30 +15,26 @@ import { ask } from '~/hooks/kit/questions';
 import { attempt } from '~/hooks/wheel/optionEdits';
 import { clearHistory, useSpinHistory } from '~/hooks/wheel/useSpinHistory';
 import { useToday } from '~/hooks/wheel/useToday';
+import { formatDate } from '~/utils/formatDate';
 
 import { ChoicePicture } from './ChoicePicture';
 import { ResultSheet } from './ResultSheet';
 
-const localFormats = () => ({
-  time: new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }),
-  date: new Intl.DateTimeFormat(undefined, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  }),
-});
-
 export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('wheel');
-  const [{ time, date }] = useState(localFormats);
   const today = useToday();
   const { days, loading, showEarlier } = useSpinHistory();
   const [reopened, setReopened] = useState<{ choice: Choice; day: Day }>();
 
   function nameDay(day: Day): string {
     if (day === today) return t('today');
-    return day === shiftDay(today, -1) ? t('yesterday') : date.format(noonOf(day));
+    if (day === shiftDay(today, -1)) return t('yesterday');
+    return formatDate(noonOf(day), {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    });
   }
 
   async function clear(): Promise<void> {
@@ -73,7 +69,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
               <ListRow
                 key={id}
                 title={choice.label}
-                value={time.format(new Date(spunAt))}
+                value={formatDate(spunAt, { hour: 'numeric', minute: '2-digit' })}
                 leading={<ChoicePicture choice={choice} />}
                 last={index === results.length - 1}
                 onPress={() => setReopened({ choice, day })}

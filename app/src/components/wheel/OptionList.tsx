@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
-import { OptionRow } from './OptionRow';
+import { SliceLine } from './SliceLine';
 
 const LOCKED: ViewStyle = { opacity: 0.5, pointerEvents: 'none' };
 
@@ -19,7 +19,7 @@ function PlainOptions({ options, onEdit }: OptionListProps): ReactElement {
   return (
     <View>
       {options.map((option) => (
-        <OptionRow key={option.id} {...{ option, onEdit }} />
+        <SliceLine key={option.id} {...{ option, onEdit }} />
       ))}
     </View>
   );

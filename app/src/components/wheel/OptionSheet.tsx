@@ -12,8 +12,8 @@ import { IconButton } from '~/components/kit/IconButton';
 import { Text } from '~/components/kit/Text';
 import { attempt, deleteOption, moveOption, relabelOption } from '~/hooks/wheel/optionEdits';
 
-import { DraftSheet } from './DraftSheet';
-import { LineForm } from './LineForm';
+import { Sheet } from '~/components/kit/Sheet';
+import { LineForm } from '~/components/forms/LineForm';
 
 interface OptionSheetProps {
   option: ListedOption;
@@ -45,7 +45,7 @@ export function OptionSheet({ option, index, count, onClose }: OptionSheetProps)
   }
 
   return (
-    <DraftSheet title={t('editOption')} hasDraft={draft !== label} onClose={onClose}>
+    <Sheet title={t('editOption')} hasDraft={draft !== label} onClose={onClose}>
       <LineForm
         label={t('label')}
         schema={labelSchema}
@@ -76,6 +76,6 @@ export function OptionSheet({ option, index, count, onClose }: OptionSheetProps)
         />
       </View>
       <Button variant="outline" icon={Trash} label={t('kit:delete')} onPress={remove} />
-    </DraftSheet>
+    </Sheet>
   );
 }

@@ -54,10 +54,7 @@ function PlanAction({ choice }: ActionProps): ReactElement {
   );
 }
 
-function PlaceActions({
-  choice,
-  snapshot,
-}: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
+function ForPlace({ choice, snapshot }: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
   const { t } = useTranslation('wheel');
   const place = useLivePlace(snapshot);
   const openDirections = useDirections();
@@ -71,7 +68,7 @@ function PlaceActions({
   );
 }
 
-function RecipeActions({ choice, id }: ActionProps & { id: string }): ReactElement {
+function ForRecipe({ choice, id }: ActionProps & { id: string }): ReactElement {
   const { t } = useTranslation('wheel');
   const navigation = useNavigation();
   const isGone = useRecipe(id).status === 'gone';
@@ -89,7 +86,7 @@ function RecipeActions({ choice, id }: ActionProps & { id: string }): ReactEleme
   );
 }
 
-function CuisineActions({ choice, cuisine }: ActionProps & { cuisine: string }): ReactElement {
+function ForCuisine({ choice, cuisine }: ActionProps & { cuisine: string }): ReactElement {
   const { t } = useTranslation('wheel');
   return (
     <>
@@ -112,9 +109,9 @@ function CuisineActions({ choice, cuisine }: ActionProps & { cuisine: string }):
 
 function OwnActions({ choice }: ActionProps): ReactElement {
   const { kind, refId, place } = choice;
-  if (place) return <PlaceActions choice={choice} snapshot={place} />;
-  if (kind === 'recipe' && refId) return <RecipeActions choice={choice} id={refId} />;
-  if (kind === 'cuisine' && refId) return <CuisineActions choice={choice} cuisine={refId} />;
+  if (place) return <ForPlace choice={choice} snapshot={place} />;
+  if (kind === 'recipe' && refId) return <ForRecipe choice={choice} id={refId} />;
+  if (kind === 'cuisine' && refId) return <ForCuisine choice={choice} cuisine={refId} />;
   return <PlanAction choice={choice} />;
 }
 

@@ -12,16 +12,17 @@ import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { useLivePlace } from '~/hooks/wheel/useLivePlace';
+import { dotted } from '~/utils/dotted';
 
-function Facts({ facts }: { facts: unknown[] }): ReactElement {
+function Facts({ facts }: { facts: Parameters<typeof dotted> }): ReactElement {
   return (
     <Text variant="small" tone="grey" className="max-w-full">
-      {facts.filter(Boolean).join(' · ')}
+      {dotted(...facts)}
     </Text>
   );
 }
 
-function PlaceFacts({ snapshot }: { snapshot: PlaceSnapshot }): ReactElement | null {
+function AboutPlace({ snapshot }: { snapshot: PlaceSnapshot }): ReactElement | null {
   const { t } = useTranslation('places');
   const place = useLivePlace(snapshot);
   const { device } = useOrigin();
@@ -39,7 +40,7 @@ function PlaceFacts({ snapshot }: { snapshot: PlaceSnapshot }): ReactElement | n
   );
 }
 
-function RecipeFacts({ id }: { id: Choice['refId'] }): ReactElement | null {
+function AboutRecipe({ id }: { id: Choice['refId'] }): ReactElement | null {
   const { t } = useTranslation(['wheel', 'kit']);
   const lookup = useRecipe(id);
   if (lookup.status !== 'ready') return null;
@@ -58,6 +59,6 @@ function RecipeFacts({ id }: { id: Choice['refId'] }): ReactElement | null {
 
 /** One line about the recipe or place behind a result, as far as it is known. */
 export function ResultFacts({ choice }: { choice: Choice }): ReactElement | null {
-  if (choice.place) return <PlaceFacts snapshot={choice.place} />;
-  return choice.kind === 'recipe' ? <RecipeFacts id={choice.refId} /> : null;
+  if (choice.place) return <AboutPlace snapshot={choice.place} />;
+  return choice.kind === 'recipe' ? <AboutRecipe id={choice.refId} /> : null;
 }

@@ -22,6 +22,7 @@ export function ResultSummary({
   caption: string;
 }): ReactElement {
   const { label } = choice;
+  const isShort = label.length <= SHORT_LABEL;
   const { fontScale } = useWindowDimensions();
 
   useEffect(() => {
@@ -40,8 +41,10 @@ export function ResultSummary({
         </Text>
         <Text
           testID="spin-result"
-          variant={label.length > SHORT_LABEL ? 'title' : 'display'}
-          className="max-w-full">
+          variant={isShort ? 'display' : 'title'}
+          // Any larger, and a word such as "Vietnamese" would break on a small phone.
+          maxFontSizeMultiplier={isShort ? 1.6 : 2}
+          className={`max-w-full ${isShort ? 'web:!text-[length:min(1.75rem,44px)]' : ''}`}>
           {label}
         </Text>
         <ResultFacts choice={choice} />

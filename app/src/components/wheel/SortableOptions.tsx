@@ -4,7 +4,7 @@ import Sortable from 'react-native-sortables';
 import { attempt, moveOption } from '~/hooks/wheel/optionEdits';
 
 import type { OptionListProps } from './OptionList';
-import { OptionRow } from './OptionRow';
+import { SliceLine } from './SliceLine';
 
 export function SortableOptions({ options, onEdit, scroller }: OptionListProps): ReactElement {
   return (
@@ -22,7 +22,7 @@ export function SortableOptions({ options, onEdit, scroller }: OptionListProps):
       itemExiting={null}
       itemsLayoutTransitionMode="reorder"
       renderItem={({ item }) => (
-        <OptionRow option={item} onEdit={onEdit} Handle={Sortable.Handle} />
+        <SliceLine option={item} onEdit={onEdit} Handle={Sortable.Handle} />
       )}
       onDragEnd={({ key, toIndex }) => {
         const dragged = options.find(({ id }) => id === key);

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { wheelName } from '~/hooks/wheel/useShelf';
 import { createWheel, renameWheel } from '~/hooks/wheel/wheelEdits';
 
-import { DraftSheet } from './DraftSheet';
-import { LineForm } from './LineForm';
+import { Sheet } from '~/components/kit/Sheet';
+import { LineForm } from '~/components/forms/LineForm';
 
 /** Renames the wheel, or names a new one if there is none. */
 export function WheelNameSheet({
@@ -27,7 +27,7 @@ export function WheelNameSheet({
   }
 
   return (
-    <DraftSheet
+    <Sheet
       title={t(wheel ? 'renameWheel' : 'newWheel')}
       hasDraft={draft !== current}
       onClose={onClose}>
@@ -41,6 +41,6 @@ export function WheelNameSheet({
         action={t(wheel ? 'kit:save' : 'create')}
         onSubmit={save}
       />
-    </DraftSheet>
+    </Sheet>
   );
 }

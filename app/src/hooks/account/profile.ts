@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { fetchAccount, patchAccount, putPassword } from '~/api/account';
-import { discardPhoto, uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { updateSessionUser } from '~/store/session';
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
@@ -36,11 +36,7 @@ export function useProfilePicture(): ProfilePicture {
   const picker = usePhotoPicker();
   const { mutate, isPending, error } = useMutation({
     async mutationFn(picked: string | null) {
-      try {
-        await saveProfile({ avatarUrl: picked && (await uploadPhoto(picked)) });
-      } finally {
-        if (picked) await discardPhoto(picked);
-      }
+      await saveProfile({ avatarUrl: picked && (await uploadPhoto(picked)) });
     },
   });
   return {

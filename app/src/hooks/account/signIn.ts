@@ -1,5 +1,5 @@
 import type {
-  Login,
+  PasswordSignIn,
   MailSent,
   Registration,
   SignedIn,
@@ -39,7 +39,7 @@ export async function signUp(details: Registration): Promise<MailSent | undefine
   await enter(outcome);
 }
 
-export async function signInByPassword(login: Login): Promise<void> {
+export async function signInByPassword(login: PasswordSignIn): Promise<void> {
   await enter(await logIn(login));
 }
 

@@ -18,7 +18,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
-import { attempt, attemptWithUndo } from '~/hooks/planner/attempt';
+import { saveOrExplain, saveWithUndo } from '~/hooks/planner/saving';
 import { useWeekPlan } from '~/hooks/planner/useWeekPlan';
 import { useRecipesById } from '~/hooks/recipes/useRecipesById';
 import { editRecords, newRecordId } from '~/hooks/records/edits';
@@ -59,10 +59,10 @@ export function useGroceryList(monday: Day): GroceryList {
     loading: plan.loading || stored.loading || labelsOf('loading').length > 0,
     missing: { gone: labelsOf('gone'), offline: labelsOf('offline') },
 
-    tick: (line, checked) => void attempt(editsOf(ticking(monday, line, checked))),
+    tick: (line, checked) => void saveOrExplain(editsOf(ticking(monday, line, checked))),
 
     remove: (line) =>
-      void attemptWithUndo(editsOf(removing(monday, line)), t('removed', { label: line.name })),
+      void saveWithUndo(editsOf(removing(monday, line)), t('removed', { label: line.name })),
 
     async add(item) {
       await editRecords(editsOf(adding(monday, lines, item, newRecordId())));
@@ -73,7 +73,7 @@ export function useGroceryList(monday: Day): GroceryList {
       const change = regenerating(items);
       const count = change.drop.length;
       if (count === 0) showNotice(t('grocery.upToDate'));
-      else await attemptWithUndo(editsOf(change), t('grocery.broughtBack', { count }));
+      else await saveWithUndo(editsOf(change), t('grocery.broughtBack', { count }));
     },
   };
 }

@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { createGroup, joinGroup, leaveGroup } from '~/api/groups';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure } from '~/hooks/kit/notices';
 import { receiveState } from '~/services/groups/lobbies';
-import { describeFailure } from '~/utils/failure';
 
 import { GROUP_LIST_KEY } from './useGroupList';
 
@@ -32,11 +31,11 @@ export function useJoinByCode(): Entry<string> {
   return useEntry((code: string) => joinGroup(code));
 }
 
-export function useDecline(): UseMutationResult<void, Error, string> {
+export function useDecline(): UseMutationResult<void, unknown, string> {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: leaveGroup,
     onSuccess: () => cache.invalidateQueries({ queryKey: GROUP_LIST_KEY }),
-    onError: (error) => showNotice(describeFailure(error)),
+    onError: showFailure,
   });
 }

@@ -4,11 +4,10 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { leaveGroup } from '~/api/groups';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure } from '~/hooks/kit/notices';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { forgetLobby, lobbyKey, type Lobby } from '~/services/groups/lobbies';
 import { watchLobby, type Trouble } from '~/services/groups/watchLobby';
-import { describeFailure } from '~/utils/failure';
 
 interface LiveLobby {
   lobby?: Lobby;
@@ -39,7 +38,7 @@ export function useLobby(code: string): LiveLobby {
       goBack();
       forgetLobby(code);
     },
-    onError: (error) => showNotice(describeFailure(error)),
+    onError: showFailure,
   });
 
   const isRefused = trouble !== null && trouble !== 'offline';

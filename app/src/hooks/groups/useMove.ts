@@ -2,9 +2,8 @@ import type { UntimedState } from '@meal-decider/core/groups/state';
 import { useMutation } from '@tanstack/react-query';
 
 import { makeMove, type Moves } from '~/api/groups';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure } from '~/hooks/kit/notices';
 import { receiveState } from '~/services/groups/lobbies';
-import { describeFailure } from '~/utils/failure';
 
 interface Move<Body> {
   /** Rejects if the move fails, for a form that shows the reason itself. */
@@ -21,7 +20,7 @@ export function useMove<Name extends keyof Moves>(code: string, name: Name): Mov
   });
   return {
     submit,
-    attempt: (body) => submit(body).catch((error) => void showNotice(describeFailure(error))),
+    attempt: (body) => submit(body).catch((error) => void showFailure(error)),
     isBusy: isPending,
   };
 }

@@ -7,7 +7,7 @@ import { deleting, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 import { describeSlot } from '~/utils/plannerWords';
 
-import { attempt, attemptWithUndo } from './attempt';
+import { saveOrExplain, saveWithUndo } from './saving';
 
 /** Asks first if the slot is taken, and resolves to whether it was filled. */
 export async function fillSlot(slot: PlanSlot): Promise<boolean> {
@@ -20,16 +20,16 @@ export async function fillSlot(slot: PlanSlot): Promise<boolean> {
       message: t('planner:replaceMessage', { slot: describeSlot(slot) }),
       yes: t('planner:replace'),
     }));
-  return mayFill && attempt([updating(planSlots, id, () => slot)]);
+  return mayFill && saveOrExplain([updating(planSlots, id, () => slot)]);
 }
 
 export function changeServings(slot: PlanSlot, servings: number): Promise<boolean> {
-  return attempt([
+  return saveOrExplain([
     updating(planSlots, slotId(slot), (held) => (held ? { ...held, servings } : undefined)),
   ]);
 }
 
 export function emptySlot(slot: PlanSlot): Promise<boolean> {
   const message = t('planner:removed', { label: slot.label });
-  return attemptWithUndo([deleting(planSlots, slotId(slot))], message);
+  return saveWithUndo([deleting(planSlots, slotId(slot))], message);
 }

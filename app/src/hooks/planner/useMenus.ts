@@ -11,7 +11,7 @@ import { ask } from '~/hooks/kit/questions';
 import { deleting, saveRecord, updating } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
 
-import { attempt, attemptWithUndo } from './attempt';
+import { saveOrExplain, saveWithUndo } from './saving';
 
 interface Menus {
   saved: StoredRecord<Menu>[];
@@ -49,7 +49,7 @@ export function useMenus(monday: Day, slots: readonly PlanSlot[]): Menus {
       const edits = changesToApply(menu, monday, slots, mode).map(({ time, slot }) =>
         updating(planSlots, slotId(time), () => slot)
       );
-      if (edits.length > 0) return attemptWithUndo(edits, t('menus.applied', { name: menu.name }));
+      if (edits.length > 0) return saveWithUndo(edits, t('menus.applied', { name: menu.name }));
       showNotice(t('menus.nothingToFill'));
       return true;
     },
@@ -60,7 +60,7 @@ export function useMenus(monday: Day, slots: readonly PlanSlot[]): Menus {
         message: t('menus.deleteMessage'),
         yes: t('kit:delete'),
       });
-      if (isSure) await attempt([deleting(menus, id)]);
+      if (isSure) await saveOrExplain([deleting(menus, id)]);
     },
   };
 }

@@ -4,11 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
 import { useTier } from '~/hooks/billing/useTier';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { deleteRecord, saveRecord } from '~/hooks/records/edits';
 import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
-import { describeFailure } from '~/utils/failure';
 
 interface Saving {
   /** The title in the book, if the recipe is saved. */
@@ -17,8 +16,6 @@ interface Saving {
   save(title: string): void;
   remove(): void;
 }
-
-const tellFailure = (error: unknown): void => showNotice(describeFailure(error));
 
 export function useSavedRecipe(recipeId: string): Saving {
   const navigation = useNavigation();
@@ -37,11 +34,11 @@ export function useSavedRecipe(recipeId: string): Saving {
 
   return {
     savedTitle: data?.title,
-    save: (title) => void save(title).catch(tellFailure),
+    save: (title) => void save(title).catch(showFailure),
     remove: () =>
       void deleteRecord(savedRecipes, recipeId).then(
         () => showNotice(t('recipes:removedNotice')),
-        tellFailure
+        showFailure
       ),
   };
 }

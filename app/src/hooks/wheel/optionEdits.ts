@@ -1,4 +1,5 @@
 import { dayOf, shiftDay } from '@meal-decider/core/common/calendar';
+import { oneAtATime } from '@meal-decider/core/common/turns';
 import type { Choice } from '@meal-decider/core/food/choice';
 import { wheelOptions } from '@meal-decider/core/wheel/collections';
 import {
@@ -11,7 +12,7 @@ import {
 import { planMove, positionAtEnd } from '@meal-decider/core/wheel/order';
 import { t } from 'i18next';
 
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import {
   deleteRecord,
   deleting,
@@ -22,27 +23,24 @@ import {
   updating,
 } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
-import { describeFailure } from '~/utils/failure';
 
 import { openWheel } from './useShelf';
 
-let lastEdit: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Runs an edit on a wheel's options as they are stored, after those asked for before it. */
 function withOptions<T>(
   wheelId: string,
   edit: (options: ListedOption[]) => Promise<T>
 ): Promise<T> {
-  const done = lastEdit.then(async () =>
+  return inTurn(async () =>
     edit(listOptions(await replica.list(wheelOptions, [wheelId]), dayOf(new Date())))
   );
-  lastEdit = done.catch(() => undefined);
-  return done;
 }
 
 /** For an edit that has no form to show its failure in. */
 export function attempt(edit: Promise<unknown>): void {
-  edit.catch((error: unknown) => showNotice(describeFailure(error)));
+  edit.catch(showFailure);
 }
 
 export function offerUndo(message: string, undo: () => Promise<unknown>): void {

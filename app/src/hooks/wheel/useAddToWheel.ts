@@ -3,9 +3,8 @@ import type { AddPlan } from '@meal-decider/core/wheel/options';
 import { MAX_SLICES } from '@meal-decider/core/wheel/spin';
 import { t } from 'i18next';
 
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { openTab } from '~/navigation/openTab';
-import { describeFailure } from '~/utils/failure';
 
 import { addOptions } from './optionEdits';
 import { readActiveWheel, wheelName } from './useShelf';
@@ -37,7 +36,7 @@ async function addToWheel(choices: readonly Choice[]): Promise<number> {
     });
     return plan.added.length;
   } catch (error) {
-    showNotice(describeFailure(error));
+    showFailure(error);
     return 0;
   }
 }

@@ -6,7 +6,8 @@ import { deleting, editRecords } from '~/hooks/records/edits';
 import { usePartitions, useRecords } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
 
-const MONTHS_PER_PAGE = 2;
+const MONTHS_PER_READ = 2;
+const DAYS_PER_PAGE = 10;
 
 interface SpinHistory {
   days: HistoryDay[];
@@ -15,20 +16,28 @@ interface SpinHistory {
   showEarlier?: () => void;
 }
 
-/** Past results, a couple of months at a time. */
+/** Past results, a few days at a time. */
 export function useSpinHistory(): SpinHistory {
-  const [months, setMonths] = useState(MONTHS_PER_PAGE);
+  const [months, setMonths] = useState(MONTHS_PER_READ);
+  const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
   const stored = usePartitions(spinResults);
   const { records, loading } = useRecords(spinResults, stored.partitions.slice(-months));
   // What is shown stays while more is read, so that the list keeps its place.
   const [shown, setShown] = useState(records);
   if (!loading && shown !== records) setShown(records);
 
+  const days = historyByDay(shown);
+  const hasUnread = months < stored.partitions.length;
+  function showEarlier(): void {
+    const wanted = Math.min(dayCount, days.length) + DAYS_PER_PAGE;
+    setDayCount(wanted);
+    if (days.length < wanted) setMonths(months + MONTHS_PER_READ);
+  }
+
   return {
-    days: historyByDay(shown),
+    days: days.slice(0, dayCount),
     loading: stored.loading || (loading && shown.length === 0),
-    showEarlier:
-      months < stored.partitions.length ? () => setMonths(months + MONTHS_PER_PAGE) : undefined,
+    showEarlier: hasUnread || days.length > dayCount ? showEarlier : undefined,
   };
 }
 

@@ -15,6 +15,7 @@ export const recipes = {
   emptyBookTitle: 'Your book is empty',
   emptyBookMessage: 'Save recipes from the catalogue, or write down your own.',
   bare: { loading: 'Loading', gone: 'No longer available', offline: 'Needs a connection' },
+  onWheel: 'On the wheel',
   inBook: 'In my book',
 
   cuisine: 'Cuisine',

@@ -71,7 +71,6 @@ export const wheel = {
   position: 'Number {{number}} of {{count}}',
   notTonight: 'Not tonight',
   notTonightNamed: 'Not tonight: {{label}}',
-  bringBack: 'Bring back',
   bringBackNamed: 'Bring back {{label}}',
   setAside: '{{label}} is set aside until tomorrow.',
   standings: {

@@ -30,6 +30,7 @@ export function AccountScreen(): ReactElement {
 function AccountDetails({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('accounts');
   const [isSettingPassword, setSettingPassword] = useState(false);
+  const [hasDraft, setHasDraft] = useState(false);
   const close = (): void => setSettingPassword(false);
   const passwordAction = t(user.hasPassword ? 'changePassword' : 'setPassword');
   useFreshAccount();
@@ -47,8 +48,13 @@ function AccountDetails({ user }: { user: User }): ReactElement {
         />
       </Card>
       {isSettingPassword && (
-        <Sheet title={passwordAction} onClose={close}>
-          <NewPasswordForm email={user.email} asksForCurrent={user.hasPassword} onSaved={close} />
+        <Sheet title={passwordAction} hasDraft={hasDraft} onClose={close}>
+          <NewPasswordForm
+            email={user.email}
+            asksForCurrent={user.hasPassword}
+            onSaved={close}
+            onDraft={setHasDraft}
+          />
         </Sheet>
       )}
     </>

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { Chip, ChipRow } from '~/components/kit/Chip';
-import { Skeleton } from '~/components/kit/Skeleton';
 import { ApplyMenuSheet } from '~/components/planner/ApplyMenuSheet';
 import { FillSlotSheet } from '~/components/planner/FillSlotSheet';
 import { SaveMenuSheet } from '~/components/planner/SaveMenuSheet';
@@ -57,15 +56,14 @@ export function PlannerScreen(): ReactElement {
           />
           <Chip label={t('menus.apply')} onPress={() => setSheet({ for: 'applyMenu' })} />
         </ChipRow>
-        {loading ? (
-          <Skeleton rows={7} />
-        ) : (
+        {/* It stays while a week is read, but an empty-looking slot may yet turn out to be taken. */}
+        <View aria-busy={loading} pointerEvents={loading ? 'none' : 'auto'}>
           <WeekGrid
             monday={monday}
             slots={slots}
             onOpen={(time) => setSheet({ for: slotAt(slots, time) ? 'slot' : 'fill', time })}
           />
-        )}
+        </View>
       </View>
 
       {openSlot && (

@@ -6,7 +6,6 @@ import {
   recipeOfForm,
   type CheckedRecipeForm,
 } from '@meal-decider/core/recipes/form';
-import { photosOf } from '@meal-decider/core/sync/collection';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -26,7 +25,7 @@ import { TagFields } from '~/components/recipes/editor/TagFields';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
-import { useEditorPhotos } from '~/hooks/recipes/useEditorPhotos';
+import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { newRecordId, saveRecord } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
 import { InnerFrame } from '~/layouts/InnerFrame';
@@ -37,7 +36,7 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
   const navigation = useNavigation();
   const goBack = useGoBack();
   const user = useCurrentUser();
-  const photos = useEditorPhotos();
+  const photos = usePhotoPicker();
   // Fixed at opening, so that a change from another device never replaces what is being typed.
   const [opened] = useState(() => ({
     id: record?.id ?? newRecordId(),
@@ -61,7 +60,6 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
       setFailure(error);
       return;
     }
-    photos.keep(photosOf(ownRecipes, recipe));
     markSaved();
     if (isNew) navigation.dispatch(StackActions.replace('RecipeDetail', { id }));
     else goBack();

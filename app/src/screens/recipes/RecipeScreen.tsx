@@ -19,7 +19,7 @@ import { IngredientList } from '~/components/recipes/IngredientList';
 import { RecipeActions } from '~/components/recipes/RecipeActions';
 import { RecipeHeading } from '~/components/recipes/RecipeHeading';
 import { StepList } from '~/components/recipes/StepList';
-import { showNotice } from '~/hooks/kit/notices';
+import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { deleteOwnRecipe } from '~/hooks/recipes/ownRecipeActions';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
@@ -29,7 +29,7 @@ import { useRecords } from '~/hooks/records/useRecords';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import { openTab } from '~/navigation/openTab';
 import type { ScreenProps } from '~/navigation/screenTable';
-import { describeFailure, NoConnectionError } from '~/utils/failure';
+import { NoConnectionError } from '~/utils/failure';
 
 function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): ReactElement {
   const { t } = useTranslation(['recipes', 'kit']);
@@ -47,7 +47,7 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
       goBack();
       showNotice(t('deletedNotice'));
     } catch (error) {
-      showNotice(describeFailure(error));
+      showFailure(error);
     }
   }
 

@@ -5,10 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { BannerSlot } from '~/components/ads/BannerSlot';
 import { Button } from '~/components/kit/Button';
-import { Chip, ChipRow } from '~/components/kit/Chip';
+import { Chip } from '~/components/kit/Chip';
 import { RecipeFilterSheet } from '~/components/recipes/RecipeFilterSheet';
 import { BookList, CatalogueList } from '~/components/recipes/RecipeLists';
 import { RecipeSearchField } from '~/components/recipes/RecipeSearchField';
@@ -66,7 +67,12 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
       }
       header={<RecipeSearchField value={q} onChange={setQ} />}
       scroll={false}>
-      <ChipRow className="px-4 pt-2">
+      {/* One row at any text size, since it stays above the list. */}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-4 pt-2">
         {(['catalogue', 'book'] as const).map((name) => (
           <Chip
             key={name}
@@ -81,7 +87,7 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
           accent={count > 0}
           onPress={() => setFiltering(true)}
         />
-      </ChipRow>
+      </ScrollView>
       {/* A new search starts at the top. */}
       <Fragment key={JSON.stringify(search)}>
         {shelf === 'book' ? (

@@ -1,3 +1,4 @@
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import { MAX_LOOKUP_IDS } from '@meal-decider/core/recipes/api';
 import { recipeSchema, type Recipe } from '@meal-decider/core/recipes/recipe';
 import * as z from '@meal-decider/core/z';
@@ -31,9 +32,7 @@ export const seedQuery = {
 
 /** By recipe id. A null recipe is known to be gone. */
 export const recipeCopies = defineStore({
-  name: 'recipes',
-  holds: 'Copies of the recipes that you saved or planned, so that they open offline.',
-  keptUntil: 'signOut',
+  ...DEVICE_STORES.recipes,
   schema: z.object({ recipe: z.nullable(recipeSchema) }),
 });
 

@@ -1,10 +1,9 @@
+import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
 import * as z from '@meal-decider/core/z';
 
 import { defineStore } from '~/services/storage';
 
 export const lastWheel = defineStore({
-  name: 'lastWheel',
-  holds: 'Which wheel was open last, so that it opens again.',
-  keptUntil: 'signOut',
+  ...DEVICE_STORES.lastWheel,
   schema: z.string(),
 });

@@ -1,17 +1,18 @@
 import type { Outcome } from '@meal-decider/core/groups/lobby';
 import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
-import i18next, { t } from 'i18next';
+import { t } from 'i18next';
+
+import { dotted } from '~/utils/dotted';
+import { formatDate } from '~/utils/formatDate';
+import { unbroken } from '~/utils/unbroken';
 
 const NAMES_SPELLED_OUT = 3;
-
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** "Friday dinner". */
 export function suggestedTitle(moment: Date): string {
   const hour = moment.getHours();
   const meal = hour >= 4 && hour < 10 ? 'breakfast' : hour >= 10 && hour < 15 ? 'lunch' : 'dinner';
-  const day = moment.toLocaleDateString(i18next.language, { weekday: 'long' });
+  const day = formatDate(moment, { weekday: 'long' });
   return t(`groups:suggestedTitle.${meal}`, { day });
 }
 
@@ -51,5 +52,5 @@ export function describeOutcome({ owner, odds }: Outcome, viewerId?: string): st
     : owner.userId === viewerId
       ? t('groups:yourPick')
       : t('groups:theirPick', { name: owner.displayName });
-  return dotted(whose, t('groups:odds', { ...odds }));
+  return dotted(whose, unbroken(t('groups:odds', { ...odds })));
 }

@@ -36,7 +36,7 @@ export function nodesOf(document: unknown): JsonNode[] {
 }
 
 /** A value as plain text. Publishers leave HTML in it, often escaped twice. */
-export function paragraphsOf(value: unknown): string {
+function paragraphsOf(value: unknown): string {
   const text = isNode(value) ? (value['@value'] ?? value.name) : value;
   if (typeof text !== 'string' && typeof text !== 'number') return '';
   const html = decodeHTML(String(text)).replace(LINE_ENDING_TAG, '\n').replace(TAG, '');

@@ -25,13 +25,23 @@ export function IngredientFields({ form }: { form: EditorForm }): ReactElement {
         const number = index + 1;
         return (
           <View key={id} className="gap-2 border-b border-line pb-3">
-            <FormField
-              control={control}
-              name={`ingredients.${index}.name`}
-              label={t('editor.ingredient', { number })}
-              placeholder={t('editor.ingredientExample')}
-              autoCapitalize="none"
-            />
+            <View className="flex-row items-start gap-1">
+              <FormField
+                control={control}
+                name={`ingredients.${index}.name`}
+                className="flex-1"
+                label={t('editor.ingredient', { number })}
+                placeholder={t('editor.ingredientExample')}
+                autoCapitalize="none"
+              />
+              <IconButton
+                icon={Trash}
+                className="-me-2 self-end"
+                label={t('editor.removeIngredient', { number })}
+                disabled={fields.length === 1}
+                onPress={() => removeWithUndo(index)}
+              />
+            </View>
             <View className="flex-row items-start gap-2">
               <FormField
                 control={control}
@@ -49,13 +59,6 @@ export function IngredientFields({ form }: { form: EditorForm }): ReactElement {
                 aria-label={t('editor.unitOf', { number })}
                 autoCapitalize="none"
                 autoCorrect={false}
-              />
-              <IconButton
-                icon={Trash}
-                className="mt-7"
-                label={t('editor.removeIngredient', { number })}
-                disabled={fields.length === 1}
-                onPress={() => removeWithUndo(index)}
               />
             </View>
           </View>

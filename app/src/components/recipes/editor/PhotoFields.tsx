@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '~/components/kit/Card';
-import type { EditorPhotos } from '~/hooks/recipes/useEditorPhotos';
+import type { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import type { EditorForm } from '~/hooks/recipes/useEditorRows';
 
 import { AddButton } from './AddButton';
@@ -17,7 +17,7 @@ export function PhotoFields({
   photos,
 }: {
   form: EditorForm;
-  photos: EditorPhotos;
+  photos: ReturnType<typeof usePhotoPicker>;
 }): ReactElement {
   const { t } = useTranslation('recipes');
   const { value: urls, onChange } = useController({

@@ -12,14 +12,14 @@ import { Card } from '~/components/kit/Card';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
 import { useEditorRows, type EditorForm } from '~/hooks/recipes/useEditorRows';
-import type { EditorPhotos } from '~/hooks/recipes/useEditorPhotos';
+import type { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 
 import { AddButton } from './AddButton';
 import { PhotoTile } from './PhotoTile';
 
 interface StepFieldsProps {
   form: EditorForm;
-  photos: EditorPhotos;
+  photos: ReturnType<typeof usePhotoPicker>;
 }
 
 function StepPhoto({ form, photos, index }: StepFieldsProps & { index: number }): ReactElement {

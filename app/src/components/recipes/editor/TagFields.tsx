@@ -1,4 +1,4 @@
-import { splitName } from '@meal-decider/core/recipes/ingredient-name';
+import { readTypedName } from '@meal-decider/core/recipes/form';
 import { clashesWithDiets } from '@meal-decider/core/recipes/pantry';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -13,7 +13,9 @@ import { toggled } from '~/utils/toggled';
 export function TagFields({ form: { control } }: { form: EditorForm }): ReactElement {
   const { t } = useTranslation(['recipes', 'kit']);
   const { value: diets, onChange } = useController({ control, name: 'dietTags' }).field;
-  const ingredients = useWatch({ control, name: 'ingredients' }).map(({ name }) => splitName(name));
+  const ingredients = useWatch({ control, name: 'ingredients' }).map(({ name }) =>
+    readTypedName(name)
+  );
   const broken = clashesWithDiets(ingredients, diets).map((diet) => t(`kit:diets.${diet}`));
   return (
     <Card title={t('editor.diets')} className="gap-1">

@@ -14,14 +14,14 @@ import { attempt, bringBack, setAside } from '~/hooks/wheel/optionEdits';
 
 import { ChoicePicture } from './ChoicePicture';
 
-interface OptionRowProps {
+interface SliceLineProps {
   option: ListedOption;
   onEdit: (id: string) => void;
   /** Makes the grip draggable. */
   Handle?: ComponentType<{ children?: ReactNode }>;
 }
 
-export function OptionRow({ option, onEdit, Handle = View }: OptionRowProps): ReactElement {
+export function SliceLine({ option, onEdit, Handle = View }: SliceLineProps): ReactElement {
   const { t } = useTranslation('wheel');
   const { id, choice, standing } = option;
   const { label } = choice;
