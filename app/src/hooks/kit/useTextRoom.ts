@@ -12,5 +12,6 @@ export function useTextRoom(points: number): FlexStyle {
   // A browser's text size changes rem, and a phone's the font scale.
   const flexBasis =
     Platform.OS === 'web' ? (`${points / REM}rem` as DimensionValue) : points * scale;
-  return { flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 };
+  // Yoga ignores the basis of a lone child that both grows and shrinks.
+  return { flexBasis, flexGrow: 1, flexShrink: 0, minWidth: 0, maxWidth: '100%' };
 }
