@@ -59,6 +59,16 @@ export default defineConfig([
     rules: forbid(noServer, noBarrels, onlyHooks),
   },
   {
+    files: ['app/**', 'core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     files: TESTS,
     rules: {
       'no-restricted-imports': 'off',

@@ -9,6 +9,5 @@ if (!installedChromium && !existsSync(chromium.executablePath())) {
   runTool(['playwright', 'install', '--with-deps', 'chromium']);
 }
 runTool(['vitest', 'run']);
-// The app's caches keep timers of several minutes, which would hold Jest open.
-runTool(['jest', '--forceExit'], APP);
+runTool(['jest'], APP);
 runTool(['playwright', 'test']);
