@@ -27,7 +27,7 @@ test('three typed dinners are spun, and the winner is spoken and set aside', asy
   await expectWheel(dinners);
 
   await press('Spin');
-  expect(screen.getByRole('button', { name: 'Edit Tacos' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Edit Tacos' })).toBeNull();
   const winner = (await screen.findByTestId('spin-result')).props.children;
   expect(dinners).toContain(winner);
   await waitFor(() =>
