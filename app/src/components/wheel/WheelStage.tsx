@@ -15,11 +15,11 @@ import { DecisionWheel, type Slice, type WheelSpin } from './DecisionWheel';
 
 const MIN_SIZE = 250;
 /** What the advice and the Add button of an empty wheel take. */
-const HEIGHT_OF_ADVICE = 90;
+const HEIGHT_OF_ADVICE = 100;
 const MAX_SIZE = 380;
 const SIDE_MARGINS = 40;
 /** The header, the chips, the Spin button and the tab bar, which share the first screenful. */
-const HEIGHT_OF_THE_REST = 290;
+const HEIGHT_OF_THE_REST = 310;
 
 interface WheelStageProps {
   wheelId: string;
