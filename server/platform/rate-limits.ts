@@ -109,9 +109,4 @@ export class RateLimits {
       .executeTakeFirstOrThrow();
     return Number(numDeletedRows);
   }
-
-  /** Drops a key's counter. This one may run in a transaction. */
-  async forget(db: Db, limit: RateLimit, key: string): Promise<void> {
-    await db.deleteFrom('rate_limits').where('key_hash', '=', keyHash(limit, key)).execute();
-  }
 }

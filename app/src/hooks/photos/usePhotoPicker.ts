@@ -7,7 +7,7 @@ import { discardUnused } from '~/services/photos/unusedPhotos';
 import { describeFailure, isRefusal, NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
-export { discardPhoto, uploadPhoto } from '~/services/photos/localPhotos';
+export { uploadPhoto } from '~/services/photos/localPhotos';
 
 type Library = typeof import('~/services/photos/library');
 
