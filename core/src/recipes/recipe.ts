@@ -75,11 +75,11 @@ export type Recipe = z.infer<typeof recipeSchema>;
 
 export function mapRecipePhotos<R extends Pick<Recipe, 'photoUrls' | 'steps'>>(
   recipe: R,
-  swap: (url: string) => string
+  swap: (url: string) => string | null
 ): R {
   return {
     ...recipe,
-    photoUrls: recipe.photoUrls.map((url) => swap(url)),
+    photoUrls: recipe.photoUrls.flatMap((url) => swap(url) ?? []),
     steps: recipe.steps.map((step) =>
       step.photoUrl ? { ...step, photoUrl: swap(step.photoUrl) } : step
     ),

@@ -16,8 +16,8 @@ export interface Collection<Data> {
   idOf?(data: Data): string;
   /** The group that a screen loads at once, such as a month. Any collection that grows needs it. */
   partitionOf?(data: Data): string;
-  /** A copy of the record with each of its photo addresses passed through `swap`. */
-  mapPhotos?(data: Data, swap: (url: string) => string): Data;
+  /** A copy of the record with each photo address passed through `swap`, where null drops it. */
+  mapPhotos?(data: Data, swap: (url: string) => string | null): Data;
   /** The tier rule that the server applies to one more record. */
   tierLimit?: 'addFavourite' | 'saveRecipe';
   /** A few words that tell this record from the others, for the list of refused edits. */
@@ -73,4 +73,8 @@ export function photosOf<Data>(collection: Collection<Data>, data: Data): string
     return url;
   });
   return [...urls];
+}
+
+export function withoutPhotos<Data>(collection: Collection<Data>, data: Data, urls: string[]): Data {
+  return collection.mapPhotos?.(data, (url) => (urls.includes(url) ? null : url)) ?? data;
 }

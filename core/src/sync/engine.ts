@@ -1,6 +1,6 @@
 import { Refusal } from '../common/refusal';
 import { isLocalPhoto } from '../media/photo';
-import { photosOf } from './collection';
+import { photosOf, withoutPhotos } from './collection';
 import {
   requeued,
   sentVersion,
@@ -58,7 +58,8 @@ const objectsToContent = (error: unknown): error is Refusal =>
   error.status < 500 &&
   ![401, 404, 405, 408, 429].includes(error.status);
 
-function withResult(entry: Entry, sent: Version, result: ChangeResult): Entry {
+function withResult(entry: Entry, sending: Sending, result: ChangeResult): Entry {
+  const { collection, version: sent } = sending;
   if (result.status !== 'refused') {
     return withSaved(entry, result.current ? versionOf(result.current) : sent);
   }
@@ -66,6 +67,11 @@ function withResult(entry: Entry, sent: Version, result: ChangeResult): Entry {
   // The person has edited the record again since, and that edit gets its own answer.
   if (!waiting || compareVersions(waiting, sent) !== 0) return entry;
   if (result.code === FUTURE_TIME) return withoutTime(entry);
+  if (entry.edit && result.missingPhotos) {
+    // Another device removed them meanwhile. The rest of this edit is still the last write.
+    const data = withoutPhotos(collection, sent.data, result.missingPhotos);
+    return { ...entry, edit: { ...entry.edit, data } };
+  }
   return withRefusal(entry, result.code ?? 'refused', result.message ?? 'The server refused it.');
 }
 
@@ -86,7 +92,7 @@ export class SyncEngine {
    */
   async sync(): Promise<void> {
     await this.pull();
-    // Another round is needed only for times that were turned back and edits made meanwhile.
+    // Another round is needed only for edits that were turned back or made meanwhile.
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const waiting = await this.own(({ shelves }) => shelves.queued('edit'));
       if (waiting.length === 0) break;
@@ -167,8 +173,8 @@ export class SyncEngine {
     }
     const answered = batch.map((sending, index) => ({ ...sending, result: results[index] }));
     await this.own(({ shelves }) =>
-      shelves.update(answered, (entry, { version, result }) =>
-        result ? withResult(entry, version, result) : entry
+      shelves.update(answered, (entry, { result, ...sending }) =>
+        result ? withResult(entry, sending, result) : entry
       )
     );
   }

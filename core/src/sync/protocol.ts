@@ -50,6 +50,8 @@ const resultSchema = z.object({
   message: z.optional(z.string()),
   /** With `stale`, the version that won. */
   current: z.optional(versionSchema),
+  /** With `refused`, the record's photos that the account does not have. */
+  missingPhotos: z.optional(z.array(z.string())),
 });
 
 export const pushAnswerSchema = z.object({

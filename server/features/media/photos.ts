@@ -73,6 +73,12 @@ export async function storeCataloguePhoto(platform: Platform, bytes: Buffer): Pr
   return photoUrlOf(id);
 }
 
+export class MissingPhotos extends Refusal {
+  constructor(readonly urls: string[]) {
+    super(400, 'photo_not_yours', 'That photo is not among your uploads. Add it again.');
+  }
+}
+
 /** Refuses unless each address is one of the account's uploads or the catalogue's. */
 export async function assertUsablePhotos(
   db: Db,
@@ -88,8 +94,8 @@ export async function assertUsablePhotos(
     .where('state', '=', 'ready')
     .where(({ or, eb }) => or([eb('owner_id', '=', userId), eb('owner_id', 'is', null)]))
     .execute();
-  if (usable.length === ids.length) return;
-  throw new Refusal(400, 'photo_not_yours', 'That photo is not among your uploads. Add it again.');
+  const missing = urls.filter((url) => !usable.some(({ id }) => id === photoIdOf(url)));
+  if (missing.length > 0) throw new MissingPhotos(missing);
 }
 
 /** Its address answers 404 from now on, and its files go within a minute. Others' are left alone. */

@@ -1,7 +1,9 @@
+import { TIER_REFUSALS } from '@meal-decider/core/billing/tier';
 import { budgets, expenses } from '@meal-decider/core/budget/collections';
 import { saveExpense } from '@meal-decider/core/budget/spending';
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { localPhotoOf } from '@meal-decider/core/media/photo';
+import { favourites } from '@meal-decider/core/places/collections';
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { OwnerChanged } from '@meal-decider/core/sync/engine';
 import { clearAccountData } from '@meal-decider/core/sync/ownership';
@@ -17,7 +19,7 @@ import { uploadPhoto } from '../media/testing/pictures';
 import { findRecord, renewEpoch } from './queries';
 import { change } from './testing/changes';
 import { newDevice } from './testing/device';
-import { ownRecipe } from './testing/records';
+import { favourite, ownRecipe } from './testing/records';
 
 const server = await serverForFile();
 const march = (limit: number) => ({ month: '2026-03', limit });
@@ -181,17 +183,49 @@ describe('sending', () => {
   });
 
   it('keeps a refused edit with the server’s message, and lets the others through', async () => {
-    const [ana, ben] = [await server.signUp(), await server.signUp()];
+    const ana = await server.signUp();
     const phone = await syncedDevice(ana);
-    await phone.save(ownRecipes, randomUUID(), ownRecipe('Borrowed', [await uploadPhoto(ben)]));
+    for (let n = 0; n < 26; n += 1) await phone.save(favourites, `n${n}`, favourite(`n${n}`));
     await phone.save(wheels, randomUUID(), { name: 'Fine' });
     await phone.sync(ana);
 
     expect(await wheelNames(ana)).toEqual(['Fine']);
     const refused = await phone.refused();
-    expect(refused).toMatchObject([{ message: expect.stringContaining('not among your uploads') }]);
+    expect(refused).toMatchObject([{ message: TIER_REFUSALS.addFavourite }]);
     await discardRefused(phone.replica, refused);
     expect(await phone.queue()).toMatchObject({ waiting: 0, refused: 0 });
+  });
+
+  it('lets a later edit win without the photos that another device removed', async () => {
+    const [ana, id] = [await server.signUp(), randomUUID()];
+    const [removed, kept] = [await uploadPhoto(ana), await uploadPhoto(ana)];
+    const changes = [change(ownRecipes, ownRecipe('Pie', [removed, kept]), id)];
+    await ana.post('/sync', { changes });
+    const [phone, tablet] = [await syncedDevice(ana), await syncedDevice(ana)];
+    await tablet.save(ownRecipes, id, ownRecipe('Pie', [kept]));
+    await tablet.sync(ana);
+    await pause();
+
+    const added = await uploadPhoto(ana);
+    const steps = [{ order: 1, text: 'Bake', photoUrl: removed }];
+    await phone.save(ownRecipes, id, { ...ownRecipe('Tart', [removed, kept, added]), steps });
+    for (const device of [phone, tablet]) {
+      await device.sync(ana);
+      expect(await device.queue()).toMatchObject({ waiting: 0, refused: 0 });
+      expect(await device.replica.get(ownRecipes, id)).toMatchObject({
+        title: 'Tart',
+        photoUrls: [kept, added],
+        steps: [{ text: 'Bake', photoUrl: null }],
+      });
+    }
+  });
+
+  it('refuses a record that points at someone else’s photo', async () => {
+    const [ana, borrowed] = [await server.signUp(), await uploadPhoto(await server.signUp())];
+    const changes = [change(ownRecipes, ownRecipe('Pie', [borrowed]))];
+    expect((await ana.post('/sync', { changes })).body.results).toMatchObject([
+      { status: 'refused', code: 'photo_not_yours', missingPhotos: [borrowed] },
+    ]);
   });
 
   it('finds the one change for which a proxy refuses the whole request', async () => {

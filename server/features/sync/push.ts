@@ -12,6 +12,7 @@ import * as z from 'zod';
 
 import type { Trx } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
+import { MissingPhotos } from '../media/photos';
 import { Batch, type CheckedChange } from './batch';
 import type { RecordHook } from './hooks';
 
@@ -34,7 +35,8 @@ function checkChange(change: SentChange): CheckedChange {
 
 function refused(error: unknown): ChangeResult {
   if (!(error instanceof Refusal) || error.status >= 500) throw error;
-  return { status: 'refused', code: error.code, message: error.message };
+  const missingPhotos = error instanceof MissingPhotos ? error.urls : undefined;
+  return { status: 'refused', code: error.code, message: error.message, missingPhotos };
 }
 
 interface Pushing {
