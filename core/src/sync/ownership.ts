@@ -4,8 +4,8 @@ import { ACCOUNT_HAS_IT, entrySchema } from './entry';
 import { PARKED_FORMAT, parkedPrefix } from './parked';
 import { unsentPhotosIn } from './queue';
 import { collectionNamed } from './registry';
-import type { Replica, ReplicaTransaction } from './replica';
-import { setAside, unwrap, wrap } from './storage';
+import { UNKNOWN_OWNER, type Replica, type ReplicaTransaction } from './replica';
+import { setAside, UNREADABLE_PREFIX, unwrap, wrap } from './storage';
 
 const parkedSchema = z.object({ collection: z.string(), id: z.string(), entry: entrySchema });
 const PHOTO_PREFIX = prefixOf(DEVICE_STORES.photos);
@@ -25,6 +25,7 @@ export async function claimFor(
     const claimed = await replica.transact(async (transaction) => {
       const { owner } = transaction.state;
       if (owner === null) await adopt(transaction, accountId, replica.parts.now());
+      else if (owner === UNKNOWN_OWNER) await setUnsentAside(transaction, replica.parts.now());
       else if (owner !== accountId) await park(transaction, owner);
       const { state, setState } = transaction;
       if (state.owner !== accountId) return false;
@@ -35,9 +36,28 @@ export async function claimFor(
   }
 }
 
+/** The same for a session that is under way, whose records these are even if their owner is unreadable. */
+export async function reclaimFor(replica: Replica, accountId: string, sealedId?: string): Promise<void> {
+  await replica.transact(async ({ state, setState }) => {
+    if (state.owner === UNKNOWN_OWNER) setState({ owner: accountId });
+  });
+  await claimFor(replica, accountId, sealedId);
+}
+
 /** Removes the records, the queue and every store that is kept until signing out. */
 export function clearAccountData(replica: Replica): Promise<void> {
   return replica.transact((transaction) => transaction.clear());
+}
+
+/** No account can return for these edits, so they are reported with the rest of the damage. */
+async function setUnsentAside(transaction: ReplicaTransaction, now: number): Promise<void> {
+  const { shelves, writes } = transaction;
+  const held = await shelves.unsent();
+  await transaction.clear();
+  for (const key of [...writes.keys()]) if (key.startsWith(UNREADABLE_PREFIX)) writes.delete(key);
+  for (const { collection, id, entry } of held) {
+    setAside(writes, `${collection.name}/${id}`, JSON.stringify(entry), now);
+  }
 }
 
 async function park(transaction: ReplicaTransaction, owner: string): Promise<void> {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { budgets, expenses } from '../budget/collections';
-import { claimFor } from './ownership';
+import { claimFor, reclaimFor } from './ownership';
 import { countUnreadable, summariseQueue } from './queue';
 import { deleting, updating } from './replica';
 import { memoryReplica } from './testing/replica';
@@ -101,15 +101,38 @@ describe('a replica', () => {
     expect(await replica.partitions(expenses)).toEqual(['2026-01']);
     expect((await summariseQueue(replica)).waiting).toBe(1);
   });
+});
 
-  it('gives no account the records of an owner that it cannot read', async () => {
+describe('records whose owner cannot be read', () => {
+  async function damaged(owner?: string) {
     const { replica, disk } = memoryReplica();
-    await claimFor(replica, 'ana');
+    if (owner) await claimFor(replica, owner);
     await replica.edit([spend(randomUUID(), '2026-01-05')]);
     disk.values.set('signOut/records/state', 'junk');
+    return { replica, disk };
+  }
+
+  it('join no account that signs in, and are set aside with the damage', async () => {
+    const { replica, disk } = await damaged('ana');
     await claimFor(replica, 'ben');
     expect(await replica.list(expenses)).toEqual([]);
-    expect([...disk.values.values()].join()).toContain('2026-01-05');
+    expect(await countUnreadable(replica)).toBe(2);
+    expect([...disk.values.values()]).toEqual(
+      expect.arrayContaining(['junk', expect.stringContaining('2026-01-05')])
+    );
+  });
+
+  it('stay with the account that is still signed in', async () => {
+    const { replica } = await damaged('ana');
+    await reclaimFor(replica, 'ana');
+    expect(await summariseQueue(replica)).toMatchObject({ owner: 'ana', waiting: 1 });
+    expect(await countUnreadable(replica)).toBe(1);
+  });
+
+  it('join the first account when they were all made signed out', async () => {
+    const { replica } = await damaged();
+    await claimFor(replica, 'ana');
+    expect(await summariseQueue(replica)).toMatchObject({ owner: 'ana', waiting: 1 });
   });
 });
 

@@ -15,6 +15,8 @@ const stateSchema = z.object({
   syncedAt: z.nullable(z.number()),
 });
 const STATE = 'state';
+/** The owner of records whose own could not be read. */
+export const UNKNOWN_OWNER = 'unknown';
 const NEW_STATE: ReplicaState = { owner: null, cursor: null, syncedAt: null };
 
 export type ReplicaState = z.infer<typeof stateSchema>;
@@ -143,13 +145,18 @@ export class Replica {
   }
 }
 
+/** Some account's records must not join whichever account comes next. */
+async function ownerShownBy(shelves: Shelves): Promise<string | null> {
+  const held = await shelves.everything();
+  return held.every(({ entry }) => entry.edit?.signedOut) ? null : UNKNOWN_OWNER;
+}
+
 async function repair(documents: Documents, state: ReplicaState): Promise<void> {
   documents.rollBack();
   const shelves = new Shelves(documents);
   await shelves.reindex();
   await shelves.flush();
-  // Records whose owner cannot be read must not join whichever account comes next.
-  const owner = documents.unreadable.has(STATE) ? 'unknown' : state.owner;
+  const owner = documents.unreadable.has(STATE) ? await ownerShownBy(shelves) : state.owner;
   // Fetching everything again brings back whatever the server had of what was lost.
   documents.write(STATE, { ...state, owner, cursor: null });
 }

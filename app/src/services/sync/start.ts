@@ -1,6 +1,6 @@
 import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import { OwnerChanged, SyncEngine } from '@meal-decider/core/sync/engine';
-import { claimFor, clearAccountData } from '@meal-decider/core/sync/ownership';
+import { claimFor, clearAccountData, reclaimFor } from '@meal-decider/core/sync/ownership';
 import { summariseQueue } from '@meal-decider/core/sync/queue';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
@@ -36,7 +36,7 @@ async function syncOnce(): Promise<void> {
   const { user, token } = useSession.getState();
   if (!user || !token) return;
   try {
-    await claimFor(replica, user.id, sealedIdIn(token));
+    await reclaimFor(replica, user.id, sealedIdIn(token));
     const before = await summariseQueue(replica);
     const transport = { ...syncCalls(token), uploadPhotos: uploadLocalPhotos };
     await new SyncEngine(replica, transport, user.id).sync();
