@@ -32,6 +32,30 @@ test('a wheel edited offline reaches another browser after reconnecting', async 
   }
 });
 
+test('the records of an account that a restore lost join the next one', async ({
+  page,
+  server,
+  signUp,
+  newDevice,
+}, testInfo) => {
+  const { stdout } = server.admin('backup', testInfo.outputPath('backups'));
+  const sam = await signUp();
+  await signIn(page, sam);
+  await addOptions(page, ['Tacos']);
+  await expect.poll(async () => (await sam.call('GET', '/sync')).changes).toHaveLength(1);
+
+  await server.stop();
+  expect(server.admin('restore', /Backed up to (.*)/.exec(stdout)[1]).status).toBe(0);
+  await server.start();
+  await page.reload();
+  await expect(page.getByText('The server has lost your account')).toBeVisible();
+
+  const again = await signUp();
+  await signIn(page, again);
+  const laptop = await newDevice(again);
+  await expect.poll(() => sliceLabels(laptop), SOON).toEqual(['Tacos']);
+});
+
 test('a budget entry and a plan slot made in airplane mode reach a second device', async ({
   signUp,
   newDevice,

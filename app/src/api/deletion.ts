@@ -5,6 +5,7 @@ import {
   privacyNoticeSchema,
   type DeletionPreview,
   type DeletionRequest,
+  type DeletionVerdict,
   type PrivacyNotice,
 } from '@meal-decider/core/deletion/request';
 
@@ -37,8 +38,8 @@ export async function fetchReceipt(receiptId: string): Promise<Receipt | null> {
 }
 
 /** Sent without a token, so that the server cannot link the two accounts of a shared device. */
-export async function fetchIsDeleted(sealedId: string): Promise<boolean> {
+export async function fetchFate(sealedId: string): Promise<DeletionVerdict> {
   const headers = { Authorization: false };
   const { data } = await http.post('/deletions/lookup', { sealedId }, { headers });
-  return deletionVerdictSchema.parse(data).deleted;
+  return deletionVerdictSchema.parse(data);
 }

@@ -40,4 +40,10 @@ export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
 export const deletionLookupSchema = z.object({
   sealedId: z.string('Send the account’s sealed id.'),
 });
-export const deletionVerdictSchema = z.object({ deleted: z.boolean() });
+export const deletionVerdictSchema = z.object({
+  deleted: z.boolean(),
+  /** Set when the account was made after the backup that the server was restored from. */
+  lost: z.optional(z.boolean()),
+});
+
+export type DeletionVerdict = z.infer<typeof deletionVerdictSchema>;

@@ -75,6 +75,10 @@ export function photosOf<Data>(collection: Collection<Data>, data: Data): string
   return [...urls];
 }
 
-export function withoutPhotos<Data>(collection: Collection<Data>, data: Data, urls: string[]): Data {
+export function withoutPhotos<Data>(
+  collection: Collection<Data>,
+  data: Data,
+  urls: string[]
+): Data {
   return collection.mapPhotos?.(data, (url) => (urls.includes(url) ? null : url)) ?? data;
 }

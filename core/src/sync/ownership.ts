@@ -1,6 +1,6 @@
 import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 import * as z from '../z';
-import { ACCOUNT_HAS_IT, entrySchema } from './entry';
+import { ACCOUNT_HAS_IT, entrySchema, shownData, withEdit } from './entry';
 import { PARKED_FORMAT, parkedPrefix } from './parked';
 import { unsentPhotosIn } from './queue';
 import { collectionNamed } from './registry';
@@ -37,11 +37,27 @@ export async function claimFor(
 }
 
 /** The same for a session that is under way, whose records these are even if their owner is unreadable. */
-export async function reclaimFor(replica: Replica, accountId: string, sealedId?: string): Promise<void> {
+export async function reclaimFor(
+  replica: Replica,
+  accountId: string,
+  sealedId?: string
+): Promise<void> {
   await replica.transact(async ({ state, setState }) => {
     if (state.owner === UNKNOWN_OWNER) setState({ owner: accountId });
   });
   await claimFor(replica, accountId, sealedId);
+}
+
+/** Turns an account's records into signed-out ones, which join the next account to sign in. */
+export function disown(replica: Replica, accountId: string): Promise<void> {
+  return replica.transact(async ({ shelves, state, setState }) => {
+    if (state.owner !== accountId) return;
+    await shelves.update(await shelves.everything(), (entry) => ({
+      ...withEdit({}, shownData(entry), replica.parts.now(), false),
+      refused: entry.refused,
+    }));
+    setState({ owner: null, sealedId: undefined, cursor: null, syncedAt: null });
+  });
 }
 
 /** Removes the records, the queue and every store that is kept until signing out. */

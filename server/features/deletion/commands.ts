@@ -69,9 +69,10 @@ export function commands(program: Command, context: CommandContext): void {
     .argument('[folder]', 'where the copies are kept', 'backups')
     .action(async (folder: string) => {
       requireEmbeddedDatabase(context.settings());
+      // First, so that a copy does not outlive its days when the new one fails.
+      for (const name of await removeOldBackups(folder)) console.log(`Removed ${name}`);
       const made = await context.withPlatform((platform) => makeBackup(platform, folder));
       console.log(`Backed up to ${made}`);
-      for (const name of await removeOldBackups(folder)) console.log(`Removed ${name}`);
     });
 
   program

@@ -1,4 +1,5 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
+import type { DeletionVerdict } from '@meal-decider/core/deletion/request';
 import { randomBytes } from 'node:crypto';
 
 import type { Platform } from '../../platform/platform';
@@ -83,11 +84,12 @@ export async function applyLedger(platform: Platform): Promise<void> {
   }
 }
 
-export async function wasDeleted({ db, files }: Platform, userId: string): Promise<boolean> {
+export async function fateOf({ db, files }: Platform, userId: string): Promise<DeletionVerdict> {
   const user = await db
     .selectFrom('users')
     .select('deleting_at')
     .where('id', '=', userId)
     .executeTakeFirst();
-  return user ? user.deleting_at !== null : isInLedger(files, userId);
+  if (user) return { deleted: user.deleting_at !== null };
+  return (await isInLedger(files, userId)) ? { deleted: true } : { deleted: false, lost: true };
 }

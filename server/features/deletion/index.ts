@@ -3,7 +3,7 @@ import { refuseHalfRestored } from './backups/restore';
 import { commands } from './commands';
 import { confirmErasure } from './confirm';
 import { eraseAccount } from './erase';
-import { applyLedger, wasDeleted } from './hide';
+import { applyLedger, fateOf } from './hide';
 import { personalData } from './personal-data';
 import { expireReceipts } from './receipts';
 import { routes } from './routes';
@@ -17,7 +17,7 @@ export const deletion: Feature = {
   routes,
   jobs: [eraseAccount, confirmErasure, wipeStorage, expireReceipts],
   commands,
-  wasDeleted,
+  wasDeleted: async (platform, userId) => (await fateOf(platform, userId)).deleted,
   async beforeServing(platform) {
     refuseHalfRestored(platform);
     await applyLedger(platform);

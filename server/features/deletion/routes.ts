@@ -17,7 +17,7 @@ import { accountSealedIn } from '../../platform/seals';
 import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
 import { exportAccount } from './export';
-import { deleteAccount, newReceiptId, wasDeleted } from './hide';
+import { deleteAccount, fateOf, newReceiptId } from './hide';
 import { findReceipt } from './receipts';
 
 export function routes(api: Api, platform: Platform): void {
@@ -94,7 +94,7 @@ export function routes(api: Api, platform: Platform): void {
     },
     async ({ body }) => {
       const userId = await accountSealedIn(db, body.sealedId);
-      return { deleted: userId !== undefined && (await wasDeleted(platform, userId)) };
+      return userId ? fateOf(platform, userId) : { deleted: false };
     }
   );
 

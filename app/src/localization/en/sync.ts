@@ -22,6 +22,11 @@ export const sync = {
   discardTitle_one: 'Discard this edit?',
   discardTitle_other: 'Discard {{count}} edits?',
   discardMessage: 'What is in your account stays as it is.',
+  lostAccount: {
+    title: 'The server has lost your account',
+    message:
+      'It was restored from a backup made before you joined. Your wheels, plans and other records are still on this device, and will join the next account that you create or sign in to.',
+  },
   unreadable: {
     notice: 'Some data on this device could not be read.',
     title: 'Some data could not be read',

@@ -1,12 +1,17 @@
 import { localPhotoIdOf } from '@meal-decider/core/media/photo';
+import { disown } from '@meal-decider/core/sync/ownership';
 import { dropParked, parkedAccounts, parkedPhotos } from '@meal-decider/core/sync/parked';
 import type { ReplicaState } from '@meal-decider/core/sync/replica';
+import { t } from 'i18next';
 
-import { fetchIsDeleted } from '~/api/deletion';
+import { fetchFate } from '~/api/deletion';
+import { inform } from '~/hooks/kit/questions';
 import { photoFiles } from '~/services/photos/photoFiles';
 import { replica } from '~/services/records/replica';
 import { deviceStorage } from '~/services/storage/device';
 import { useSession } from '~/store/session';
+
+import { leaveDeletedAccount } from './leave';
 
 /** Whose records are on the device although their sign-in has ended. */
 async function expiredOwner(): Promise<Partial<ReplicaState>> {
@@ -14,18 +19,24 @@ async function expiredOwner(): Promise<Partial<ReplicaState>> {
   return useSession.getState().user ? {} : state;
 }
 
-/** Gives that account's id if it has since been deleted. With no token, no 401 would say so. */
-export async function findDeletedOwner(): Promise<string | null> {
+/** Acts on what has become of that account. With no token, no 401 would tell. */
+export async function settleExpiredOwner(): Promise<void> {
   const { owner, sealedId } = await expiredOwner();
-  if (!owner || !sealedId || !(await fetchIsDeleted(sealedId))) return null;
+  if (!owner || !sealedId) return;
+  const { deleted, lost } = await fetchFate(sealedId);
   // Someone may have signed in while the server answered.
-  return (await expiredOwner()).owner === owner ? owner : null;
+  if ((await expiredOwner()).owner !== owner) return;
+  if (deleted) return leaveDeletedAccount(owner);
+  if (!lost) return;
+  // This is the only copy now, and signing in to any account would otherwise clear it.
+  await disown(replica, owner);
+  void inform(t('sync:lostAccount.title'), t('sync:lostAccount.message'));
 }
 
 /** Removes what is parked for deleted accounts, and nothing of whoever has the device now. */
 export async function dropDeletedParked(): Promise<void> {
   for (const { accountId, sealedId } of await parkedAccounts(deviceStorage)) {
-    if (!(await fetchIsDeleted(sealedId))) continue;
+    if (!(await fetchFate(sealedId)).deleted) continue;
     for (const url of await parkedPhotos(deviceStorage, accountId)) {
       photoFiles.removeById(localPhotoIdOf(url));
     }

@@ -6,7 +6,7 @@ import { onStorageEvent } from '~/services/storage';
 import { onReconnect } from '~/services/sync/reconnection';
 import { onSessionEvent, useSession } from '~/store/session';
 
-import { dropDeletedParked, findDeletedOwner } from './formerAccounts';
+import { dropDeletedParked, settleExpiredOwner } from './formerAccounts';
 import { leaveDeletedAccount, resumeDeletion } from './leave';
 import { heldReceipt } from './request';
 import { removeUnparkedFiles } from './wipeDevice';
@@ -16,8 +16,8 @@ const inTurn = oneAtATime();
 /** Asks after the accounts that left data here and have no token. Offline, the next occasion does. */
 export function checkFormerAccounts(): Promise<void> {
   return inTurn(async () => {
-    const deleted = await findDeletedOwner();
-    await (deleted ? leaveDeletedAccount(deleted) : dropDeletedParked());
+    await settleExpiredOwner();
+    await dropDeletedParked();
   }).catch(() => undefined);
 }
 
@@ -26,6 +26,7 @@ export function startDeletionWatch(): void {
     // A request whose answer never came must not wipe what the device's next user makes.
     if (event.type === 'starting' || event.reason === 'signedOut') await heldReceipt.remove();
     else if (event.reason === 'deleted') await leaveDeletedAccount(event.user.id);
+    else void checkFormerAccounts();
   });
   // Signing out clears the stores, and the files that they pointed at go with them.
   onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));

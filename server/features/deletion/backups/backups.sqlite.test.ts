@@ -1,3 +1,4 @@
+import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
 import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
@@ -64,12 +65,32 @@ test('restoring an older backup brings back everything but the people who left',
   await assertUsablePhotos(restored.db, ben.id, [...ben.photos, newerPhoto]);
   expect(await tracesOf(restored, [newcomer.id, newcomer.marker])).toEqual([]);
   expect((await restored.as(newcomer.token).get('/sync')).body.code).toBe('session_ended');
+  const lookup = await restored.post('/deletions/lookup', { sealedId: sealedIdIn(newcomer.token) });
+  expect(lookup.body).toEqual({ deleted: false, lost: true });
 });
 
 test('a deletion that was under way keeps its receipt and ends', async () => {
   const { storage, folder, server, ana } = await serverWithTwo();
   const backup = await makeBackup(server.platform, folder);
   const receiptId = await leave(ana);
+  await server.stop();
+
+  await restoreInto(storage, backup);
+
+  const restored = await serverForTest({ storage, runJobs: false });
+  expect((await receiptOf(restored, receiptId)).status).toBe('wiped');
+  await expectOnlyLedgerKnows(restored, ana);
+});
+
+test('a backup that still owed a confirmation mail is wiped again', async () => {
+  const { storage, folder, server, ana } = await serverWithTwo();
+  const receiptId = await leave(ana);
+  await runJobsNow(server);
+  const finished = await server.db.selectFrom('deletions').selectAll().executeTakeFirstOrThrow();
+  const owed = { email: ana.email, wipe_by: null, wiped_at: null };
+  await server.db.updateTable('deletions').set(owed).execute();
+  const backup = await makeBackup(server.platform, folder);
+  await server.db.updateTable('deletions').set(finished).execute();
   await server.stop();
 
   await restoreInto(storage, backup);

@@ -14,6 +14,7 @@ import { applyLedger } from '../hide';
 import { addToLedger, readLedger } from '../ledger';
 import type { DeletionRow } from '../tables';
 import { retryUnfinished } from '../unfinished';
+import { dropAddress } from '../wipe';
 import { copyFiles } from './backup';
 
 const flagIn = (dataDir: string): string => path.join(dataDir, 'restore-unfinished');
@@ -75,6 +76,15 @@ async function settle(platform: Platform, backup: string, rescued: DeletionRow[]
       )
       .execute();
   }
+  // The backup still held the address of anyone who was mailed since, so their wipe is owed again.
+  const mailed = await db
+    .selectFrom('deletions')
+    .select('receipt_id')
+    .where('erased_at', 'is not', null)
+    .where('email', 'is', null)
+    .where('wipe_by', 'is', null)
+    .execute();
+  for (const { receipt_id } of mailed) await dropAddress(platform, db, receipt_id);
   await retryUnfinished(platform);
 }
 
