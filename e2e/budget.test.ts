@@ -69,3 +69,16 @@ test('two tabs keep and show each other’s offline entries', async ({ page, con
   await Promise.all(tabs.map((tab, n) => addEntry(tab, `${n + 1}`, 'Coffee')));
   for (const tab of tabs) await expect(tab.getByText('£3.00 · 100%')).toBeVisible();
 });
+
+test('a device of another region shows amounts in the currency that they were saved in', async ({
+  signUp,
+  newDevice,
+}) => {
+  const sam = await signUp();
+  const phone = await newDevice(sam, { locale: 'ko-KR' });
+  await openBudget(phone);
+  await addEntry(phone, '9000', 'Coffee');
+  const laptop = await newDevice(sam, { locale: 'en-US' });
+  await openBudget(laptop);
+  await expect(laptop.getByText('₩9,000 · Coffee')).toBeVisible();
+});

@@ -16,6 +16,8 @@ const settingSchema = z.discriminatedUnion(
   [
     z.object({ key: z.literal('diets'), value: dietListSchema }),
     z.object({ key: z.literal('currency'), value: currencySchema }),
+    // What the first amount was confirmed in. A record of its own, so it never overwrites a choice.
+    z.object({ key: z.literal('amountsIn'), value: currencySchema }),
     z.object({ key: z.literal('units'), value: z.enum(['metric', 'imperial']) }),
     z.object({ key: z.literal('notifications'), value: z.boolean() }),
   ],
@@ -23,7 +25,15 @@ const settingSchema = z.discriminatedUnion(
 );
 
 export type Setting = z.infer<typeof settingSchema>;
-export type Settings = { [S in Setting as S['key']]: S['value'] };
+export type Settings = { [S in Setting as Exclude<S['key'], 'amountsIn'>]: S['value'] };
+
+/** What an account's records settle. The rest follows each device's locale. */
+export function settledBy(records: Setting[]): Partial<Settings> {
+  const { amountsIn, ...chosen } = Object.fromEntries(
+    records.map(({ key, value }) => [key, value])
+  );
+  return typeof amountsIn === 'string' ? { currency: amountsIn, ...chosen } : chosen;
+}
 
 export const settings = defineCollection({
   name: 'settings',

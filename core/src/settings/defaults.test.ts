@@ -24,3 +24,10 @@ it('prefers the phone’s own preferences to its region, and a choice to both', 
     notifications: true,
   });
 });
+
+it('keeps amounts in the currency that they were entered in, until another is chosen', () => {
+  const entered = { key: 'amountsIn', value: 'KRW' };
+  const chosen = { key: 'currency', value: 'JPY' };
+  expect(resolveSettings([entered], { regionCode: 'US' }).currency).toBe('KRW');
+  expect(resolveSettings([chosen, entered], { regionCode: 'US' }).currency).toBe('JPY');
+});

@@ -1,4 +1,4 @@
-import type { Setting, Settings } from './collections';
+import { settledBy, type Setting, type Settings } from './collections';
 
 /** What a device says about where it is. A browser gives only the region. */
 export interface DeviceLocale {
@@ -56,6 +56,6 @@ export function resolveSettings(chosen: Setting[], locale: DeviceLocale): Settin
     currency: locale.currencyCode ?? currencyOf(region) ?? 'USD',
     units: usesMiles ? 'imperial' : 'metric',
     notifications: true,
-    ...Object.fromEntries(chosen.map(({ key, value }) => [key, value])),
+    ...settledBy(chosen),
   };
 }

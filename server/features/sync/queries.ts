@@ -1,4 +1,9 @@
-import { settings, type Settings } from '@meal-decider/core/settings/collections';
+import {
+  settings,
+  settledBy,
+  type Setting,
+  type Settings,
+} from '@meal-decider/core/settings/collections';
 import type { AnyCollection, Collection } from '@meal-decider/core/sync/collection';
 import type { SelectQueryBuilder } from 'kysely';
 
@@ -73,11 +78,10 @@ export async function* readRecords<Data>(
   }
 }
 
-/** The settings that the person has chosen. The others follow each device's locale. */
 export async function settingsOf(db: Db, userId: string): Promise<Partial<Settings>> {
-  const chosen: Record<string, unknown> = {};
-  for await (const { data } of readRecords(db, userId, settings)) chosen[data.key] = data.value;
-  return chosen;
+  const records: Setting[] = [];
+  for await (const { data } of readRecords(db, userId, settings)) records.push(data);
+  return settledBy(records);
 }
 
 /** Run after a restore: every device then fetches everything, and sends back what is missing. */

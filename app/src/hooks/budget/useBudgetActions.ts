@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 import { deleteRecord, saveRecord } from '~/hooks/records/edits';
-import { useSettings } from '~/hooks/settings/useSettings';
+import { noteAmountsIn, useSettings } from '~/hooks/settings/useSettings';
 import { pushService } from '~/services/push/pushService';
 import type { PushNotice } from '~/services/push/types';
 import { replica } from '~/services/records/replica';
@@ -36,6 +36,11 @@ export interface BudgetActions {
 // A refused notice breaks nothing, and a failed write has already been reported by the storage.
 const ignore = (): void => undefined;
 
+/** A device that got its limit by sync has not been asked for permission yet. */
+async function notify(notice: PushNotice): Promise<void> {
+  if (await pushService.requestPermission()) await pushService.notifyBudget80(notice);
+}
+
 export function useBudgetActions(): BudgetActions {
   const { t } = useTranslation(['budget', 'kit']);
   const style = useMoneyStyle();
@@ -54,6 +59,7 @@ export function useBudgetActions(): BudgetActions {
     dismissHeadsUp: () => setHeadsUp(null),
 
     async setLimit(month, limit) {
+      await noteAmountsIn(style.currency);
       await saveRecord(budgets, { month, limit });
       setHeadsUp(null);
       if (notifications) pushService.requestPermission().catch(ignore);
@@ -69,13 +75,14 @@ export function useBudgetActions(): BudgetActions {
           yes: t('overspend.yes'),
         }));
       if (!goesAhead) return false;
+      await noteAmountsIn(style.currency);
       const reached = await saveExpense(replica, entry);
       const notice = reached && {
         title: t('headsUp.title', { percent: HEADS_UP_PERCENT }),
         body: t('headsUp.body', words(reached)),
       };
       setHeadsUp(notice);
-      if (notice && notifications) pushService.notifyBudget80(notice).catch(ignore);
+      if (notice && notifications) notify(notice).catch(ignore);
       return true;
     },
 

@@ -21,6 +21,12 @@ export async function changeSetting(setting: Setting): Promise<void> {
   await saveRecord(settings, setting);
 }
 
+/** Without this, a device with another locale would relabel the amounts. */
+export function noteAmountsIn(currency: string): Promise<void> {
+  const first: Setting = { key: 'amountsIn', value: currency };
+  return editRecords([updating(settings, first.key, (noted) => (noted ? undefined : first))]);
+}
+
 /** Works on the stored list, so that two quick taps do not undo each other. */
 export function toggleDiet(diet: Diet): Promise<void> {
   const toggled = (stored: Setting | null): Setting => {
