@@ -211,3 +211,23 @@ test('linking a private recipe asks first', async ({ page, signUp }) => {
   await button(page, 'Share it').click();
   await expect(button(posts(page), 'Gran’s rice')).toBeVisible();
 });
+
+test('your own profile shows a new name and handle at once', async ({ page, signUp }) => {
+  const ana = await signUp('Ana');
+  await postAs(ana, 'Soup');
+  await signIn(page, ana);
+  await page.goto('/feed');
+  await page.getByRole('button', { name: /^Ana/ }).click();
+  for (const [field, value] of [
+    ['Your name', 'Anna'],
+    ['Handle', 'soupmaker'],
+  ]) {
+    await button(page, 'Edit your account').click();
+    await page.getByRole('textbox', { name: field }).fill(value);
+    const saved = page.waitForResponse((answer) => answer.request().method() === 'PATCH');
+    await button(page, 'Save').click();
+    await saved;
+    await button(page, 'Back').click();
+    await expect(posts(page)).toContainText([value]);
+  }
+});

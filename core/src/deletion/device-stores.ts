@@ -55,7 +55,8 @@ export const DEVICE_STORES = {
   },
   files: {
     name: 'files',
-    holds: 'On a phone, pictures that you have seen and your last download of your data.',
+    holds:
+      'On a phone, photos of your own and the catalogue’s recipes, and your last download of your data.',
     keptUntil: 'signOut',
   },
   notices: {

@@ -9,14 +9,23 @@ interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   url: string;
   /** Left out where the text beside the photo says the same. */
   alt?: string;
+  /** Keeps it on a phone's disk. Never for another person's photo, which they may delete. */
+  keepsOffline?: boolean;
 }
 
-export function Photo({ url, alt = '', contentFit = 'cover', style }: PhotoProps): ReactElement {
+export function Photo({
+  url,
+  alt = '',
+  contentFit = 'cover',
+  style,
+  keepsOffline,
+}: PhotoProps): ReactElement {
   const uri = usePhotoUri(url);
   return (
     <Image
       source={uri}
       recyclingKey={url}
+      cachePolicy={keepsOffline ? 'disk' : 'memory'}
       accessibilityLabel={alt}
       accessible={alt !== ''}
       contentFit={contentFit}

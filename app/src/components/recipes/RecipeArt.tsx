@@ -13,7 +13,7 @@ const SIDES_FROM_HEIGHT = 80;
 const SIDE_CORNERS = ['end-2 top-2', 'bottom-2 start-2'];
 
 interface RecipeArtProps {
-  recipe: Pick<Recipe, 'title' | 'photoUrls' | 'pictures'>;
+  recipe: Pick<Recipe, 'title' | 'photoUrls' | 'pictures' | 'authorId'>;
   height: number;
   className?: string;
 }
@@ -27,7 +27,11 @@ export function RecipeArt({ recipe, height, className = '' }: RecipeArtProps): R
       className={`items-center justify-center overflow-hidden ${className}`}
       style={{ height, backgroundColor: colorFor(recipe.title, pastelColors) }}>
       {photoUrl ? (
-        <Photo url={thumbnailOf(photoUrl)} style={StyleSheet.absoluteFill} />
+        <Photo
+          url={thumbnailOf(photoUrl)}
+          keepsOffline={!recipe.authorId}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <>
           <FoodPicture picture={dish} size={height * 0.68} />

@@ -18,7 +18,7 @@ const FRAME_PADDING = 32;
 /** Leaves the next photo peeking in, which shows that the row scrolls. */
 const PEEK = 40;
 
-function Gallery({ recipe: { title, photoUrls } }: { recipe: Recipe }): ReactElement {
+function Gallery({ recipe: { title, photoUrls, authorId } }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation('recipes');
   const width = useColumnWidth() - FRAME_PADDING - (photoUrls.length > 1 ? PEEK : 0);
   return (
@@ -31,6 +31,7 @@ function Gallery({ recipe: { title, photoUrls } }: { recipe: Recipe }): ReactEle
         <Photo
           key={url}
           url={url}
+          keepsOffline={!authorId}
           alt={t('photoOf', { number: index + 1, title })}
           style={{ width, height: scaled(210), borderRadius: radii.card }}
         />

@@ -35,6 +35,7 @@ export function StepList({
             {photoUrl ? (
               <Photo
                 url={photoUrl}
+                keepsOffline={!recipe.authorId}
                 alt={t('stepPhoto', { number: index + 1 })}
                 style={{ width: '100%', aspectRatio: 4 / 3, borderRadius: radii.field }}
               />

@@ -4,10 +4,12 @@ import { useEffect } from 'react';
 
 import { fetchAccount, patchAccount, putPassword } from '~/api/account';
 import { uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { refreshSocial } from '~/hooks/social/socialCache';
 import { updateSessionUser } from '~/store/session';
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
   await updateSessionUser(await patchAccount(change));
+  void refreshSocial();
 }
 
 export async function savePassword(change: PasswordChange): Promise<void> {

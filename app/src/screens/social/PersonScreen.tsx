@@ -17,6 +17,7 @@ import { FriendsPlaces } from '~/components/places/FriendsPlaces';
 import { PersonHeader } from '~/components/social/PersonHeader';
 import { PostList } from '~/components/social/PostList';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useFavouritePlaces } from '~/hooks/places/useFavouritePlaces';
 import { usePerson } from '~/hooks/social/usePeople';
 import { FrameBody } from '~/layouts/FrameBody';
 import { InnerFrame } from '~/layouts/InnerFrame';
@@ -29,7 +30,9 @@ function PersonPage({ person }: { person: Profile }): ReactElement {
   const { t } = useTranslation('social');
   const navigation = useNavigation();
   const [shown, setShown] = useState<(typeof PARTS)[number]>('posts');
-  const { favourites, isSelf, handle } = person;
+  const { isSelf, handle } = person;
+  const own = useFavouritePlaces();
+  const favourites = isSelf ? own.places : person.favourites;
 
   if (!favourites) {
     const reason = person.blocked ? 'blocked' : 'closed';

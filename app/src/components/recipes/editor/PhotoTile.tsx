@@ -17,6 +17,7 @@ export function PhotoTile({ url, removeLabel, onRemove }: PhotoTileProps): React
   return (
     <View className="self-start">
       <Photo
+        keepsOffline
         url={thumbnailOf(url)}
         style={{ width: 120, height: 104, borderRadius: radii.field }}
       />
