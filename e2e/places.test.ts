@@ -133,12 +133,18 @@ test('with location allowed, a chosen area is searched and measured from the dev
   await expect(rows(page).first()).toContainText(/69\smi/);
   await rows(page).first().click();
   await expect(page.getByText(/^69\smi$/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Wheel' }).click();
+  await button(page, 'Near me').click();
+  await expect(page.getByTestId('wheel-slice')).toHaveCount(8);
 });
 
 test('offline, the last results are marked as stale and hold no position', async ({
   newDevice,
 }) => {
-  const page = await newDevice(null, at({ lat: 45.4612345, lng: 9.18765 }));
+  const position = { lat: 45.4612345, lng: 9.18765 };
+  const page = await newDevice(null, at(position));
   await page.goto('/nearby');
   const first = await rows(page).first().textContent();
   const stored = () => page.context().storageState({ indexedDB: true }).then(JSON.stringify);
@@ -149,6 +155,14 @@ test('offline, the last results are marked as stale and hold no position', async
   await page.reload();
   await expect(page.getByText('These are your last results')).toBeVisible();
   await expect(rows(page).first()).toHaveText(first);
+
+  await button(page, 'Filters').click();
+  const nearer = button(page, 'Decrease Distance');
+  while (await nearer.isEnabled()) await nearer.click();
+  await button(page, 'Show places').click();
+  await expect(rows(page)).toHaveCount(
+    SAMPLE_PLACES.filter((place) => haversineKm(position, place) <= 0.5).length
+  );
   await rows(page).first().click();
   await expect(button(page, 'Directions')).toBeVisible();
 });

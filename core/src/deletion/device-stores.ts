@@ -45,7 +45,8 @@ export const DEVICE_STORES = {
   },
   lastNearbyResults: {
     name: 'lastNearbyResults',
-    holds: 'The places that Nearby last found, to show offline. Your position is not kept.',
+    holds:
+      'The places that Nearby last found, to show offline. They tell the area, but your position is not kept.',
     keptUntil: 'signOut',
   },
   entitlement: {

@@ -10,19 +10,26 @@ import { dotted } from '~/utils/dotted';
 /** Says which places a filter leaves out for want of knowing. */
 export function LeftOutNote({
   filters: { price, minRating, openNow },
+  isStale,
 }: {
   filters: PlaceFilters;
+  /** Only the server reads opening hours. */
+  isStale: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('places');
   const unknown = [
     price?.length && t('unknown.price'),
     minRating && t('unknown.rating'),
-    openNow && t('unknown.hours'),
+    openNow && !isStale && t('unknown.hours'),
   ].filter(Boolean);
-  if (unknown.length === 0) return null;
+  const notes = [
+    unknown.length > 0 && t('leftOut', { unknown: unknown.join(t('unknown.or')) }),
+    openNow && isStale && t('openNowOffline'),
+  ].filter(Boolean);
+  if (notes.length === 0) return null;
   return (
     <Text variant="small" tone="grey">
-      {t('leftOut', { unknown: unknown.join(t('unknown.or')) })}
+      {notes.join(' ')}
     </Text>
   );
 }

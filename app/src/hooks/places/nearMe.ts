@@ -6,13 +6,19 @@ import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/sear
 import { t } from 'i18next';
 
 import { showFailure } from '~/hooks/kit/notices';
-import { ask, inform } from '~/hooks/kit/questions';
+import { ask } from '~/hooks/kit/questions';
 import { openTab } from '~/navigation/openTab';
 import { isSampleOffered, searchPlaces } from '~/services/places/search';
 import { locate, useWhereabouts } from '~/store/whereabouts';
 import { fillSecurely } from '~/utils/secureRandom';
 
 const CANDIDATES = 30;
+
+async function offerNearby(why: 'denied' | 'unavailable' | 'uncovered'): Promise<null> {
+  const question = { title: t(`places:${why}.title`), message: t(`places:${why}.message`) };
+  if (await ask({ ...question, yes: t('places:openNearby') })) openTab('Nearby');
+  return null;
+}
 
 /** The device's position, or else the area typed in Nearby. It explains before the system asks. */
 async function startingPoint(): Promise<Point | null> {
@@ -32,10 +38,7 @@ async function startingPoint(): Promise<Point | null> {
     found = await locate(true);
     if (typeof found !== 'string') return found;
   }
-  const why = found === 'denied' ? 'denied' : 'unavailable';
-  const question = { title: t(`places:${why}.title`), message: t(`places:${why}.message`) };
-  if (await ask({ ...question, yes: t('places:openNearby') })) openTab('Nearby');
-  return null;
+  return offerNearby(found === 'denied' ? 'denied' : 'unavailable');
 }
 
 /** Places within a walk in a fresh order each time, then those further out, nearest first. */
@@ -46,23 +49,28 @@ async function choicesAround({ lat, lng }: Point): Promise<Choice[]> {
   return [...drawSample(walkable, walkable.length, fillSecurely), ...further].map(placeChoice);
 }
 
+/** Where nothing is loaded around `start`: the area chosen in Nearby, or else the sample. */
+async function choicesAwayFrom(start: Point): Promise<Choice[] | null> {
+  const { area } = useWhereabouts.getState();
+  const inArea = area && area !== start ? await choicesAround(area) : [];
+  if (inArea.length > 0) return inArea;
+  if (!(await isSampleOffered())) return offerNearby('uncovered');
+  const wantsSample = await ask({
+    title: t('places:uncovered.title'),
+    message: t('places:uncovered.withSample'),
+    yes: t('places:trySample'),
+  });
+  return wantsSample ? choicesAround(SAMPLE_AREA) : null;
+}
+
 export async function findNearMe(): Promise<Choice[] | null> {
   const start = await startingPoint();
   if (!start) return null;
   try {
     const choices = await choicesAround(start);
-    if (choices.length > 0) return choices;
-
-    const title = t('places:uncovered.title');
-    if (await isSampleOffered()) {
-      const message = t('places:uncovered.withSample');
-      if (await ask({ title, message, yes: t('places:trySample') }))
-        return await choicesAround(SAMPLE_AREA);
-    } else {
-      await inform(title, t('places:uncovered.message'));
-    }
+    return choices.length > 0 ? choices : await choicesAwayFrom(start);
   } catch (error) {
     showFailure(error);
+    return null;
   }
-  return null;
 }

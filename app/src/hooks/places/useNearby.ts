@@ -28,8 +28,10 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
 
   useEffect(() => {
     if (!data?.places.length) return;
-    // Distances would give the position away.
-    const places = data.places.map(({ distanceKm, ...place }) => place);
+    // Distances would give the position away, and so would their order.
+    const places = data.places
+      .map(({ distanceKm, ...place }) => place)
+      .sort((a, b) => (a.name + a.id < b.name + b.id ? -1 : 1));
     // A storage failure is announced by the storage itself.
     lastResults.set({ places, savedAt: dataUpdatedAt }).catch(() => undefined);
   }, [data, dataUpdatedAt]);

@@ -56,6 +56,7 @@ export const places = {
     action: 'Change filters',
   },
   leftOut: 'Left out: places whose {{unknown}} nobody has given.',
+  openNowOffline: 'Open now needs a connection, so closed places are listed too.',
   unknown: { price: 'price', rating: 'rating', hours: 'opening hours', or: ' or ' },
   select: 'Select',
   selectAll: 'Select all',

@@ -21,7 +21,7 @@ import { NoOrigin, SampleButton } from '~/components/places/NoOrigin';
 import { NothingLoaded } from '~/components/places/NothingLoaded';
 import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
 import { useNearby } from '~/hooks/places/useNearby';
-import { countFilters, useNearbyFilters } from '~/hooks/places/useNearbyFilters';
+import { countFilters, NO_FILTERS, useNearbyFilters } from '~/hooks/places/useNearbyFilters';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import { useSelection } from '~/hooks/places/useSelection';
 import { FrameBody } from '~/layouts/FrameBody';
@@ -40,8 +40,12 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const searchArea = (): void => setSheet('area');
 
   const kept = stale?.places.filter((place) => passesFilters(place, filters));
+  // Old results may lie anywhere, so only a distance that the person set cuts them.
+  const reach = filters.radius === NO_FILTERS.radius ? Infinity : filters.radius;
   const places =
-    kept && origin.point ? nearestFirst(kept, origin.point) : (kept ?? search.data?.places ?? []);
+    kept && origin.point
+      ? nearestFirst(kept, origin.point, reach)
+      : (kept ?? search.data?.places ?? []);
   const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
 
   const staleNote = stale && (
@@ -52,7 +56,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
       title={t('noMatch.title')}
       message={t('noMatch.message')}
       action={{ label: t('noMatch.action'), onPress: () => setSheet('filters') }}>
-      <LeftOutNote filters={filters} />
+      <LeftOutNote filters={filters} isStale={Boolean(stale)} />
     </EmptyState>
   );
 
@@ -115,7 +119,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
                   {t('fromDevice')}
                 </Text>
               )}
-              <LeftOutNote filters={filters} />
+              <LeftOutNote filters={filters} isStale={Boolean(stale)} />
               {selection.ids && (
                 <ChipRow>
                   <Chip accent label={t('selectAll')} onPress={() => selection.selectAll(places)} />

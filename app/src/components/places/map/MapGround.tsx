@@ -32,7 +32,8 @@ export function MapGround({ size, scale, centre, dots }: MapGroundProps): ReactE
   const rings = Array.from({ length: Math.ceil((2 * reach) / gap) }, (_, index) => first + index);
 
   return (
-    <Svg width={size.width} height={size.height} aria-hidden>
+    // Out of the flow, or its last size would keep the map from shrinking.
+    <Svg width={size.width} height={size.height} style={{ position: 'absolute' }} aria-hidden>
       {centre ? (
         <>
           {rings.map((ring) => (
