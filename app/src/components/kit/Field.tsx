@@ -52,6 +52,8 @@ export function Field({
           placeholder={labelInside ? label : undefined}
           placeholderTextColor={colors.grey}
           maxFontSizeMultiplier={2}
+          // It grows instead, so that iOS scrolls the page to keep the caret above the keyboard.
+          scrollEnabled={false}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-3 pe-3 font-regular text-body text-navy web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
           value={shown}

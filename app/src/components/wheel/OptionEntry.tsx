@@ -37,6 +37,7 @@ export function OptionEntry({ draft, error, change, submit }: OptionEntryState):
       autoFocus
       // A one-line field would flatten a pasted list.
       multiline
+      scrollEnabled
       {...(Platform.OS === 'web' && { rows: error && draft ? 3 : 1, onKeyPress: addOnEnter })}
       style={{ minHeight: 48, maxHeight: 120 }}
       returnKeyType="next"
