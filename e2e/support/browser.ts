@@ -4,8 +4,6 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Helsinki',
-  // Off unless a test asks, since a service worker hides requests from `page.route`.
-  serviceWorkers: 'block',
 } as const;
 
 export const PASSWORD = 'correct horse battery';

@@ -65,7 +65,7 @@ export function suggestHandle(displayName: string, suffix = ''): string {
 }
 
 /** A code as typed or pasted, without its spaces and dashes, and with full-width digits made plain. */
-export function tidyCode(typed: string): string {
+function tidyCode(typed: string): string {
   return cleanLine(typed.normalize('NFKC')).replace(/[\s\u2010-\u2015-]/g, '');
 }
 

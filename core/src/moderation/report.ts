@@ -3,7 +3,7 @@ import * as z from '../z';
 /** Reports from this many different accounts hide a thing until it is reviewed. */
 export const REPORTS_TO_HIDE = 3;
 
-export const REPORT_KINDS = ['post', 'tip'] as const;
+const REPORT_KINDS = ['post', 'tip'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const reportSchema = z.object({

@@ -2,7 +2,7 @@ import { cuisineKey, cuisineName } from '../food/cuisines';
 import * as z from '../z';
 import { placeSnapshotSchema } from './snapshot';
 
-export const PLACE_KINDS = ['restaurant', 'cafe', 'fast-food'] as const;
+const PLACE_KINDS = ['restaurant', 'cafe', 'fast-food'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 export const PRICE_LEVELS = [1, 2, 3, 4] as const;

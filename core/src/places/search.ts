@@ -67,7 +67,7 @@ export const placeSearchSchema = z.object({
   limit: optionalParam(decimal, z.int(LIMIT).check(z.gte(1, LIMIT), z.lte(MAX_RESULTS, LIMIT))),
 });
 
-export const areaSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
+const areaSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 export const areaSearchSchema = z.object({ q: typedText({ what: 'a city or street', max: 120 }) });
 export const areaResultsSchema = z.object({ results: z.array(areaSchema) });
 

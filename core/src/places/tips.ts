@@ -26,7 +26,7 @@ export const tipDraftSchema = z
     )
   );
 
-export const tipSchema = z.object({
+const tipSchema = z.object({
   id: z.string(),
   /** Null on the invented tips of a sample place. */
   author: z.nullable(personSchema),

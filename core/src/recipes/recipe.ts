@@ -23,7 +23,7 @@ export const minutesSchema = z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(10_08
 export const quantitySchema = z.number(AMOUNT).check(z.gt(0, AMOUNT), z.lte(100_000, AMOUNT));
 const photoUrlSchema = z.string().check(z.maxLength(300));
 
-export const ingredientSchema = z.object({
+const ingredientSchema = z.object({
   /** What to buy, as a grocery list names it. */
   name: typedText({ what: 'an ingredient', max: 200 }),
   quantity: z.nullish(quantitySchema),

@@ -6,7 +6,7 @@ import * as z from '../z';
 export const PEOPLE_PER_PAGE = 50;
 export const MAX_FOLLOWING = 2000;
 
-export const listedPersonSchema = z.extend(personSchema, {
+const listedPersonSchema = z.extend(personSchema, {
   /** Whether the viewer follows them. */
   following: z.boolean(),
 });

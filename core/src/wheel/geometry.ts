@@ -6,7 +6,7 @@ export interface Point {
   y: number;
 }
 
-export const SLICE_TONES = ['red', 'navy', 'yellow', 'blush'] as const;
+const SLICE_TONES = ['red', 'navy', 'yellow', 'blush'] as const;
 export type SliceTone = (typeof SLICE_TONES)[number];
 
 /** The same angle, from 0 up to 360. */

@@ -13,7 +13,7 @@ const MIN_TURNS = 2;
 const SLOWING_POWER = 3;
 
 /** How far from a slice's middle the pointer may stop, as a share of the slice. */
-export const MAX_DRIFT = 0.25;
+const MAX_DRIFT = 0.25;
 const MAX_DRIFT_DEGREES = 12;
 const DRIFT_STEPS = 100;
 /** How near an edge the pointer starts to bend. It never overlaps the stopping zone. */

@@ -13,7 +13,7 @@ export async function describeRoutes(api: FastifyInstance): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Meal Decider Planner', version },
+      info: { title: 'Meal Decider', version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform(document) {

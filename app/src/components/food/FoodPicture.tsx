@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 
 import { foodPictures } from '../../../generated/pictures';
 
-export { foodPictures };
-
 /** One of the food illustrations, as decoration. */
 export function FoodPicture({
   picture,

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
@@ -26,12 +26,15 @@ export function deferred<Props extends object>(
   fetchAhead(fetchPart);
 
   return function Deferred(props: Props): ReactElement {
-    const [state, setState] = useState<typeof loaded | 'failed'>(loaded);
+    const [state, setState] = useState<typeof loaded | { error: unknown }>(loaded);
     useEffect(() => {
-      if (!state) fetchPart().then(setState, () => setState('failed'));
+      if (!state) fetchPart().then(setState, (error: unknown) => setState({ error }));
     }, [state]);
-    if (state === 'failed')
-      return <LoadFailure error={new NoConnectionError()} onRetry={() => setState(undefined)} />;
+    if (state && 'error' in state) {
+      // Only a browser fetches code.
+      const error = Platform.OS === 'web' ? new NoConnectionError() : state.error;
+      return <LoadFailure error={error} onRetry={() => setState(undefined)} />;
+    }
     return state ? <state.Part {...props} /> : <>{waiting}</>;
   };
 }
