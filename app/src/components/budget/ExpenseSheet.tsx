@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormSheet } from '~/components/forms/FormSheet';
+import { AfterPaint } from '~/components/kit/AfterPaint';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
@@ -69,37 +70,40 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
   return (
     <>
       <FormSheet
+        opensKeyboard
         title={t(expense ? 'editEntry' : 'addEntry')}
         {...{ state, failure, onClose }}
         onSave={save}>
         <AmountField control={control} name="amount" label={t('amount')} onSubmit={save} />
-        <View>
-          <Text variant="smallLabel">{t('category')}</Text>
-          <ChipRow>
-            {CATEGORIES.map((option) => (
-              <Chip
-                key={option}
-                icon={CATEGORY_ICONS[option]}
-                label={t(`categories.${option}`)}
-                selected={option === category}
-                onPress={() => setValue('category', option, EDITED)}
-              />
-            ))}
-          </ChipRow>
-          <DayField day={date} onChange={(chosen) => setValue('date', chosen, EDITED)} />
-          <ListRow
-            icon={MapPin}
-            title={t('place')}
-            detail={placeName ?? t('optional')}
-            onPress={() => setChoosingPlace(true)}
-            trailing={
-              placeName && (
-                <IconButton icon={X} label={t('removePlace')} onPress={() => setPlace(null)} />
-              )
-            }
-          />
-        </View>
-        <FormField control={control} name="note" label={t('note')} onSubmitEditing={save} />
+        <AfterPaint>
+          <View>
+            <Text variant="smallLabel">{t('category')}</Text>
+            <ChipRow>
+              {CATEGORIES.map((option) => (
+                <Chip
+                  key={option}
+                  icon={CATEGORY_ICONS[option]}
+                  label={t(`categories.${option}`)}
+                  selected={option === category}
+                  onPress={() => setValue('category', option, EDITED)}
+                />
+              ))}
+            </ChipRow>
+            <DayField day={date} onChange={(chosen) => setValue('date', chosen, EDITED)} />
+            <ListRow
+              icon={MapPin}
+              title={t('place')}
+              detail={placeName ?? t('optional')}
+              onPress={() => setChoosingPlace(true)}
+              trailing={
+                placeName && (
+                  <IconButton icon={X} label={t('removePlace')} onPress={() => setPlace(null)} />
+                )
+              }
+            />
+          </View>
+          <FormField control={control} name="note" label={t('note')} onSubmitEditing={save} />
+        </AfterPaint>{' '}
       </FormSheet>
       {isChoosingPlace && (
         <Sheet tall scroll={false} title={t('place')} onClose={() => setChoosingPlace(false)}>

@@ -30,7 +30,7 @@ export function LimitSheet({ spending, onSave, onClose }: LimitSheetProps): Reac
   const save = handleSubmit(({ limit }) => onSave(limit).then(onClose, setFailure));
   const state = { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting };
   return (
-    <FormSheet title={t('limitTitle')} {...{ state, failure, onClose }} onSave={save}>
+    <FormSheet opensKeyboard title={t('limitTitle')} {...{ state, failure, onClose }} onSave={save}>
       <AmountField control={control} name="limit" label={t('limit')} onSubmit={save} />
       <Text variant="small" tone="grey">
         {t('limitNote', { month: monthName(spending.month), percent: HEADS_UP_PERCENT })}

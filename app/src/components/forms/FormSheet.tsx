@@ -9,6 +9,7 @@ interface FormSheetProps {
   title: string;
   state: { isDirty: boolean; isSubmitting: boolean };
   failure: unknown;
+  opensKeyboard?: boolean;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -16,7 +17,7 @@ interface FormSheetProps {
 
 /** A sheet with Save, which asks before typing is thrown away. */
 export function FormSheet(props: FormSheetProps): ReactElement {
-  const { title, state, failure, onSave, onClose, children } = props;
+  const { state, failure, onSave, children, ...sheet } = props;
   const { isDirty, isSubmitting } = state;
   const { t } = useTranslation('kit');
   const footer = (
@@ -26,7 +27,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
     </>
   );
   return (
-    <Sheet title={title} hasDraft={isDirty} onClose={onClose} footer={footer}>
+    <Sheet {...sheet} hasDraft={isDirty} footer={footer}>
       {children}
     </Sheet>
   );

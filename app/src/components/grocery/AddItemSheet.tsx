@@ -20,7 +20,7 @@ export function AddItemSheet({ onAdd, onClose }: AddItemSheetProps): ReactElemen
   const [hasInput, setHasInput] = useState(false);
 
   return (
-    <Sheet title={t('grocery.add')} hasDraft={hasInput} onClose={onClose}>
+    <Sheet title={t('grocery.add')} opensKeyboard hasDraft={hasInput} onClose={onClose}>
       <ItemForm onInput={setHasInput} onAdd={(item) => onAdd(item).then(onClose)} />
     </Sheet>
   );

@@ -51,6 +51,7 @@ export function PickSheet({ state, member, onClose }: PickSheetProps): ReactElem
       tall
       scroll={false}
       title={seatId ? t('pickFor', { name: member.displayName }) : t('yourPick')}
+      opensKeyboard
       hasDraft={hasDraft}
       onClose={onClose}>
       <ActionFailure error={failure} />

@@ -26,7 +26,7 @@ export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElem
   }
 
   return (
-    <Sheet title={t('addSeat')} hasDraft={draft.trim() !== ''} onClose={onClose}>
+    <Sheet title={t('addSeat')} opensKeyboard hasDraft={draft.trim() !== ''} onClose={onClose}>
       <Text variant="small" tone="grey">
         {t('addSeatMessage')}
       </Text>

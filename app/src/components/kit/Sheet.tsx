@@ -28,6 +28,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Whether it holds unsaved input, in which case closing it asks first. */
   hasDraft?: boolean;
+  /** Set where a field takes the focus: Safari raises the keyboard only within the tap. */
+  opensKeyboard?: boolean;
   /** Keeps the title for screen readers only. */
   bare?: boolean;
   /** Takes most of the screen whatever it holds, so that a search's results do not move it. */
@@ -54,6 +56,7 @@ export function Sheet({
   children,
   footer,
   hasDraft,
+  opensKeyboard,
   bare,
   tall,
   scroll = true,
@@ -66,8 +69,7 @@ export function Sheet({
   async function close(): Promise<void> {
     if (!hasDraft || (await askToDiscard())) onClose();
   }
-  // Safari raises the keyboard only for a field that takes the focus within the tap.
-  const Panel = hasDraft === undefined ? AfterPaint : Fragment;
+  const Panel = opensKeyboard ? Fragment : AfterPaint;
 
   return (
     <Layer label={title} onClose={close}>

@@ -30,7 +30,7 @@ export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   return (
-    <Sheet title={t('area.title')} hasDraft={false} onClose={onClose} tall>
+    <Sheet title={t('area.title')} opensKeyboard onClose={onClose} tall>
       <Field
         label={t('area.field')}
         labelInside

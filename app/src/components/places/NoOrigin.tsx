@@ -10,6 +10,7 @@ import { EmptyState } from '~/components/kit/EmptyState';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { useSampleArea } from '~/hooks/places/useAreas';
 import { chooseArea, searchFromDevice, type Origin } from '~/hooks/places/useOrigin';
+import { useWhereabouts } from '~/store/whereabouts';
 
 interface NoOriginProps {
   origin: Origin;
@@ -29,7 +30,8 @@ export function SampleButton(): ReactElement | null {
 /** Stands in for results until there is somewhere to search from. It explains before the system asks. */
 export function NoOrigin({ origin, onSearchArea }: NoOriginProps): ReactElement {
   const { t } = useTranslation('places');
-  const { whyNoDevice, isLocating } = origin;
+  const { whyNoDevice } = origin;
+  const isLocating = useWhereabouts((state) => state.isLocating);
   const searchArea = { label: t('area.title'), icon: Search, onPress: onSearchArea };
   const useLocation = {
     label: t('useLocation'),

@@ -19,7 +19,7 @@ export function SaveMenuSheet({ monday, slots, onClose }: MenuSheetProps): React
   const [name, setName] = useState('');
 
   return (
-    <Sheet title={t('menus.save')} hasDraft={name.trim() !== ''} onClose={onClose}>
+    <Sheet title={t('menus.save')} opensKeyboard hasDraft={name.trim() !== ''} onClose={onClose}>
       <LineForm
         autoFocus
         label={t('menus.name')}

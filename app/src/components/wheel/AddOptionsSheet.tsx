@@ -48,6 +48,7 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
       tall
       scroll={false}
       title={t('addOptions')}
+      opensKeyboard
       hasDraft={hasDraft}
       onClose={onClose}
       footer={

@@ -29,6 +29,7 @@ export function WheelNameSheet({
   return (
     <Sheet
       title={t(wheel ? 'renameWheel' : 'newWheel')}
+      opensKeyboard
       hasDraft={draft !== current}
       onClose={onClose}>
       <LineForm

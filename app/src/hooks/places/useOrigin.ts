@@ -19,7 +19,6 @@ export interface Origin {
   area: Area | null;
   device: Point | null;
   whyNoDevice: NoPosition | null;
-  isLocating: boolean;
 }
 
 /** Goes back to the device's position, asking for permission if need be. */
@@ -40,7 +39,9 @@ export async function searchFromDevice(): Promise<void> {
 
 /** Where the person is searching from, kept current while the screen is in front. It never asks. */
 export function useOrigin(): Origin {
-  const whereabouts = useWhereabouts();
+  const area = useWhereabouts((state) => state.area);
+  const device = useWhereabouts((state) => state.device);
+  const whyNoDevice = useWhereabouts((state) => state.whyNoDevice);
   useFocusEffect(
     useCallback(() => {
       // The system's own prompt sends the app to the back and front again, mid-look.
@@ -50,6 +51,5 @@ export function useOrigin(): Origin {
       return () => watch.remove();
     }, [])
   );
-  const { area, device } = whereabouts;
-  return { ...whereabouts, point: area ?? device, from: device ?? area };
+  return { area, device, whyNoDevice, point: area ?? device, from: device ?? area };
 }

@@ -2,7 +2,7 @@ import { mondayOf, type Day } from '@meal-decider/core/common/calendar';
 import { slotAt, type SlotTime } from '@meal-decider/core/planner/plan';
 import { useNavigation } from '@react-navigation/native';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,10 @@ export function PlannerScreen(): ReactElement {
   const thisWeek = mondayOf(useToday());
   const [otherWeek, setOtherWeek] = useState<Day>();
   const monday = otherWeek ?? thisWeek;
-  const { slots, loading } = useWeekPlan(monday);
+  // The heading answers the tap, and the grid follows.
+  const drawnWeek = useDeferredValue(monday);
+  const { slots, loading: isReading } = useWeekPlan(drawnWeek);
+  const loading = isReading || drawnWeek !== monday;
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
   const openSlot = sheet?.for === 'slot' ? slotAt(slots, sheet.time) : undefined;
@@ -51,7 +54,7 @@ export function PlannerScreen(): ReactElement {
         <ChipRow className="justify-center">
           <Chip
             label={t('menus.save')}
-            disabled={slots.length === 0}
+            disabled={loading || slots.length === 0}
             onPress={() => setSheet({ for: 'saveMenu' })}
           />
           <Chip label={t('menus.apply')} onPress={() => setSheet({ for: 'applyMenu' })} />
@@ -59,7 +62,7 @@ export function PlannerScreen(): ReactElement {
         {/* It stays while a week is read, but an empty-looking slot may yet turn out to be taken. */}
         <View aria-busy={loading} pointerEvents={loading ? 'none' : 'auto'}>
           <WeekGrid
-            monday={monday}
+            monday={drawnWeek}
             slots={slots}
             onOpen={(time) => setSheet({ for: slotAt(slots, time) ? 'slot' : 'fill', time })}
           />
