@@ -22,7 +22,7 @@ export function changeProfile(
     const before = await signedInUser(trx, userId);
     const avatar_url = avatarUrl === undefined ? before.avatar_url : avatarUrl;
     const isNewAvatar = avatar_url !== before.avatar_url;
-    if (isNewAvatar && avatar_url) await assertUsablePhotos(trx, userId, [avatar_url]);
+    if (isNewAvatar && avatar_url !== null) await assertUsablePhotos(trx, userId, [avatar_url]);
     const display_name = displayName ?? before.display_name;
     const chosen =
       handle === null ? await freeHandle(trx, display_name) : (handle ?? before.handle);
