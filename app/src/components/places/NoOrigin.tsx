@@ -9,8 +9,7 @@ import { Callout } from '~/components/kit/Callout';
 import { EmptyState } from '~/components/kit/EmptyState';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { useSampleArea } from '~/hooks/places/useAreas';
-import { chooseArea, searchFromDevice, type Origin } from '~/hooks/places/useOrigin';
-import { useWhereabouts } from '~/store/whereabouts';
+import { chooseArea, searchFromDevice, useIsLocating, type Origin } from '~/hooks/places/useOrigin';
 
 interface NoOriginProps {
   origin: Origin;
@@ -31,7 +30,7 @@ export function SampleButton(): ReactElement | null {
 export function NoOrigin({ origin, onSearchArea }: NoOriginProps): ReactElement {
   const { t } = useTranslation('places');
   const { whyNoDevice } = origin;
-  const isLocating = useWhereabouts((state) => state.isLocating);
+  const isLocating = useIsLocating();
   const searchArea = { label: t('area.title'), icon: Search, onPress: onSearchArea };
   const useLocation = {
     label: t('useLocation'),

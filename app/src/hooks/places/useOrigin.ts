@@ -53,3 +53,8 @@ export function useOrigin(): Origin {
   );
   return { area, device, whyNoDevice, point: area ?? device, from: device ?? area };
 }
+
+/** Apart from `useOrigin`, so that a look from one screen does not redraw the lists behind it. */
+export function useIsLocating(): boolean {
+  return useWhereabouts((state) => state.isLocating);
+}
