@@ -157,8 +157,10 @@ test('offline, the last results are marked as stale and hold no position', async
   await expect(rows(page).first()).toHaveText(first);
 
   await button(page, 'Filters').click();
-  const nearer = button(page, 'Decrease Distance');
-  while (await nearer.isEnabled()) await nearer.click();
+  const nearer = button(page, 'Decrease distance');
+  await nearer.click();
+  await nearer.click();
+  await expect(nearer).toBeDisabled();
   await button(page, 'Show places').click();
   await expect(rows(page)).toHaveCount(
     SAMPLE_PLACES.filter((place) => haversineKm(position, place) <= 0.5).length
