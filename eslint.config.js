@@ -66,6 +66,13 @@ export default defineConfig([
         'error',
         ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name!=/Text$/] > ${text}`,
+          message: 'A browser allows text outside <Text>, and a phone does not.',
+        })),
+      ],
     },
   },
   {

@@ -103,7 +103,7 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
             />
           </View>
           <FormField control={control} name="note" label={t('note')} onSubmitEditing={save} />
-        </AfterPaint>{' '}
+        </AfterPaint>
       </FormSheet>
       {isChoosingPlace && (
         <Sheet tall scroll={false} title={t('place')} onClose={() => setChoosingPlace(false)}>
