@@ -196,7 +196,9 @@ test('wheels are renamed, duplicated, made, switched and deleted, offline', asyn
   const openShelf = (name) => button(page, `${name}. Switch or manage wheels`).click();
   async function giveName(action, name) {
     await button(page, action).click();
-    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    const field = page.getByRole('textbox', { name: 'Name' });
+    await expect(field).toBeFocused();
+    await field.fill(name);
     await page.keyboard.press('Enter');
   }
   await addOptions(page, DINNERS);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import type { LayerSurfaceProps } from './LayerSurface';
@@ -10,8 +10,16 @@ export function LayerSurface({
   onClose,
   children,
 }: LayerSurfaceProps): ReactElement {
+  const id = useId();
+  const ownField = useRef<HTMLElement | null | undefined>(null);
+  // A layer that this one replaces hands the focus back to its opener, between these two effects.
+  useLayoutEffect(() => {
+    ownField.current = document.getElementById(id)?.querySelector<HTMLElement>(':focus');
+  }, [id]);
+  useEffect(() => ownField.current?.focus(), []);
+
   return (
-    <Modal transparent visible={isShown} aria-label={label} onRequestClose={onClose}>
+    <Modal id={id} transparent visible={isShown} aria-label={label} onRequestClose={onClose}>
       {children}
     </Modal>
   );
