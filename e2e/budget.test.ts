@@ -76,9 +76,22 @@ test('a device of another region shows amounts in the currency that they were sa
 }) => {
   const sam = await signUp();
   const phone = await newDevice(sam, { locale: 'ko-KR' });
+  await phone.goto('/settings');
+  await expect(phone.getByText(/^Last sync/)).toBeVisible();
   await openBudget(phone);
   await addEntry(phone, '9000', 'Coffee');
   const laptop = await newDevice(sam, { locale: 'en-US' });
   await openBudget(laptop);
   await expect(laptop.getByText('₩9,000 · Coffee')).toBeVisible();
+
+  // A device that has yet to fetch the account cannot relabel it.
+  const tablet = await newDevice(null, { locale: 'en-US' });
+  await tablet.route('**/api/sync**', (route) => route.abort());
+  await signIn(tablet, sam);
+  await openBudget(tablet);
+  await addEntry(tablet, '5000', 'Delivery');
+  await expect(tablet.getByText('$5,000.00 · Delivery')).toBeVisible();
+  await tablet.unrouteAll();
+  await openBudget(tablet);
+  await expect(phone.getByText('₩5,000 · Delivery')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 
 import { editRecords, saveRecord, updating } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
+import { replica } from '~/services/records/replica';
 
 /** The person's settings. While `loading`, they are the locale's defaults. */
 export function useSettings(): Settings & { loading: boolean } {
@@ -22,9 +23,11 @@ export async function changeSetting(setting: Setting): Promise<void> {
 }
 
 /** Without this, a device with another locale would relabel the amounts. */
-export function noteAmountsIn(currency: string): Promise<void> {
+export async function noteAmountsIn(currency: string): Promise<void> {
+  // Until its first sync, a device cannot tell whether the account has amounts already.
+  if (!(await replica.transact(async ({ state }) => state.syncedAt))) return;
   const first: Setting = { key: 'amountsIn', value: currency };
-  return editRecords([updating(settings, first.key, (noted) => (noted ? undefined : first))]);
+  await editRecords([updating(settings, first.key, (noted) => (noted ? undefined : first))]);
 }
 
 /** Works on the stored list, so that two quick taps do not undo each other. */
