@@ -68,7 +68,10 @@ export default defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
-        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+        ...[
+          'JSXText[value=/\\S|^ +$/]',
+          'JSXExpressionContainer > Literal[raw!=/^(null|true|false)$/]',
+        ].map((text) => ({
           selector: `JSXElement[openingElement.name.name!=/Text$/] > ${text}`,
           message: 'A browser allows text outside <Text>, and a phone does not.',
         })),
