@@ -47,7 +47,7 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <QueryClientProvider client={serverCache}>
           <PaperProvider theme={paperTheme}>
-            <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-white">
+            <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-surface">
               <CrashGuard>
                 <AppNavigation />
               </CrashGuard>

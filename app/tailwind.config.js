@@ -15,7 +15,7 @@ module.exports = {
   darkMode: 'class',
   theme: {
     // Tailwind's base styles take the colour of placeholders from gray-400.
-    colors: { ...tokens.colors, transparent: 'transparent', gray: { 400: tokens.colors.grey } },
+    colors: { ...tokens.colors, transparent: 'transparent', gray: { 400: tokens.colors.muted } },
     // Text is in rem and space in px, so a browser's text size acts as a phone's does.
     spacing: mapValues(spacing, (size) =>
       size.endsWith('rem') ? px(parseFloat(size) * 16) : size

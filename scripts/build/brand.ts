@@ -75,26 +75,26 @@ async function drawHeaderPattern(): Promise<void> {
     'header-pattern.png',
     960,
     480,
-    `<g opacity="0.11">${stroked(colors.white, 1.5, cells.join(''))}</g>`
+    `<g opacity="0.11">${stroked(colors.surface, 1.5, cells.join(''))}</g>`
   );
 }
 
 /** The app's mark, a wheel with a knife and fork at its hub, drawn around the origin. */
 async function wheelMark(): Promise<string> {
-  const fills = [colors.yellow, colors.white, colors.red, colors.blush];
+  const fills = [colors.accent, colors.surface, colors.primary, colors.primaryTint];
   const wedges = Array.from({ length: 8 }, (_, slice) => {
-    const fill = fills[slice % fills.length] ?? colors.white;
+    const fill = fills[slice % fills.length] ?? colors.surface;
     return `<path d="M0 0L-114.8 -277.2A300 300 0 0 1 114.8 -277.2Z" fill="${fill}" transform="rotate(${slice * 45})"/>`;
   });
-  return `<circle r="345" fill="${colors.navy}"/>${wedges.join('')}
-    <circle r="118" fill="${colors.white}" stroke="${colors.navy}" stroke-width="22"/>
-    <g transform="scale(5.4) translate(-12 -12)">${stroked(colors.red, 2.2, await strokesOf('utensils'))}</g>
-    <path d="M-58 -392H58L0 -250Z" fill="${colors.white}" stroke="${colors.navy}" stroke-width="18" stroke-linejoin="round"/>`;
+  return `<circle r="345" fill="${colors.ink}"/>${wedges.join('')}
+    <circle r="118" fill="${colors.surface}" stroke="${colors.ink}" stroke-width="22"/>
+    <g transform="scale(5.4) translate(-12 -12)">${stroked(colors.primary, 2.2, await strokesOf('utensils'))}</g>
+    <path d="M-58 -392H58L0 -250Z" fill="${colors.surface}" stroke="${colors.ink}" stroke-width="18" stroke-linejoin="round"/>`;
 }
 
 export async function drawBrand(): Promise<void> {
   const mark = await wheelMark();
-  const ground = `<rect width="1024" height="1024" fill="${colors.red}"/>`;
+  const ground = `<rect width="1024" height="1024" fill="${colors.primary}"/>`;
   await Promise.all([
     drawHeaderPattern(),
     savePng(
@@ -108,7 +108,7 @@ export async function drawBrand(): Promise<void> {
       'notice.png',
       96,
       96,
-      `<g transform="scale(4)">${stroked(colors.white, 2.2, await strokesOf('utensils'))}</g>`
+      `<g transform="scale(4)">${stroked(colors.surface, 2.2, await strokesOf('utensils'))}</g>`
     ),
     // Android may crop an adaptive icon to its middle 61%.
     savePng('mark.png', 1024, 1024, `<g transform="translate(512 512) scale(0.76)">${mark}</g>`),

@@ -31,16 +31,16 @@ export function InnerFrame({ title, action, onBack, ...body }: InnerFrameProps):
   return (
     <AboveKeyboard
       inset={insets.bottom}
-      style={{ paddingTop: insets.top, backgroundColor: colors.white }}>
+      style={{ paddingTop: insets.top, backgroundColor: colors.surface }}>
       {isFocused && <StatusBar style="dark" />}
       {title !== undefined && (
         <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
           <IconButton
             icon={ArrowLeft}
-            tone="red"
+            tone="primary"
             label={t('back')}
             onPress={onBack ?? goBack}
-            className="border border-red"
+            className="border border-primary"
           />
           <Text
             variant="heading"

@@ -30,17 +30,17 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
   const titleRoom = useTextRoom(112);
   const isFocused = useIsFocused();
   return (
-    <AboveKeyboard style={{ backgroundColor: colors.white }}>
+    <AboveKeyboard style={{ backgroundColor: colors.surface }}>
       {isFocused && <StatusBar style="light" />}
       <View
-        className="justify-center gap-2 bg-red px-4"
+        className="justify-center gap-2 bg-primary px-4"
         style={{
           minHeight: scaled(104) + insets.top,
           paddingTop: insets.top + 14,
           paddingBottom: radii.sheet + 14,
         }}>
         <LinearGradient
-          colors={[colors.red, colors.red, colors.brick]}
+          colors={[colors.primary, colors.primary, colors.onPrimaryTint]}
           style={StyleSheet.absoluteFill}
         />
         <Image
@@ -54,7 +54,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <View style={titleRoom}>
             {typeof title === 'string' ? (
-              <Text variant="title" tone="white" role="heading">
+              <Text variant="title" tone="onDark" role="heading">
                 {title}
               </Text>
             ) : (
@@ -66,7 +66,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
         {header}
       </View>
       <View
-        className="flex-1 overflow-hidden rounded-t-sheet bg-white"
+        className="flex-1 overflow-hidden rounded-t-sheet bg-surface"
         style={{ marginTop: -radii.sheet }}>
         <FrameBody {...body} />
       </View>

@@ -39,7 +39,7 @@ const linking = {
 
 const theme = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.red, background: colors.white },
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.surface },
 };
 
 const guarded = ({ children }: { children: ReactNode }): ReactElement => (

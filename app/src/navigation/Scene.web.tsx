@@ -14,7 +14,7 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 export function Scene({ children }: PropsWithChildren): ReactElement {
   const isCovered = !useIsFocused();
   return (
-    <View className={`flex-1 bg-white ${isCovered ? '[content-visibility:hidden]' : ''}`}>
+    <View className={`flex-1 bg-surface ${isCovered ? '[content-visibility:hidden]' : ''}`}>
       {children}
     </View>
   );

@@ -4,5 +4,5 @@ import { colors } from './tokens';
 export function colorFor(text: string, palette: readonly string[]): string {
   let hash = 0;
   for (const character of text) hash = (hash * 31 + (character.codePointAt(0) ?? 0)) % 65_521;
-  return palette[hash % palette.length] ?? colors.grey;
+  return palette[hash % palette.length] ?? colors.muted;
 }

@@ -1,19 +1,21 @@
 /** The one source of the look: it feeds Tailwind, Paper and the drawn assets. See LOOK.md. */
 export const colors = {
-  red: '#CA251B',
-  /** Red for text on blush, where the main red is too faint. */
-  brick: '#B01E16',
-  navy: '#17213A',
-  blush: '#FDE7E5',
-  yellow: '#FACC15',
-  butter: '#FEF3C7',
-  grey: '#6B7280',
-  /** Grey for text on a tinted ground. */
-  slate: '#4B5563',
+  primary: '#CA251B',
+  primaryTint: '#FDE7E5',
+  /** For text on `primaryTint`, where `primary` is too faint. */
+  onPrimaryTint: '#B01E16',
+  /** Text, second actions and dark grounds. */
+  ink: '#17213A',
+  /** Text on `primary` or `ink`. */
+  onDark: '#FFFFFF',
+  accent: '#FACC15',
+  accentTint: '#FEF3C7',
+  muted: '#6B7280',
+  mutedOnTint: '#4B5563',
   line: '#E2E8F0',
-  mist: '#F1F2F4',
-  white: '#FFFFFF',
-  green: '#0F766E',
+  surface: '#FFFFFF',
+  surfaceDim: '#F1F2F4',
+  success: '#0F766E',
   scrim: 'rgba(23, 33, 58, 0.35)',
 } as const;
 

@@ -43,7 +43,7 @@ export function MailSignInForm({
   }
   return (
     <FormBody form={form} action={t('sendMail')}>
-      <Text tone="grey">{t(`mailLead.${purpose}`)}</Text>
+      <Text tone="muted">{t(`mailLead.${purpose}`)}</Text>
       <EmailField control={form.control} name="email" autoFocus onSubmitEditing={form.submit} />
     </FormBody>
   );

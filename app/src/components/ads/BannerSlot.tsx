@@ -18,13 +18,13 @@ export function BannerSlot(): ReactElement | null {
 
   return (
     <Tappable
-      className="mx-4 my-2 flex-row items-center gap-2 rounded-card bg-mist px-4 py-1"
+      className="mx-4 my-2 flex-row items-center gap-2 rounded-card bg-surfaceDim px-4 py-1"
       onPress={() => navigation.navigate('Paywall', { reason: 'hideAds' })}>
-      <Text variant="caption" tone="slate">
+      <Text variant="caption" tone="mutedOnTint">
         {t('banner.label')}
       </Text>
       <Text variant="small" numberOfLines={1} className="flex-1">
-        <Text variant="smallStrong" tone="brick">
+        <Text variant="smallStrong" tone="onPrimaryTint">
           {t('banner.action')}
         </Text>
         {` · ${t('banner.pitch')}`}

@@ -22,7 +22,7 @@ export function Offers(): ReactElement {
     return (
       <>
         <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
-        <Text variant="small" tone="grey" className="text-center">
+        <Text variant="small" tone="muted" className="text-center">
           {t('signInReason')}
         </Text>
       </>

@@ -12,7 +12,7 @@ export function Bar({ share, tone }: { share: number; tone: Tone }): ReactElemen
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.mist} />
+        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.surfaceDim} />
         <Rect width={`${filled}%`} height={HEIGHT} rx={HEIGHT / 2} fill={colors[tone]} />
       </Svg>
     </View>

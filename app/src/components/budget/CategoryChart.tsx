@@ -22,11 +22,11 @@ export function CategoryChart({ spending }: { spending: MonthSpending }): ReactE
         <View key={category} accessible className="gap-1">
           <View className="flex-row flex-wrap justify-between gap-x-2">
             <Text variant="smallLabel">{t(`categories.${category}`)}</Text>
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {formatMoney(total, style)} · {Math.round((total / spending.total) * 100)}%
             </Text>
           </View>
-          <Bar share={total / spending.total} tone="navy" />
+          <Bar share={total / spending.total} tone="ink" />
         </View>
       ))}
     </Card>

@@ -26,7 +26,7 @@ function Calendar({ day: chosen, onChange }: DayFieldProps): ReactElement {
       <MonthStepper month={month} onChange={setMonth} />
       <View aria-hidden className="flex-row">
         {daysOfWeek(firstMonday).map((day) => (
-          <Text key={day} variant="captionLabel" tone="grey" className="flex-1 text-center">
+          <Text key={day} variant="captionLabel" tone="muted" className="flex-1 text-center">
             {weekdayLetter(day)}
           </Text>
         ))}
@@ -39,8 +39,8 @@ function Calendar({ day: chosen, onChange }: DayFieldProps): ReactElement {
                 key={day}
                 aria-label={dayName(day)}
                 onPress={() => onChange(day)}
-                className={`flex-1 items-center justify-center rounded-full ${day === chosen ? 'bg-red' : ''}`}>
-                <Text variant="smallLabel" tone={day === chosen ? 'white' : 'navy'}>
+                className={`flex-1 items-center justify-center rounded-full ${day === chosen ? 'bg-primary' : ''}`}>
+                <Text variant="smallLabel" tone={day === chosen ? 'onDark' : 'ink'}>
                   {Number(day.slice(-2))}
                 </Text>
               </Tappable>

@@ -23,8 +23,8 @@ interface ExpenseRowProps {
 }
 
 const behindRow = (): ReactElement => (
-  <View className="w-24 items-center justify-center rounded-field bg-red">
-    <Icon icon={Trash} tone="white" />
+  <View className="w-24 items-center justify-center rounded-field bg-primary">
+    <Icon icon={Trash} tone="onDark" />
   </View>
 );
 
@@ -41,7 +41,7 @@ export function ExpenseRow({ expense, last, onEdit, onDelete }: ExpenseRowProps)
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={onDelete}>
-      <View className="bg-white">
+      <View className="bg-surface">
         <ListRow
           icon={CATEGORY_ICONS[expense.category]}
           title={`${amount} · ${category}`}

@@ -32,7 +32,7 @@ export function LimitSheet({ spending, onSave, onClose }: LimitSheetProps): Reac
   return (
     <FormSheet opensKeyboard title={t('limitTitle')} {...{ state, failure, onClose }} onSave={save}>
       <AmountField control={control} name="limit" label={t('limit')} onSubmit={save} />
-      <Text variant="small" tone="grey">
+      <Text variant="small" tone="muted">
         {t('limitNote', { month: monthName(spending.month), percent: HEADS_UP_PERCENT })}
       </Text>
     </FormSheet>

@@ -19,11 +19,11 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
   const step = (months: number) => (): void => onChange(shiftMonth(month, months));
   return (
     <View className="flex-row items-center">
-      <IconButton icon={ChevronLeft} tone="red" label={t('previousMonth')} onPress={step(-1)} />
+      <IconButton icon={ChevronLeft} tone="primary" label={t('previousMonth')} onPress={step(-1)} />
       <Text variant="strong" aria-live="polite" className="flex-1 text-center">
         {monthName(month)}
       </Text>
-      <IconButton icon={ChevronRight} tone="red" label={t('nextMonth')} onPress={step(1)} />
+      <IconButton icon={ChevronRight} tone="primary" label={t('nextMonth')} onPress={step(1)} />
     </View>
   );
 }

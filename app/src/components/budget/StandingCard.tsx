@@ -12,7 +12,7 @@ import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
 
 import { Bar } from './Bar';
 
-const BAR_TONES = { under: 'green', near: 'yellow', over: 'red' } as const;
+const BAR_TONES = { under: 'success', near: 'accent', over: 'primary' } as const;
 
 interface StandingCardProps {
   standing: Standing;
@@ -28,12 +28,12 @@ export function StandingCard({ standing, onEditLimit }: StandingCardProps): Reac
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-start justify-between">
         <View className="max-w-full">
-          <Text variant="small" tone="grey">
+          <Text variant="small" tone="muted">
             {t(level === 'over' ? 'overBy' : 'remaining')}
           </Text>
           <Text
             variant="display"
-            tone={level === 'over' ? 'red' : 'navy'}
+            tone={level === 'over' ? 'primary' : 'ink'}
             testID="budget-remaining">
             {formatMoney(Math.abs(remainingOf(standing)), style)}
           </Text>
@@ -41,7 +41,7 @@ export function StandingCard({ standing, onEditLimit }: StandingCardProps): Reac
         <Button variant="text" icon={Pencil} label={t('editLimit')} onPress={onEditLimit} />
       </View>
       <Bar share={total / limit} tone={BAR_TONES[level]} />
-      <Text variant="small" tone="grey">
+      <Text variant="small" tone="muted">
         {t('spentOf', { total: formatMoney(total, style), limit: formatMoney(limit, style) })}
       </Text>
     </Card>

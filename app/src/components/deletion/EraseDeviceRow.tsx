@@ -11,7 +11,7 @@ export function EraseDeviceRow({ last }: { last?: boolean }): ReactElement {
   return (
     <ListRow
       icon={Eraser}
-      tone="red"
+      tone="primary"
       title={t('device.title')}
       onPress={() => void askToEraseDevice()}
       last={last}

@@ -38,11 +38,11 @@ function Everything({ erased, stays }: DeletionPreview): ReactElement {
           .map(({ key, label, count }) => (
             <View key={key} role="listitem" className="flex-row gap-3 border-b border-line py-2">
               <Text className="flex-1">{label}</Text>
-              <Text tone="grey">{count.toLocaleString()}</Text>
+              <Text tone="muted">{count.toLocaleString()}</Text>
             </View>
           ))}
       </View>
-      <Text variant="small" tone="grey" className="pb-2">
+      <Text variant="small" tone="muted" className="pb-2">
         {t('devicesToo')}
       </Text>
       <SectionTitle title={t('whatStays')} />
@@ -93,7 +93,7 @@ export function ErasurePreview(): ReactElement {
         <Counts preview={data} />
       ) : error && !isFetching ? (
         <View className="flex-row items-center gap-2 pt-1">
-          <Text variant="small" tone="grey" className="flex-1">
+          <Text variant="small" tone="muted" className="flex-1">
             {isNoConnection(error) ? t('previewOffline') : describeFailure(error)}
           </Text>
           <Button variant="text" label={t('kit:retry')} onPress={() => void refetch()} />

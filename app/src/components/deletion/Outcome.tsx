@@ -18,16 +18,16 @@ export function Outcome({ isDone, title, message }: OutcomeProps): ReactElement 
     <View aria-live="polite" className="items-center gap-1 pb-2 pt-8">
       <View className="mb-1 h-20 w-20 items-center justify-center">
         {isDone ? (
-          <Icon icon={CircleCheck} size={80} tone="red" />
+          <Icon icon={CircleCheck} size={80} tone="primary" />
         ) : (
-          <ActivityIndicator aria-hidden size="large" color={colors.red} />
+          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
         )}
       </View>
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
       {message ? (
-        <Text tone="grey" className="text-center">
+        <Text tone="muted" className="text-center">
           {message}
         </Text>
       ) : null}

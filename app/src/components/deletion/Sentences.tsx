@@ -8,7 +8,7 @@ export function Sentences({ sentences }: { sentences: readonly string[] }): Reac
     <View role="list" className="gap-2 py-1">
       {sentences.map((sentence) => (
         <View key={sentence} role="listitem" className="flex-row gap-2">
-          <Text variant="smallStrong" tone="red" aria-hidden>
+          <Text variant="smallStrong" tone="primary" aria-hidden>
             •
           </Text>
           <Text variant="small" className="flex-1">

@@ -26,13 +26,13 @@ export function TallyRow({ icon, muted, title, detail, value, last }: TallyRowPr
             {title}
           </Text>
           {value ? (
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {value}
             </Text>
           ) : null}
         </View>
         {detail ? (
-          <Text variant="caption" tone="grey">
+          <Text variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}

@@ -20,7 +20,7 @@ export function GroceryRow({ line, onTick, onRemove }: GroceryRowProps): ReactEl
   const { t } = useTranslation('planner');
   const { name, unit, checked, alreadyBought } = line;
   const amount = formatAmount(stillToBuy(line), unit);
-  const tone = checked ? 'grey' : 'navy';
+  const tone = checked ? 'muted' : 'ink';
   return (
     <View className="flex-row items-center">
       <Tick

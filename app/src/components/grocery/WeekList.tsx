@@ -36,7 +36,7 @@ export function WeekList({ monday }: { monday: Day }): ReactElement {
         <View className="shrink">
           <Text variant="strong">{describeWeek(monday)}</Text>
           {lines.length > 0 && (
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {t('grocery.progress', { checked, total: lines.length })}
             </Text>
           )}

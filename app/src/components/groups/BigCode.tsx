@@ -20,7 +20,7 @@ export function BigCode({ code, caption }: { code: string; caption: string }): R
         aria-level={2}
         aria-label={t('spokenCode', { spelled: [...code].join(' ') })}
         variant="display"
-        tone="white"
+        tone="onDark"
         className="max-w-full"
         style={{ letterSpacing: 3, writingDirection: 'ltr' }}>
         {spacedCode(code)}

@@ -26,7 +26,7 @@ const boxesIn = (borderColor: string): Theme => ({
     borderColor,
   },
   focusedPinCodeContainerStyle: { borderWidth: 2 },
-  pinCodeTextStyle: { fontFamily: fonts.bold, fontSize: 24, color: colors.navy },
+  pinCodeTextStyle: { fontFamily: fonts.bold, fontSize: 24, color: colors.ink },
 });
 
 /** Six boxes that join the group as soon as the last one is filled. */
@@ -69,8 +69,8 @@ export function CodeEntry(): ReactElement {
           type="alphanumeric"
           numberOfDigits={CODE_LENGTH}
           autoFocus={false}
-          focusColor={colors.navy}
-          theme={boxesIn(error ? colors.red : colors.grey)}
+          focusColor={colors.ink}
+          theme={boxesIn(error ? colors.primary : colors.muted)}
           onFilled={join}
           textProps={{ maxFontSizeMultiplier: 1.4, 'aria-hidden': true }}
           // The library would drop a paste that holds a space, and offer codes from text messages.

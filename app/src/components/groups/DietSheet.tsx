@@ -30,7 +30,7 @@ export function DietSheet({ code, shared, onClose }: DietSheetProps): ReactEleme
 
   return (
     <Sheet title={t('shareDiet')} onClose={onClose}>
-      <Text variant="small" tone="grey">
+      <Text variant="small" tone="muted">
         {t('dietMessage')}
       </Text>
       <DietChips chosen={chosen} onToggle={(diet) => setEdited(toggled(chosen, diet))} />

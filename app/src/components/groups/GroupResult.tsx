@@ -45,7 +45,7 @@ export function GroupResult({
 
   return (
     <View
-      className="gap-3 rounded-t-sheet bg-white px-5 pb-4 pt-5"
+      className="gap-3 rounded-t-sheet bg-surface px-5 pb-4 pt-5"
       style={{ boxShadow: PANEL_SHADOW }}>
       <View onLayout={({ nativeEvent: { layout } }) => onSummaryEnd(layout.y + layout.height)}>
         <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
@@ -55,7 +55,7 @@ export function GroupResult({
         <Button compact variant={state.followUpOpen ? 'primary' : 'outline'} {...again} />
       </ResultActions>
       {state.followUpOpen ? (
-        <Text role="status" variant="small" tone="grey" className="text-center">
+        <Text role="status" variant="small" tone="muted" className="text-center">
           {t('nextIsOpen')}
         </Text>
       ) : (

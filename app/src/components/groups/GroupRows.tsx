@@ -75,7 +75,7 @@ export function PastGroups({ groups }: { groups: GroupSummary[] }): ReactElement
           <PastGroup key={group.code} group={group} last={index === groups.length - 1} />
         ))}
       </Card>
-      <Text variant="caption" tone="grey" className="text-center">
+      <Text variant="caption" tone="muted" className="text-center">
         {t('keptFor', { days: KEPT_FOR_DAYS })}
       </Text>
     </>

@@ -18,12 +18,12 @@ export function InvitationCard({ group }: { group: GroupSummary }): ReactElement
   const { code, title, spinOfDay } = group;
   const name = group.hostName ?? '';
   return (
-    <View className="gap-3 rounded-card bg-butter p-4">
+    <View className="gap-3 rounded-card bg-accentTint p-4">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} size={44} />
         <View className="flex-1">
           <Text variant="heading">{title}</Text>
-          <Text variant="small" tone="slate">
+          <Text variant="small" tone="mutedOnTint">
             {dotted(t('invitedBy', { name }), respinLabel(spinOfDay))}
           </Text>
         </View>

@@ -26,18 +26,18 @@ export function InviteCard({ state }: { state: UntimedState }): ReactElement {
 
   if (locked) {
     return (
-      <View className="flex-row items-center justify-between gap-3 rounded-card bg-navy p-4">
+      <View className="flex-row items-center justify-between gap-3 rounded-card bg-ink p-4">
         <View className="flex-1">
           <BigCode code={code} caption={t('lockedCode')} />
         </View>
-        <Icon icon={Lock} size={28} tone="yellow" />
+        <Icon icon={Lock} size={28} tone="accent" />
       </View>
     );
   }
 
   const share = (): void => void shareText(t('inviteText', { title, url, code: spacedCode(code) }));
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-navy p-4">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-ink p-4">
       <View className="max-w-full items-start gap-2">
         <BigCode code={code} caption={t('joinWithCode')} />
         <Button
@@ -51,19 +51,19 @@ export function InviteCard({ state }: { state: UntimedState }): ReactElement {
       </View>
       <Tappable
         aria-label={t('enlargeQr')}
-        className="rounded-field bg-white p-2"
+        className="rounded-field bg-surface p-2"
         onPress={() => setEnlarged(true)}>
         <QrCode
           value={url}
           size={Math.min(Math.round(width * 0.235), 96)}
-          color={colors.navy}
+          color={colors.ink}
           ecl="L"
         />
       </Tappable>
       {isEnlarged && (
         <Sheet title={t('qrTitle')} onClose={() => setEnlarged(false)}>
           <View accessible role="img" aria-label={t('qrCode')} className="items-center pt-4">
-            <QrCode value={url} size={width - 112} color={colors.navy} />
+            <QrCode value={url} size={width - 112} color={colors.ink} />
           </View>
           <Text variant="display" className="pt-2 text-center" style={{ letterSpacing: 3 }}>
             {spacedCode(code)}

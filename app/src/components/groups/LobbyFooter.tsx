@@ -69,9 +69,9 @@ function Waiting({ state }: { state: UntimedState }): ReactElement {
   return (
     <View
       role="status"
-      className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-mist px-4 py-2">
-      <Icon icon={Hourglass} size={18} tone="slate" />
-      <Text variant="label" tone="slate" className="shrink">
+      className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-surfaceDim px-4 py-2">
+      <Icon icon={Hourglass} size={18} tone="mutedOnTint" />
+      <Text variant="label" tone="mutedOnTint" className="shrink">
         {canSpin(state) ? t('waitingForHost', { name }) : t('needsPicks', { count: MIN_PICKS })}
       </Text>
     </View>
@@ -142,7 +142,7 @@ function SpinButton({ state, isNext }: { state: UntimedState; isNext: boolean })
   return (
     <>
       {!canSpin(state) && (
-        <Text variant="small" tone="grey" className="text-center">
+        <Text variant="small" tone="muted" className="text-center">
           {t('needsPicks', { count: MIN_PICKS })}
         </Text>
       )}

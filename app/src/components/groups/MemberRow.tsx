@@ -38,10 +38,10 @@ function LobbyLine({
       {avatar}
       <View accessible className="flex-1 flex-row flex-wrap items-center gap-1 py-1.5 ps-3">
         <View className="max-w-full grow items-start">
-          <Text variant="label" tone={isPending ? 'grey' : 'navy'} className="max-w-full">
+          <Text variant="label" tone={isPending ? 'muted' : 'ink'} className="max-w-full">
             {headline}
           </Text>
-          <Text variant="small" tone="grey" className="max-w-full">
+          <Text variant="small" tone="muted" className="max-w-full">
             {who}
           </Text>
         </View>
@@ -78,7 +78,7 @@ export function MemberRow({
   // By place in the list, so that neighbours differ.
   const color =
     turn === 'choosing'
-      ? colors.grey
+      ? colors.muted
       : avatarColors[state.members.indexOf(member) % avatarColors.length];
 
   return (
@@ -110,7 +110,7 @@ export function InvitedRow({
   const { id: memberId, displayName: name } = guest;
   return (
     <LobbyLine
-      avatar={<Avatar name={name} color={colors.grey} />}
+      avatar={<Avatar name={name} color={colors.muted} />}
       headline={t('invitedRow')}
       who={name}
       isPending>

@@ -17,7 +17,7 @@ export function Newcomer({ code }: { code: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <InnerFrame title={t('invitedTitle')}>
-      <View className="gap-1 rounded-card bg-navy p-4">
+      <View className="gap-1 rounded-card bg-ink p-4">
         <BigCode code={code} caption={t('groupCode')} />
         <Text variant="small" tone="line">
           {t('invitedMessage')}

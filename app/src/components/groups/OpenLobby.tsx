@@ -55,7 +55,7 @@ export function OpenLobby({ state, viewerId, banner, onLeave }: OpenLobbyProps):
       action={
         <IconButton
           icon={Ellipsis}
-          tone="navy"
+          tone="ink"
           label={t('groupMenu')}
           onPress={() => setSheet({ kind: 'menu' })}
         />

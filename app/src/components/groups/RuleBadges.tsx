@@ -15,8 +15,8 @@ export function RuleBadges({ state }: { state: UntimedState }): ReactElement | n
   return (
     <View className="flex-row flex-wrap justify-center gap-1.5">
       {respin ? <Badge label={respin} /> : null}
-      {oneVetoEach && <Badge ground="mist" label={t('vetoRule')} />}
-      {lastWinnerSitsOut && <Badge ground="mist" label={t('sitOutRule')} />}
+      {oneVetoEach && <Badge ground="surfaceDim" label={t('vetoRule')} />}
+      {lastWinnerSitsOut && <Badge ground="surfaceDim" label={t('sitOutRule')} />}
     </View>
   );
 }

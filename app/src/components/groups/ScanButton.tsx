@@ -72,7 +72,7 @@ function Scanner({ onCode }: ScanProps): ReactElement | null {
   }
   return (
     <>
-      <View className="aspect-square overflow-hidden rounded-card bg-navy">
+      <View className="aspect-square overflow-hidden rounded-card bg-ink">
         <CameraView
           testID="camera"
           style={{ flex: 1 }}

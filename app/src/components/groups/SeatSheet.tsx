@@ -27,7 +27,7 @@ export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElem
 
   return (
     <Sheet title={t('addSeat')} opensKeyboard hasDraft={draft.trim() !== ''} onClose={onClose}>
-      <Text variant="small" tone="grey">
+      <Text variant="small" tone="muted">
         {t('addSeatMessage')}
       </Text>
       <LineForm

@@ -14,7 +14,7 @@ function RivalMeals(): ReactElement {
   return (
     <View aria-hidden className="flex-row ps-2">
       {RIVALS.map((picture) => (
-        <View key={picture} className="-ms-2 rounded-full border-2 border-navy bg-white p-2">
+        <View key={picture} className="-ms-2 rounded-full border-2 border-ink bg-surface p-2">
           <FoodPicture picture={picture} size={30} />
         </View>
       ))}
@@ -25,9 +25,9 @@ function RivalMeals(): ReactElement {
 export function StartCard({ onStart }: { onStart: () => void }): ReactElement {
   const { t } = useTranslation('groups');
   return (
-    <View className="gap-1 rounded-card bg-navy p-4">
+    <View className="gap-1 rounded-card bg-ink p-4">
       <RivalMeals />
-      <Text variant="title" tone="white" role="heading" aria-level={2} className="pt-2">
+      <Text variant="title" tone="onDark" role="heading" aria-level={2} className="pt-2">
         {t('heroTitle')}
       </Text>
       <Text variant="small" tone="line">

@@ -16,11 +16,11 @@ export function StruckPicks({ struck }: Pick<UntimedState, 'struck'>): ReactElem
       <SectionTitle title={t('vetoed')} />
       {struck.map(({ id, label, struckBy }) => (
         <View key={id} accessible className="flex-row flex-wrap items-center gap-x-2">
-          <Icon icon={Ban} size={16} tone="red" />
+          <Icon icon={Ban} size={16} tone="primary" />
           <Text variant="smallLabel" className="max-w-full line-through">
             {label}
           </Text>
-          <Text variant="small" tone="grey" className="max-w-full">
+          <Text variant="small" tone="muted" className="max-w-full">
             {t('vetoedBy', { name: struckBy ?? t('formerMember') })}
           </Text>
         </View>

@@ -29,7 +29,7 @@ export function Tally({
         {listed.map(({ id, displayName: name, wins }) => (
           <Badge
             key={id}
-            ground={wins > 0 ? 'blush' : 'mist'}
+            ground={wins > 0 ? 'primaryTint' : 'surfaceDim'}
             label={t('wins', { name, count: wins })}
           />
         ))}

@@ -26,7 +26,7 @@ export function Avatar({ name, photoUrl, size = 36, color }: AvatarProps): React
       style={[circle, { backgroundColor: color ?? colorFor(name, avatarColors) }]}>
       <Text
         variant="strong"
-        tone="white"
+        tone="onDark"
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
         {characters(name)[0]?.toUpperCase()}

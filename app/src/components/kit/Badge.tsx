@@ -7,10 +7,10 @@ import { Text } from './Text';
 
 export function Badge({
   label,
-  ground = 'butter',
+  ground = 'accentTint',
 }: {
   label: string;
-  ground?: 'butter' | 'blush' | 'mist';
+  ground?: 'accentTint' | 'primaryTint' | 'surfaceDim';
 }): ReactElement {
   return (
     <View className="shrink rounded-full px-2.5 py-1" style={{ backgroundColor: colors[ground] }}>

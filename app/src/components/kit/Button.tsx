@@ -14,12 +14,12 @@ interface Look {
 }
 
 const LOOKS = {
-  primary: { ground: 'red', ink: 'white' },
-  secondary: { ground: 'navy', ink: 'white' },
-  outline: { ground: 'white', ink: 'red', edge: 'red' },
+  primary: { ground: 'primary', ink: 'onDark' },
+  secondary: { ground: 'ink', ink: 'onDark' },
+  outline: { ground: 'surface', ink: 'primary', edge: 'primary' },
   /** For a red or navy ground. */
-  light: { ground: 'white', ink: 'navy' },
-  text: { ink: 'red' },
+  light: { ground: 'surface', ink: 'ink' },
+  text: { ink: 'primary' },
 } satisfies Record<string, Look>;
 
 // On a phone, a growing child makes a parent of no fixed height take all the room there is.
@@ -56,7 +56,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const isText = variant === 'text';
   const look: Look = disabled
-    ? { ground: isText ? undefined : 'line', ink: 'slate' }
+    ? { ground: isText ? undefined : 'line', ink: 'mutedOnTint' }
     : LOOKS[variant];
   const isSmall = compact || isText;
   return (

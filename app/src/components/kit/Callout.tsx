@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 
-const GROUNDS = { warning: 'bg-blush', note: 'bg-butter', quiet: 'bg-mist' } as const;
+const GROUNDS = { warning: 'bg-primaryTint', note: 'bg-accentTint', quiet: 'bg-surfaceDim' } as const;
 
 interface CalloutProps {
   message: string;
@@ -23,7 +23,7 @@ export function Callout({
   icon,
   children,
 }: CalloutProps): ReactElement {
-  const tone = kind === 'warning' ? 'brick' : 'navy';
+  const tone = kind === 'warning' ? 'onPrimaryTint' : 'ink';
   return (
     <View
       role={kind === 'warning' ? 'alert' : undefined}

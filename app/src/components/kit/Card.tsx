@@ -31,7 +31,7 @@ interface CardProps {
 export function Card({ title, children, className = '' }: CardProps): ReactElement {
   return (
     <View
-      className={`rounded-card bg-white px-4 py-3 ${className}`}
+      className={`rounded-card bg-surface px-4 py-3 ${className}`}
       style={{ boxShadow: cardShadow }}>
       {title ? <SectionTitle title={title} /> : null}
       {children}

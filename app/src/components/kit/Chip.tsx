@@ -28,8 +28,8 @@ export function Chip({
   disabled,
 }: ChipProps): ReactElement {
   const isLit = selected || accent;
-  const tone = isLit ? 'brick' : 'navy';
-  const edge = selected ? 'border-brick' : accent ? 'border-blush' : 'border-line';
+  const tone = isLit ? 'onPrimaryTint' : 'ink';
+  const edge = selected ? 'border-onPrimaryTint' : accent ? 'border-primaryTint' : 'border-line';
   return (
     <Tappable
       {...{ [ON_STATE]: selected }}
@@ -37,7 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       className={`max-w-full justify-center rounded-full ${disabled ? 'opacity-50' : ''}`}>
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${edge} ${isLit ? 'bg-blush' : 'bg-white'}`}>
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${edge} ${isLit ? 'bg-primaryTint' : 'bg-surface'}`}>
         {icon && <Icon icon={icon} size={16} tone={tone} />}
         <Text variant="smallLabel" tone={tone} className="shrink">
           {label}

@@ -31,10 +31,10 @@ export function EmptyState({
   return (
     <View className="items-center gap-2 px-4 py-8">
       <View
-        className="mb-2 items-center justify-center rounded-full bg-blush"
+        className="mb-2 items-center justify-center rounded-full bg-primaryTint"
         style={{ width: size, height: size }}>
         {icon ? (
-          <Icon icon={icon} size={size * 0.42} tone="red" />
+          <Icon icon={icon} size={size * 0.42} tone="primary" />
         ) : (
           <FoodPicture picture={picture} size={size * 0.62} />
         )}
@@ -43,7 +43,7 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text tone="grey" className="text-center">
+        <Text tone="muted" className="text-center">
           {message}
         </Text>
       ) : null}

@@ -34,7 +34,7 @@ export function Field({
 }: FieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const [shown, onType] = useTypedValue(value);
-  const edge = error ? 'border-red' : isFocused ? 'border-navy' : 'border-grey';
+  const edge = error ? 'border-primary' : isFocused ? 'border-ink' : 'border-muted';
   return (
     <View className={`gap-1 ${className}`}>
       {!labelInside && (
@@ -43,19 +43,19 @@ export function Field({
         </Text>
       )}
       <View
-        className={`flex-row items-center gap-2 rounded-field border bg-white ps-3 ${edge}`}
-        style={isFocused && { boxShadow: `0 0 0 1px ${error ? colors.red : colors.navy}` }}>
-        {icon && <Icon icon={icon} tone="grey" />}
+        className={`flex-row items-center gap-2 rounded-field border bg-surface ps-3 ${edge}`}
+        style={isFocused && { boxShadow: `0 0 0 1px ${error ? colors.primary : colors.ink}` }}>
+        {icon && <Icon icon={icon} tone="muted" />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={labelInside ? label : undefined}
-          placeholderTextColor={colors.grey}
+          placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           // It grows instead, so that iOS scrolls the page to keep the caret above the keyboard.
           scrollEnabled={false}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 py-3 pe-3 font-regular text-body text-navy web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 pe-3 font-regular text-body text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
           value={shown}
           onChangeText={(text) => {
             onType(text);
@@ -85,7 +85,7 @@ export function FieldNote({
 }: Pick<FieldProps, 'error' | 'hint'>): ReactElement | null {
   if (!error && !hint) return null;
   return (
-    <Text variant="small" tone={error ? 'red' : 'grey'} role={error ? 'alert' : undefined}>
+    <Text variant="small" tone={error ? 'primary' : 'muted'} role={error ? 'alert' : undefined}>
       {error ?? hint}
     </Text>
   );

@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ icon: Glyph, size = 20, tone = 'navy', filled }: IconProps): ReactElement {
+export function Icon({ icon: Glyph, size = 20, tone = 'ink', filled }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[tone]} fill={filled ? colors[tone] : 'none'} />
@@ -25,8 +25,8 @@ export function Icon({ icon: Glyph, size = 20, tone = 'navy', filled }: IconProp
 export function IconCircle({ icon, muted }: { icon: LucideIcon; muted?: boolean }): ReactElement {
   return (
     <View
-      className={`h-9 w-9 items-center justify-center rounded-full ${muted ? 'bg-mist' : 'bg-blush'}`}>
-      <Icon icon={icon} size={18} tone={muted ? 'grey' : 'red'} />
+      className={`h-9 w-9 items-center justify-center rounded-full ${muted ? 'bg-surfaceDim' : 'bg-primaryTint'}`}>
+      <Icon icon={icon} size={18} tone={muted ? 'muted' : 'primary'} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function IconButton({
   icon,
   label,
   onPress,
-  tone = 'grey',
+  tone = 'muted',
   filled,
   disabled,
   className = '',

@@ -49,18 +49,18 @@ export function ListRow({
             {title}
           </Text>
           {detail ? (
-            <Text variant="small" tone="grey" className="max-w-full">
+            <Text variant="small" tone="muted" className="max-w-full">
               {detail}
             </Text>
           ) : null}
         </View>
         {value ? (
-          <Text variant="small" tone="grey" className="max-w-full">
+          <Text variant="small" tone="muted" className="max-w-full">
             {value}
           </Text>
         ) : null}
       </View>
-      {onPress && !trailing && <Icon icon={ChevronRight} size={18} tone="red" />}
+      {onPress && !trailing && <Icon icon={ChevronRight} size={18} tone="primary" />}
     </>
   );
   return (

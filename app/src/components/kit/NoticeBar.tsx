@@ -34,9 +34,9 @@ export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | nul
           pointerEvents={action ? 'auto' : 'none'}
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismissNotice}
-          className="min-h-12 flex-row flex-wrap items-center justify-end rounded-field bg-navy ps-4"
+          className="min-h-12 flex-row flex-wrap items-center justify-end rounded-field bg-ink ps-4"
           style={{ boxShadow: cardShadow }}>
-          <Text variant="small" tone="white" className="py-3 pe-4" style={messageRoom}>
+          <Text variant="small" tone="onDark" className="py-3 pe-4" style={messageRoom}>
             {message}
           </Text>
           {action && (
@@ -46,7 +46,7 @@ export function NoticeBar({ layerId }: { layerId?: string }): ReactElement | nul
                 dismissNotice();
                 action.onPress();
               }}>
-              <Text variant="smallStrong" tone="yellow">
+              <Text variant="smallStrong" tone="accent">
                 {action.label}
               </Text>
             </Tappable>

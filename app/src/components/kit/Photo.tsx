@@ -29,7 +29,7 @@ export function Photo({
       accessibilityLabel={alt}
       accessible={alt !== ''}
       contentFit={contentFit}
-      style={[{ backgroundColor: colors.mist }, style]}
+      style={[{ backgroundColor: colors.surfaceDim }, style]}
     />
   );
 }

@@ -33,7 +33,7 @@ export function QuestionDialog(): ReactElement | null {
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
-          {message ? <Text tone="slate">{message}</Text> : null}
+          {message ? <Text tone="mutedOnTint">{message}</Text> : null}
           <Button className="mt-2" label={yes ?? t('ok')} onPress={() => answer(true)} />
           {yes ? <Button variant="secondary" label={no ?? t('cancel')} onPress={decline} /> : null}
         </ScrollView>

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    backgroundColor: colors.white,
+    backgroundColor: colors.surface,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
     boxShadow: cardShadow,

@@ -25,7 +25,7 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({
   variant = 'body',
-  tone = 'navy',
+  tone = 'ink',
   className = '',
   style,
   ...rest

@@ -44,13 +44,13 @@ export function Tick({
       {...{ onKeyDown }}
       className={`flex-row items-center gap-3 py-1.5 ${disabled ? 'opacity-50' : ''} ${className}`}>
       <View
-        className={`h-6 w-6 items-center justify-center rounded-[6px] border-2 ${checked ? 'border-red bg-red' : 'border-grey bg-white'}`}>
-        {checked && <Icon icon={Check} size={16} tone="white" />}
+        className={`h-6 w-6 items-center justify-center rounded-[6px] border-2 ${checked ? 'border-primary bg-primary' : 'border-muted bg-surface'}`}>
+        {checked && <Icon icon={Check} size={16} tone="onDark" />}
       </View>
       <View className="flex-1">
         {children ?? <Text>{label}</Text>}
         {detail ? (
-          <Text variant="small" tone="grey">
+          <Text variant="small" tone="muted">
             {detail}
           </Text>
         ) : null}

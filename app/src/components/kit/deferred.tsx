@@ -8,7 +8,7 @@ import { LoadFailure } from './Failure';
 import { Skeleton } from './Skeleton';
 
 const WAITING = (
-  <View className="grow bg-white p-4">
+  <View className="grow bg-surface p-4">
     <Skeleton />
   </View>
 );

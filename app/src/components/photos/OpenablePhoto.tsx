@@ -31,7 +31,7 @@ export function OpenablePhoto({ url, alt, style, small }: OpenablePhotoProps): R
               url={url}
               alt={alt}
               contentFit="contain"
-              style={{ flex: 1, backgroundColor: colors.navy }}
+              style={{ flex: 1, backgroundColor: colors.ink }}
             />
           </View>
         </Sheet>

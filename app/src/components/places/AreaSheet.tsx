@@ -46,7 +46,7 @@ export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
         <Loaded query={search}>
           {(areas) => (
             <View>
-              {areas.length === 0 && <Text tone="grey">{t('area.none')}</Text>}
+              {areas.length === 0 && <Text tone="muted">{t('area.none')}</Text>}
               {areas.map((area) => (
                 <ListRow
                   key={area.name}

@@ -12,7 +12,7 @@ export function FavouriteButton({ place }: { place: PlaceSnapshot }): ReactEleme
   return (
     <IconButton
       icon={Heart}
-      tone="red"
+      tone="primary"
       filled={isFavourite}
       label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name: place.name })}
       onPress={toggle}

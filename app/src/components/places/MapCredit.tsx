@@ -6,7 +6,7 @@ import { Text } from '~/components/kit/Text';
 export function MapCredit(): ReactElement {
   const { t } = useTranslation('places');
   return (
-    <Text variant="caption" tone="grey" className="py-2 text-center">
+    <Text variant="caption" tone="muted" className="py-2 text-center">
       {t('credit')}
     </Text>
   );

@@ -67,11 +67,11 @@ export function PlaceHeading({ place }: { place: KnownPlace }): ReactElement {
         <Text variant="title" role="heading" aria-level={2}>
           {place.name}
         </Text>
-        <Text tone="grey">{describeCategories(place.categories)}</Text>
+        <Text tone="muted">{describeCategories(place.categories)}</Text>
         <View className="flex-row flex-wrap gap-1.5">
           {place.sample && <Badge label={t('detail.invented')} />}
           {diets.map((diet) => (
-            <Badge key={diet} ground="mist" label={t(`kit:diets.${diet}`)} />
+            <Badge key={diet} ground="surfaceDim" label={t(`kit:diets.${diet}`)} />
           ))}
         </View>
       </View>
@@ -80,13 +80,13 @@ export function PlaceHeading({ place }: { place: KnownPlace }): ReactElement {
           <View
             key={name}
             accessible
-            className="min-w-20 grow items-center rounded-field bg-mist p-2">
-            <Text variant="caption" tone="slate">
+            className="min-w-20 grow items-center rounded-field bg-surfaceDim p-2">
+            <Text variant="caption" tone="mutedOnTint">
               {t(`detail.${name}`)}
             </Text>
             <Text
               variant={figures[name] ? 'strong' : 'body'}
-              tone={figures[name] ? 'navy' : 'slate'}>
+              tone={figures[name] ? 'ink' : 'mutedOnTint'}>
               {figures[name] ?? t('detail.unknown')}
             </Text>
           </View>
@@ -108,13 +108,13 @@ export function AddressAndHours({
       <ListRow
         icon={MapPin}
         title={address || t('detail.noAddress')}
-        tone={address ? 'navy' : 'grey'}
+        tone={address ? 'ink' : 'muted'}
       />
       <ListRow
         last
         icon={Clock}
         title={t(`detail.${state}`)}
-        tone={({ open: 'green', closed: 'brick', hours: 'navy', noHours: 'grey' } as const)[state]}
+        tone={({ open: 'success', closed: 'onPrimaryTint', hours: 'ink', noHours: 'muted' } as const)[state]}
         detail={hours?.replace(/;\s*/g, '\n')}
       />
     </Card>

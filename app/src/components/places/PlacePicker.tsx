@@ -86,7 +86,7 @@ export function PlacePicker({ onPick }: { onPick: (choice: Choice) => void }): R
                 return places.length > 0 ? (
                   rowsOf(places.filter(({ id }) => !favourites.some((kept) => kept.id === id)))
                 ) : (
-                  <Text tone="grey">{t('picker.none')}</Text>
+                  <Text tone="muted">{t('picker.none')}</Text>
                 );
               }}
             </Loaded>

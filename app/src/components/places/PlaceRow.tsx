@@ -54,7 +54,7 @@ export function PlaceSummary({ place, from }: PlaceSummaryProps): ReactElement {
         <Text variant="label" numberOfLines={2} className="max-w-full">
           {place.name}
         </Text>
-        <Text variant="small" tone="grey" className="max-w-full">
+        <Text variant="small" tone="muted" className="max-w-full">
           {facts}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
@@ -63,10 +63,10 @@ export function PlaceSummary({ place, from }: PlaceSummaryProps): ReactElement {
               <Icon
                 icon={Star}
                 size={14}
-                tone={place.rating === null ? 'grey' : 'yellow'}
+                tone={place.rating === null ? 'muted' : 'accent'}
                 filled={place.rating !== null}
               />
-              <Text variant="captionLabel" tone={place.rating === null ? 'grey' : 'navy'}>
+              <Text variant="captionLabel" tone={place.rating === null ? 'muted' : 'ink'}>
                 {place.rating === null ? t('unrated') : t('outOfTen', { rating: place.rating })}
               </Text>
             </View>

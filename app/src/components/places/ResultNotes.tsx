@@ -28,7 +28,7 @@ export function LeftOutNote({
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (
-    <Text variant="small" tone="grey">
+    <Text variant="small" tone="muted">
       {notes.join(' ')}
     </Text>
   );

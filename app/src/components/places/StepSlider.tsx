@@ -44,7 +44,7 @@ export function StepSlider({
       <View className="flex-row items-center gap-1">
         <IconButton
           icon={Minus}
-          tone="navy"
+          tone="ink"
           label={t('filters.less', { what })}
           disabled={index <= 0}
           onPress={() => stepTo(index - 1)}
@@ -57,14 +57,14 @@ export function StepSlider({
             step={1}
             value={index}
             onValueChange={stepTo}
-            minimumTrackTintColor={colors.red}
+            minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.line}
-            thumbTintColor={colors.red}
+            thumbTintColor={colors.primary}
           />
         </View>
         <IconButton
           icon={Plus}
-          tone="navy"
+          tone="ink"
           label={t('filters.more', { what })}
           disabled={index >= last}
           onPress={() => stepTo(index + 1)}

@@ -74,7 +74,7 @@ export function TipList({ placeId }: { placeId: string }): ReactElement {
       <Loaded query={tips} skeleton={<Skeleton rows={2} />}>
         {({ pages }) => {
           const others = pages.flatMap((page) => page.tips);
-          if (others.length === 0 && !mine) return <Text tone="grey">{t('tips.none')}</Text>;
+          if (others.length === 0 && !mine) return <Text tone="muted">{t('tips.none')}</Text>;
           return others.map((tip) => (
             <TipEntry
               key={tip.id}

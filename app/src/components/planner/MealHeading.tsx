@@ -17,7 +17,7 @@ export function MealHeading({ choice }: { choice: Choice }): ReactElement {
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {choice.kind === 'place' && (
-          <Text variant="small" tone="grey">
+          <Text variant="small" tone="muted">
             {dotted(t('eatOut'), choice.place?.sample ? t('samplePlace') : choice.place?.address)}
           </Text>
         )}

@@ -45,11 +45,11 @@ function DayMark({ date, isToday }: { date: Day; isToday: boolean }): ReactEleme
   return (
     <View
       aria-hidden
-      className={`w-10 items-center justify-center rounded-field ${isToday ? 'bg-navy' : ''}`}>
-      <Text variant="captionLabel" tone={isToday ? 'white' : 'grey'} maxFontSizeMultiplier={1.3}>
+      className={`w-10 items-center justify-center rounded-field ${isToday ? 'bg-ink' : ''}`}>
+      <Text variant="captionLabel" tone={isToday ? 'onDark' : 'muted'} maxFontSizeMultiplier={1.3}>
         {describeDay(date, { weekday: 'short' })}
       </Text>
-      <Text variant="heading" tone={isToday ? 'white' : 'navy'} maxFontSizeMultiplier={1.3}>
+      <Text variant="heading" tone={isToday ? 'onDark' : 'ink'} maxFontSizeMultiplier={1.3}>
         {describeDay(date, { day: 'numeric' })}
       </Text>
     </View>
@@ -67,7 +67,7 @@ function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
   const flexBasis = NARROWEST_SLOT * useWindowDimensions().fontScale;
   const { label, picture } = useMealFace(slot ?? { kind: 'text', label: t(`meals.${time.meal}`) });
   const name = { slot: describeSlot(time) };
-  const ground = slot ? 'border-blush bg-blush' : 'border-dashed border-line';
+  const ground = slot ? 'border-primaryTint bg-primaryTint' : 'border-dashed border-line';
   return (
     <Tappable
       aria-label={slot ? t('filledSlot', { ...name, label }) : t('emptySlot', name)}
@@ -77,11 +77,11 @@ function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
       {slot ? (
         <FoodPicture picture={picture} size={26} />
       ) : (
-        <Icon icon={Plus} size={18} tone="grey" />
+        <Icon icon={Plus} size={18} tone="muted" />
       )}
       <Text
         variant="captionLabel"
-        tone={slot ? 'navy' : 'grey'}
+        tone={slot ? 'ink' : 'muted'}
         numberOfLines={3}
         className="max-w-full text-center">
         {label}

@@ -23,7 +23,7 @@ export function WeekSwitcher({ monday, onChange }: WeekSwitcherProps): ReactElem
   const step = (days: number) => () => onChange(shiftDay(monday, days));
   return (
     <View className="flex-row items-center">
-      <IconButton icon={ChevronLeft} tone="red" label={t('previousWeek')} onPress={step(-7)} />
+      <IconButton icon={ChevronLeft} tone="primary" label={t('previousWeek')} onPress={step(-7)} />
       <Tappable
         disabled={isThisWeek}
         onPress={() => onChange(thisWeek)}
@@ -31,11 +31,11 @@ export function WeekSwitcher({ monday, onChange }: WeekSwitcherProps): ReactElem
         <Text variant="strong" aria-live="polite" className="text-center">
           {describeWeek(monday)}
         </Text>
-        <Text variant="captionLabel" tone={isThisWeek ? 'grey' : 'red'} className="text-center">
+        <Text variant="captionLabel" tone={isThisWeek ? 'muted' : 'primary'} className="text-center">
           {t(isThisWeek ? 'thisWeek' : 'backToThisWeek')}
         </Text>
       </Tappable>
-      <IconButton icon={ChevronRight} tone="red" label={t('nextWeek')} onPress={step(7)} />
+      <IconButton icon={ChevronRight} tone="primary" label={t('nextWeek')} onPress={step(7)} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function IngredientList({
             <Text>
               {amount ? <Text variant="strong">{amount} </Text> : null}
               {name}
-              {note ? <Text tone="grey">, {note}</Text> : null}
+              {note ? <Text tone="muted">, {note}</Text> : null}
             </Text>
           </View>
         );

@@ -35,7 +35,7 @@ function RecipeTile({ tile }: { tile: Tile }): ReactElement {
       <Tappable
         testID="recipe-card"
         onPress={() => navigation.navigate('RecipeDetail', { id: tile.id })}
-        className="grow rounded-card bg-white"
+        className="grow rounded-card bg-surface"
         style={{ boxShadow: cardShadow }}>
         <RecipeArt
           recipe={{ photoUrls: [], ...tile }}
@@ -48,8 +48,8 @@ function RecipeTile({ tile }: { tile: Tile }): ReactElement {
           </Text>
           {caption ? (
             <View className="flex-row items-center gap-1">
-              {!isBare && <Icon icon={Clock} size={14} tone="grey" />}
-              <Text variant="caption" tone="grey" className="shrink">
+              {!isBare && <Icon icon={Clock} size={14} tone="muted" />}
+              <Text variant="caption" tone="muted" className="shrink">
                 {caption}
               </Text>
             </View>

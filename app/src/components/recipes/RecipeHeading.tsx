@@ -54,13 +54,13 @@ export function RecipeHeading({ recipe, isOwn }: { recipe: Recipe; isOwn: boolea
           {recipe.title}
         </Text>
         <View className="flex-row items-center gap-1.5">
-          {recipe.cookMinutes !== null && <Icon icon={Clock} size={16} tone="grey" />}
-          <Text tone="grey" className="shrink">
+          {recipe.cookMinutes !== null && <Icon icon={Clock} size={16} tone="muted" />}
+          <Text tone="muted" className="shrink">
             {describeRecipe(recipe)}
           </Text>
         </View>
         <View className="flex-row flex-wrap gap-1.5 pt-1">
-          {isOwn && <Badge ground="mist" label={t(recipe.isPublic ? 'shared' : 'private')} />}
+          {isOwn && <Badge ground="surfaceDim" label={t(recipe.isPublic ? 'shared' : 'private')} />}
           {recipe.dietTags.map((diet) => (
             <Badge key={diet} label={t(`kit:diets.${diet}`)} />
           ))}

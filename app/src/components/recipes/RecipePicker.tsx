@@ -80,11 +80,11 @@ function RecipeLine({ recipe, isHeld, isInBook, onPick }: RecipeLineProps): Reac
       <RecipeArt recipe={recipe} height={48} className="w-12 rounded-field" />
       <View className="flex-1">
         <Text variant="label">{recipe.title}</Text>
-        <Text variant="small" tone="grey">
+        <Text variant="small" tone="muted">
           {dotted(isHeld && t('onWheel'), isInBook && t('inBook'), describeRecipe(recipe))}
         </Text>
       </View>
-      <Icon icon={isHeld ? Check : Plus} tone="red" />
+      <Icon icon={isHeld ? Check : Plus} tone="primary" />
     </Tappable>
   );
 }

@@ -20,7 +20,7 @@ export function ServingsStepper({
     <View className="max-w-full flex-row items-center">
       <IconButton
         icon={Minus}
-        tone="red"
+        tone="primary"
         label={t('fewerServings')}
         disabled={servings <= 1}
         onPress={() => onChange(servings - 1)}
@@ -30,7 +30,7 @@ export function ServingsStepper({
       </Text>
       <IconButton
         icon={Plus}
-        tone="red"
+        tone="primary"
         label={t('moreServings')}
         disabled={servings >= MAX_SERVINGS}
         onPress={() => onChange(servings + 1)}

@@ -19,14 +19,14 @@ export function StepList({
   return (
     <Card title={t('steps')} className="gap-3">
       {isScaled && (
-        <Text variant="small" tone="grey">
+        <Text variant="small" tone="muted">
           {t('scaledNote', { servings: t('servings', { count: recipe.servings }) })}
         </Text>
       )}
       {recipe.steps.map(({ text, photoUrl }, index) => (
         <View key={index} className="flex-row items-start gap-3">
-          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-blush px-1">
-            <Text variant="smallStrong" tone="brick">
+          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primaryTint px-1">
+            <Text variant="smallStrong" tone="onPrimaryTint">
               {index + 1}
             </Text>
           </View>

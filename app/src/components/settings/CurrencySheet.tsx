@@ -50,7 +50,7 @@ export function CurrencySheet({ current, onPick, onClose }: CurrencySheetProps):
         value={typed}
         onChangeText={setTyped}
       />
-      {found.length === 0 && <Text tone="grey">{t('noCurrency')}</Text>}
+      {found.length === 0 && <Text tone="muted">{t('noCurrency')}</Text>}
       <View>
         {found.map(({ code, name }) => (
           <ListRow

@@ -33,7 +33,7 @@ export function Preferences(): ReactElement {
   return (
     <>
       <Card title={t('diet')} className="gap-1">
-        <Text variant="small" tone="grey">
+        <Text variant="small" tone="muted">
           {t('dietNote')}
         </Text>
         <DietChips chosen={diets} onToggle={toggle} />

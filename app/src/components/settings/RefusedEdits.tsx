@@ -49,7 +49,7 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
         return (
           <View key={`${edit.collection.name}/${edit.id}`}>
             <Text variant="label">{what}</Text>
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {edit.message}
             </Text>
             {choices([edit], what)}

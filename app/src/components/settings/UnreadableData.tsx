@@ -19,7 +19,7 @@ export function UnreadableData({ status }: { status: SyncStatus }): ReactElement
 
   return (
     <Card title={t('unreadable.title')} className="gap-2">
-      <Text variant="small" tone="grey">
+      <Text variant="small" tone="muted">
         {t(status.owner ? 'unreadable.fetchedAgain' : 'unreadable.missing')}
       </Text>
       <Button

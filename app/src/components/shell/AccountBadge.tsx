@@ -20,18 +20,18 @@ export function AccountBadge({ user }: { user: User }): ReactElement {
       aria-label={t('more.editAccount', { name: user.displayName })}
       onPress={() => navigation.navigate('Account')}
       className="flex-row items-center gap-3">
-      <View className="rounded-full border-2 border-white">
-        <Avatar name={user.displayName} photoUrl={user.avatarUrl} size={48} color={colors.navy} />
+      <View className="rounded-full border-2 border-surface">
+        <Avatar name={user.displayName} photoUrl={user.avatarUrl} size={48} color={colors.ink} />
       </View>
       <View className="flex-1">
-        <Text variant="title" tone="white" numberOfLines={1}>
+        <Text variant="title" tone="onDark" numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="small" tone="white" numberOfLines={1}>
+        <Text variant="small" tone="onDark" numberOfLines={1}>
           @{user.handle}
         </Text>
       </View>
-      <Icon icon={ChevronRight} tone="white" />
+      <Icon icon={ChevronRight} tone="onDark" />
     </Tappable>
   );
 }

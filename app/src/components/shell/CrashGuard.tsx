@@ -22,7 +22,7 @@ export class CrashGuard extends Component<CrashGuardProps, { error: unknown }> {
   override render(): ReactNode {
     if (!this.state.error) return this.props.children;
     return (
-      <View className="grow justify-center bg-white">
+      <View className="grow justify-center bg-surface">
         <LoadFailure error={this.state.error} onRetry={this.retry} />
       </View>
     );

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      className="flex-row rounded-t-sheet bg-navy px-1 pt-2.5"
+      className="flex-row rounded-t-sheet bg-ink px-1 pt-2.5"
       style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;
@@ -39,13 +39,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(name, route.params)}
             className="flex-1 items-center gap-1">
             <View
-              className={`h-8 w-14 items-center justify-center rounded-full ${isActive ? 'bg-red' : 'bg-transparent'}`}>
-              <Icon icon={ICONS[name]} tone={isActive ? 'white' : 'line'} />
+              className={`h-8 w-14 items-center justify-center rounded-full ${isActive ? 'bg-primary' : 'bg-transparent'}`}>
+              <Icon icon={ICONS[name]} tone={isActive ? 'onDark' : 'line'} />
             </View>
             {/* Five labels share one row, so they grow less than other text. */}
             <Text
               variant="captionLabel"
-              tone={isActive ? 'white' : 'line'}
+              tone={isActive ? 'onDark' : 'line'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               className="web:text-[min(0.75rem,15px)] web:leading-[1.35]">

@@ -32,7 +32,7 @@ export function PeopleList({ source }: { source: PeopleSource }): ReactElement {
         const people = pages.flatMap((page) => page.people);
         return (
           <View>
-            {people.length === 0 && <Text tone="grey">{t(`people.${list}.none`)}</Text>}
+            {people.length === 0 && <Text tone="muted">{t(`people.${list}.none`)}</Text>}
             {people.map((person) => (
               <PersonRow
                 key={person.id}

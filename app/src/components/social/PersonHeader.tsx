@@ -57,7 +57,7 @@ export function PersonHeader({ person }: { person: Profile }): ReactElement {
         <Avatar name={person.displayName} photoUrl={person.avatarUrl} size={64} />
         <View className="flex-1">
           <Text variant="heading">{person.displayName}</Text>
-          <Text variant="small" tone="grey">{`@${person.handle}`}</Text>
+          <Text variant="small" tone="muted">{`@${person.handle}`}</Text>
           <Text variant="small">{counts.join(' · ')}</Text>
         </View>
       </View>

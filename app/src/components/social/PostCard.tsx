@@ -77,7 +77,7 @@ export function PostCard({
         </ChipRow>
       )}
       {post.recipeId && !recipe ? (
-        <Text variant="small" tone="grey">
+        <Text variant="small" tone="muted">
           {t('post.recipeGone')}
         </Text>
       ) : null}

@@ -53,7 +53,7 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
       onClose={onClose}
       footer={
         <View className="flex-row items-center gap-4">
-          <Text variant="smallLabel" tone="grey" role="status">
+          <Text variant="smallLabel" tone="muted" role="status">
             {t('onTheWheel', { count: options.length, max: MAX_SLICES })}
           </Text>
           <Button className="flex-1" label={t('kit:done')} onPress={finish} />

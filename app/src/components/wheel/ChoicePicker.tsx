@@ -54,7 +54,7 @@ export function ChoicePicker({
 
   return (
     <View className="flex-1 gap-3">
-      <View role="tablist" className="flex-row flex-wrap rounded-sheet bg-mist">
+      <View role="tablist" className="flex-row flex-wrap rounded-sheet bg-surfaceDim">
         {kinds.map((each) => (
           <KindTab
             key={each}
@@ -108,8 +108,8 @@ function KindTab({ label, isOpen, onPress }: KindTabProps): ReactElement {
       role="tab"
       aria-selected={isOpen}
       onPress={onPress}
-      className={`grow items-center justify-center rounded-full px-2 ${isOpen ? 'bg-navy' : ''}`}>
-      <Text variant="smallStrong" tone={isOpen ? 'white' : 'navy'}>
+      className={`grow items-center justify-center rounded-full px-2 ${isOpen ? 'bg-ink' : ''}`}>
+      <Text variant="smallStrong" tone={isOpen ? 'onDark' : 'ink'}>
         {label}
       </Text>
     </Tappable>

@@ -15,7 +15,7 @@ import { useColumnWidth } from '~/theme/sizes';
 import { colors } from '~/theme/tokens';
 
 const FALL_MS = 2600;
-const COLORS = [colors.red, colors.yellow, colors.navy, colors.white, colors.yellow];
+const COLORS = [colors.primary, colors.accent, colors.ink, colors.surface, colors.accent];
 
 // Multiples of an irrational number scatter evenly, with none of the clumps that chance makes.
 const scatter = (index: number, root: number): number => (index * Math.sqrt(root)) % 1;

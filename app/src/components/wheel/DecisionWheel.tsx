@@ -63,7 +63,7 @@ export function DecisionWheel({ slices, size, spin, onSpin }: DecisionWheelProps
         </View>
         <View
           style={[styles.hub, { inset: size / 2 - hub, borderRadius: hub, borderWidth: hub / 7 }]}>
-          <Icon icon={Utensils} size={hub * 0.9} tone="red" />
+          <Icon icon={Utensils} size={hub * 0.9} tone="primary" />
         </View>
       </FlickArea>
       <Animated.View
@@ -73,8 +73,8 @@ export function DecisionWheel({ slices, size, spin, onSpin }: DecisionWheelProps
         <Svg width={pointer * 0.875} height={pointer} viewBox="0 0 28 32">
           <Path
             d="M2 2h24L14 30z"
-            fill={colors.red}
-            stroke={colors.white}
+            fill={colors.primary}
+            stroke={colors.surface}
             strokeWidth={2.5}
             strokeLinejoin="round"
           />
@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.white,
-    borderColor: colors.navy,
+    backgroundColor: colors.surface,
+    borderColor: colors.ink,
   },
   pointer: { position: 'absolute', top: 0, transformOrigin: '50% 20%', pointerEvents: 'none' },
 });

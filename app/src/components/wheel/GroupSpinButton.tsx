@@ -27,7 +27,7 @@ export function GroupSpinButton(): ReactElement {
         <View
           aria-hidden
           pointerEvents="none"
-          className="absolute -end-1 -top-1 min-w-5 items-center rounded-full bg-yellow px-1.5 py-0.5">
+          className="absolute -end-1 -top-1 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
           <Text variant="captionLabel">{count}</Text>
         </View>
       )}

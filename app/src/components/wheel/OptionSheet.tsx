@@ -55,22 +55,22 @@ export function OptionSheet({ option, index, count, onClose }: OptionSheetProps)
         onSubmit={save}
       />
       <View className="flex-row items-center gap-2">
-        <Text role="status" tone="slate" className="flex-1">
+        <Text role="status" tone="mutedOnTint" className="flex-1">
           {describePlace(index)}
         </Text>
         <IconButton
           icon={ArrowUp}
           label={t('moveUp')}
-          tone="navy"
-          className="bg-mist"
+          tone="ink"
+          className="bg-surfaceDim"
           disabled={index === 0}
           onPress={() => attempt(move(index - 1))}
         />
         <IconButton
           icon={ArrowDown}
           label={t('moveDown')}
-          tone="navy"
-          className="bg-mist"
+          tone="ink"
+          className="bg-surfaceDim"
           disabled={index === count - 1}
           onPress={() => attempt(move(index + 1))}
         />

@@ -16,7 +16,7 @@ import { dotted } from '~/utils/dotted';
 
 function Facts({ facts }: { facts: Parameters<typeof dotted> }): ReactElement {
   return (
-    <Text variant="small" tone="grey" className="max-w-full">
+    <Text variant="small" tone="muted" className="max-w-full">
       {dotted(...facts)}
     </Text>
   );

@@ -36,7 +36,7 @@ export function ResultSummary({
         role="alert"
         className="min-w-[9rem] flex-1 items-start"
         style={fontScale > LARGE_TEXT && { minWidth: '100%' }}>
-        <Text variant="small" tone="grey" className="max-w-full">
+        <Text variant="small" tone="muted" className="max-w-full">
           {caption}
         </Text>
         <Text

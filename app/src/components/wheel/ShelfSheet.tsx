@@ -38,13 +38,13 @@ export function ShelfSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('wheels')}
       onClose={onClose}
       footer={<Button icon={Plus} label={t('newWheel')} onPress={() => setNaming({})} />}>
-      <View className="rounded-card bg-mist px-4 pb-2 pt-3">
-        <Text variant="caption" tone="slate">
+      <View className="rounded-card bg-surfaceDim px-4 pb-2 pt-3">
+        <Text variant="caption" tone="mutedOnTint">
           {t('openNow')}
         </Text>
         <Text variant="heading">{wheelName(active)}</Text>
         {isStarter(active.origin) && (
-          <Text variant="small" tone="slate">
+          <Text variant="small" tone="mutedOnTint">
             {t('starterWheel')}
           </Text>
         )}

@@ -15,7 +15,7 @@ import { FoodPicture } from '~/components/food/FoodPicture';
 import { Text } from '~/components/kit/Text';
 import type { Tone } from '~/theme/tokens';
 
-const INK: Record<SliceTone, Tone> = { red: 'white', navy: 'white', yellow: 'navy', blush: 'navy' };
+const INK: Record<SliceTone, Tone> = { primary: 'onDark', ink: 'onDark', accent: 'ink', primaryTint: 'ink' };
 /** Widths are estimates, so the box is wider than the text: a wide font must not wrap or clip. */
 const SLACK = 1.5;
 
@@ -70,7 +70,7 @@ export function SliceLabel({ choice, index, count, size, restsAt }: SliceLabelPr
       </View>
       {picture && (
         <View
-          className="items-center justify-center rounded-full bg-white"
+          className="items-center justify-center rounded-full bg-surface"
           style={place(picture.distance, picture.size, picture.size, -restsAt)}>
           <FoodPicture picture={picture.name} size={Math.round(picture.size * 0.72)} />
         </View>

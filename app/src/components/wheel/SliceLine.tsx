@@ -30,7 +30,7 @@ export function SliceLine({ option, onEdit, Handle = View }: SliceLineProps): Re
   const name = t('editNamed', { label });
 
   return (
-    <View testID="wheel-option" className="flex-row items-center border-b border-line bg-white">
+    <View testID="wheel-option" className="flex-row items-center border-b border-line bg-surface">
       <Tappable
         aria-label={note ? `${name}. ${note}` : name}
         onPress={() => onEdit(id)}
@@ -39,11 +39,11 @@ export function SliceLine({ option, onEdit, Handle = View }: SliceLineProps): Re
           <ChoicePicture choice={choice} />
         </View>
         <View className="flex-1 items-start">
-          <Text variant="label" tone={note ? 'grey' : 'navy'} className="max-w-full">
+          <Text variant="label" tone={note ? 'muted' : 'ink'} className="max-w-full">
             {label}
           </Text>
           {note && (
-            <Text variant="caption" tone="grey">
+            <Text variant="caption" tone="muted">
               {note}
             </Text>
           )}
@@ -51,13 +51,13 @@ export function SliceLine({ option, onEdit, Handle = View }: SliceLineProps): Re
       </Tappable>
       <IconButton
         icon={isAside ? EyeOff : Eye}
-        tone={isAside ? 'red' : 'grey'}
+        tone={isAside ? 'primary' : 'muted'}
         label={t(isAside ? 'bringBackNamed' : 'notTonightNamed', { label })}
         onPress={() => attempt(isAside ? bringBack(option) : setAside(option))}
       />
       <Handle>
         <View testID="option-grip" className="h-11 w-11 items-center justify-center">
-          <Icon icon={GripVertical} tone="grey" />
+          <Icon icon={GripVertical} tone="muted" />
         </View>
       </Handle>
     </View>

@@ -54,11 +54,11 @@ interface WheelFaceProps {
 export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: WheelFaceProps) {
   const { rim, face } = wheelFrame(size);
   const count = slices.length;
-  const edge = { stroke: colors.white, strokeWidth: size / 220, strokeLinejoin: 'round' } as const;
+  const edge = { stroke: colors.surface, strokeWidth: size / 220, strokeLinejoin: 'round' } as const;
   return (
     <>
       <Canvas size={size}>
-        <Circle r={rim} fill={colors.navy} />
+        <Circle r={rim} fill={colors.ink} />
         {BULBS.map((angle, bulb) => {
           const { x, y } = pointAt(angle, (rim + face) / 2);
           return (
@@ -67,7 +67,7 @@ export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: Whee
               cx={x}
               cy={y}
               r={size / 150}
-              fill={bulb % 2 ? colors.yellow : colors.white}
+              fill={bulb % 2 ? colors.accent : colors.surface}
             />
           );
         })}
@@ -76,7 +76,7 @@ export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: Whee
             <Path
               key={hint}
               d={wedgePath(sliceAngle(index, HINTS.length), 360 / HINTS.length, face)}
-              fill={index % 2 ? colors.butter : colors.blush}
+              fill={index % 2 ? colors.accentTint : colors.primaryTint}
               {...edge}
             />
           ))}
@@ -118,11 +118,11 @@ export function WinnerGlow({
   return (
     <View aria-hidden testID="wheel-winner" style={styles.layer}>
       <Canvas size={size}>
-        <Path d={wedgePath(angle + 180, 360 - sweep, face)} fill={colors.white} opacity={0.6} />
+        <Path d={wedgePath(angle + 180, 360 - sweep, face)} fill={colors.surface} opacity={0.6} />
         <Path
           d={wedgePath(angle, sweep, face)}
           fill="none"
-          stroke={colors.yellow}
+          stroke={colors.accent}
           strokeWidth={size / 90}
           strokeLinejoin="round"
         />

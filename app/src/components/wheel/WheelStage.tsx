@@ -70,7 +70,7 @@ export function WheelStage({
         <IconButton
           icon={History}
           label={t('history')}
-          tone="navy"
+          tone="ink"
           disabled={isSpinning}
           onPress={onHistory}
           className="absolute end-0 top-0"

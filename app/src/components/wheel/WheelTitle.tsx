@@ -23,14 +23,14 @@ export function WheelTitle({ name, isLocked, onPress }: WheelTitleProps): ReactE
         disabled={isLocked}
         onPress={onPress}
         className="max-w-full self-start">
-        <Text variant="caption" tone="white">
+        <Text variant="caption" tone="onDark">
           {t('question')}
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="title" tone="white" numberOfLines={1} className="shrink">
+          <Text variant="title" tone="onDark" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          <Icon icon={ChevronDown} tone="white" />
+          <Icon icon={ChevronDown} tone="onDark" />
         </View>
       </Tappable>
     </View>

@@ -85,7 +85,7 @@ function MonthlyBudget(): ReactElement {
         </>
       ) : (
         Boolean(spending?.limit) && (
-          <Text tone="grey" className="py-6 text-center">
+          <Text tone="muted" className="py-6 text-center">
             {t('noEntries')}
           </Text>
         )

@@ -26,10 +26,10 @@ function OnTheServer({ stored, stays }: PrivacyNotice): ReactElement {
         {stored.map(({ name, what, why, keptFor }, index) => (
           <View key={name} className={`gap-0.5 py-3 ${index > 0 ? 'border-t border-line' : ''}`}>
             <Text variant="smallStrong">{what}</Text>
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {t('privacy.why', { why })}
             </Text>
-            <Text variant="small" tone="grey">
+            <Text variant="small" tone="muted">
               {t('privacy.keptFor', { keptFor })}
             </Text>
           </View>

@@ -71,7 +71,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
       {query.isRefetchError && <NoConnection detail={t('receipt.stale')} />}
       {query.data !== null && (
         <Card title={t('receipt.title')} className="gap-2 pb-4">
-          <Text variant="small" tone="grey">
+          <Text variant="small" tone="muted">
             {expiresAt ? t('receipt.aboutUntil', { day: dayOf(expiresAt) }) : t('receipt.about')}
           </Text>
           <Button

@@ -47,7 +47,7 @@ export function GroupSpinsScreen(): ReactElement {
               {open.length > 0 && <OpenGroups groups={open} />}
               {past.length > 0 && <PastGroups groups={past} />}
               {open.length + past.length === 0 && (
-                <Text variant="small" tone="grey" className="px-6 pt-6 text-center">
+                <Text variant="small" tone="muted" className="px-6 pt-6 text-center">
                   {t('noGroups')}
                 </Text>
               )}

@@ -68,9 +68,9 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
         <Tappable
           aria-label={t('area.changeFrom', { name: where })}
           onPress={searchArea}
-          className="flex-row items-center gap-2 rounded-field bg-white px-3 py-2">
-          <Icon icon={MapPin} tone="red" />
-          <Text numberOfLines={1} tone={origin.point ? 'navy' : 'grey'} className="flex-1">
+          className="flex-row items-center gap-2 rounded-field bg-surface px-3 py-2">
+          <Icon icon={MapPin} tone="primary" />
+          <Text numberOfLines={1} tone={origin.point ? 'ink' : 'muted'} className="flex-1">
             {where}
           </Text>
         </Tappable>
@@ -115,7 +115,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
                 />
               )}
               {origin.area && origin.device && (
-                <Text variant="small" tone="grey">
+                <Text variant="small" tone="muted">
                   {t('fromDevice')}
                 </Text>
               )}

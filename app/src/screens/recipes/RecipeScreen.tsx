@@ -57,7 +57,7 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
       action={
         <IconButton
           icon={Share2}
-          tone="red"
+          tone="primary"
           label={t('shareToFeed')}
           onPress={() => navigation.navigate('Compose', { recipeId: id })}
         />

@@ -68,7 +68,7 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               last
               icon={Trash}
-              tone="red"
+              tone="primary"
               title={t('deleteAccount')}
               onPress={() => navigation.navigate('EraseAccount')}
             />

@@ -31,7 +31,7 @@ export function FeedScreen(): ReactElement {
     <InnerFrame
       title={t('feed.title')}
       scroll={!user}
-      action={user && <IconButton icon={Plus} tone="red" {...compose} />}>
+      action={user && <IconButton icon={Plus} tone="primary" {...compose} />}>
       <SignedInOnly reason={t('feed.signIn')}>
         <View className="px-4 py-2">
           <Field

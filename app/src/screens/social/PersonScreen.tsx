@@ -125,7 +125,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
         handle === user.handle && (
           <IconButton
             icon={Pencil}
-            tone="red"
+            tone="primary"
             label={t('person.edit')}
             onPress={() => navigation.navigate('Account')}
           />

@@ -107,16 +107,16 @@ function Canvas({
         </View>
       </GestureDetector>
       <View
-        className="absolute bottom-2 end-2 flex-row rounded-full bg-white"
+        className="absolute bottom-2 end-2 flex-row rounded-full bg-surface"
         style={{ boxShadow: cardShadow }}>
-        <IconButton icon={Minus} tone="navy" label={t('map.zoomOut')} onPress={() => zoom(0.5)} />
+        <IconButton icon={Minus} tone="ink" label={t('map.zoomOut')} onPress={() => zoom(0.5)} />
         <IconButton
           icon={Scan}
-          tone="navy"
+          tone="ink"
           label={t('map.recentre')}
           onPress={() => setMoved(null)}
         />
-        <IconButton icon={Plus} tone="navy" label={t('map.zoomIn')} onPress={() => zoom(2)} />
+        <IconButton icon={Plus} tone="ink" label={t('map.zoomIn')} onPress={() => zoom(2)} />
       </View>
     </>
   );
@@ -130,7 +130,7 @@ export function DrawnMap(props: PlaceMapProps): ReactElement {
     <View
       role="group"
       aria-label={t('map.label')}
-      className="flex-1 overflow-hidden bg-mist"
+      className="flex-1 overflow-hidden bg-surfaceDim"
       // A screen behind another is measured as empty in a browser, and should keep its view.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
       {size && <Canvas {...props} size={size} />}

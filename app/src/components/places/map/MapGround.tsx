@@ -17,7 +17,7 @@ interface MapGroundProps {
 
 const MAX_RING_GAP_PX = 130;
 const MIN_RING_STEP_KM = 0.17;
-const LABEL = { fill: colors.slate, fontFamily: fonts.medium, fontSize: 11 };
+const LABEL = { fill: colors.mutedOnTint, fontFamily: fonts.medium, fontSize: 11 };
 
 /** What lies under the pins: distance rings or a scale, and dots for places that have no room for a pin. */
 export function MapGround({ size, scale, centre, dots }: MapGroundProps): ReactElement {
@@ -43,7 +43,7 @@ export function MapGround({ size, scale, centre, dots }: MapGroundProps): ReactE
                 cy={centre.y}
                 r={ring * gap}
                 fill="none"
-                stroke={colors.grey}
+                stroke={colors.muted}
                 strokeOpacity={0.4}
                 strokeDasharray="4 4"
               />
@@ -56,14 +56,14 @@ export function MapGround({ size, scale, centre, dots }: MapGroundProps): ReactE
             cx={centre.x}
             cy={centre.y}
             r={8}
-            fill={colors.navy}
-            stroke={colors.white}
+            fill={colors.ink}
+            stroke={colors.surface}
             strokeWidth={3}
           />
         </>
       ) : (
         <>
-          <Path d={`M12 ${size.height - 16}v5h${gap}v-5`} fill="none" stroke={colors.slate} />
+          <Path d={`M12 ${size.height - 16}v5h${gap}v-5`} fill="none" stroke={colors.mutedOnTint} />
           <Text x={16} y={size.height - 17} {...LABEL}>
             {formatDistance(stepKm, units)}
           </Text>
@@ -75,8 +75,8 @@ export function MapGround({ size, scale, centre, dots }: MapGroundProps): ReactE
           cx={x}
           cy={y}
           r={4}
-          fill={isSelected ? colors.navy : colors.red}
-          stroke={colors.white}
+          fill={isSelected ? colors.ink : colors.primary}
+          stroke={colors.surface}
         />
       ))}
     </Svg>

@@ -37,10 +37,10 @@ export function MapPin({ place, x, y, isSelected, showsName, onPress }: MapPinPr
         onPress={onPress}
         className="items-center justify-center">
         <View
-          className={`h-9 w-9 items-center justify-center rounded-full border-2 ${isSelected ? 'border-navy bg-navy' : 'border-red bg-butter'}`}
+          className={`h-9 w-9 items-center justify-center rounded-full border-2 ${isSelected ? 'border-ink bg-ink' : 'border-primary bg-accentTint'}`}
           style={{ pointerEvents: 'none' }}>
           {isSelected ? (
-            <Icon icon={Check} tone="white" />
+            <Icon icon={Check} tone="onDark" />
           ) : (
             <FoodPicture picture={picture} size={22} />
           )}

@@ -19,7 +19,7 @@ test('selecting or reordering places leaves every native pin where it is', () =>
   const before = pins();
   screen.rerender(mapOf([third, first, second], new Set([second.id])));
   expect(pins().map((pin, index) => pin === before[index])).toEqual([true, true, true]);
-  const selected = pins().filter(({ props }) => props.pinColor === colors.yellow);
+  const selected = pins().filter(({ props }) => props.pinColor === colors.accent);
   expect(selected.map(({ props }) => props.coordinate.latitude)).toEqual([second.lat]);
 });
 

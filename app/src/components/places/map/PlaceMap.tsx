@@ -45,7 +45,7 @@ function PhoneMap({ places, onPressPlace, origin, selectedIds }: PlaceMapProps):
           coordinate={{ latitude: place.lat, longitude: place.lng }}
           title={markedName(place)}
           accessibilityLabel={markedName(place)}
-          pinColor={selectedIds?.has(place.id) ? colors.yellow : colors.red}
+          pinColor={selectedIds?.has(place.id) ? colors.accent : colors.primary}
           onPress={() => onPressPlace(place)}
         />
       ))}

@@ -23,10 +23,10 @@ export function PhotoTile({ url, removeLabel, onRemove }: PhotoTileProps): React
       />
       <IconButton
         icon={X}
-        tone="navy"
+        tone="ink"
         label={removeLabel}
         onPress={onRemove}
-        className="absolute end-1 top-1 bg-white"
+        className="absolute end-1 top-1 bg-surface"
       />
     </View>
   );

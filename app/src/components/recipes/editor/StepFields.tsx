@@ -38,7 +38,7 @@ function StepPhoto({ form, photos, index }: StepFieldsProps & { index: number })
   ) : (
     <IconButton
       icon={ImagePlus}
-      tone="red"
+      tone="primary"
       label={t('editor.addStepPhoto', { number })}
       disabled={photos.isPicking}
       onPress={async () => onChange(await photos.pick())}
