@@ -1,10 +1,6 @@
-const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
-// react-hook-form changes its objects in place, which memoized code would not notice.
-const isMemoized = (file) =>
-  file.startsWith(path.join(__dirname, 'src')) &&
-  !/react-hook-form|useAccountForm/.test(readFileSync(file, 'utf8'));
+const SOURCE = path.join(__dirname, 'src');
 
 module.exports = (api) => {
   api.cache.using(() => process.env.NODE_ENV);
@@ -12,7 +8,7 @@ module.exports = (api) => {
     presets: [
       [
         'babel-preset-expo',
-        { jsxImportSource: 'nativewind', 'react-compiler': { sources: isMemoized } },
+        { jsxImportSource: 'nativewind', 'react-compiler': { sources: [SOURCE] } },
       ],
       'nativewind/babel',
     ],

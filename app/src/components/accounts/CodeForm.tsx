@@ -1,3 +1,5 @@
+'use no memo';
+
 import { codeSchema } from '@meal-decider/core/accounts/fields';
 import type { MailSent } from '@meal-decider/core/accounts/requests';
 import * as z from '@meal-decider/core/z';

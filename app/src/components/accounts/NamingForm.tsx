@@ -1,3 +1,5 @@
+'use no memo';
+
 import { displayNameSchema } from '@meal-decider/core/accounts/fields';
 import * as z from '@meal-decider/core/z';
 import type { ReactElement } from 'react';

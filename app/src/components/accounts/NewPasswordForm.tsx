@@ -1,3 +1,5 @@
+'use no memo';
+
 import { passwordChangeSchema } from '@meal-decider/core/accounts/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { loginSchema } from '@meal-decider/core/accounts/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

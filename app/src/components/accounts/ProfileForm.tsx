@@ -1,3 +1,5 @@
+'use no memo';
+
 import { displayNameSchema, handleSchema } from '@meal-decider/core/accounts/fields';
 import type { User } from '@meal-decider/core/accounts/user';
 import * as z from '@meal-decider/core/z';

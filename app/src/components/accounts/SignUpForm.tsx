@@ -1,3 +1,5 @@
+'use no memo';
+
 import { registerSchema } from '@meal-decider/core/accounts/requests';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

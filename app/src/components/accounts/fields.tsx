@@ -1,3 +1,5 @@
+'use no memo';
+
 import { PASSWORD_MIN } from '@meal-decider/core/accounts/fields';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { formatMoney, readAmount } from '@meal-decider/core/budget/money';
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldValues, type Path } from 'react-hook-form';

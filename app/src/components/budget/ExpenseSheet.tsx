@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { CATEGORIES, type Expense } from '@meal-decider/core/budget/collections';
 import { expenseFormSchema, type ExpenseFields } from '@meal-decider/core/budget/forms';

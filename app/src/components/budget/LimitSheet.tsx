@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { limitFormSchema } from '@meal-decider/core/budget/forms';
 import { amountText } from '@meal-decider/core/budget/money';

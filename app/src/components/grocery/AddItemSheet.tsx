@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { manualItemSchema, type ManualItem } from '@meal-decider/core/grocery/item';
 import { useEffect, useState, type ReactElement } from 'react';

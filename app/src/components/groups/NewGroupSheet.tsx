@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { newGroupSchema, type NewGroup } from '@meal-decider/core/groups/requests';
 import { useState, type ReactElement } from 'react';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
 import { tipDraftSchema, type Tip, type TipDraft } from '@meal-decider/core/places/tips';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type * as z from '@meal-decider/core/z';
 import { useRef, useState } from 'react';

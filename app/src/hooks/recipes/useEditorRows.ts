@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { CheckedRecipeForm, RecipeForm } from '@meal-decider/core/recipes/form';
 import { t } from 'i18next';
 import {

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ownRecipes, type OwnRecipe } from '@meal-decider/core/recipes/collections';
 import {

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { postDraftSchema, type PostDraft } from '@meal-decider/core/social/posts';
 import * as z from '@meal-decider/core/z';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { MAX_PHOTOS } from '@meal-decider/core/recipes/recipe';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { EMPTY_STEP } from '@meal-decider/core/recipes/form';
 import { MAX_STEPS } from '@meal-decider/core/recipes/recipe';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import { readTypedName } from '@meal-decider/core/recipes/form';
 import { clashesWithDiets } from '@meal-decider/core/recipes/pantry';
 import type { ReactElement } from 'react';
