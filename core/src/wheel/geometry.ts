@@ -6,7 +6,7 @@ export interface Point {
   y: number;
 }
 
-const SLICE_TONES = ['red', 'navy', 'yellow', 'blush'] as const;
+const SLICE_TONES = ['primary', 'ink', 'accent', 'primaryTint'] as const;
 export type SliceTone = (typeof SLICE_TONES)[number];
 
 /** The same angle, from 0 up to 360. */
@@ -53,6 +53,6 @@ export function wedgePath(middle: number, sweep: number, radius: number): string
 
 /** Tones repeat in order, except where that would give the last slice the first one's. */
 export function sliceTone(index: number, count: number): SliceTone {
-  const tone = SLICE_TONES[index % SLICE_TONES.length] ?? 'red';
-  return index > 0 && index === count - 1 && tone === 'red' ? 'yellow' : tone;
+  const tone = SLICE_TONES[index % SLICE_TONES.length] ?? 'primary';
+  return index > 0 && index === count - 1 && tone === 'primary' ? 'accent' : tone;
 }
