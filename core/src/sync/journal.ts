@@ -1,7 +1,7 @@
 import * as z from '../z';
 import {
   setAside,
-  takingTurns,
+  lockedStorage,
   unwrap,
   wrap,
   type DeviceStorage,
@@ -76,7 +76,7 @@ export function journalled(store: BatchStore): DeviceStorage {
     await settle();
   }
 
-  return takingTurns(
+  return lockedStorage(
     {
       async get(keys) {
         const left = await settle();

@@ -1,4 +1,4 @@
-import { oneAtATime } from '../common/turns';
+import { Mutex } from 'async-mutex';
 import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 
 /** A write of null removes the key. */
@@ -19,14 +19,14 @@ export interface DeviceStorage {
 }
 
 /** Builds a `DeviceStorage` on a store that has no transactions and only one process. */
-export function takingTurns(
+export function lockedStorage(
   reader: StorageReader,
   write: (writes: Writes) => Promise<void>
 ): DeviceStorage {
-  const inTurn = oneAtATime();
+  const lock = new Mutex();
   return {
     transact: (work) =>
-      inTurn(async () => {
+      lock.runExclusive(async () => {
         const writes: Writes = new Map();
         const result = await work(reader, writes);
         if (writes.size > 0) await write(writes);

@@ -1,4 +1,4 @@
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
@@ -19,7 +19,7 @@ const MAX_BACK_OFF_MS = 10 * MINUTE;
 export class Jobs {
   private readonly byKind: Map<string, Job>;
   private readonly running = new Map<string, Promise<void>>();
-  private readonly inTurn = oneAtATime();
+  private readonly claimLock = new Mutex();
   private pollQueued = false;
   private stopPolling?: () => void;
 
@@ -66,13 +66,13 @@ export class Jobs {
   async stop(): Promise<void> {
     this.stopPolling?.();
     this.stopPolling = undefined;
-    await this.inTurn(async () => undefined);
+    await this.claimLock.waitForUnlock();
     await Promise.all(this.running.values());
   }
 
   /** Runs jobs until none is due or running here. One that fails waits for its retry. */
   async runDue(): Promise<void> {
-    while ((await this.claimInTurn()) > 0 || this.running.size > 0) {
+    while ((await this.claimExclusively()) > 0 || this.running.size > 0) {
       await Promise.all(this.running.values());
     }
   }
@@ -80,11 +80,13 @@ export class Jobs {
   private readonly poll = (): void => {
     if (!this.stopPolling || this.pollQueued) return;
     this.pollQueued = true;
-    this.claimInTurn().catch((err: unknown) => this.platform.log.warn({ err }, 'cannot read jobs'));
+    this.claimExclusively().catch((err: unknown) =>
+      this.platform.log.warn({ err }, 'cannot read jobs')
+    );
   };
 
-  private claimInTurn(): Promise<number> {
-    return this.inTurn(() => this.claim());
+  private claimExclusively(): Promise<number> {
+    return this.claimLock.runExclusive(() => this.claim());
   }
 
   private async claim(): Promise<number> {

@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 
-const GROUNDS = { warning: 'bg-primaryTint', note: 'bg-accentTint', quiet: 'bg-surfaceDim' } as const;
+const GROUNDS = {
+  warning: 'bg-primaryTint',
+  note: 'bg-accentTint',
+  quiet: 'bg-surfaceDim',
+} as const;
 
 interface CalloutProps {
   message: string;

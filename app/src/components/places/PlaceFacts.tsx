@@ -114,7 +114,11 @@ export function AddressAndHours({
         last
         icon={Clock}
         title={t(`detail.${state}`)}
-        tone={({ open: 'success', closed: 'onPrimaryTint', hours: 'ink', noHours: 'muted' } as const)[state]}
+        tone={
+          ({ open: 'success', closed: 'onPrimaryTint', hours: 'ink', noHours: 'muted' } as const)[
+            state
+          ]
+        }
         detail={hours?.replace(/;\s*/g, '\n')}
       />
     </Card>

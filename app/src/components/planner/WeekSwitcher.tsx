@@ -31,7 +31,10 @@ export function WeekSwitcher({ monday, onChange }: WeekSwitcherProps): ReactElem
         <Text variant="strong" aria-live="polite" className="text-center">
           {describeWeek(monday)}
         </Text>
-        <Text variant="captionLabel" tone={isThisWeek ? 'muted' : 'primary'} className="text-center">
+        <Text
+          variant="captionLabel"
+          tone={isThisWeek ? 'muted' : 'primary'}
+          className="text-center">
           {t(isThisWeek ? 'thisWeek' : 'backToThisWeek')}
         </Text>
       </Tappable>

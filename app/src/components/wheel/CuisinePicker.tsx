@@ -36,7 +36,11 @@ export function CuisinePicker({ held = [], onPick }: CuisinePickerProps): ReactE
             style={{ flexBasis }}
             className={`max-w-full grow flex-row items-center gap-1.5 rounded-field border p-2 web:!min-w-[8.25rem] ${isHeld ? 'border-onPrimaryTint bg-primaryTint' : 'border-line'}`}>
             <View className="h-8 w-8 items-center justify-center">
-              {isHeld ? <Icon icon={Check} tone="onPrimaryTint" /> : <ChoicePicture choice={choice} />}
+              {isHeld ? (
+                <Icon icon={Check} tone="onPrimaryTint" />
+              ) : (
+                <ChoicePicture choice={choice} />
+              )}
             </View>
             <Text variant="smallLabel" className="shrink">
               {label}

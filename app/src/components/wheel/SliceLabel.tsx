@@ -15,7 +15,12 @@ import { FoodPicture } from '~/components/food/FoodPicture';
 import { Text } from '~/components/kit/Text';
 import type { Tone } from '~/theme/tokens';
 
-const INK: Record<SliceTone, Tone> = { primary: 'onDark', ink: 'onDark', accent: 'ink', primaryTint: 'ink' };
+const INK: Record<SliceTone, Tone> = {
+  primary: 'onDark',
+  ink: 'onDark',
+  accent: 'ink',
+  primaryTint: 'ink',
+};
 /** Widths are estimates, so the box is wider than the text: a wide font must not wrap or clip. */
 const SLACK = 1.5;
 

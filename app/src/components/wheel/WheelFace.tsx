@@ -54,7 +54,11 @@ interface WheelFaceProps {
 export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: WheelFaceProps) {
   const { rim, face } = wheelFrame(size);
   const count = slices.length;
-  const edge = { stroke: colors.surface, strokeWidth: size / 220, strokeLinejoin: 'round' } as const;
+  const edge = {
+    stroke: colors.surface,
+    strokeWidth: size / 220,
+    strokeLinejoin: 'round',
+  } as const;
   return (
     <>
       <Canvas size={size}>

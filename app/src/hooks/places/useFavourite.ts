@@ -1,5 +1,5 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import { favourites } from '@meal-decider/core/places/collections';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import { useNavigation } from '@react-navigation/native';
@@ -12,8 +12,9 @@ import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
 
 // Taps take turns, so that two quick ones cannot both take the last free place.
-const taps = oneAtATime();
-const inTurn = (work: () => Promise<void>): void => void taps(work).catch(showFailure);
+const lock = new Mutex();
+const enqueue = (work: () => Promise<void>): void =>
+  void lock.runExclusive(work).catch(showFailure);
 
 /** Whether a place is a favourite, and the one tap that changes it or opens the paywall. */
 export function useFavourite(place: PlaceSnapshot): { isFavourite: boolean; toggle: () => void } {
@@ -33,12 +34,12 @@ export function useFavourite(place: PlaceSnapshot): { isFavourite: boolean; togg
     await deleteRecord(favourites, place.id);
     showNotice(t('favourites.removed', { name: place.name }), {
       label: t('kit:undo'),
-      onPress: () => inTurn(() => add(createdAt)),
+      onPress: () => enqueue(() => add(createdAt)),
     });
   }
 
   return {
     isFavourite: kept !== null,
-    toggle: () => inTurn(() => (kept ? remove(kept.createdAt) : add())),
+    toggle: () => enqueue(() => (kept ? remove(kept.createdAt) : add())),
   };
 }

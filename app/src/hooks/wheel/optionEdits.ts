@@ -1,5 +1,5 @@
 import { dayOf, shiftDay } from '@meal-decider/core/common/calendar';
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import type { Choice } from '@meal-decider/core/food/choice';
 import { wheelOptions } from '@meal-decider/core/wheel/collections';
 import {
@@ -26,14 +26,14 @@ import { replica } from '~/services/records/replica';
 
 import { openWheel } from './useShelf';
 
-const inTurn = oneAtATime();
+const lock = new Mutex();
 
 /** Runs an edit on a wheel's options as they are stored, after those asked for before it. */
 function withOptions<T>(
   wheelId: string,
   edit: (options: ListedOption[]) => Promise<T>
 ): Promise<T> {
-  return inTurn(async () =>
+  return lock.runExclusive(async () =>
     edit(listOptions(await replica.list(wheelOptions, [wheelId]), dayOf(new Date())))
   );
 }

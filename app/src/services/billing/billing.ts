@@ -1,6 +1,6 @@
 import { OFFER_IDS } from '@meal-decider/core/billing/offers';
 import { NO_ENTITLEMENT, type Entitlement } from '@meal-decider/core/billing/tier';
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 
 import { endPremium, fetchEntitlement, startPremium } from '~/api/entitlement';
@@ -10,13 +10,13 @@ import { useSession } from '~/store/session';
 
 import type { Billing } from './types';
 
-const inTurn = oneAtATime();
+const lock = new Mutex();
 
 /** Calls take turns, so that a slow check cannot overwrite a purchase made after it. */
 function keepAnswer(call: () => Promise<Entitlement>): Promise<Entitlement> {
   const { token } = useSession.getState();
   const isSameSession = (): boolean => token !== null && useSession.getState().token === token;
-  return inTurn(async () => {
+  return lock.runExclusive(async () => {
     if (!isSameSession()) return NO_ENTITLEMENT;
     const entitlement = await call();
     await storedEntitlement.update((held) =>

@@ -1,4 +1,4 @@
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 
 import { sweepPickedPhotos } from '~/services/photos/unusedPhotos';
@@ -11,14 +11,16 @@ import { leaveDeletedAccount, resumeDeletion } from './leave';
 import { heldReceipt } from './request';
 import { removeUnparkedFiles } from './wipeDevice';
 
-const inTurn = oneAtATime();
+const lock = new Mutex();
 
 /** Asks after the accounts that left data here and have no token. Offline, the next occasion does. */
 export function checkFormerAccounts(): Promise<void> {
-  return inTurn(async () => {
-    await settleExpiredOwner();
-    await dropDeletedParked();
-  }).catch(() => undefined);
+  return lock
+    .runExclusive(async () => {
+      await settleExpiredOwner();
+      await dropDeletedParked();
+    })
+    .catch(() => undefined);
 }
 
 export function startDeletionWatch(): void {
@@ -32,7 +34,7 @@ export function startDeletionWatch(): void {
   onStorageEvent(({ type }) => type === 'cleared' && removeUnparkedFiles().catch(() => undefined));
   sweepPickedPhotos().catch(() => undefined);
   // Offline, this waits for the next start, or for the 401 that the next call brings.
-  inTurn(resumeDeletion).catch(() => undefined);
+  lock.runExclusive(resumeDeletion).catch(() => undefined);
 
   const check = (): void => void checkFormerAccounts();
   check();

@@ -1,5 +1,5 @@
 import { dayOf, mondayOf, shiftDay } from '@meal-decider/core/common/calendar';
-import { oneAtATime } from '@meal-decider/core/common/turns';
+import { Mutex } from 'async-mutex';
 import { planSlots } from '@meal-decider/core/planner/collections';
 import { ownRecipes, savedRecipes } from '@meal-decider/core/recipes/collections';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
@@ -49,10 +49,10 @@ async function refreshCopies(which: 'all' | 'missing'): Promise<void> {
 
 /** Keeps saved and planned recipes on the device, and drops those that their authors took back. */
 export function keepRecipesOffline(): void {
-  const inTurn = oneAtATime();
+  const lock = new Mutex();
   function refresh(which: 'all' | 'missing'): void {
     // A storage failure is announced by the store, and the next occasion tries again.
-    void inTurn(() => refreshCopies(which)).catch(() => undefined);
+    void lock.runExclusive(() => refreshCopies(which)).catch(() => undefined);
   }
   onStorageEvent((event) => {
     const isWatched =

@@ -1,9 +1,9 @@
-import { takingTurns } from '../storage';
+import { lockedStorage } from '../storage';
 
 /** A device's disk. Set `full` to make writes fail. */
 export function memoryStorage() {
   const disk = { values: new Map<string, string>(), full: false };
-  const storage = takingTurns(
+  const storage = lockedStorage(
     {
       get: async (keys) => keys.map((key) => disk.values.get(key) ?? null),
       keys: async () => [...disk.values.keys()],
