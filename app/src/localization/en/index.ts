@@ -6,6 +6,7 @@ import { groups } from './groups';
 import { kit } from './kit';
 import { moderation } from './moderation';
 import { photos } from './photos';
+import { picker } from './picker';
 import { places } from './places';
 import { planner } from './planner';
 import { recipes } from './recipes';
@@ -24,6 +25,7 @@ export const en = {
   kit,
   moderation,
   photos,
+  picker,
   places,
   planner,
   recipes,
