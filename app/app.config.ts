@@ -49,17 +49,10 @@ const config: ExpoConfig = {
       },
     ],
     [
-      'expo-camera',
-      {
-        cameraPermission: 'The camera scans a group’s QR code, so that you can join it.',
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
-    [
       'expo-image-picker',
       {
         photosPermission: 'Choose photos for your posts, tips, recipes and profile.',
+        cameraPermission: false,
         microphonePermission: false,
       },
     ],

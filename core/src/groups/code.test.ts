@@ -3,7 +3,15 @@ import { randomFillSync } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { CODE_ALPHABET, drawCode, inviteLink, readCode, spacedCode, tidyCode } from './code';
+import {
+  CODE_ALPHABET,
+  drawCode,
+  editedCode,
+  inviteLink,
+  readCode,
+  spacedCode,
+  tidyCode,
+} from './code';
 
 const codes = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 6, maxLength: 6 });
 
@@ -38,3 +46,33 @@ it.each(['', 'K7M4P', 'K7M4PXX', 'K7M4P!', 'https://a.example/menu'])(
     expect(readCode(text)).toBeNull();
   }
 );
+
+it.each(['code K7M4PX', 'Code: k7m 4px', 'The code is K7M-4PX.', 'Join us (code “K7M 4PX”)!'])(
+  'reads the code in %j',
+  (text) => {
+    expect(readCode(text)).toBe('K7M4PX');
+  }
+);
+
+it('reads a code that is typed key by key, after the word or over a wrong one', () => {
+  const type = (held, keys) => [...keys].reduce((now, key) => editedCode(now, now + key), held);
+  expect(type('', 'code: k7m 4px ')).toBe('K7M4PX');
+  expect(type('222222', 'k7m4px')).toBe('K7M4PX');
+  expect(editedCode('K7M4PX', 'K7M4P')).toBe('K7M4P');
+});
+
+it('takes a code that is pasted after, before or over what the field holds', () => {
+  fc.assert(
+    fc.property(codes, codes, fc.nat(6), (wrong, code, length) => {
+      // With the same first character, the text alone cannot tell which end was pasted.
+      fc.pre(wrong[0] !== code[0]);
+      const held = wrong.slice(0, length);
+      for (const paste of [code, `code ${spacedCode(code)}`, `https://a.example/join/${code}`]) {
+        expect(editedCode(held, held + paste)).toBe(code);
+        expect(editedCode(held, paste + held)).toBe(code);
+        expect(editedCode(held, paste)).toBe(code);
+      }
+    }),
+    { seed: 1 }
+  );
+});

@@ -9,6 +9,8 @@ const LOOK_ALIKES: Record<string, string> = { B: '8', G: '6', S: '5', U: 'V', Z:
 const SEPARATORS = /[\s._\u2010-\u2015\u2212-]/g;
 const WHOLE_CODE = new RegExp(`^[0-9A-Z]{${CODE_LENGTH}}$`);
 const INVITE_LINK = /\/join\/([0-9a-z-]+)/i;
+// No code holds an O, so the word "code" is never part of one.
+const NAMED_CODE = /code(?:\s+is\b)?[\s:=#"“‘']*([^"”’'),!]*)/i;
 
 export function drawCode(fill: FillRandom): string {
   return Array.from({ length: CODE_LENGTH }, () =>
@@ -18,14 +20,30 @@ export function drawCode(fill: FillRandom): string {
 
 /** All or part of a code as it is stored, from what was typed, or from a pasted invitation. */
 export function tidyCode(text: string): string {
-  return cleanLine(INVITE_LINK.exec(text)?.[1] ?? text)
+  return cleanLine(INVITE_LINK.exec(text)?.[1] ?? NAMED_CODE.exec(text)?.[1] ?? text)
     .normalize('NFKC')
     .replace(SEPARATORS, '')
     .toUpperCase()
     .replace(/[BGSUZ]/g, (letter) => LOOK_ALIKES[letter] ?? letter);
 }
 
-/** The whole code in typed, pasted or scanned text, if it holds one. */
+/**
+ * What a code field holds after an edit. A whole code that is pasted in replaces what was there,
+ * and so does anything that is added to a full field.
+ */
+export function editedCode(before: string, after: string): string {
+  for (let caret = before.length; caret >= 0 && after.length > before.length; caret -= 1) {
+    const tail = before.slice(caret);
+    if (!after.startsWith(before.slice(0, caret)) || !after.endsWith(tail)) continue;
+    const pasted = readCode(after.slice(caret, after.length - tail.length));
+    if (pasted) return pasted;
+  }
+  const isRetyped = before.length === CODE_LENGTH && after.startsWith(before);
+  const added = isRetyped ? tidyCode(after.slice(CODE_LENGTH)) : '';
+  return (added || tidyCode(after)).replace(/[^0-9A-Z]/g, '');
+}
+
+/** The whole code in typed or pasted text, if it holds one. */
 export function readCode(text: string): string | null {
   const code = tidyCode(text);
   return WHOLE_CODE.test(code) ? code : null;

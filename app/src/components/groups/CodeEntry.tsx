@@ -1,4 +1,4 @@
-import { CODE_LENGTH, tidyCode } from '@meal-decider/core/groups/code';
+import { CODE_LENGTH, editedCode } from '@meal-decider/core/groups/code';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,6 @@ import { colors, fonts, radii } from '~/theme/tokens';
 import { describeFailure, isRefusal } from '~/utils/failure';
 
 import { CodeBoxes } from './CodeBoxes';
-import { ScanButton } from './ScanButton';
 
 const boxesIn = (borderColor: string): Theme => ({
   containerStyle: { gap: 6, direction: 'ltr' },
@@ -36,18 +35,21 @@ export function CodeEntry(): ReactElement {
   const user = useCurrentUser();
   const joining = useJoinByCode();
   const boxes = useRef<OtpInputRef>(null);
+  const [held, setHeld] = useState('');
   const [isTooLong, setTooLong] = useState(false);
 
   function type(text: string): void {
-    const code = tidyCode(text).replace(/[^0-9A-Z]/g, '');
+    const code = editedCode(held, text);
     // Cutting a longer paste to six characters could join a stranger's group.
     setTooLong(code.length > CODE_LENGTH);
     if (code.length > CODE_LENGTH) return;
     joining.reset();
+    setHeld(code);
     boxes.current?.setValue(code);
   }
 
   function clear(): void {
+    setHeld('');
     boxes.current?.clear();
     boxes.current?.blur();
   }
@@ -62,7 +64,7 @@ export function CodeEntry(): ReactElement {
   const error = isTooLong ? t('codeTooLong') : failure ? describeFailure(failure) : undefined;
   return (
     <View className="gap-2 pt-2">
-      <SectionTitle title={t('joinTitle')} action={<ScanButton onCode={type} />} />
+      <SectionTitle title={t('joinTitle')} />
       <CodeBoxes>
         <OtpInput
           ref={boxes}

@@ -38,16 +38,6 @@ export const groups = {
   sitOutRule: 'Last winner sits out',
   create: 'Create group',
 
-  scan: 'Scan',
-  scanTitle: 'Scan a QR code',
-  cameraTitle: 'Use the camera?',
-  cameraReason: 'It only reads the QR code in the host’s lobby. No picture is kept.',
-  allowCamera: 'Continue',
-  cameraDenied: 'Camera access is off. Turn it on in Settings, or type the code.',
-  openSettings: 'Open Settings',
-  scanHint: 'Point the camera at the QR code in the host’s lobby.',
-  notAnInvitation: 'That QR code is not an invitation to a group spin.',
-
   invitedTitle: 'You’re invited',
   invitedMessage: 'Add one pick, and one spin decides what you all eat.',
   groupCode: 'Group code',
