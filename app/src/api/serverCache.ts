@@ -1,8 +1,11 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { useSession } from '~/store/session';
 import { isRefusal } from '~/utils/failure';
+
+// With the default, a timer, a second tap can arrive before `isPending` has made its button busy.
+notifyManager.setScheduler(queueMicrotask);
 
 /** React Query's cache of the server's answers. It lives in memory and belongs to one account. */
 export const serverCache = new QueryClient({

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AfterPaint } from '~/components/kit/AfterPaint';
+import { NoticeDock } from '~/components/kit/NoticeDock';
 
 export interface FrameBodyProps {
   children: ReactNode;
@@ -24,6 +25,7 @@ export function FrameBody({ children, footer, scroll = true }: FrameBodyProps): 
       ) : (
         <View className="flex-1">{children}</View>
       )}
+      <NoticeDock />
       {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
     </AfterPaint>
   );

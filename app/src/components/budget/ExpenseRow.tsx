@@ -10,6 +10,7 @@ import { Icon } from '~/components/kit/Icon';
 import { IconButton } from '~/components/kit/IconButton';
 import { ListRow } from '~/components/kit/ListRow';
 import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
+import { useRunOnce } from '~/hooks/kit/useRunOnce';
 import { dayName } from '~/utils/budgetDates';
 import { dotted } from '~/utils/dotted';
 
@@ -19,7 +20,7 @@ interface ExpenseRowProps {
   expense: Expense;
   last: boolean;
   onEdit: () => void;
-  onDelete: () => void;
+  onDelete: () => unknown;
 }
 
 const behindRow = (): ReactElement => (
@@ -34,13 +35,14 @@ export function ExpenseRow({ expense, last, onEdit, onDelete }: ExpenseRowProps)
   const category = t(`categories.${expense.category}`);
   // A browser ends a mouse drag with a click, which must not open the entry.
   const isSwiping = useRef(false);
+  const remove = useRunOnce(onDelete);
   return (
     <Swipeable
       renderRightActions={behindRow}
       rightThreshold={72}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={onDelete}>
+      onSwipeableOpen={remove}>
       <View className="bg-surface">
         <ListRow
           icon={CATEGORY_ICONS[expense.category]}
@@ -52,7 +54,7 @@ export function ExpenseRow({ expense, last, onEdit, onDelete }: ExpenseRowProps)
             <IconButton
               icon={Trash}
               label={t('deleteEntry', { amount, category })}
-              onPress={onDelete}
+              onPress={remove}
             />
           }
         />

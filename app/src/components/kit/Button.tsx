@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { usePress } from '~/hooks/kit/usePress';
 import { colors, MIN_TARGET, type Tone } from '~/theme/tokens';
 
 import { Icon, type LucideIcon } from './Icon';
@@ -27,7 +28,8 @@ const AS_TALL_AS_ITS_ROW = Platform.select({ web: { flexGrow: 1 } });
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** If it gives a promise, taps are ignored until that settles, and a failure is shown. */
+  onPress: () => unknown;
   variant?: keyof typeof LOOKS;
   icon?: LucideIcon;
   compact?: boolean;
@@ -54,6 +56,7 @@ export function Button({
   className,
   testID,
 }: ButtonProps): ReactElement {
+  const press = usePress(onPress, spokenLabel ?? label);
   const isText = variant === 'text';
   const look: Look = disabled
     ? { ground: isText ? undefined : 'line', ink: 'mutedOnTint' }
@@ -68,7 +71,7 @@ export function Button({
         testID={testID}
         borderless
         disabled={disabled || busy}
-        onPress={() => onPress()}
+        onPress={press}
         rippleColor={`${colors[look.ink]}29`}
         style={{
           ...AS_TALL_AS_ITS_ROW,

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   icon?: LucideIcon;
   /** Given only to a chip that is a switch. */
   selected?: boolean;
@@ -34,7 +34,7 @@ export function Chip({
     <Tappable
       {...{ [ON_STATE]: selected }}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`max-w-full justify-center rounded-full ${disabled ? 'opacity-50' : ''}`}>
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${edge} ${isLit ? 'bg-primaryTint' : 'bg-surface'}`}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useRunOnce } from '~/hooks/kit/useRunOnce';
 import { useTypedValue } from '~/hooks/kit/useTypedValue';
 import { colors } from '~/theme/tokens';
 
@@ -30,10 +31,12 @@ export function Field({
   onChangeText,
   onFocus,
   onBlur,
+  onSubmitEditing,
   ...input
 }: FieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const [shown, onType] = useTypedValue(value);
+  const submit = useRunOnce(onSubmitEditing);
   const edge = error ? 'border-primary' : isFocused ? 'border-ink' : 'border-muted';
   return (
     <View className={`gap-1 ${className}`}>
@@ -69,6 +72,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
+          onSubmitEditing={onSubmitEditing && submit}
           {...input}
         />
         {trailing}

@@ -9,7 +9,7 @@ interface IconButtonProps {
   icon: LucideIcon;
   /** What a screen reader says. */
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   tone?: Tone;
   filled?: boolean;
   disabled?: boolean;
@@ -29,7 +29,7 @@ export function IconButton({
     <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`items-center justify-center rounded-full ${disabled ? 'opacity-30' : ''} ${className}`}>
       <Icon icon={icon} tone={tone} filled={filled} />
     </Tappable>

@@ -1,9 +1,9 @@
 import { useId, type ReactElement } from 'react';
 
-import { useLayerEntry } from '~/hooks/kit/layers';
+import { LayerContext, useLayerEntry } from '~/hooks/kit/layers';
 
+import { FloatingNotice } from './FloatingNotice';
 import { LayerSurface, type LayerSurfaceProps } from './LayerSurface';
-import { NoticeBar } from './NoticeBar';
 
 /** What sheets and dialogs stand on: above the screen, and away while another screen is open. */
 export function Layer({ children, ...surface }: Omit<LayerSurfaceProps, 'isShown'>): ReactElement {
@@ -11,8 +11,10 @@ export function Layer({ children, ...surface }: Omit<LayerSurfaceProps, 'isShown
   const isShown = useLayerEntry(id);
   return (
     <LayerSurface {...surface} isShown={isShown}>
-      {children}
-      <NoticeBar layerId={id} />
+      <LayerContext value={id}>
+        {children}
+        <FloatingNotice />
+      </LayerContext>
     </LayerSurface>
   );
 }

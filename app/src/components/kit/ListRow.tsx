@@ -19,7 +19,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Controls of their own. They lie beside the row's tap target, never inside it. */
   trailing?: ReactNode;
-  onPress?: () => void;
+  onPress?: () => unknown;
   disabled?: boolean;
   /** Leaves out the line under the row. */
   last?: boolean;
@@ -67,7 +67,7 @@ export function ListRow({
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-1 ${last ? '' : 'border-b border-line'}`}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} disabled={disabled} className={layout} style={rowRoom}>
+        <Tappable onPress={onPress} disabled={disabled} className={layout} style={rowRoom}>
           {content}
         </Tappable>
       ) : (

@@ -12,12 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
+import { usePress } from '~/hooks/kit/usePress';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { AfterPaint } from './AfterPaint';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
+import { NoticeDock } from './NoticeDock';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -69,6 +71,7 @@ export function Sheet({
   async function close(): Promise<void> {
     if (!hasDraft || (await askToDiscard())) onClose();
   }
+  const pressScrim = usePress(close);
   const Panel = opensKeyboard ? Fragment : AfterPaint;
 
   return (
@@ -78,11 +81,12 @@ export function Sheet({
         aria-hidden
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={close}
+        onResponderRelease={pressScrim}
       />
       <Panel>
         <View style={styles.backdrop}>{backdrop}</View>
         <AboveKeyboard style={[styles.floor, { paddingTop: insets.top + 24 }]}>
+          <NoticeDock />
           <Rising style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
             <View
               className={

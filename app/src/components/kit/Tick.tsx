@@ -27,7 +27,7 @@ export function Tick({
   children,
   className = '',
 }: TickProps): ReactElement {
-  const toggle = (): void => onChange(!checked);
+  const toggle = (): void => void onChange(!checked);
   // React Native Web lets the space bar press buttons only.
   const onKeyDown = (event: { key: string; preventDefault: () => void }): void => {
     if (event.key !== ' ' || disabled) return;

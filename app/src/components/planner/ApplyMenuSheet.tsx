@@ -23,7 +23,8 @@ export function ApplyMenuSheet({ monday, slots, onClose }: MenuSheetProps): Reac
   const [chosen, setChosen] = useState<Menu>();
 
   async function apply(menu: Menu, mode: ApplyMode): Promise<void> {
-    if (await menus.apply(menu, mode)) onClose();
+    await menus.apply(menu, mode);
+    onClose();
   }
 
   if (chosen) {

@@ -2,7 +2,7 @@ import { recipeIdOf, type PlanSlot } from '@meal-decider/core/planner/plan';
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,13 +28,20 @@ export function SlotSheet({ slot, onChange, onClose }: SlotSheetProps): ReactEle
   const { t } = useTranslation('planner');
   const navigation = useNavigation();
   const openDirections = useDirections();
-  const { place, servings } = slot;
+  const { place } = slot;
+  // Ahead of the stored value, so that each of several quick taps counts.
+  const [servings, setServings] = useState(slot.servings);
   const id = recipeIdOf(slot);
   const isGone = useRecipe(id).status === 'gone';
 
-  function remove(): void {
+  function step(next: number): void {
+    setServings(next);
+    void changeServings(slot, next);
+  }
+
+  function remove(): Promise<void> {
     onClose();
-    void emptySlot(slot);
+    return emptySlot(slot);
   }
 
   return (
@@ -43,7 +50,7 @@ export function SlotSheet({ slot, onChange, onClose }: SlotSheetProps): ReactEle
       {id && isGone && <Callout message={t('recipeGone')} />}
       {id && !isGone && (
         <>
-          <ServingsStepper servings={servings} onChange={(next) => changeServings(slot, next)} />
+          <ServingsStepper servings={servings} onChange={step} />
           <Button
             icon={ChefHat}
             label={t('viewRecipe')}

@@ -11,6 +11,9 @@ import {
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { TapPoint } from '~/hooks/kit/secondTap';
+import { useTapGuard } from '~/hooks/kit/useTapGuard';
+
 const FLANK_SHARE = 0.27;
 
 interface FlickAreaProps {
@@ -30,6 +33,8 @@ export function FlickArea({ size, rotation, onSpin, children }: FlickAreaProps):
   const flank = size * FLANK_SHARE;
   const isEnabled = onSpin !== undefined;
   const spin = (speed?: number): void => onSpin?.(speed);
+  const lands = useTapGuard();
+  const tap = (point: TapPoint): void => void (lands(point) && spin());
 
   /** For a view whose left edge is `left` from the wheel's. */
   const gestures = (pan: PanGesture, left: number): ComposedGesture =>
@@ -50,9 +55,10 @@ export function FlickArea({ size, rotation, onSpin, children }: FlickAreaProps):
       Gesture.Tap()
         .enabled(isEnabled)
         .maxDistance(8)
-        .onEnd(({ x, y }, isTap) => {
+        .onEnd(({ x, y, absoluteX, absoluteY }, isTap) => {
           'worklet';
-          if (isTap && Math.hypot(left + x - radius, y - radius) <= radius) scheduleOnRN(spin);
+          if (isTap && Math.hypot(left + x - radius, y - radius) <= radius)
+            scheduleOnRN(tap, { pageX: absoluteX, pageY: absoluteY });
         })
     );
   const sideways = Gesture.Pan()

@@ -12,9 +12,9 @@ import type { StoredRecord } from '@meal-decider/core/sync/replica';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
-import { deleteRecord, saveRecord } from '~/hooks/records/edits';
+import { removeWithUndo } from '~/hooks/kit/undo';
+import { deleting, saveRecord } from '~/hooks/records/edits';
 import { noteAmountsIn, useSettings } from '~/hooks/settings/useSettings';
 import { pushService } from '~/services/push/pushService';
 import type { PushNotice } from '~/services/push/types';
@@ -30,10 +30,10 @@ export interface BudgetActions {
   setLimit(month: Month, limit: number): Promise<void>;
   /** False if the person chose not to go over the limit. */
   saveEntry(entry: StoredRecord<Expense>): Promise<boolean>;
-  deleteEntry(entry: StoredRecord<Expense>): void;
+  deleteEntry(entry: StoredRecord<Expense>): Promise<void>;
 }
 
-// A refused notice breaks nothing, and a failed write has already been reported by the storage.
+// A refused notice breaks nothing.
 const ignore = (): void => undefined;
 
 /** A device that got its limit by sync has not been asked for permission yet. */
@@ -42,7 +42,7 @@ async function notify(notice: PushNotice): Promise<void> {
 }
 
 export function useBudgetActions(): BudgetActions {
-  const { t } = useTranslation(['budget', 'kit']);
+  const { t } = useTranslation('budget');
   const style = useMoneyStyle();
   const { notifications } = useSettings();
   const [headsUp, setHeadsUp] = useState<PushNotice | null>(null);
@@ -86,12 +86,9 @@ export function useBudgetActions(): BudgetActions {
       return true;
     },
 
-    deleteEntry({ id, data }) {
-      const undo = (): void => void saveRecord(expenses, data, id).catch(ignore);
-      deleteRecord(expenses, id).then(() => {
-        setHeadsUp(null);
-        showNotice(t('deleted'), { label: t('kit:undo'), onPress: undo });
-      }, ignore);
+    async deleteEntry({ id }) {
+      await removeWithUndo(t('deleted'), [deleting(expenses, id)]);
+      setHeadsUp(null);
     },
   };
 }

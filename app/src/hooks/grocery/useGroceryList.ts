@@ -18,7 +18,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
-import { saveOrExplain, saveWithUndo } from '~/hooks/planner/saving';
+import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
+import { saveOrExplain } from '~/hooks/planner/saving';
 import { useWeekPlan } from '~/hooks/planner/useWeekPlan';
 import { useRecipesById } from '~/hooks/recipes/useRecipesById';
 import { editRecords, newRecordId } from '~/hooks/records/edits';
@@ -30,7 +31,7 @@ interface GroceryList {
   /** The labels of planned recipes whose ingredients could not be read, by cause. */
   missing: Record<'gone' | 'offline', string[]>;
   tick(line: GroceryLine, checked: boolean): void;
-  remove(line: GroceryLine): void;
+  remove(line: GroceryLine): Promise<void>;
   add(item: ManualItem): Promise<void>;
   regenerate(): Promise<void>;
 }
@@ -62,7 +63,7 @@ export function useGroceryList(monday: Day): GroceryList {
     tick: (line, checked) => void saveOrExplain(editsOf(ticking(monday, line, checked))),
 
     remove: (line) =>
-      void saveWithUndo(editsOf(removing(monday, line)), t('removed', { label: line.name })),
+      removeWithUndo(t('removed', { label: line.name }), editsOf(removing(monday, line))),
 
     async add(item) {
       await editRecords(editsOf(adding(monday, lines, item, newRecordId())));
@@ -73,7 +74,7 @@ export function useGroceryList(monday: Day): GroceryList {
       const change = regenerating(items);
       const count = change.drop.length;
       if (count === 0) showNotice(t('grocery.upToDate'));
-      else await saveWithUndo(editsOf(change), t('grocery.broughtBack', { count }));
+      else await editWithUndo(t('grocery.broughtBack', { count }), editsOf(change));
     },
   };
 }

@@ -1,8 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** The sheet or dialog that a component stands in, if any. */
+export const LayerContext = createContext<string | undefined>(undefined);
 
 /** The uppermost open sheet or dialog, if any. */
 export function useTopLayer(): string | undefined {
@@ -10,7 +13,7 @@ export function useTopLayer(): string | undefined {
 }
 
 /** Like `useIsFocused`, but also for parts that belong to no screen. */
-function useIsInFront(): boolean {
+export function useIsInFront(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {

@@ -32,6 +32,10 @@ export function ask(question: Question): Promise<boolean> {
   });
 }
 
+export function declineQuestions(): void {
+  for (const { answer } of useQuestions.getState().waiting) answer(false);
+}
+
 export async function inform(title: string, message?: string): Promise<void> {
   await ask({ title, message });
 }

@@ -6,40 +6,43 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useTier } from '~/hooks/billing/useTier';
-import { showFailure, showNotice } from '~/hooks/kit/notices';
-import { deleteRecord, saveRecord } from '~/hooks/records/edits';
+import { removeWithUndo } from '~/hooks/kit/undo';
+import { deleting, saveRecord } from '~/hooks/records/edits';
 import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
 
 // Taps take turns, so that two quick ones cannot both take the last free place.
 const lock = new Mutex();
-const enqueue = (work: () => Promise<void>): void =>
-  void lock.runExclusive(work).catch(showFailure);
 
 /** Whether a place is a favourite, and the one tap that changes it or opens the paywall. */
-export function useFavourite(place: PlaceSnapshot): { isFavourite: boolean; toggle: () => void } {
-  const { t } = useTranslation(['places', 'kit']);
+export function useFavourite(place: PlaceSnapshot): {
+  isFavourite: boolean;
+  toggle(): Promise<void>;
+} {
+  const { t } = useTranslation('places');
   const navigation = useNavigation();
   const tier = useTier();
   const { data: kept } = useRecord(favourites, place.id);
 
-  async function add(createdAt = new Date().toISOString()): Promise<void> {
+  async function hasRoom(): Promise<boolean> {
     const others = (await replica.list(favourites)).filter(({ id }) => id !== place.id);
-    if (!tierAllows(tier, { to: 'addFavourite', held: others.length }))
-      return navigation.navigate('Paywall', { reason: 'addFavourite' });
+    const isAllowed = tierAllows(tier, { to: 'addFavourite', held: others.length });
+    if (!isAllowed) navigation.navigate('Paywall', { reason: 'addFavourite' });
+    return isAllowed;
+  }
+
+  async function add(): Promise<void> {
+    if (!(await hasRoom())) return;
+    const createdAt = new Date().toISOString();
     await saveRecord(favourites, { placeId: place.id, placeSnapshot: place, createdAt });
   }
 
-  async function remove(createdAt: string): Promise<void> {
-    await deleteRecord(favourites, place.id);
-    showNotice(t('favourites.removed', { name: place.name }), {
-      label: t('kit:undo'),
-      onPress: () => enqueue(() => add(createdAt)),
-    });
-  }
+  const remove = (): Promise<void> =>
+    removeWithUndo(
+      t('favourites.removed', { name: place.name }),
+      [deleting(favourites, place.id)],
+      { mayUndo: hasRoom }
+    );
 
-  return {
-    isFavourite: kept !== null,
-    toggle: () => enqueue(() => (kept ? remove(kept.createdAt) : add())),
-  };
+  return { isFavourite: kept !== null, toggle: () => lock.runExclusive(kept ? remove : add) };
 }

@@ -3,11 +3,12 @@ import { slotId, type PlanSlot } from '@meal-decider/core/planner/plan';
 import { t } from 'i18next';
 
 import { ask } from '~/hooks/kit/questions';
+import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 import { describeSlot } from '~/utils/plannerWords';
 
-import { saveOrExplain, saveWithUndo } from './saving';
+import { saveOrExplain } from './saving';
 
 /** Asks first if the slot is taken, and resolves to whether it was filled. */
 export async function fillSlot(slot: PlanSlot): Promise<boolean> {
@@ -29,7 +30,7 @@ export function changeServings(slot: PlanSlot, servings: number): Promise<boolea
   ]);
 }
 
-export function emptySlot(slot: PlanSlot): Promise<boolean> {
+export function emptySlot(slot: PlanSlot): Promise<void> {
   const message = t('planner:removed', { label: slot.label });
-  return saveWithUndo([deleting(planSlots, slotId(slot))], message);
+  return removeWithUndo(message, [deleting(planSlots, slotId(slot))]);
 }

@@ -8,22 +8,21 @@ import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
+import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, saveRecord, updating } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
-
-import { saveOrExplain, saveWithUndo } from './saving';
 
 interface Menus {
   saved: StoredRecord<Menu>[];
   loading: boolean;
   /** Resolves to false if the name is in use and the person keeps that menu. */
   saveWeek(name: string): Promise<boolean>;
-  apply(menu: Menu, mode: ApplyMode): Promise<boolean>;
+  apply(menu: Menu, mode: ApplyMode): Promise<void>;
   remove(menu: StoredRecord<Menu>): Promise<void>;
 }
 
 export function useMenus(monday: Day, slots: readonly PlanSlot[]): Menus {
-  const { t } = useTranslation(['planner', 'kit']);
+  const { t } = useTranslation('planner');
   const { records, loading } = useRecords(menus);
 
   return {
@@ -49,18 +48,11 @@ export function useMenus(monday: Day, slots: readonly PlanSlot[]): Menus {
       const edits = changesToApply(menu, monday, slots, mode).map(({ time, slot }) =>
         updating(planSlots, slotId(time), () => slot)
       );
-      if (edits.length > 0) return saveWithUndo(edits, t('menus.applied', { name: menu.name }));
-      showNotice(t('menus.nothingToFill'));
-      return true;
+      if (edits.length > 0) await editWithUndo(t('menus.applied', { name: menu.name }), edits);
+      else showNotice(t('menus.nothingToFill'));
     },
 
-    async remove({ id, data: { name } }) {
-      const isSure = await ask({
-        title: t('menus.deleteTitle', { name }),
-        message: t('menus.deleteMessage'),
-        yes: t('kit:delete'),
-      });
-      if (isSure) await saveOrExplain([deleting(menus, id)]);
-    },
+    remove: ({ id, data: { name } }) =>
+      removeWithUndo(t('removed', { label: name }), [deleting(menus, id)]),
   };
 }

@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { showNotice } from '~/hooks/kit/notices';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 
 export type EditorForm = UseFormReturn<RecipeForm, unknown, CheckedRecipeForm>;
 
@@ -19,13 +19,13 @@ export function useEditorRows<Name extends 'ingredients' | 'steps'>(
   name: Name
 ): UseFieldArrayReturn<RecipeForm, Name> & { removeWithUndo: (index: number) => void } {
   const rows = useFieldArray({ control, name });
+  const offerUndo = useFormUndo();
   return {
     ...rows,
     removeWithUndo(index) {
       const row = getValues()[name][index] as FieldArray<RecipeForm, Name>;
       rows.remove(index);
-      const undo = { label: t('kit:undo'), onPress: () => rows.insert(index, row) };
-      showNotice(t('recipes:editor.removed'), undo);
+      offerUndo(t('recipes:editor.removed'), () => rows.insert(index, row));
     },
   };
 }

@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
 import { useTier } from '~/hooks/billing/useTier';
-import { showFailure, showNotice } from '~/hooks/kit/notices';
-import { deleteRecord, saveRecord } from '~/hooks/records/edits';
+import { showNotice } from '~/hooks/kit/notices';
+import { removeWithUndo } from '~/hooks/kit/undo';
+import { deleting, saveRecord } from '~/hooks/records/edits';
 import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
 
@@ -13,8 +14,8 @@ interface Saving {
   /** The title in the book, if the recipe is saved. */
   savedTitle: string | undefined;
   /** Opens the paywall instead when the free tier's book is full. */
-  save(title: string): void;
-  remove(): void;
+  save(title: string): Promise<void>;
+  remove(): Promise<void>;
 }
 
 export function useSavedRecipe(recipeId: string): Saving {
@@ -22,23 +23,23 @@ export function useSavedRecipe(recipeId: string): Saving {
   const tier = useTier();
   const { data } = useRecord(savedRecipes, recipeId);
 
-  async function save(title: string): Promise<void> {
+  async function hasRoom(): Promise<boolean> {
     const others = (await replica.list(savedRecipes)).filter(({ id }) => id !== recipeId);
-    if (!tierAllows(tier, { to: 'saveRecipe', held: others.length })) {
-      navigation.navigate('Paywall', { reason: 'saveRecipe' });
-      return;
-    }
-    await saveRecord(savedRecipes, { recipeId, title, savedAt: new Date().toISOString() });
-    showNotice(t('recipes:savedNotice'));
+    const isAllowed = tierAllows(tier, { to: 'saveRecipe', held: others.length });
+    if (!isAllowed) navigation.navigate('Paywall', { reason: 'saveRecipe' });
+    return isAllowed;
   }
 
   return {
     savedTitle: data?.title,
-    save: (title) => void save(title).catch(showFailure),
+    async save(title) {
+      if (!(await hasRoom())) return;
+      await saveRecord(savedRecipes, { recipeId, title, savedAt: new Date().toISOString() });
+      showNotice(t('recipes:savedNotice'));
+    },
     remove: () =>
-      void deleteRecord(savedRecipes, recipeId).then(
-        () => showNotice(t('recipes:removedNotice')),
-        showFailure
-      ),
+      removeWithUndo(t('recipes:removedNotice'), [deleting(savedRecipes, recipeId)], {
+        mayUndo: hasRoom,
+      }),
   };
 }

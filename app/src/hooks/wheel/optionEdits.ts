@@ -12,16 +12,9 @@ import {
 import { planMove, positionAtEnd } from '@meal-decider/core/wheel/order';
 import { t } from 'i18next';
 
-import { showFailure, showNotice } from '~/hooks/kit/notices';
-import {
-  deleteRecord,
-  deleting,
-  editRecords,
-  patchRecord,
-  saveRecord,
-  saving,
-  updating,
-} from '~/hooks/records/edits';
+import { showFailure } from '~/hooks/kit/notices';
+import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
+import { deleting, editRecords, patchRecord, saving, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 
 import { openWheel } from './useShelf';
@@ -41,10 +34,6 @@ function withOptions<T>(
 /** For an edit that has no form to show its failure in. */
 export function attempt(edit: Promise<unknown>): void {
   edit.catch(showFailure);
-}
-
-export function offerUndo(message: string, undo: () => Promise<unknown>): void {
-  showNotice(message, { label: t('kit:undo'), onPress: () => attempt(undo()) });
 }
 
 const choicesOf = (options: ListedOption[]): Choice[] => options.map(({ choice }) => choice);
@@ -108,14 +97,15 @@ export function bringBack({ id }: ListedOption): Promise<void> {
   return patchRecord(wheelOptions, id, { asideUntil: undefined });
 }
 
-export async function setAside(option: ListedOption): Promise<void> {
-  await patchRecord(wheelOptions, option.id, { asideUntil: shiftDay(dayOf(new Date()), 1) });
-  offerUndo(t('wheel:setAside', { label: option.choice.label }), () => bringBack(option));
+export function setAside({ id, choice }: ListedOption): Promise<void> {
+  const asideUntil = shiftDay(dayOf(new Date()), 1);
+  return editWithUndo(t('wheel:setAside', { label: choice.label }), [
+    updating(wheelOptions, id, (current) => (current ? { ...current, asideUntil } : undefined)),
+  ]);
 }
 
 export async function deleteOption({ id, stored }: ListedOption): Promise<void> {
   // A wheel that is open only by default would give way to another once it is empty.
   await openWheel(stored.wheelId);
-  await deleteRecord(wheelOptions, id);
-  offerUndo(t('wheel:deleted', { name: stored.label }), () => saveRecord(wheelOptions, stored, id));
+  await removeWithUndo(t('wheel:deleted', { name: stored.label }), [deleting(wheelOptions, id)]);
 }

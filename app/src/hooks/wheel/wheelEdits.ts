@@ -4,10 +4,10 @@ import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
 import { t } from 'i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
+import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, newRecordId, saveRecord, saving } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 
-import { offerUndo } from './optionEdits';
 import { closeWheel, openWheel, wheelName } from './useShelf';
 
 export async function createWheel(name: string): Promise<void> {
@@ -34,18 +34,12 @@ export async function duplicateWheel(wheel: ShelvedWheel): Promise<void> {
 }
 
 export async function deleteWheel(wheel: ShelvedWheel): Promise<void> {
-  const { id, name } = wheel;
+  const { id } = wheel;
   const options = await replica.list(wheelOptions, [id]);
-  await editRecords([
-    deleting(wheels, id),
-    ...options.map((option) => deleting(wheelOptions, option.id)),
-  ]);
+  await removeWithUndo(
+    t('wheel:deleted', { name: wheelName(wheel) }),
+    [deleting(wheels, id), ...options.map((option) => deleting(wheelOptions, option.id))],
+    { afterUndo: () => openWheel(id) }
+  );
   await closeWheel();
-  offerUndo(t('wheel:deleted', { name: wheelName(wheel) }), async () => {
-    await editRecords([
-      ...(name ? [saving(wheels, { name }, id)] : []),
-      ...options.map((option) => saving(wheelOptions, option.data, option.id)),
-    ]);
-    await openWheel(id);
-  });
 }

@@ -17,11 +17,13 @@ export const kit = {
   noConnectionAdvice: 'Check your connection and try again.',
   noConnectionSentence: 'No connection. Check it and try again.',
   ok: 'OK',
+  removedMany: '{{count}} removed',
   retry: 'Retry',
   save: 'Save',
   signIn: 'Sign in',
   signInTitle: 'Sign in to continue',
   undo: 'Undo',
+  undoKeptNewer: 'Something has changed since, and the newer version was kept.',
   diets: {
     vegan: 'Vegan',
     vegetarian: 'Vegetarian',

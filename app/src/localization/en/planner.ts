@@ -43,8 +43,6 @@ export const planner = {
     applied: 'Applied “{{name}}”',
     nothingToFill: 'All of this menu’s slots are already taken.',
     delete: 'Delete {{name}}',
-    deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'Weeks that you have already planned stay as they are.',
   },
   grocery: {
     title: 'Grocery',

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '~/components/kit/Card';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 import type { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import type { EditorForm } from '~/hooks/recipes/useEditorRows';
 
@@ -26,10 +27,20 @@ export function PhotoFields({
     control: form.control,
     name: 'photoUrls',
   }).field;
+  const offerUndo = useFormUndo();
 
   async function add(): Promise<void> {
     const url = await photos.pick();
     if (url) onChange([...form.getValues('photoUrls'), url]);
+  }
+
+  function remove(url: string, index: number): void {
+    onChange(urls.filter((other) => other !== url));
+    offerUndo(t('editor.removed'), () => {
+      const now = form.getValues('photoUrls');
+      if (now.length >= MAX_PHOTOS) return false;
+      return onChange([...now.slice(0, index), url, ...now.slice(index)]);
+    });
   }
 
   return (
@@ -41,7 +52,7 @@ export function PhotoFields({
               key={url}
               url={url}
               removeLabel={t('editor.removePhoto', { number: index + 1 })}
-              onRemove={() => onChange(urls.filter((other) => other !== url))}
+              onRemove={() => remove(url, index)}
             />
           ))}
         </View>

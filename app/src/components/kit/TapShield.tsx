@@ -1,0 +1,4 @@
+/** On a phone each control guards itself, with `useTapGuard`. */
+export function TapShield(): null {
+  return null;
+}

@@ -1,0 +1,97 @@
+import type { RecordEdit } from '@meal-decider/core/sync/replica';
+import { undoable } from '@meal-decider/core/sync/undo';
+import { t } from 'i18next';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+import { editRecords } from '~/hooks/records/edits';
+
+import { showNotice } from './notices';
+
+export interface UndoOffer {
+  message: string;
+  /** Removals of one kind that follow each other are undone together. */
+  kind?: string;
+  /** Gives false if it left something as it is, because that has changed since. */
+  revert(): Promise<boolean | void> | boolean | void;
+}
+
+interface UndoState {
+  /** Newest first. */
+  offers: readonly UndoOffer[];
+  holds: number;
+}
+
+export const useUndo = create<UndoState>(() => ({ offers: [], holds: 0 }));
+
+export function undoMessage(offers: readonly UndoOffer[]): string | undefined {
+  return offers.length > 1 ? t('kit:removedMany', { count: offers.length }) : offers[0]?.message;
+}
+
+/** For what is not a record, such as a row of a form. */
+export function offerUndo(offer: UndoOffer): void {
+  const earlier = useUndo.getState().offers.filter(({ kind }) => kind && kind === offer.kind);
+  useUndo.setState({ offers: [offer, ...earlier] });
+  AccessibilityInfo.announceForAccessibility(offer.message);
+}
+
+/** Without `kind`, whatever is on offer. */
+export function withdrawUndo(kind?: string): void {
+  const [newest] = useUndo.getState().offers;
+  if (newest && (!kind || newest.kind === kind)) useUndo.setState({ offers: [] });
+}
+
+export async function undo(): Promise<void> {
+  const { offers } = useUndo.getState();
+  withdrawUndo();
+  let isWhole = true;
+  for (const offer of offers) if ((await offer.revert()) === false) isWhole = false;
+  if (!isWhole) showNotice(t('kit:undoKeptNewer'));
+}
+
+/** While `isHeld`, Undo can't be pressed and does not run out. */
+export function useUndoHold(isHeld: boolean): void {
+  useEffect(() => {
+    if (!isHeld) return;
+    useUndo.setState(({ holds }) => ({ holds: holds + 1 }));
+    return () => useUndo.setState(({ holds }) => ({ holds: holds - 1 }));
+  }, [isHeld]);
+}
+
+interface UndoOptions extends Pick<UndoOffer, 'kind'> {
+  /** Asked first. If it says no, it has told the person why. */
+  mayUndo?: () => Promise<boolean>;
+  afterUndo?: () => Promise<void>;
+}
+
+/** Applies the edits, and offers to put each record back unless it changes meanwhile. */
+export async function editWithUndo(
+  message: string,
+  edits: RecordEdit[],
+  { kind, mayUndo, afterUndo }: UndoOptions = {}
+): Promise<void> {
+  const change = undoable(edits);
+  await editRecords(change.edits);
+  if (!change.changedAnything()) return;
+  offerUndo({
+    message,
+    kind,
+    async revert() {
+      if (mayUndo && !(await mayUndo())) return true;
+      let isWhole = true;
+      await editRecords(change.inverse(() => (isWhole = false)));
+      await afterUndo?.();
+      return isWhole;
+    },
+  });
+}
+
+/** `editWithUndo` for a removal, which joins the removals just before it from the same list. */
+export function removeWithUndo(
+  message: string,
+  edits: RecordEdit[],
+  options?: UndoOptions
+): Promise<void> {
+  return editWithUndo(message, edits, { kind: edits[0]?.collection.name, ...options });
+}

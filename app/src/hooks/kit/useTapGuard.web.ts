@@ -1,0 +1,8 @@
+import type { TapPoint } from './secondTap';
+
+const lands = (): boolean => true;
+
+/** In a browser, `TapShield` stops a stray tap before it reaches any control. */
+export function useTapGuard(): (point?: TapPoint) => boolean {
+  return lands;
+}
