@@ -3,15 +3,8 @@ import { randomFillSync } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import {
-  CODE_ALPHABET,
-  drawCode,
-  editedCode,
-  inviteLink,
-  readCode,
-  spacedCode,
-  tidyCode,
-} from './code';
+import { CODE_ALPHABET, drawCode, editedCode, readCode, spacedCode, tidyCode } from './code';
+import { inviteLink } from './links';
 
 const codes = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 6, maxLength: 6 });
 
@@ -27,7 +20,9 @@ it('reads a code in any case, with spaces or a dash, or from an invitation', () 
   fc.assert(
     fc.property(codes, fc.constantFrom(' ', '-', ' – ', '\u00a0', '\u200b'), (code, gap) => {
       expect(readCode(` ${spacedCode(code).replace(' ', gap).toLowerCase()}\n`)).toBe(code);
-      expect(readCode(`Join us: ${inviteLink('https://a.example/', code)}. Quick!`)).toBe(code);
+      expect(
+        readCode(`Join us: ${inviteLink('https://a.example/', code, 'c0de'.repeat(8))}. Quick!`)
+      ).toBe(code);
       expect(readCode(`mealdecider://join/${code}?from=web`)).toBe(code);
     }),
     { seed: 1 }

@@ -53,7 +53,3 @@ export function readCode(text: string): string | null {
 export function spacedCode(code: string): string {
   return `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`;
 }
-
-export function inviteLink(publicUrl: string, code: string): string {
-  return `${publicUrl.replace(/\/$/, '')}/join/${code}`;
-}

@@ -13,6 +13,15 @@ export const MAX_SEAT_NAME_LENGTH = 30;
 export const HOLD_MS = 2000;
 export const REVEAL_DELAY_MS = 2500;
 export const OPEN_FOR_MS = 24 * HOUR_MS;
+/** What "when everyone has picked" leaves for a change or a veto. */
+export const COUNTDOWN_MS = 10_000;
+/** How late a server that was down still spins. */
+export const LATE_SPIN_MS = HOUR_MS;
+export const HOST_AWAY_MS = HOUR_MS / 4;
+/** Nobody takes over when a set time is this near. */
+export const SPIN_NEAR_MS = HOUR_MS;
+/** How long a result stays tonight's answer. */
+export const ANSWER_SHOWN_MS = 8 * HOUR_MS;
 export const KEPT_FOR_DAYS = 90;
 /** Spins this close together count as the same day, even across midnight. */
 export const SAME_MEAL_MS = 3 * HOUR_MS;

@@ -1,5 +1,5 @@
 import type { Choice } from '../food/choice';
-import { MAX_MEMBERS, MIN_PEOPLE_TO_SIT_OUT, MIN_PICKS } from './limits';
+import { MAX_MEMBERS, MIN_PEOPLE_TO_SIT_OUT, MIN_PICKS, SPIN_NEAR_MS } from './limits';
 import { sameChoice } from './sameness';
 import type { LobbyMember, LobbyPick, UntimedState } from './state';
 
@@ -19,6 +19,8 @@ export interface Outcome {
 /** What a viewer may do about one member's row. */
 export interface RowPowers {
   choose: boolean;
+  /** "They're here": they answer on the host's phone. */
+  enterFor: boolean;
   veto: boolean;
   remove: boolean;
   handOver: boolean;
@@ -31,7 +33,7 @@ export function choiceOf({ kind, label, refId, place }: LobbyPick): Choice {
 /** Equal picks keep a slice each, so their odds add up. Blanked picks equal nothing. */
 export function oddsOf({ picks }: UntimedState, pick: LobbyPick): Odds {
   const equal = picks.filter(
-    (other) => other === pick || (other.memberId && pick.memberId && sameChoice(other, pick))
+    (other) => other === pick || (!other.erased && !pick.erased && sameChoice(other, pick))
   );
   return { slices: equal.length, of: picks.length };
 }
@@ -44,14 +46,12 @@ export function outcomeOf(state: UntimedState): Outcome | null {
   return { pick, index, owner, odds: oddsOf(state, pick) };
 }
 
-/** The names of those whom a spin now would leave out. */
-export function stillAwaited({ members, invited }: UntimedState): string[] {
-  return [...members.filter(({ turn }) => turn === 'choosing'), ...invited].map(
-    ({ displayName }) => displayName
-  );
+/** The names of those whom a spin now would leave out. Nobody waits for the merely invited. */
+export function stillAwaited({ members }: UntimedState): string[] {
+  return members.filter(({ turn }) => turn === 'choosing').map(({ displayName }) => displayName);
 }
 
-/** How many have picked or passed, of all who are here or invited and do not sit out. */
+/** How many have picked or passed, of all who are here and do not sit out. */
 export function progressOf(state: UntimedState): { done: number; count: number } {
   const done = state.members.filter(({ turn }) => turn === 'picked' || turn === 'passed').length;
   return { done, count: done + stillAwaited(state).length };
@@ -66,6 +66,33 @@ export function vetoAwaitingAnswer(
 }
 
 export const canSpin = ({ picks }: UntimedState): boolean => picks.length >= MIN_PICKS;
+
+/** The only pick, which the host may go with in place of a spin. */
+export const onlyPick = ({ picks }: UntimedState): LobbyPick | undefined =>
+  picks.length === 1 ? picks[0] : undefined;
+
+export function allAgree(state: UntimedState): boolean {
+  const [first] = state.picks;
+  return !!first && canSpin(state) && oddsOf(state, first).slices === state.picks.length;
+}
+
+/** When the server will draw, if nothing changes. */
+export function drawsAt({ spinAt, countdownEndsAt }: UntimedState): number | null {
+  const times = [spinAt, countdownEndsAt].flatMap((time) => (time ? Date.parse(time) : []));
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
+/** `now` is by the server's clock. */
+export function mayTakeOver(state: UntimedState, viewerId: string, now: number): boolean {
+  const viewer = state.members.find(({ userId }) => userId === viewerId);
+  if (!viewer || viewer.guest || state.hostId === viewerId || !state.hostAwayAt) return false;
+  return now >= Date.parse(state.hostAwayAt) && (drawsAt(state) ?? Infinity) - now > SPIN_NEAR_MS;
+}
+
+export function vetoStrikesOwn(state: UntimedState, viewerId: string, pick: LobbyPick): boolean {
+  return state.picks.some((own) => own.userId === viewerId && sameChoice(own, pick));
+}
+
 export const hasRoom = ({ members }: UntimedState): boolean => members.length < MAX_MEMBERS;
 
 export function maySitOutNext({ members, invited }: UntimedState): boolean {
@@ -80,6 +107,10 @@ export function powersOver(state: UntimedState, viewerId: string, member: LobbyM
   const viewer = state.members.find(({ userId }) => userId === viewerId);
   return {
     choose: open && member.turn !== 'sittingOut' && (self || mindsSeat),
+    enterFor:
+      hosting &&
+      member.userId !== null &&
+      (member.turn === 'choosing' || member.enteredBy !== null),
     veto: open && !self && member.turn === 'picked' && viewer?.hasVeto === true,
     remove: hosting,
     handOver: hosting && member.userId !== null,
@@ -91,12 +122,11 @@ export function tallyOf(
   state: UntimedState,
   revealed: boolean
 ): { id: string; displayName: string; wins: number }[] {
-  const winnerId = revealed ? outcomeOf(state)?.owner?.id : undefined;
-  return [...state.members, ...state.invited]
+  return [...state.members.filter(({ guest }) => !guest), ...state.invited]
     .map(({ id, displayName, earlierWins }) => ({
       id,
       displayName,
-      wins: earlierWins + (id === winnerId ? 1 : 0),
+      wins: earlierWins + (revealed && state.winnerIds.includes(id) ? 1 : 0),
     }))
     .sort((a, b) => b.wins - a.wins);
 }

@@ -77,6 +77,7 @@ it('shows who added a seat, and lets only them and the host choose for it', () =
   expect(nana).toMatchObject({ userId: null, turn: 'picked', seatedBy: { displayName: 'Sam' } });
   expect(powersOver(state, sam, nana)).toEqual({
     choose: true,
+    enterFor: false,
     veto: false,
     remove: true,
     handOver: false,

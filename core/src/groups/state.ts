@@ -5,19 +5,27 @@ import * as z from '../z';
 
 const statusSchema = z.enum(['open', 'spun', 'closed']);
 
+const namedAccountSchema = z.object({ userId: z.uuid(), displayName: z.string() });
+
 const memberSchema = z.object({
   id: z.uuid(),
   /** Null for a seat: someone without a phone, whom a host added. */
   userId: z.nullable(z.uuid()),
   displayName: z.string(),
   avatarUrl: z.nullable(z.string()),
-  seatedBy: z.nullable(z.object({ userId: z.uuid(), displayName: z.string() })),
+  seatedBy: z.nullable(namedAccountSchema),
   turn: z.enum(['choosing', 'picked', 'passed', 'sittingOut']),
   /** Only what they chose to share with this group, and only until the spin. */
   diets: dietListSchema,
   hasVeto: z.boolean(),
-  /** Wins in the earlier groups of these people. */
+  /** Wins in the circle before this spin. */
   earlierWins: z.int(),
+  /** In a circle's spin, but not in the circle. */
+  guest: z.boolean(),
+  /** One of their usuals stands in if they have not answered by the set time. */
+  hasStandIn: z.boolean(),
+  /** Whose phone their answer was entered on, if they have their own and it was another. */
+  enteredBy: z.nullable(namedAccountSchema),
 });
 
 const pickSchema = z.extend(choiceSchema, {
@@ -29,6 +37,10 @@ const pickSchema = z.extend(choiceSchema, {
   recipeId: z.nullable(z.string()),
   /** The shared diets that it is known not to suit. */
   clashes: dietListSchema,
+  /** A usual that stood in for someone who had not answered. */
+  standIn: z.boolean(),
+  /** Its words went with whoever entered them, so its label names no meal. */
+  erased: z.boolean(),
 });
 
 /** A group as every one of its members sees it. */
@@ -37,15 +49,36 @@ export const groupStateSchema = z.object({
   code: z.string(),
   inviteUrl: z.string(),
   title: z.string(),
+  circleId: z.nullable(z.uuid()),
   status: statusSchema,
   cancelled: z.boolean(),
+  /** It closed because its set time found no pick. */
+  unanswered: z.boolean(),
   locked: z.boolean(),
   version: z.int(),
   hostId: z.nullable(z.uuid()),
+  /** In a circle: when the host will have been away for long enough to be taken over from. */
+  hostAwayAt: z.nullable(instantSchema),
+  /** The name of the host before, if the present one took over. */
+  takenOverFrom: z.nullable(z.string()),
+  /** The time that the host set. */
+  spinAt: z.nullable(instantSchema),
+  whenAllPicked: z.boolean(),
+  /** Set while everyone has picked and the last seconds run. */
+  countdownEndsAt: z.nullable(instantSchema),
+  /** A rule that has lapsed is false. */
   rules: z.object({ oneVetoEach: z.boolean(), lastWinnerSitsOut: z.boolean() }),
   /** Longest-standing first. */
   members: z.array(memberSchema),
-  invited: z.array(z.pick(memberSchema, { id: true, displayName: true, earlierWins: true })),
+  invited: z.array(
+    z.pick(memberSchema, {
+      id: true,
+      userId: true,
+      displayName: true,
+      avatarUrl: true,
+      earlierWins: true,
+    })
+  ),
   /** The wheel's slices, in order. */
   picks: z.array(pickSchema),
   struck: z.array(
@@ -58,6 +91,10 @@ export const groupStateSchema = z.object({
   ),
   resultPickId: z.nullable(z.uuid()),
   revealAt: z.nullable(instantSchema),
+  /** The result is the only pick, taken with no wheel and no win. */
+  withoutWheel: z.boolean(),
+  /** The members credited with the win: the owners of the result and of every equal pick. */
+  winnerIds: z.array(z.uuid()),
   /** How often these people spun before this group. */
   earlierSpins: z.int(),
   /** 1 for their first spin of the day, 2 for the second. */
@@ -76,11 +113,27 @@ const groupSummarySchema = z.object({
   title: z.string(),
   status: statusSchema,
   cancelled: z.boolean(),
+  circleId: z.nullable(z.uuid()),
+  /** False for a circle's result from a spin that you were not in, which you cannot open. */
+  attended: z.boolean(),
+  spinAt: z.nullable(instantSchema),
   hostName: z.nullable(z.string()),
   memberCount: z.int(),
   awaitsMyPick: z.boolean(),
   spinOfDay: z.int(),
-  result: z.nullable(z.object({ choice: choiceSchema, pickedBy: z.nullable(z.string()) })),
+  result: z.nullable(
+    z.object({
+      choice: choiceSchema,
+      /** Null for a former member. */
+      pickedBy: z.nullable(z.string()),
+      /** The owners of equal picks. */
+      alsoPickedBy: z.array(z.string()),
+      mine: z.boolean(),
+      erased: z.boolean(),
+      withoutWheel: z.boolean(),
+      decidedAt: instantSchema,
+    })
+  ),
   createdAt: instantSchema,
 });
 
@@ -92,6 +145,13 @@ export const groupListSchema = z.object({
   cursor: z.nullable(z.string()),
 });
 
+/** Spins that have a result, newest first. */
+export const resultListSchema = z.object({
+  results: z.array(groupSummarySchema),
+  cursor: z.nullable(z.string()),
+});
+
+export type ResultList = z.infer<typeof resultListSchema>;
 export type GroupStatus = z.infer<typeof statusSchema>;
 export type GroupState = z.infer<typeof groupStateSchema>;
 export type UntimedState = Omit<GroupState, 'askedAt' | 'serverTime'>;

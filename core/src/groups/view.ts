@@ -1,7 +1,7 @@
 import type { Person } from '../accounts/user';
-import { inviteLink } from './code';
 import { memberFor, membersWho, pickOf, sitsOut, statusOf } from './group';
 import type { Group, GroupPick, Member } from './group';
+import { inviteLink } from './links';
 import { spinOfDay, spinsBefore, winsOf, type CircleSpin } from './repeat';
 import type { GroupSummary, LobbyMember, LobbyPick, UntimedState } from './state';
 
@@ -60,6 +60,9 @@ export function stateOf(group: Group, around: Surroundings, publicUrl: string): 
     diets: status === 'open' ? member.diets : [],
     hasVeto: group.oneVetoEach && !member.seat && !member.vetoSpent,
     earlierWins: winsOf(member, earlier),
+    guest: false,
+    hasStandIn: false,
+    enteredBy: null,
   }));
   const sharedDiets = new Set(members.flatMap(({ diets }) => diets));
 
@@ -71,12 +74,25 @@ export function stateOf(group: Group, around: Surroundings, publicUrl: string): 
     status,
     cancelled: group.cancelled,
     locked: group.locked,
+    circleId: null,
+    unanswered: false,
+    hostAwayAt: null,
+    takenOverFrom: null,
+    spinAt: null,
+    whenAllPicked: false,
+    countdownEndsAt: null,
+    withoutWheel: false,
+    winnerIds: group.picks.flatMap(
+      ({ id, memberId }) => (id === group.resultPickId && memberId) || []
+    ),
     version: group.version,
     hostId: group.hostId,
     rules: { oneVetoEach: group.oneVetoEach, lastWinnerSitsOut: group.lastWinnerSitsOut },
     members,
     invited: membersWho(group, 'invited').map((member) => ({
       id: member.id,
+      userId: member.userId,
+      avatarUrl: null,
       displayName: nameOf(member, around),
       earlierWins: winsOf(member, earlier),
     })),
@@ -88,6 +104,8 @@ export function stateOf(group: Group, around: Surroundings, publicUrl: string): 
         userId: owner?.userId ?? null,
         placeId: (choice.kind === 'place' && choice.refId) || null,
         recipeId: (choice.kind === 'recipe' && choice.refId) || null,
+        standIn: false,
+        erased: memberId === null,
         clashes: lacksDiets.filter((diet) => sharedDiets.has(diet)),
       })
     ),
@@ -120,12 +138,23 @@ export function summaryOf(group: Group, around: Surroundings, viewerId: string):
     title: group.title,
     status,
     cancelled: group.cancelled,
+    circleId: null,
+    attended: true,
+    spinAt: null,
     hostName: around.people.get(group.hostId ?? '')?.displayName ?? null,
     memberCount: membersWho(group, 'joined').length,
     awaitsMyPick: status === 'open' && !!viewer && turnOf(group, viewer) === 'choosing',
     spinOfDay: spinOfDay(group, spinsBefore(group, around.circle, around.now), around.now),
     result: result
-      ? { choice: result.choice, pickedBy: nameById(group, result.memberId, around) }
+      ? {
+          choice: result.choice,
+          pickedBy: nameById(group, result.memberId, around),
+          alsoPickedBy: [],
+          mine: result.memberId === viewer?.id,
+          erased: result.memberId === null,
+          withoutWheel: false,
+          decidedAt: instant(group.revealAt ?? 0),
+        }
       : null,
     createdAt: instant(group.createdAt),
   };

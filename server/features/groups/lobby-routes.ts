@@ -56,7 +56,7 @@ export function lobbyRoutes(api: Api, platform: Platform, live: LiveGroups): voi
   move('POST', 'veto', {
     summary: 'Strike another’s pick',
     access: 'member',
-    body: requests.vetoSchema,
+    body: requests.namedPickSchema,
     rule: (group, act, { pickId }) => picking.veto(group, act, pickId),
   });
   move('PUT', 'diets', {

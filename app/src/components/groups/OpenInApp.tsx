@@ -1,4 +1,4 @@
-import { inviteLink } from '@meal-decider/core/groups/code';
+import { inviteLink } from '@meal-decider/core/groups/links';
 import { openURL } from 'expo-linking';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
