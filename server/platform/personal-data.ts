@@ -1,3 +1,4 @@
+import type { DataPart, PartOrAccount } from '@meal-decider/core/deletion/parts';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from './database/tables';
@@ -8,6 +9,14 @@ export interface Subject {
   db: Db;
   userId: string;
   platform: Platform;
+  /** Set in `hide` and `erase` when only one part goes. The account lives on meanwhile. */
+  only?: PartErasure;
+}
+
+export interface PartErasure {
+  part: DataPart;
+  /** When it was asked for. What is made after this stays. */
+  at: number;
 }
 
 export interface ExportedFile {
@@ -21,6 +30,12 @@ export interface Holding {
   key: string;
   /** A plural heading, such as "Posts". */
   label: string;
+  /** What follows a count: "post", "posts". */
+  noun: [one: string, many: string];
+  /** Who can see them, such as "Seen by your followers". Default: only their owner. */
+  seenBy?: string;
+  /** Where its table serves several parts, the one that this belongs to. */
+  part?: PartOrAccount;
   count(subject: Subject): Promise<number>;
   /** Readable entries, a page at a time, with no secrets and nobody else's private data. */
   export(subject: Subject): AsyncIterable<unknown>;
@@ -43,6 +58,11 @@ export interface ImpersonalData extends Described {
 
 export interface PersonalData extends Described {
   personal: true;
+  /**
+   * A part's erasure calls `hide` and `erase` of that part's declarations, and of those that serve
+   * `several`, which read `subject.only`. Deleting the account calls them all.
+   */
+  part: PartOrAccount | 'several';
   why: string;
   /** How long it is kept, such as "Until you delete it or your account". */
   keptFor: string;
@@ -80,6 +100,8 @@ export interface OwnedRows {
   owner: string;
   /** The columns that tell one owner's rows apart; index them after `owner`. Default: `id`. */
   orderBy?: string[];
+  /** The column by which a part's erasure spares newer rows. Default: `created_at`. */
+  madeAt?: string;
 }
 
 type Row = Record<string, unknown>;
@@ -115,11 +137,12 @@ export async function* readOwned<Stored = Row>(
 
 export async function eraseOwned(
   table: OwnedRows,
-  { db, userId }: Subject,
+  { db, userId, only }: Subject,
   limit: number
 ): Promise<number> {
   const key = keyOf(table);
-  const owned = ownedBy(table, userId);
+  const older = only ? sql`and ${sql.ref(table.madeAt ?? 'created_at')} <= ${only.at}` : sql``;
+  const owned = sql`${ownedBy(table, userId)} ${older}`;
   const { numAffectedRows } = await sql`
     delete ${owned} and (${key}) in (select ${key} ${owned} limit ${limit})
   `.execute(db);
@@ -127,7 +150,11 @@ export async function eraseOwned(
 }
 
 interface OwnedTable<Stored>
-  extends OwnedRows, Pick<Holding, 'key' | 'label'>, Pick<PersonalData, 'what' | 'why' | 'stays'> {
+  extends
+    OwnedRows,
+    Pick<Holding, 'key' | 'label' | 'noun' | 'seenBy'>,
+    Pick<PersonalData, 'what' | 'why' | 'stays'> {
+  part: PartOrAccount;
   keptFor?: string;
   hide?: PersonalData['hide'];
   /** Shapes a row for the export. By default every column but `owner` goes in as it is. */
@@ -136,7 +163,19 @@ interface OwnedTable<Stored>
 
 /** The whole declaration of the common table, whose rows belong to the account in one column. */
 export function ownedTable<Stored = Row>(table: OwnedTable<Stored>): PersonalData {
-  const { name, what, why, stays, hide, key, label, keptFor = UNTIL_DELETED } = table;
+  const {
+    name,
+    part,
+    what,
+    why,
+    stays,
+    hide,
+    key,
+    label,
+    noun,
+    seenBy,
+    keptFor = UNTIL_DELETED,
+  } = table;
   async function* exportRows(subject: Subject): AsyncIterable<unknown> {
     for await (const row of readOwned(table, subject)) {
       const { [table.owner]: _owner, ...rest } = row;
@@ -144,8 +183,17 @@ export function ownedTable<Stored = Row>(table: OwnedTable<Stored>): PersonalDat
     }
   }
   return {
-    ...{ name, personal: true, what, why, keptFor, stays, hide },
-    holdings: [{ key, label, count: (subject) => countOwned(table, subject), export: exportRows }],
+    ...{ name, personal: true, part, what, why, keptFor, stays, hide },
+    holdings: [
+      {
+        key,
+        label,
+        noun,
+        seenBy,
+        count: (subject) => countOwned(table, subject),
+        export: exportRows,
+      },
+    ],
     erase: (subject, limit) => eraseOwned(table, subject, limit),
   };
 }

@@ -16,6 +16,7 @@ export const platformData: DataDeclaration[] = [
   {
     name: 'sessions',
     personal: true,
+    part: 'account',
     what: 'When each of your devices signed in, and a hash of its token',
     why: 'To keep you signed in',
     keptFor: `Until you sign out, or ${SESSION_IDLE_DAYS} days after the last use`,
@@ -23,6 +24,7 @@ export const platformData: DataDeclaration[] = [
       {
         key: 'signIns',
         label: 'Sign-ins',
+        noun: ['sign-in', 'sign-ins'],
         count: (subject) => countOwned(SESSIONS, subject),
         async *export(subject: Subject): AsyncIterable<unknown> {
           for await (const { method, created_at } of readOwned<SessionsTable>(SESSIONS, subject)) {
@@ -37,6 +39,7 @@ export const platformData: DataDeclaration[] = [
   {
     name: 'jobs',
     personal: true,
+    part: 'account',
     what: 'Background work that is waiting to be done for you',
     why: 'So that it is finished even if the server restarts',
     keptFor: 'Until it is done',
@@ -46,6 +49,7 @@ export const platformData: DataDeclaration[] = [
   {
     name: 'rate_limits',
     personal: true,
+    part: 'account',
     what: 'Counts of recent tries, such as wrong passwords, under a hash of your address, account or network',
     why: 'To slow down guessing and floods',
     keptFor: 'A day at most. Those of your address and account go when you delete it',

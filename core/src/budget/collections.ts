@@ -35,6 +35,7 @@ export const expenseSchema = z.object({
 export const budgets = defineCollection({
   name: 'budgets',
   noun: ['Monthly budget', 'Monthly budgets'],
+  part: 'budget',
   schema: monthLimitSchema,
   idOf: ({ month }) => month,
   partitionOf: ({ month }) => month,
@@ -44,6 +45,7 @@ export const budgets = defineCollection({
 export const expenses = defineCollection({
   name: 'expenses',
   noun: ['Expense', 'Expenses'],
+  part: 'budget',
   schema: expenseSchema,
   partitionOf: ({ date }) => monthOf(date),
   describe: ({ amount, date, note }) => [`${amount} on ${date}`, note].filter(Boolean).join(', '),
@@ -56,6 +58,7 @@ export const headsUpId = ({ month, limit }: { month: string; limit: number }): s
 export const budgetHeadsUps = defineCollection({
   name: 'budgetHeadsUps',
   noun: ['Budget heads-up', 'Budget heads-ups'],
+  part: 'budget',
   schema: monthLimitSchema,
   idOf: headsUpId,
   partitionOf: ({ month }) => month,

@@ -1,5 +1,6 @@
 import { instantSchema } from '../common/calendar';
 import * as z from '../z';
+import { dataPartSchema } from './parts';
 
 export const ERASE_WITHIN_DAYS = 30;
 export const RECEIPT_DAYS = 90;
@@ -13,10 +14,12 @@ export const receiptIdSchema = z
 /** The progress of one deletion. Anyone with its id may read it, so it names nobody. */
 export const receiptSchema = z.object({
   status: z.enum(['hidden', 'erased', 'wiped']),
+  /** Set when one part was erased, and the account stays. */
+  part: z.optional(dataPartSchema),
   hiddenAt: instantSchema,
-  /** Null until their turn comes. */
+  /** Null for a part, whose photos go with the records that show them. */
   photos: z.nullable(z.int()),
-  /** How many have been erased so far. */
+  /** All else that the preview counted. */
   records: z.int(),
   photosErasedAt: z.nullable(instantSchema),
   erasedAt: z.nullable(instantSchema),

@@ -1,5 +1,6 @@
 import { codeSchema, passwordSchema } from '../accounts/fields';
 import * as z from '../z';
+import { DATA_PARTS } from './parts';
 import { receiptIdSchema } from './receipt';
 
 export const EXPORT_FILE_NAME = 'meal-decider-data.zip';
@@ -20,8 +21,19 @@ export const deletionRequestSchema = z
 
 export const deletionAcceptedSchema = z.object({ receiptId: receiptIdSchema });
 
+const holdingCountSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  count: z.int(),
+  /** The count with its noun, such as "3 posts". */
+  inWords: z.string(),
+  part: z.enum([...DATA_PARTS, 'account']),
+  seenBy: z.string(),
+  keptFor: z.string(),
+});
+
 export const deletionPreviewSchema = z.object({
-  erased: z.array(z.object({ key: z.string(), label: z.string(), count: z.int() })),
+  erased: z.array(holdingCountSchema),
   /** What is left afterwards, a sentence each. */
   stays: z.array(z.string()),
 });
@@ -34,6 +46,7 @@ export const privacyNoticeSchema = z.object({
 });
 
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+export type HoldingCount = z.infer<typeof holdingCountSchema>;
 export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
 

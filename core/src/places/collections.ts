@@ -17,6 +17,8 @@ export type Favourite = z.infer<typeof favouriteSchema>;
 export const favourites = defineCollection({
   name: 'favourites',
   noun: ['Favourite place', 'Favourite places'],
+  part: 'places',
+  seenBy: 'Seen by you and your followers',
   schema: favouriteSchema,
   idOf: ({ placeId }) => placeId,
   tierLimit: 'addFavourite',

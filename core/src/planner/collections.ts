@@ -6,6 +6,7 @@ import { menuSchema, planSlotSchema, slotId } from './plan';
 export const planSlots = defineCollection({
   name: 'planSlots',
   noun: ['Planned meal', 'Planned meals'],
+  part: 'plans',
   schema: planSlotSchema,
   idOf: (slot) => slotId(slot),
   partitionOf: ({ date }) => mondayOf(date),
@@ -15,6 +16,7 @@ export const planSlots = defineCollection({
 export const menus = defineCollection({
   name: 'menus',
   noun: ['Saved menu', 'Saved menus'],
+  part: 'plans',
   schema: menuSchema,
   describe: ({ name }) => name,
 });
@@ -22,6 +24,7 @@ export const menus = defineCollection({
 export const groceryItems = defineCollection({
   name: 'groceryItems',
   noun: ['Grocery item', 'Grocery items'],
+  part: 'plans',
   schema: groceryItemSchema,
   idOf: groceryItemId,
   partitionOf: ({ weekStart }) => weekStart,

@@ -24,6 +24,7 @@ export type OwnRecipe = z.infer<typeof ownRecipeSchema>;
 export const savedRecipes = defineCollection<SavedRecipe>({
   name: 'savedRecipes',
   noun: ['Saved recipe', 'Saved recipes'],
+  part: 'recipes',
   schema: savedRecipeSchema,
   idOf: ({ recipeId }) => recipeId,
   tierLimit: 'saveRecipe',
@@ -33,6 +34,8 @@ export const savedRecipes = defineCollection<SavedRecipe>({
 export const ownRecipes = defineCollection<OwnRecipe>({
   name: 'ownRecipes',
   noun: ['Own recipe', 'Own recipes'],
+  part: 'recipes',
+  seenBy: 'Seen only by you, unless you share one',
   schema: ownRecipeSchema,
   mapPhotos: mapRecipePhotos,
   describe: ({ title }) => title,

@@ -38,6 +38,7 @@ export function settledBy(records: Setting[]): Partial<Settings> {
 export const settings = defineCollection({
   name: 'settings',
   noun: ['Setting', 'Settings'],
+  part: 'account',
   schema: settingSchema,
   idOf: ({ key }) => key,
   describe: ({ key, value }) => `${key}: ${[value].flat().join(', ') || 'none'}`,

@@ -1,4 +1,5 @@
 import { Refusal } from '../common/refusal';
+import type { PartOrAccount } from '../deletion/parts';
 import * as z from '../z';
 import { byteLength, SYNC_LIMITS } from './protocol';
 
@@ -8,6 +9,10 @@ export interface Collection<Data> {
   name: string;
   /** What a person calls one of them, and several: "Wheel", "Wheels". */
   noun: [one: string, many: string];
+  /** What it is counted under in Your data, and erased with. */
+  part: PartOrAccount;
+  /** Who can see one, if not only its owner. */
+  seenBy?: string;
   schema: z.ZodMiniType<Data>;
   /**
    * For a record that exists once (a day's dinner), the id that follows from what it is, so that

@@ -16,6 +16,8 @@ export const SYNC_LIMITS = {
 };
 
 export const FUTURE_TIME = 'future_time';
+/** The change is older than the erasure of its part. */
+export const PART_ERASED = 'part_erased';
 
 export function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -52,6 +54,8 @@ const resultSchema = z.object({
   current: z.optional(versionSchema),
   /** With `refused`, the record's photos that the account does not have. */
   missingPhotos: z.optional(z.array(z.string())),
+  /** With `PART_ERASED`, the earliest `updatedAt` that the part now takes. */
+  erasedAt: z.optional(instantSchema),
 });
 
 export const pushAnswerSchema = z.object({
@@ -71,6 +75,8 @@ export const pageSchema = z.object({
   more: z.boolean(),
   /** The page starts from the beginning: there was no cursor, or the server has been restored. */
   fromStart: z.boolean(),
+  /** When each part was last erased. Its records from before then are gone, without markers. */
+  erased: z.optional(z.record(z.string(), instantSchema)),
   serverTime: instantSchema,
 });
 

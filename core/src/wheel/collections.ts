@@ -32,6 +32,7 @@ export type SpinResult = z.infer<typeof spinResultSchema>;
 export const wheels = defineCollection({
   name: 'wheels',
   noun: ['Wheel', 'Wheels'],
+  part: 'wheels',
   schema: z.object({ name: wheelNameSchema }),
   describe: ({ name }) => name,
 });
@@ -39,6 +40,7 @@ export const wheels = defineCollection({
 export const wheelOptions = defineCollection({
   name: 'wheelOptions',
   noun: ['Wheel option', 'Wheel options'],
+  part: 'wheels',
   schema: optionSchema,
   partitionOf: ({ wheelId }) => wheelId,
   describe: ({ label }) => label,
@@ -47,6 +49,7 @@ export const wheelOptions = defineCollection({
 export const spinResults = defineCollection({
   name: 'spinResults',
   noun: ['Spin result', 'Spin results'],
+  part: 'wheels',
   schema: spinResultSchema,
   partitionOf: ({ spunAt }) => spunAt.slice(0, 'YYYY-MM'.length),
   describe: ({ choice }) => choice.label,

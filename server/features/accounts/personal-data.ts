@@ -30,6 +30,7 @@ async function hideAccount({ db, userId, platform }: Subject): Promise<void> {
 
 const goesWithTheAddress = {
   personal: true as const,
+  part: 'account' as const,
   why: 'To sign you in without a password',
   keptFor: `Until it is used, and ${PROOF_MINUTES} minutes at most`,
   holdings: [],
@@ -52,6 +53,7 @@ export const personalData: DataDeclaration[] = [
   {
     name: 'users',
     personal: true,
+    part: 'account',
     what: 'Your email address, name, handle, picture and a hash of your password',
     why: 'To sign you in, and to show your name to friends',
     keptFor: 'Until you delete your account',
@@ -59,6 +61,8 @@ export const personalData: DataDeclaration[] = [
       {
         key: 'account',
         label: 'Account and profile',
+        noun: ['profile', 'profiles'],
+        seenBy: 'Your name, handle and picture are seen by others',
         count: (subject) => countOwned({ name: 'users', owner: 'id' }, subject),
         async *export({ db, userId }: Subject): AsyncIterable<unknown> {
           yield await describeUser(db, await signedInUser(db, userId));

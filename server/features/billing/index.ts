@@ -17,6 +17,8 @@ export const billing: Feature = {
       orderBy: ['user_id'],
       key: 'premium',
       label: 'Premium status',
+      noun: ['Premium status', 'Premium statuses'],
+      part: 'account',
       what: 'When your Premium ends, and where you got it',
       why: 'So that each of your devices has Premium',
       keptFor: 'Until you end Premium or delete your account',

@@ -1,8 +1,9 @@
+import { DATA_PARTS } from '@meal-decider/core/deletion/parts';
 import { expect, test } from 'vitest';
 
 import { FEATURES } from '..';
 import { serverForFile } from '../../testing/fixtures';
-import { holdingsOf, inErasureOrder } from './declarations';
+import { holdingsOf, inErasureOrder, personalDataOf } from './declarations';
 
 const server = await serverForFile();
 const declared = FEATURES.flatMap(({ data = [] }) => data);
@@ -20,6 +21,14 @@ test('no table that names an account is declared impersonal', () => {
     .flatMap(({ name, columns }) => columns.map((column) => `${name}.${column.name}`))
     .filter((column) => /\.(email|(user|owner|author|account|host)_id)$/.test(column));
   expect(suspects).toEqual([]);
+});
+
+test('all personal data belongs to one of the seven parts, or is the account itself', () => {
+  const known = [...DATA_PARTS, 'account'];
+  for (const { name, part } of personalDataOf(FEATURES)) {
+    expect([...known, 'several'], name).toContain(part);
+  }
+  expect(new Set(holdingsOf(FEATURES).map(({ part }) => part))).toEqual(new Set(known));
 });
 
 test('no two holdings share a file of the export', () => {

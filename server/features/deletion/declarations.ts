@@ -1,4 +1,5 @@
-import type { DeletionPreview, PrivacyNotice } from '@meal-decider/core/deletion/request';
+import { SEEN_ONLY_BY_YOU, type DataPart } from '@meal-decider/core/deletion/parts';
+import type { HoldingCount, PrivacyNotice } from '@meal-decider/core/deletion/request';
 
 import type { Feature } from '../../platform/feature';
 import type { Holding, PersonalData, Subject } from '../../platform/personal-data';
@@ -8,16 +9,30 @@ export function personalDataOf(features: readonly Feature[]): PersonalData[] {
 }
 
 /** Later features refer to earlier ones, so they go first, and the account's own row goes last. */
-export const inErasureOrder = (features: readonly Feature[]): PersonalData[] =>
-  personalDataOf(features.toReversed());
+export const inErasureOrder = (features: readonly Feature[], only?: DataPart): PersonalData[] =>
+  personalDataOf(features.toReversed()).filter(
+    ({ part }) => !only || part === only || part === 'several'
+  );
 
-export const holdingsOf = (features: readonly Feature[]): Holding[] =>
-  personalDataOf(features).flatMap(({ holdings }) => holdings);
+export type DeclaredHolding = Holding & Pick<HoldingCount, 'part' | 'seenBy' | 'keptFor'>;
 
-export async function countHoldings(subject: Subject): Promise<DeletionPreview['erased']> {
+export function holdingsOf(features: readonly Feature[]): DeclaredHolding[] {
+  return personalDataOf(features).flatMap(({ name, holdings, keptFor, part: tablePart }) =>
+    holdings.map(({ part = tablePart, seenBy = SEEN_ONLY_BY_YOU, ...holding }) => {
+      if (part === 'several') throw new Error(`${holding.key} in ${name} belongs to no part`);
+      return { ...holding, part, seenBy, keptFor };
+    })
+  );
+}
+
+export async function countHoldings(subject: Subject, only?: DataPart): Promise<HoldingCount[]> {
   const counts = [];
   for (const holding of holdingsOf(subject.platform.features)) {
-    counts.push({ key: holding.key, label: holding.label, count: await holding.count(subject) });
+    const { key, label, noun, part, seenBy, keptFor } = holding;
+    if (only && part !== only) continue;
+    const count = await holding.count(subject);
+    const inWords = `${count.toLocaleString('en')} ${noun[count === 1 ? 0 : 1]}`;
+    counts.push({ key, label, count, inWords, part, seenBy, keptFor });
   }
   return counts;
 }

@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { Db } from '../../platform/database/tables';
+import { lockAccount } from '../../platform/database/transactions';
 import type { Job } from '../../platform/jobs/job';
 import type { PersonalData, Subject } from '../../platform/personal-data';
-import { PHOTOS_KEY } from '../media/personal-data';
+import type { Platform } from '../../platform/platform';
 import { confirmErasure } from './confirm';
 import { inErasureOrder } from './declarations';
-import { addToLedger } from './ledger';
+import { addToLedger, dropSuperseded, erasureOf, isInLedger, type Erasure } from './ledger';
 import { findDeletion, updateDeletion } from './receipts';
 import { dropAddress } from './wipe';
 
@@ -13,43 +15,103 @@ import { dropAddress } from './wipe';
 // it leaves most of the server to other people.
 const BATCH_ROWS = 50;
 const REST_MS = 10;
+const LOOKUP_PAGE = 500;
 
-function eraseBatch(data: PersonalData, subject: Subject, receiptId: string): Promise<number> {
+/** Those of the erasures that this database has not heard of, and whose account it holds. */
+export async function notYetBegun(db: Db, erasures: Erasure[]): Promise<Erasure[]> {
+  const owed = [];
+  for (let from = 0; from < erasures.length; from += LOOKUP_PAGE) {
+    const page = erasures.slice(from, from + LOOKUP_PAGE);
+    const ids = page.map(({ userId }) => userId);
+    const living = await db
+      .selectFrom('users')
+      .leftJoin('erased_parts', 'erased_parts.user_id', 'users.id')
+      .select(['id', 'part', 'erased_at'])
+      .where('id', 'in', ids)
+      .where('deleting_at', 'is', null)
+      .execute();
+    for (const { userId, only } of page) {
+      const rows = living.filter(({ id }) => id === userId);
+      const erasedAt = rows.find(({ part }) => part === only?.part)?.erased_at ?? 0;
+      if (rows.length > 0 && (!only || erasedAt < only.at)) owed.push({ userId, only });
+    }
+  }
+  return owed;
+}
+
+/** The first step, in a transaction that holds the account's row. */
+export async function beginErasure(subject: Subject): Promise<void> {
+  for (const data of inErasureOrder(subject.platform.features, subject.only?.part)) {
+    await data.hide?.(subject);
+  }
+}
+
+function eraseBatch(data: PersonalData, subject: Subject): Promise<number> {
   if (data.outsideDatabase || data.usesFiles) return data.erase(subject, BATCH_ROWS);
   return subject.platform.transact(async (db) => {
-    const erased = await data.erase({ ...subject, db }, BATCH_ROWS);
-    if (erased === 0) return 0;
-    await updateDeletion(db, receiptId)
-      .set((row) => ({ records: row('records', '+', erased) }))
-      .execute();
-    return erased;
+    // The account goes on writing while a part is erased, so the two take turns.
+    if (subject.only) await lockAccount(db, subject.userId);
+    return data.erase({ ...subject, db }, BATCH_ROWS);
   });
 }
 
-async function eraseAll(data: PersonalData, subject: Subject, receiptId: string): Promise<void> {
-  const { db, platform } = subject;
-  const receipt = updateDeletion(db, receiptId).where('photos_erased_at', 'is', null);
-  const photos = await data.holdings.find(({ key }) => key === PHOTOS_KEY)?.count(subject);
-  if (photos !== undefined) await receipt.set({ photos }).where('photos', 'is', null).execute();
-
-  while ((await eraseBatch(data, subject, receiptId)) > 0) {
-    await sleep(REST_MS);
-    platform.stopping.throwIfAborted();
-  }
-  if (photos !== undefined) await receipt.set({ photos_erased_at: Date.now() }).execute();
+async function isFinished(db: Db, { userId, only }: Erasure): Promise<boolean> {
+  if (!only) return false;
+  const row = await db
+    .selectFrom('erased_parts')
+    .select(['erased_at', 'finished'])
+    .where((eb) => eb.and({ user_id: userId, part: only.part }))
+    .executeTakeFirst();
+  return row?.finished === 1 && row.erased_at >= only.at;
 }
 
-/** It keeps no position: after a crash it starts over, and finds less to do. */
-export const eraseAccount: Job<string> = {
+/**
+ * Erases an account or a part from a platform's database and files, and records it in their
+ * ledger. The platform may be the live one or an opened copy. It keeps no position: after a crash
+ * it starts over, and finds less to do. Freed bytes are left to a wipe.
+ */
+export async function eraseFrom(
+  platform: Platform,
+  erasure: Erasure,
+  afterEach?: (erased: PersonalData) => Promise<unknown>
+): Promise<void> {
+  const { db, files, features } = platform;
+  const { userId, only } = erasure;
+  await addToLedger(files, erasure);
+  if ((await notYetBegun(db, [erasure])).length > 0) {
+    await platform.writeAs(userId, (trx) => beginErasure({ db: trx, platform, ...erasure }));
+  }
+
+  const remaining = (await isFinished(db, erasure)) ? [] : inErasureOrder(features, only?.part);
+  for (const data of remaining) {
+    while ((await eraseBatch(data, { db, platform, ...erasure })) > 0) {
+      await sleep(REST_MS);
+      platform.stopping.throwIfAborted();
+    }
+    await afterEach?.(data);
+  }
+
+  if (only) {
+    await db
+      .updateTable('erased_parts')
+      .set({ finished: 1 })
+      .where((eb) => eb.and({ user_id: userId, part: only.part, erased_at: only.at }))
+      .execute();
+  }
+  await dropSuperseded(files, (await isInLedger(files, userId)) ? { userId } : erasure);
+}
+
+export const runErasure: Job<string> = {
   kind: 'erase-account',
   async run(platform, receiptId) {
-    const { db } = platform;
-    const deletion = await findDeletion(db, receiptId);
-    if (!deletion?.user_id) return;
-    const subject = { db, platform, userId: deletion.user_id };
+    const deletion = await findDeletion(platform.db, receiptId);
+    const erasure = deletion && erasureOf(deletion);
+    if (!erasure) return;
 
-    await addToLedger(platform.files, subject.userId);
-    for (const data of inErasureOrder(platform.features)) await eraseAll(data, subject, receiptId);
+    const receipt = updateDeletion(platform.db, receiptId).where('photos_erased_at', 'is', null);
+    await eraseFrom(platform, erasure, async ({ usesFiles }) => {
+      if (usesFiles) await receipt.set({ photos_erased_at: Date.now() }).execute();
+    });
 
     await platform.transact(async (trx) => {
       await updateDeletion(trx, receiptId).set({ user_id: null, erased_at: Date.now() }).execute();

@@ -1,23 +1,29 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
+import type { DataPart } from '@meal-decider/core/deletion/parts';
 import type { DeletionVerdict } from '@meal-decider/core/deletion/request';
 import { randomBytes } from 'node:crypto';
 
 import type { Platform } from '../../platform/platform';
-import { inErasureOrder } from './declarations';
-import { eraseAccount } from './erase';
-import { addToLedger, isInLedger, readLedger } from './ledger';
-
-const LEDGER_PAGE = 500;
+import { PHOTOS_KEY } from '../media/personal-data';
+import { countHoldings } from './declarations';
+import { beginErasure, notYetBegun, runErasure } from './erase';
+import { addToLedger, isInLedger, readLedger, type Erasure } from './ledger';
 
 export const newReceiptId = (): string => randomBytes(16).toString('hex');
 
-/** The one short transaction that makes an account vanish and queues its erasure. */
+/** The one short transaction that makes an account or a part vanish, and queues its erasure. */
 async function hide(
   platform: Platform,
-  userId: string,
+  erasure: Erasure,
   receiptId: string,
-  confirmByMail: boolean
+  confirmByMail = false
 ): Promise<void> {
+  const { userId, only } = erasure;
+  // Counted as the preview counts, and before anything is hidden, so that the two agree.
+  const held = await countHoldings({ db: platform.db, platform, userId }, only?.part);
+  const photos = held.find(({ key }) => key === PHOTOS_KEY);
+  const records = held.reduce((sum, holding) => sum + (holding === photos ? 0 : holding.count), 0);
+
   await platform.writeAs(userId, async (db) => {
     const { email } = await db
       .selectFrom('users')
@@ -29,9 +35,11 @@ async function hide(
       .values({
         receipt_id: receiptId,
         user_id: userId,
+        part: only?.part,
         email: confirmByMail ? email : null,
-        hidden_at: Date.now(),
-        records: 0,
+        hidden_at: only?.at ?? Date.now(),
+        photos: photos?.count,
+        records,
       })
       .onConflict((conflict) => conflict.column('receipt_id').doNothing())
       .returning('receipt_id')
@@ -39,48 +47,53 @@ async function hide(
     if (!recorded) {
       throw new Refusal(409, 'receipt_taken', 'That receipt id is in use. Nothing was deleted.');
     }
-    for (const data of inErasureOrder(platform.features)) {
-      await data.hide?.({ db, userId, platform });
-    }
-    await platform.jobs.enqueue(db, eraseAccount, receiptId, { key: receiptId });
+    await beginErasure({ db, platform, ...erasure });
+    await platform.jobs.enqueue(db, runErasure, receiptId, { key: receiptId });
   });
 }
 
 /**
  * The commit decides, and the ledger follows it. The other way round, a request that then failed
- * would be answered "nothing was deleted" and still delete the account at the next start.
+ * would be answered "nothing was deleted" and still take effect at the next start.
  */
+async function recordInLedger(platform: Platform, erasure: Erasure): Promise<void> {
+  try {
+    await addToLedger(platform.files, erasure);
+  } catch (err) {
+    platform.log.error({ err }, 'cannot write the ledger; the erasure will retry');
+    const what = erasure.only ? 'This part' : 'Your account is hidden, and';
+    const message = `${what} will be erased when the server’s storage is back.`;
+    throw new Refusal(503, 'erasure_delayed', message);
+  }
+}
+
 export async function deleteAccount(
   platform: Platform,
   userId: string,
   receiptId: string
 ): Promise<void> {
-  await hide(platform, userId, receiptId, platform.mail.delivery === 'smtp');
-  try {
-    await addToLedger(platform.files, userId);
-  } catch (err) {
-    platform.log.error({ err }, 'cannot write the ledger; the erasure will retry');
-    const message = 'Your account is hidden, and will be erased when the server’s storage is back.';
-    throw new Refusal(503, 'erasure_delayed', message);
-  }
+  await hide(platform, { userId }, receiptId, platform.mail.delivery === 'smtp');
+  await recordInLedger(platform, { userId });
 }
 
-/** Deletes again every account that an older copy of the database has brought back. */
+export async function erasePart(
+  platform: Platform,
+  userId: string,
+  part: DataPart,
+  receiptId: string
+): Promise<void> {
+  const erasure = { userId, only: { part, at: Date.now() } };
+  await hide(platform, erasure, receiptId);
+  await recordInLedger(platform, erasure);
+}
+
+/** Erases again every account and part that an older copy of the database has brought back. */
 export async function applyLedger(platform: Platform): Promise<void> {
-  const ids = await readLedger(platform.files);
-  for (let from = 0; from < ids.length; from += LEDGER_PAGE) {
-    const revived = await platform.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', 'in', ids.slice(from, from + LEDGER_PAGE))
-      .where('deleting_at', 'is', null)
-      .execute();
-    for (const { id } of revived) {
-      await hide(platform, id, newReceiptId(), false).catch((error: unknown) => {
-        // Another server that is starting may have got there first.
-        if (!(error instanceof Refusal)) throw error;
-      });
-    }
+  for (const erasure of await notYetBegun(platform.db, await readLedger(platform.files))) {
+    await hide(platform, erasure, newReceiptId()).catch((error: unknown) => {
+      // The account is being deleted: by an earlier entry, or by another server that is starting.
+      if (!(error instanceof Refusal)) throw error;
+    });
   }
 }
 

@@ -2,7 +2,7 @@ import type { Feature } from '../../platform/feature';
 import { refuseHalfRestored } from './backups/restore';
 import { commands } from './commands';
 import { confirmErasure } from './confirm';
-import { eraseAccount } from './erase';
+import { runErasure } from './erase';
 import { applyLedger, fateOf } from './hide';
 import { personalData } from './personal-data';
 import { expireReceipts } from './receipts';
@@ -15,7 +15,7 @@ export const deletion: Feature = {
   migrations,
   data: personalData,
   routes,
-  jobs: [eraseAccount, confirmErasure, wipeStorage, expireReceipts],
+  jobs: [runErasure, confirmErasure, wipeStorage, expireReceipts],
   commands,
   wasDeleted: async (platform, userId) => (await fateOf(platform, userId)).deleted,
   async beforeServing(platform) {

@@ -3,7 +3,12 @@ import { BACKUP_DAYS, RECEIPT_DAYS } from '@meal-decider/core/deletion/receipt';
 import type { DataDeclaration } from '../../platform/personal-data';
 
 // What a deletion itself leaves. A living account has nothing here to count or to erase.
-const outlivesTheAccount = { personal: true as const, holdings: [], erase: async () => 0 };
+const outlivesTheAccount = {
+  personal: true as const,
+  part: 'account' as const,
+  holdings: [],
+  erase: async () => 0,
+};
 
 export const personalData: DataDeclaration[] = [
   {

@@ -39,6 +39,7 @@ export async function findReceipt(
   const wipes = engine === 'sqlite';
   return {
     status: row.wiped_at ? 'wiped' : row.erased_at ? 'erased' : 'hidden',
+    part: row.part ?? undefined,
     hiddenAt: iso(row.hidden_at),
     photos: row.photos,
     records: row.records,

@@ -1,4 +1,5 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
+import { dataPartSchema } from '@meal-decider/core/deletion/parts';
 import { RECEIPT_DAYS, receiptSchema } from '@meal-decider/core/deletion/receipt';
 import {
   deletionAcceptedSchema,
@@ -17,7 +18,7 @@ import { accountSealedIn } from '../../platform/seals';
 import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
 import { exportAccount } from './export';
-import { deleteAccount, fateOf, newReceiptId } from './hide';
+import { deleteAccount, erasePart, fateOf, newReceiptId } from './hide';
 import { findReceipt } from './receipts';
 
 export function routes(api: Api, platform: Platform): void {
@@ -77,6 +78,24 @@ export function routes(api: Api, platform: Platform): void {
     async ({ userId, body: { receiptId = newReceiptId(), ...proof } }, reply) => {
       await confirmIdentity(platform, userId, proof);
       await deleteAccount(platform, userId, receiptId);
+      return reply.code(202).send({ receiptId });
+    }
+  );
+
+  api.delete(
+    '/account/data/:part',
+    {
+      config: { access: 'self' },
+      schema: {
+        summary: 'Erase one part of the account’s data for good',
+        params: z.object({ part: dataPartSchema }),
+        body: deletionRequestSchema,
+        response: { 202: deletionAcceptedSchema },
+      },
+    },
+    async ({ userId, params, body: { receiptId = newReceiptId(), ...proof } }, reply) => {
+      await confirmIdentity(platform, userId, proof);
+      await erasePart(platform, userId, params.part, receiptId);
       return reply.code(202).send({ receiptId });
     }
   );

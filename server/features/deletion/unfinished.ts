@@ -2,7 +2,7 @@ import { DAY } from '../../platform/durations';
 import type { Job } from '../../platform/jobs/job';
 import type { Platform } from '../../platform/platform';
 import { confirmErasure } from './confirm';
-import { eraseAccount } from './erase';
+import { runErasure } from './erase';
 import type { DeletionRow } from './tables';
 import { wipeStorage } from './wipe';
 
@@ -26,7 +26,7 @@ function describe(row: DeletionRow): UnfinishedDeletion {
     ...{ receiptId: row.receipt_id, askedAt: row.hidden_at, waitsFor, job, jobKey },
     overdue: Date.now() > dueAt,
   });
-  if (row.erased_at === null) return step('erasure', row.hidden_at + DAY, eraseAccount);
+  if (row.erased_at === null) return step('erasure', row.hidden_at + DAY, runErasure);
   if (row.wipe_by === null) return step('mail', row.erased_at + DAY, confirmErasure);
   return step('wipe', row.wipe_by, wipeStorage, 'next');
 }

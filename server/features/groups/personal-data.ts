@@ -31,11 +31,15 @@ async function* exportGroups({ db, userId }: Subject): AsyncIterable<unknown> {
 }
 
 /** Newest first, so that open lobbies are told of their new host before history is rewritten. */
-async function forgetInGroups({ db, userId, platform }: Subject, limit: number): Promise<number> {
+async function forgetInGroups(
+  { db, userId, platform, only }: Subject,
+  limit: number
+): Promise<number> {
   const named = await db
     .selectFrom('group_accounts')
     .select('code')
     .where('user_id', '=', userId)
+    .where('created_at', '<=', only?.at ?? Number.MAX_SAFE_INTEGER)
     .orderBy('created_at', 'desc')
     .orderBy('code', 'desc')
     .limit(Math.ceil(limit / ROWS_PER_GROUP))
@@ -56,6 +60,7 @@ export const data: DataDeclaration[] = [
   {
     name: 'group_sessions',
     personal: true,
+    part: 'groups',
     what: 'Group spins: their titles, members, picks, vetoes and results, the names of people you add, and a diet you share until the spin',
     why: 'To show everyone in a group the same wheel and result',
     keptFor,
@@ -65,6 +70,8 @@ export const data: DataDeclaration[] = [
       {
         key: 'groupSpins',
         label: 'Group spins',
+        noun: ['spin', 'spins'],
+        seenBy: 'Seen by the people in each group',
         count: (subject) => countOwned({ name: 'group_accounts', owner: 'user_id' }, subject),
         export: exportGroups,
       },
@@ -75,6 +82,7 @@ export const data: DataDeclaration[] = [
   {
     name: 'group_accounts',
     personal: true,
+    part: 'groups',
     what: 'Which group spins you are in or invited to',
     why: 'To list your group spins',
     keptFor,

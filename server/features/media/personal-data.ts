@@ -47,11 +47,13 @@ async function* exportFiles(subject: Subject): AsyncIterable<ExportedFile> {
   }
 }
 
-async function erase({ db, platform, userId }: Subject, limit: number): Promise<number> {
+/** A part's tables have released the photos that only they showed, so those are the part's. */
+async function erase({ db, platform, userId, only }: Subject, limit: number): Promise<number> {
   const photos = await db
     .selectFrom('photos')
     .selectAll()
     .where('owner_id', '=', userId)
+    .$if(only !== undefined, (query) => query.where('state', '=', 'released'))
     .limit(limit)
     .execute();
   // An upload under way may yet write its files. It will be refused, and then removes them itself.
@@ -67,11 +69,23 @@ export const personalData: DataDeclaration[] = [
   {
     name: 'photos',
     personal: true,
+    part: 'several',
     usesFiles: true,
     what: 'Photos that you upload and their thumbnails, without location or camera details',
     why: 'To show them on your profile, posts, tips and recipes',
     keptFor: UNTIL_DELETED,
-    holdings: [{ key: PHOTOS_KEY, label: 'Photos', count, export: exportList, files: exportFiles }],
+    holdings: [
+      {
+        key: PHOTOS_KEY,
+        label: 'Photos',
+        noun: ['photo', 'photos'],
+        seenBy: 'Seen wherever you used them',
+        part: 'account',
+        count,
+        export: exportList,
+        files: exportFiles,
+      },
+    ],
     erase,
   },
 ];

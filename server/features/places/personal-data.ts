@@ -4,17 +4,19 @@ import {
   type DataDeclaration,
   type Subject,
 } from '../../platform/personal-data';
+import { releaseUnusedPhotos } from '../media/unused';
 import type { TipRow } from './tables';
 import { refreshSummary } from './tips';
 
 // Each tip costs a recount of its place, so fewer go in one transaction than plain rows do.
 const MAX_TIPS_PER_BATCH = 50;
 
-async function eraseTips({ db: trx, userId }: Subject, limit: number): Promise<number> {
+async function eraseTips({ db: trx, userId, only }: Subject, limit: number): Promise<number> {
   const tips = await trx
     .selectFrom('tips')
-    .select(['id', 'place_id'])
+    .select(['id', 'place_id', 'photo_url'])
     .where('author_id', '=', userId)
+    .where('created_at', '<=', only?.at ?? Number.MAX_SAFE_INTEGER)
     .orderBy('place_id')
     .limit(Math.min(limit, MAX_TIPS_PER_BATCH))
     .execute();
@@ -22,6 +24,8 @@ async function eraseTips({ db: trx, userId }: Subject, limit: number): Promise<n
     await trx.deleteFrom('tips').where('id', '=', tip.id).execute();
     await refreshSummary(trx, tip.place_id);
   }
+  const photos = tips.flatMap(({ photo_url }) => photo_url ?? []);
+  if (only) await releaseUnusedPhotos(trx, userId, photos);
   return tips.length;
 }
 
@@ -33,6 +37,9 @@ export const personalData: DataDeclaration[] = [
       orderBy: ['place_id'],
       key: 'tips',
       label: 'Tips on places',
+      noun: ['tip', 'tips'],
+      seenBy: 'Seen by anyone who opens the place',
+      part: 'places',
       what: 'Your tips on places: text, rating, price level and photo',
       why: 'To show them to anyone who opens the place, and to work out its rating and price',
       exportAs: (tip) => ({

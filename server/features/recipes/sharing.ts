@@ -1,7 +1,8 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 
-import { eraseOwned, type PersonalData } from '../../platform/personal-data';
+import { eraseOwned, type PersonalData, type Subject } from '../../platform/personal-data';
+import { idsThatOutliveErasure } from '../sync/erasure';
 import { onWrite } from '../sync/hooks';
 
 export const shareOnWrite = onWrite(ownRecipes, {
@@ -27,15 +28,29 @@ export const shareOnWrite = onWrite(ownRecipes, {
 
 const SHARED = { name: 'shared_recipes', owner: 'author_id' };
 
+async function eraseShares(subject: Subject, limit: number): Promise<number> {
+  const { db, userId, only } = subject;
+  if (!only) return eraseOwned(SHARED, subject, limit);
+  const batch = db
+    .selectFrom('shared_recipes')
+    .select('id')
+    .where('author_id', '=', userId)
+    .where('id', 'not in', idsThatOutliveErasure(subject, ownRecipes))
+    .limit(limit);
+  const erased = await db.deleteFrom('shared_recipes').where('id', 'in', batch).executeTakeFirst();
+  return Number(erased.numDeletedRows);
+}
+
 export const sharedRecipesData: PersonalData = {
   name: SHARED.name,
   personal: true,
+  part: 'recipes',
   what: 'Which of your recipes you have shared.',
   why: 'So that other people can open them from a post, a group or a link.',
-  keptFor: 'Until you delete your account',
+  keptFor: 'Until you erase your recipes or delete your account',
   stays:
     'Other people’s wheels, plans and recipe books keep the title of a recipe that you shared, as plain text.',
   // The recipes are counted and exported with the synced records, each saying if it is shared.
   holdings: [],
-  erase: (subject, limit) => eraseOwned(SHARED, subject, limit),
+  erase: eraseShares,
 };

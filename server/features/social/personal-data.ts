@@ -5,14 +5,19 @@ import {
   type DataDeclaration,
   type Holding,
   type PersonalData,
+  type Subject,
 } from '../../platform/personal-data';
+import { releaseUnusedPhotos } from '../media/unused';
 import { CIRCLES, countCircle, listCircle, type Circle } from './people';
 import type { PostRow } from './tables';
 
-function circleHolding(key: keyof typeof CIRCLES, label: string): Holding {
+function circleHolding(
+  key: keyof typeof CIRCLES,
+  words: Pick<Holding, 'label' | 'noun' | 'seenBy'>
+): Holding {
   return {
     key,
-    label,
+    ...words,
     count: ({ db, userId }) => countCircle(db, CIRCLES[key], userId),
     async *export({ db, userId }) {
       let cursor: string | undefined;
@@ -36,44 +41,80 @@ function eraseBothWays(...circles: Circle[]): PersonalData['erase'] {
   };
 }
 
+async function erasePosts({ db, userId, only }: Subject, limit: number): Promise<number> {
+  const batch = db
+    .selectFrom('posts')
+    .select('id')
+    .where('author_id', '=', userId)
+    .where('created_at', '<=', only?.at ?? Number.MAX_SAFE_INTEGER)
+    .limit(limit);
+  const posts = await db
+    .deleteFrom('posts')
+    .where('id', 'in', batch)
+    .returning('photo_url')
+    .execute();
+  const photos = posts.map(({ photo_url }) => photo_url);
+  if (only) await releaseUnusedPhotos(db, userId, photos);
+  return posts.length;
+}
+
+const seenBy = 'Seen by you and by them; others see only how many';
+
 export const personalData: DataDeclaration[] = [
-  ownedTable<PostRow>({
-    name: 'posts',
-    owner: 'author_id',
-    orderBy: ['created_at', 'id'],
-    key: 'posts',
-    label: 'Posts',
-    what: 'Your posts: photo, caption and the linked place or recipe',
-    why: 'To show them to your followers',
-    exportAs: (post) => ({
-      id: post.id,
-      photoUrl: post.photo_url,
-      caption: post.caption,
-      placeId: post.place_id,
-      recipeId: post.recipe_id,
-      createdAt: new Date(post.created_at).toISOString(),
+  {
+    ...ownedTable<PostRow>({
+      name: 'posts',
+      owner: 'author_id',
+      orderBy: ['created_at', 'id'],
+      key: 'posts',
+      label: 'Posts',
+      noun: ['post', 'posts'],
+      seenBy: 'Seen by you and your followers',
+      part: 'social',
+      what: 'Your posts: photo, caption and the linked place or recipe',
+      why: 'To show them to your followers',
+      exportAs: (post) => ({
+        id: post.id,
+        photoUrl: post.photo_url,
+        caption: post.caption,
+        placeId: post.place_id,
+        recipeId: post.recipe_id,
+        createdAt: new Date(post.created_at).toISOString(),
+      }),
     }),
-  }),
+    erase: erasePosts,
+  },
   {
     name: 'follows',
     personal: true,
+    part: 'social',
     what: 'Whom you follow and who follows you, and since when',
     why: 'To fill your feed, and to decide who sees your posts and favourite places',
     keptFor: 'Until either of you ends it or deletes their account',
     holdings: [
-      circleHolding('following', 'People you follow'),
-      circleHolding('followers', 'Followers'),
+      circleHolding('following', {
+        label: 'People you follow',
+        noun: ['person you follow', 'people you follow'],
+        seenBy,
+      }),
+      circleHolding('followers', { label: 'Followers', noun: ['follower', 'followers'], seenBy }),
     ],
     erase: eraseBothWays(CIRCLES.following, CIRCLES.followers),
   },
   {
     name: 'blocks',
     personal: true,
+    part: 'account',
     what: 'Whom you have blocked, and when',
     why: 'To keep them from following you, seeing your posts or inviting you, and to hide their tips',
     keptFor: UNTIL_DELETED,
     // Who has blocked this account is those people's data, so it is erased but not exported.
-    holdings: [circleHolding('blocks', 'People you blocked')],
+    holdings: [
+      circleHolding('blocks', {
+        label: 'People you blocked',
+        noun: ['person blocked', 'people blocked'],
+      }),
+    ],
     erase: eraseBothWays(CIRCLES.blocks, CIRCLES.blockers),
   },
 ];

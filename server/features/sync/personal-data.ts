@@ -8,12 +8,22 @@ import {
   type DataDeclaration,
   type Holding,
 } from '../../platform/personal-data';
+import { eraseRecords, recordErasure } from './erasure';
 import { countRecords, readRecords } from './queries';
 
 function holdingOf(collection: AnyCollection): Holding {
+  const {
+    name,
+    noun: [one, many],
+    part,
+    seenBy,
+  } = collection;
   return {
-    key: collection.name,
-    label: collection.noun[1],
+    key: name,
+    label: many,
+    noun: [one.toLowerCase(), many.toLowerCase()],
+    part,
+    seenBy,
     count: ({ db, userId }) => countRecords(db, userId, collection),
     async *export({ db, userId }) {
       for await (const { id, updatedAt, data } of readRecords(db, userId, collection)) {
@@ -27,16 +37,29 @@ export const syncData: DataDeclaration[] = [
   {
     name: 'sync_records',
     personal: true,
+    part: 'several',
     what: `Your ${COLLECTIONS.map(({ noun }) => noun[1].toLowerCase()).join(', ')}. Of one that you delete, only its id and the time stay`,
     why: 'To keep them the same on all your devices',
     keptFor: UNTIL_DELETED,
     holdings: COLLECTIONS.map(holdingOf),
+    hide: recordErasure,
+    erase: eraseRecords,
+  },
+  {
+    name: 'erased_parts',
+    personal: true,
+    part: 'account',
+    what: 'When you last erased each part of your data',
+    why: 'So that your devices drop it too, and none that was offline brings it back',
+    keptFor: 'Until you delete your account',
+    holdings: [],
     erase: (subject, limit) =>
-      eraseOwned({ name: 'sync_records', owner: 'user_id', orderBy: ['seq'] }, subject, limit),
+      eraseOwned({ name: 'erased_parts', owner: 'user_id', orderBy: ['part'] }, subject, limit),
   },
   {
     name: 'sync_totals',
     personal: true,
+    part: 'account',
     what: 'How many changes and records your account has',
     why: 'To tell each device what is new, and to apply the storage limits',
     keptFor: 'Until you delete your account',

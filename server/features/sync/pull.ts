@@ -1,7 +1,9 @@
 import { SYNC_LIMITS } from '@meal-decider/core/sync/protocol';
+import { collectionNamed } from '@meal-decider/core/sync/registry';
 import { sql } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
+import { erasedAtOf, erasureTimes, type ErasureTimes } from './erasure';
 
 /** Where a page that starts after `from` ends, by count or by size. */
 async function pageEnd(db: Db, userId: string, from: number): Promise<number> {
@@ -20,7 +22,13 @@ async function pageEnd(db: Db, userId: string, from: number): Promise<number> {
   return rows[0]?.last ?? from;
 }
 
-async function changesBetween(db: Db, userId: string, from: number, to: number): Promise<string[]> {
+async function changesBetween(
+  db: Db,
+  userId: string,
+  from: number,
+  to: number,
+  erased: ErasureTimes
+): Promise<string[]> {
   const rows = await db
     .selectFrom('sync_records')
     .select(['collection', 'id', 'updated_at', 'data'])
@@ -29,7 +37,11 @@ async function changesBetween(db: Db, userId: string, from: number, to: number):
     .where('seq', '<=', to)
     .orderBy('seq')
     .execute();
-  return rows.map(({ collection, id, updated_at, data }) =>
+  // An erased part's rows are still there until the job reaches them.
+  const kept = rows.filter(
+    (row) => row.updated_at >= erasedAtOf(collectionNamed(row.collection), erased)
+  );
+  return kept.map(({ collection, id, updated_at, data }) =>
     withJson(
       { collection, id, updatedAt: new Date(updated_at).toISOString() },
       'data',
@@ -59,10 +71,12 @@ export async function pageSince(db: Db, userId: string, cursor = ''): Promise<st
   const from = fromStart ? 0 : Number(cursorSeq);
 
   const to = from < latest ? await pageEnd(db, userId, from) : from;
-  const changes = to > from ? await changesBetween(db, userId, from, to) : [];
+  const erasedAt = await erasureTimes(db, userId);
+  const erased = Object.fromEntries([...erasedAt].map(([part, at]) => [part, new Date(at)]));
+  const changes = to > from ? await changesBetween(db, userId, from, to, erasedAt) : [];
   const more = to > from && to < latest;
   return withJson(
-    { cursor: `${epoch}.${to}`, more, fromStart, serverTime: new Date() },
+    { cursor: `${epoch}.${to}`, more, fromStart, erased, serverTime: new Date() },
     'changes',
     `[${changes.join(',')}]`
   );

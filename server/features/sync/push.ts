@@ -2,6 +2,7 @@ import { Refusal } from '@meal-decider/core/common/refusal';
 import { checkData, checkId, checkIdFits } from '@meal-decider/core/sync/collection';
 import {
   FUTURE_TIME,
+  PART_ERASED,
   SYNC_LIMITS,
   type ChangeResult,
   type SentChange,
@@ -14,6 +15,7 @@ import type { Trx } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { MissingPhotos } from '../media/photos';
 import { Batch, type CheckedChange } from './batch';
+import { erasedAtOf, erasureTimes, type ErasureTimes } from './erasure';
 import type { RecordHook } from './hooks';
 
 const timeSchema = z.iso.datetime({ offset: true });
@@ -45,10 +47,20 @@ interface Pushing {
   userId: string;
   batch: Batch;
   hooks: RecordHook[];
+  erased: ErasureTimes;
 }
 
 async function apply(change: CheckedChange, pushing: Pushing): Promise<ChangeResult> {
-  const { batch, hooks: allHooks, ...context } = pushing;
+  const { batch, hooks: allHooks, erased, ...context } = pushing;
+  const erasedAt = erasedAtOf(change.collection, erased);
+  if (change.updatedAt < erasedAt) {
+    return {
+      status: 'refused',
+      code: PART_ERASED,
+      message: 'That was made before you erased this part of your data.',
+      erasedAt: new Date(erasedAt).toISOString(),
+    };
+  }
   const held = batch.held(change);
   const order = held ? compareVersions(change, held) : 1;
   if (order === 0) return { status: 'applied' };
@@ -97,11 +109,17 @@ export async function pushChanges(
 
   return platform.writeAs(userId, async (trx) => {
     const batch = await Batch.open(trx, userId, valid);
+    const pushing = {
+      platform,
+      trx,
+      userId,
+      batch,
+      hooks,
+      erased: await erasureTimes(trx, userId),
+    };
     const results: ChangeResult[] = [];
     for (const change of checked) {
-      results.push(
-        'status' in change ? change : await apply(change, { platform, trx, userId, batch, hooks })
-      );
+      results.push('status' in change ? change : await apply(change, pushing));
     }
     await batch.write();
     return results;

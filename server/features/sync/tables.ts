@@ -1,3 +1,4 @@
+import type { PartOrAccount } from '@meal-decider/core/deletion/parts';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
@@ -26,10 +27,21 @@ export interface Totals {
   bytes: number;
 }
 
+/** An account's latest erasure of one part. */
+export interface ErasedPartRow {
+  user_id: string;
+  part: PartOrAccount;
+  erased_at: number;
+  /** The account's counter at that moment. Records that changed later stay. */
+  through_seq: number;
+  finished: 0 | 1;
+}
+
 declare module '../../platform/database/tables' {
   interface Tables {
     sync_records: RecordRow;
     sync_totals: Totals & { user_id: string };
+    erased_parts: ErasedPartRow;
     /** One row. */
     sync_state: { epoch: string; format: number };
   }
@@ -81,6 +93,20 @@ export const migrations: Migration[] = [
         .on('sync_records')
         .columns(['user_id', 'collection'])
         .where(sql.ref('data'), 'is not', null)
+        .execute();
+    },
+  },
+  {
+    name: 'erased-parts',
+    async up({ schema }: Db): Promise<void> {
+      await schema
+        .createTable('erased_parts')
+        .addColumn('user_id', 'text', (column) => column.notNull().references('users.id'))
+        .addColumn('part', 'text', required)
+        .addColumn('erased_at', 'bigint', required)
+        .addColumn('through_seq', 'bigint', required)
+        .addColumn('finished', 'integer', required)
+        .addPrimaryKeyConstraint('erased_parts_key', ['user_id', 'part'])
         .execute();
     },
   },

@@ -11,7 +11,7 @@ import { OperatorError } from '../../../platform/settings';
 import { adoptStrayPhotos, photoNamedBy } from '../../media/files';
 import { renewEpoch } from '../../sync/queries';
 import { applyLedger } from '../hide';
-import { addToLedger, readLedger } from '../ledger';
+import { addToLedger, erasureOf, readLedger } from '../ledger';
 import type { DeletionRow } from '../tables';
 import { retryUnfinished } from '../unfinished';
 import { dropAddress } from '../wipe';
@@ -58,8 +58,11 @@ function rescueDeletions(file: string): DeletionRow[] {
 async function settle(platform: Platform, backup: string, rescued: DeletionRow[]): Promise<void> {
   const { db, files } = platform;
   const saved = diskStore(filesPathIn(backup));
-  for (const { user_id } of rescued) if (user_id) await addToLedger(files, user_id);
-  const erased = new Set<string | null | undefined>(await readLedger(files));
+  for (const erasure of rescued.flatMap((row) => erasureOf(row) ?? []))
+    await addToLedger(files, erasure);
+  const erased = new Set<string | null | undefined>(
+    (await readLedger(files)).filter(({ only }) => !only).map(({ userId }) => userId)
+  );
   await copyFiles(saved, files, (key) => !erased.has(photoNamedBy(key)?.owner_id));
   await adoptStrayPhotos(platform);
   await renewEpoch(db);
@@ -67,7 +70,11 @@ async function settle(platform: Platform, backup: string, rescued: DeletionRow[]
 
   for (const deletion of rescued) {
     // A request that was under way keeps its receipt, in place of the one that it was just given.
-    await db.deleteFrom('deletions').where('user_id', '=', deletion.user_id).execute();
+    await db
+      .deleteFrom('deletions')
+      .where('user_id', '=', deletion.user_id)
+      .where(({ eb }) => eb.and({ part: deletion.part ?? null }))
+      .execute();
     await db
       .insertInto('deletions')
       .values(deletion)
