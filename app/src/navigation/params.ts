@@ -16,7 +16,7 @@ type Flat<Params> = { [Name in keyof Params]: Params[Name] };
 
 export type TabParams = Flat<{
   Wheel: undefined;
-  Nearby: { cuisine?: string } | undefined;
+  Nearby: { cuisine?: string; name?: string } | undefined;
   Planner: undefined;
   Recipes: { cuisine?: string } | undefined;
   More: undefined;

@@ -3,6 +3,8 @@ import { expenseSchema, limitSchema, type Expense } from './collections';
 import { readAmount, type MoneyStyle } from './money';
 
 export type ExpenseFields = Omit<Expense, 'amount'> & { amount: string };
+/** What a new entry starts with. */
+export type ExpenseDraft = Pick<Expense, 'date' | 'category' | 'placeId' | 'placeName'>;
 
 function typedAmount(
   style: MoneyStyle,

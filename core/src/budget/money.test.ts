@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { priceSigns } from '../places/place';
 import { limitFormSchema } from './forms';
-import { amountText, formatMoney, readAmount, sumOf } from './money';
+import { amountText, currencyName, formatMoney, readAmount, sumOf } from './money';
 
 const style = (locale: string, currency: string) => ({
   locale,
@@ -74,6 +75,31 @@ describe('reading a typed amount', () => {
     expect(formatMoney(9000, korea)).toBe('₩9,000');
     expect(readAmount('9000.5', korea).problem).toBe('Amounts in KRW have no decimals.');
     expect(readAmount('1.255', style('en-KW', 'KWD')).amount).toBe(1.255);
+  });
+
+  it.each([
+    ['2.000', 'en-US', 'JPY', 2000],
+    ['2,000', 'de-DE', 'JPY', 2000],
+    ['25,000', 'id-ID', 'IDR', 25_000],
+    ['25.000', 'en-GB', 'IDR', 25_000],
+    ['4,50', 'sv-SE', 'SEK', 4.5],
+  ])(
+    'reads %s in %s as thousands where %s has no small coins',
+    (typed, locale, currency, amount) => {
+      expect(readAmount(typed, style(locale, currency)).amount).toBe(amount);
+    }
+  );
+
+  it('shows price levels in the person’s currency', () => {
+    const styles = [
+      us,
+      germany,
+      style('en-GB', 'JPY'),
+      style('sv-SE', 'SEK'),
+      style('ar-EG', 'GBP'),
+    ];
+    const levels = styles.map((one) => priceSigns(2, currencyName(one)));
+    expect(levels).toEqual(['$$', '€€', '¥¥', 'kr\u00a0kr', '££']);
   });
 
   it('allows a limit up to 1,000,000', () => {

@@ -68,9 +68,16 @@ function plainDigits(text: string): string {
     .toLowerCase();
 }
 
+/** What is written beside an amount: "£", "US$", "kr". */
+export function currencyName(style: MoneyStyle): string {
+  return formatMoney(0, style)
+    .replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\u200e\u200f\u061c]/gu, '')
+    .trim();
+}
+
 /** The text without a currency's sign, or this currency's code or local name such as "kr". */
 function withoutCurrency(text: string, style: MoneyStyle): string {
-  const localName = plainDigits(formatMoney(0, style)).replace(/\s*0([.,]0+)?\s*/, '');
+  const localName = plainDigits(currencyName(style));
   const typed = plainDigits(text).trim();
   for (const name of [style.currency.toLowerCase(), localName, localName.replace(/\.$/, '')]) {
     if (typed.startsWith(name)) return typed.slice(name.length).trim();
@@ -79,11 +86,16 @@ function withoutCurrency(text: string, style: MoneyStyle): string {
   return typed.replace(/^\p{Sc}|\p{Sc}$/u, '').trim();
 }
 
-/** The whole part and the decimals. Only "1,250" and its like depend on the device. */
-function split(number: string, decimalSeparator: string): [whole: string, decimals: string] {
+// These have decimals on paper, but no coin for them (CLDR's cash digits).
+const PAID_IN_WHOLE_UNITS = /AMD|COP|CRC|CZK|GYD|HUF|IDR|MNT|MUR|NOK|PKR|RSD|SEK|TWD|TZS|UZS/;
+
+/** The whole part and the decimals. Only "1,250" and its like depend on the device and currency. */
+function split(number: string, style: MoneyStyle): [whole: string, decimals: string] {
   const [, whole = number, mark = '', tail = ''] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
   const eitherWay = /^[1-9]\d{0,2}$/.test(whole) && tail.length === 3;
-  const groups = whole.includes(mark) || (eitherWay && mark !== plainDigits(decimalSeparator));
+  const hasDecimals = decimalsOf(style) > 0 && !PAID_IN_WHOLE_UNITS.test(style.currency);
+  const isDecimalMark = hasDecimals && mark === plainDigits(style.decimalSeparator);
+  const groups = whole.includes(mark) || (eitherWay && !isDecimalMark);
   return groups ? [number, ''] : [whole, tail];
 }
 
@@ -104,7 +116,7 @@ export function readAmount(text: string, style: MoneyStyle): ReadAmount {
     return { problem: `Use digits, such as ${example}.` };
   }
 
-  const [whole, typedDecimals] = split(number, style.decimalSeparator);
+  const [whole, typedDecimals] = split(number, style);
   if (!GROUPED.test(whole)) {
     return {
       problem: `The separators can be read in more than one way. Write it like ${example}.`,

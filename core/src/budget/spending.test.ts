@@ -6,7 +6,7 @@ import { updating } from '../sync/replica';
 import { memoryReplica } from '../sync/testing/replica';
 import { budgets, type Expense } from './collections';
 import { shiftMonth } from './month';
-import { overspendBy, readMonth, saveExpense } from './spending';
+import { overspendBy, percentOf, readMonth, saveExpense } from './spending';
 
 const entry = (amount: number, more: Partial<Expense> = {}, id: string = randomUUID()) => ({
   id,
@@ -61,6 +61,15 @@ describe('the heads-up', () => {
     const { replica } = await budgetOf(300.1);
     expect(await saveExpense(replica, entry(240.07))).toBeNull();
     expect(await saveExpense(replica, entry(0.01))).toMatchObject({ total: 240.08 });
+    expect(await saveExpense(replica, entry(1))).toBeNull();
+  });
+
+  it('comes when the month really gets there, after a mistyped entry was corrected', async () => {
+    const { replica } = await budgetOf(300, 100);
+    const mistyped = entry(416);
+    expect(percentOf(await saveExpense(replica, mistyped))).toBe(172);
+    expect(await saveExpense(replica, entry(41.6, {}, mistyped.id))).toBeNull();
+    expect(percentOf(await saveExpense(replica, entry(100)))).toBe(80);
     expect(await saveExpense(replica, entry(1))).toBeNull();
   });
 

@@ -61,14 +61,19 @@ export async function readMonth(replica: Replica, month: Month): Promise<MonthSp
   };
 }
 
-/** Where saving would leave the entry's month; null if it has no limit or would not go up. */
-async function raisedStanding(
+/** The whole percent of the limit that is spent. */
+export const percentOf = ({ limit, total }: Standing): number =>
+  Math.floor((thousandths(total) * 100) / thousandths(limit));
+
+/** The entry's month before and after saving it; null if it has no limit or would not go up. */
+async function riseBy(
   replica: Replica,
   { id, data }: StoredRecord<Expense>
-): Promise<Standing | null> {
-  const { month, limit, total: before, entries } = await readMonth(replica, monthOf(data.date));
-  const total = totalOf([...entries.filter((entry) => entry.id !== id), { id, data }]);
-  return limit !== null && total > before ? { month, limit, total } : null;
+): Promise<{ before: Standing; after: Standing } | null> {
+  const { month, limit, total, entries } = await readMonth(replica, monthOf(data.date));
+  const raised = totalOf([...entries.filter((entry) => entry.id !== id), { id, data }]);
+  if (limit === null || raised <= total) return null;
+  return { before: { month, limit, total }, after: { month, limit, total: raised } };
 }
 
 /** What to ask the person about before saving a new or edited entry, if anything. */
@@ -76,24 +81,27 @@ export async function overspendBy(
   replica: Replica,
   entry: StoredRecord<Expense>
 ): Promise<Standing | null> {
-  const standing = await raisedStanding(replica, entry);
-  return standing && levelOf(standing) === 'over' ? standing : null;
+  const rise = await riseBy(replica, entry);
+  return rise && levelOf(rise.after) === 'over' ? rise.after : null;
 }
 
-/** Saves the entry, and gives the heads-up that it calls for: one for each month and limit. */
+/** Saves the entry, and gives a heads-up if it takes the month to 80%, or finds it there unsaid. */
 export async function saveExpense(
   replica: Replica,
   entry: StoredRecord<Expense>
 ): Promise<Standing | null> {
-  const standing = await raisedStanding(replica, entry);
+  const rise = await riseBy(replica, entry);
   const edits = [updating(expenses, entry.id, () => entry.data)];
   let headsUp: Standing | null = null;
-  if (standing && levelOf(standing) !== 'under') {
+  if (rise) {
+    const { before, after } = rise;
     edits.push(
-      updating(budgetHeadsUps, headsUpId(standing), (came) => {
-        if (came) return undefined;
-        headsUp = standing;
-        return { month: standing.month, limit: standing.limit };
+      updating(budgetHeadsUps, headsUpId(after), (came) => {
+        // One that came for an entry since corrected or deleted no longer counts.
+        if (levelOf(after) === 'under') return came ? null : undefined;
+        if (came && levelOf(before) !== 'under') return undefined;
+        headsUp = after;
+        return { month: after.month, limit: after.limit };
       })
     );
   }

@@ -2,9 +2,12 @@
 
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { CATEGORIES, type Expense } from '@meal-decider/core/budget/collections';
-import { expenseFormSchema, type ExpenseFields } from '@meal-decider/core/budget/forms';
+import {
+  expenseFormSchema,
+  type ExpenseDraft,
+  type ExpenseFields,
+} from '@meal-decider/core/budget/forms';
 import { amountText } from '@meal-decider/core/budget/money';
-import type { Day } from '@meal-decider/core/common/calendar';
 import type { Choice } from '@meal-decider/core/food/choice';
 import { markedName } from '@meal-decider/core/places/snapshot';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -30,9 +33,9 @@ import { CATEGORY_ICONS } from './categoryIcons';
 import { DayField } from './DayField';
 
 interface ExpenseSheetProps {
-  /** The entry to edit; without one, a new entry is made for `day`. */
+  /** The entry to edit; without one, a new entry starts from `draft`. */
   expense?: Expense;
-  day: Day;
+  draft: ExpenseDraft;
   /** Resolves to false if the person backed out. */
   onSave: (expense: Expense) => Promise<boolean>;
   onClose: () => void;
@@ -40,7 +43,7 @@ interface ExpenseSheetProps {
 
 const EDITED = { shouldDirty: true };
 
-export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProps): ReactElement {
+export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetProps): ReactElement {
   const { t } = useTranslation('budget');
   const style = useMoneyStyle();
   const [failure, setFailure] = useState<unknown>();
@@ -49,7 +52,7 @@ export function ExpenseSheet({ expense, day, onSave, onClose }: ExpenseSheetProp
     resolver: standardSchemaResolver(expenseFormSchema(style)),
     defaultValues: expense
       ? { ...expense, amount: amountText(expense.amount, style) }
-      : { amount: '', category: 'dining_out', date: day, note: '' },
+      : { ...draft, amount: '', note: '' },
   });
   const [category, date, placeName] = useWatch({
     control,

@@ -47,3 +47,28 @@ export function StandingCard({ standing, onEditLimit }: StandingCardProps): Reac
     </Card>
   );
 }
+
+/** For a month that has entries and no limit. */
+export function TotalCard({
+  total,
+  onSetLimit,
+}: {
+  total: number;
+  onSetLimit: () => void;
+}): ReactElement {
+  const { t } = useTranslation('budget');
+  const style = useMoneyStyle();
+  return (
+    <Card className="gap-2">
+      <View>
+        <Text variant="small" tone="muted">
+          {t('spent')}
+        </Text>
+        <Text variant="display" testID="budget-total">
+          {formatMoney(total, style)}
+        </Text>
+      </View>
+      <Button variant="outline" label={t('empty.title')} onPress={onSetLimit} />
+    </Card>
+  );
+}

@@ -2,8 +2,9 @@ import { budgets, expenses, type Expense } from '@meal-decider/core/budget/colle
 import { formatMoney } from '@meal-decider/core/budget/money';
 import type { Month } from '@meal-decider/core/budget/month';
 import {
-  HEADS_UP_PERCENT,
+  levelOf,
   overspendBy,
+  percentOf,
   remainingOf,
   saveExpense,
   type Standing,
@@ -24,8 +25,8 @@ import { monthName } from '~/utils/budgetDates';
 import { useMoneyStyle } from './useMoneyStyle';
 
 export interface BudgetActions {
-  /** The heads-up that the last save raised, until it is dismissed. */
-  headsUp: PushNotice | null;
+  /** The heads-up that a save raised for this month, while it holds and until it is dismissed. */
+  headsUpFor(standing: Standing): PushNotice | null;
   dismissHeadsUp(): void;
   setLimit(month: Month, limit: number): Promise<void>;
   /** False if the person chose not to go over the limit. */
@@ -45,7 +46,7 @@ export function useBudgetActions(): BudgetActions {
   const { t } = useTranslation('budget');
   const style = useMoneyStyle();
   const { notifications } = useSettings();
-  const [headsUp, setHeadsUp] = useState<PushNotice | null>(null);
+  const [warnedOf, setWarnedOf] = useState<Month | null>(null);
 
   const words = (standing: Standing): Record<'month' | 'total' | 'limit' | 'gap', string> => ({
     month: monthName(standing.month),
@@ -54,14 +55,19 @@ export function useBudgetActions(): BudgetActions {
     gap: formatMoney(Math.abs(remainingOf(standing)), style),
   });
 
+  const noticeOf = (standing: Standing): PushNotice => ({
+    title: t('headsUp.title', { percent: percentOf(standing) }),
+    body: t('headsUp.body', words(standing)),
+  });
+
   return {
-    headsUp,
-    dismissHeadsUp: () => setHeadsUp(null),
+    headsUpFor: (standing) =>
+      standing.month === warnedOf && levelOf(standing) !== 'under' ? noticeOf(standing) : null,
+    dismissHeadsUp: () => setWarnedOf(null),
 
     async setLimit(month, limit) {
       await noteAmountsIn(style.currency);
       await saveRecord(budgets, { month, limit });
-      setHeadsUp(null);
       if (notifications) pushService.requestPermission().catch(ignore);
     },
 
@@ -77,18 +83,11 @@ export function useBudgetActions(): BudgetActions {
       if (!goesAhead) return false;
       await noteAmountsIn(style.currency);
       const reached = await saveExpense(replica, entry);
-      const notice = reached && {
-        title: t('headsUp.title', { percent: HEADS_UP_PERCENT }),
-        body: t('headsUp.body', words(reached)),
-      };
-      setHeadsUp(notice);
-      if (notice && notifications) notify(notice).catch(ignore);
+      if (reached) setWarnedOf(reached.month);
+      if (reached && notifications) notify(noticeOf(reached)).catch(ignore);
       return true;
     },
 
-    async deleteEntry({ id }) {
-      await removeWithUndo(t('deleted'), [deleting(expenses, id)]);
-      setHeadsUp(null);
-    },
+    deleteEntry: ({ id }) => removeWithUndo(t('deleted'), [deleting(expenses, id)]),
   };
 }

@@ -8,6 +8,7 @@ export const budget = {
     message: 'See where your food money goes, and get a heads-up before it runs out.',
     action: 'Set budget',
   },
+  spent: 'Spent',
   remaining: 'Remaining',
   overBy: 'Over budget by',
   spentOf: '{{total}} spent of {{limit}}',

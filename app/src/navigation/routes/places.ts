@@ -2,6 +2,7 @@ import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 
 import { deferred } from '~/components/kit/deferred';
 
+import { outOfAddress } from '../outOfAddress';
 import type { ScreenEntry, ScreenTable } from '../screenTable';
 
 export interface PlacesParams {
@@ -9,12 +10,6 @@ export interface PlacesParams {
   PlaceDetail: { id: string; snapshot?: PlaceSnapshot };
   FoodMap: undefined;
 }
-
-// React Navigation leaves out a parameter that is written as "undefined".
-const noSnapshot = {
-  parse: { snapshot: () => undefined },
-  stringify: { snapshot: () => 'undefined' },
-};
 
 export const nearbyTab: ScreenEntry<'Nearby'> = {
   component: deferred(async () => (await import('~/screens/places/NearbyScreen')).NearbyScreen),
@@ -24,7 +19,7 @@ export const nearbyTab: ScreenEntry<'Nearby'> = {
 export const placesScreens: ScreenTable<PlacesParams> = {
   PlaceDetail: {
     component: deferred(async () => (await import('~/screens/places/PlaceScreen')).PlaceScreen),
-    link: { path: 'places/:id', ...noSnapshot },
+    link: { path: 'places/:id', ...outOfAddress('snapshot') },
   },
   FoodMap: {
     component: deferred(async () => (await import('~/screens/places/FoodMapScreen')).FoodMapScreen),

@@ -1,4 +1,5 @@
 import type { Expense } from '@meal-decider/core/budget/collections';
+import type { ExpenseDraft } from '@meal-decider/core/budget/forms';
 import { firstDayOf, monthOf } from '@meal-decider/core/budget/month';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,7 +12,7 @@ import { ExpenseList } from '~/components/budget/ExpenseList';
 import { ExpenseSheet } from '~/components/budget/ExpenseSheet';
 import { LimitSheet } from '~/components/budget/LimitSheet';
 import { MonthStepper } from '~/components/budget/MonthStepper';
-import { StandingCard } from '~/components/budget/StandingCard';
+import { StandingCard, TotalCard } from '~/components/budget/StandingCard';
 import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { EmptyState } from '~/components/kit/EmptyState';
@@ -25,15 +26,22 @@ import { useMonthSpending } from '~/hooks/budget/useMonthSpending';
 import { newRecordId } from '~/hooks/records/edits';
 import { useToday } from '~/hooks/wheel/useToday';
 import { InnerFrame } from '~/layouts/InnerFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
 
-function MonthlyBudget(): ReactElement {
+function MonthlyBudget({ draft }: { draft?: ExpenseDraft }): ReactElement {
   const { t } = useTranslation(['budget', 'kit']);
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(today));
+  const [month, setMonth] = useState(monthOf(draft?.date ?? today));
   const [isSettingLimit, setSettingLimit] = useState(false);
-  const [editing, setEditing] = useState<{ id: string; data?: Expense } | null>(null);
+  const [editing, setEditing] = useState<{
+    id: string;
+    data?: Expense;
+    draft?: ExpenseDraft;
+  } | null>(() => (draft ? { id: newRecordId(), draft } : null));
   const { data: spending, error, refetch } = useMonthSpending(month);
-  const { headsUp, ...actions } = useBudgetActions();
+  const actions = useBudgetActions();
+  const standing = spending?.limit ? { ...spending, limit: spending.limit } : null;
+  const headsUp = standing && actions.headsUpFor(standing);
   const setLimit = (): void => setSettingLimit(true);
 
   async function save(id: string, data: Expense): Promise<boolean> {
@@ -63,7 +71,10 @@ function MonthlyBudget(): ReactElement {
     <InnerFrame title={t('title')} footer={footer}>
       <MonthStepper month={month} onChange={setMonth} />
       {!spending && (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />)}
-      {spending?.limit === null && (
+      {spending?.limit === null && spending.total > 0 && (
+        <TotalCard total={spending.total} onSetLimit={setLimit} />
+      )}
+      {spending?.limit === null && spending.total === 0 && (
         <EmptyState
           icon={Wallet}
           title={t('empty.title')}
@@ -71,9 +82,7 @@ function MonthlyBudget(): ReactElement {
           action={{ label: t('empty.action'), onPress: setLimit }}
         />
       )}
-      {spending && spending.limit !== null && (
-        <StandingCard standing={{ ...spending, limit: spending.limit }} onEditLimit={setLimit} />
-      )}
+      {standing && <StandingCard standing={standing} onEditLimit={setLimit} />}
       {spending && spending.entries.length > 0 ? (
         <>
           <CategoryChart spending={spending} />
@@ -100,7 +109,12 @@ function MonthlyBudget(): ReactElement {
       {editing && (
         <ExpenseSheet
           expense={editing.data}
-          day={monthOf(today) === month ? today : firstDayOf(month)}
+          draft={
+            editing.draft ?? {
+              category: 'dining_out',
+              date: monthOf(today) === month ? today : firstDayOf(month),
+            }
+          }
           onSave={(data) => save(editing.id, data)}
           onClose={() => setEditing(null)}
         />
@@ -109,9 +123,9 @@ function MonthlyBudget(): ReactElement {
   );
 }
 
-export function BudgetScreen(): ReactElement {
+export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
   const { t } = useTranslation('budget');
-  if (useCurrentUser()) return <MonthlyBudget />;
+  if (useCurrentUser()) return <MonthlyBudget draft={route.params?.draft} />;
   return (
     <InnerFrame title={t('title')}>
       <SignedInOnly reason={t('signInReason')}>{null}</SignedInOnly>
