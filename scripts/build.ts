@@ -2,7 +2,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { buildCityShelves } from '../server/features/places/geocode/city-shelves';
+import { buildCityFile } from '../server/features/places/geocode/city-file';
 import { drawBrand } from './build/brand';
 import { drawFoodPictures } from './build/pictures';
 import { bundleServer } from './build/server';
@@ -40,7 +40,7 @@ const steps: Record<string, BuildStep> = {
   cities: {
     inputs: ['package-lock.json', 'core/src/common/text.ts', 'server/features/places/geocode'],
     output: path.join(DIST, 'cities'),
-    run: buildCityShelves,
+    run: buildCityFile,
   },
   server: {
     inputs: [...TOOLING, 'core/src', 'server'],

@@ -1,5 +1,5 @@
 import type { PlaceDetail } from '@meal-decider/core/places/place';
-import type { Area, PlaceResults, PlaceSearch } from '@meal-decider/core/places/search';
+import type { AreaResults, PlaceResults, PlaceSearch } from '@meal-decider/core/places/search';
 import type { OwnTip, TipDraft, TipPage } from '@meal-decider/core/places/tips';
 
 import { http } from './http';
@@ -18,8 +18,8 @@ export async function fetchPlace(placeId: string): Promise<PlaceDetail> {
   return (await http.get<PlaceDetail>(pathOf(placeId))).data;
 }
 
-export async function fetchAreas(q: string, signal?: AbortSignal): Promise<Area[]> {
-  return (await http.get<{ results: Area[] }>('/geocode', { params: { q }, signal })).data.results;
+export async function fetchAreas(q: string, signal?: AbortSignal): Promise<AreaResults> {
+  return (await http.get<AreaResults>('/geocode', { params: { q }, signal })).data;
 }
 
 export async function fetchTips(placeId: string, cursor?: string): Promise<TipPage> {

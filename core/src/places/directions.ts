@@ -1,3 +1,4 @@
+import { cleanLine } from '../common/text';
 import type { Point } from './geometry';
 
 /**
@@ -14,4 +15,12 @@ export function directionsLink(place: Point & { name: string }, platform: string
   // Brackets close the pin's label, so the name may hold none.
   const label = encodeURIComponent(place.name.replace(/[()]/g, ''));
   return `geo:${position}?q=${position}(${label})`;
+}
+
+/** The link that searches a maps app for some text. */
+export function mapsSearchLink(text: string, platform: string): string {
+  const query = encodeURIComponent(cleanLine(text));
+  if (platform === 'ios') return `https://maps.apple.com/?q=${query}`;
+  if (platform === 'android') return `geo:0,0?q=${query}`;
+  return `https://www.google.com/maps/search/?api=1&query=${query}`;
 }

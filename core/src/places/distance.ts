@@ -23,3 +23,15 @@ export function roundDistanceBelow(km: number, units: Units): number {
   const power = 10 ** Math.floor(Math.log10(km / unit));
   return ([5, 2].find((step) => step * power * unit <= km) ?? 1) * power * unit;
 }
+
+/** The distances that a search offers, as kilometres that are round in the person's units. */
+export function radiusSteps(units: Units): number[] {
+  if (units !== 'imperial') return [0.5, 1, 2, 3, 5, 8, 10, 15, 20, 25];
+  return [0.5, 1, 2, 3, 5, 8, 10, 15].map((miles) => miles * KM_PER_MILE);
+}
+
+export function nearestRadiusStep(km: number, units: Units): number {
+  return radiusSteps(units).reduce((best, step) =>
+    Math.abs(step - km) < Math.abs(best - km) ? step : best
+  );
+}

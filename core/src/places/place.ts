@@ -54,6 +54,8 @@ export function describeCategories(categories: readonly string[]): string {
   return (cuisines.length > 0 ? cuisines : categories).map(cuisineName).join(', ');
 }
 
-export function priceSigns(price: number): string {
-  return '$'.repeat(price);
+/** "££", or "kr kr" where the currency has no sign of one character. */
+export function priceSigns(price: number, currencyName: string): string {
+  const sign = /\p{Sc}/u.exec(currencyName)?.[0];
+  return Array.from({ length: price }, () => sign ?? currencyName).join(sign ? '' : '\u00a0');
 }

@@ -8,7 +8,7 @@ export const MIN_RADIUS_KM = 0.5;
 export const MAX_RADIUS_KM = 25;
 export const DEFAULT_RADIUS_KM = 2;
 export const MAX_RESULTS = 500;
-/** How many the Nearby screen asks for. */
+/** How many the Nearby screen asks for at a time. */
 export const NEARBY_RESULTS = 100;
 const MAX_CUISINES = 30;
 
@@ -29,7 +29,7 @@ export interface PlaceFilters {
   name?: string;
 }
 
-export type PlaceSearch = Point & PlaceFilters & { limit?: number };
+export type PlaceSearch = Point & PlaceFilters & { limit?: number; cursor?: string };
 
 const isBlank = (value: unknown): boolean => typeof value === 'string' && value.trim() === '';
 
@@ -65,17 +65,26 @@ export const placeSearchSchema = z.object({
   openNow: optionalParam(flag, z.boolean('Open now must be true or false.')),
   name: z.optional(typedText({ what: 'a name', max: 100, mayBeEmpty: true })),
   limit: optionalParam(decimal, z.int(LIMIT).check(z.gte(1, LIMIT), z.lte(MAX_RESULTS, LIMIT))),
+  cursor: z.optional(
+    z.string().check(z.regex(/^[01](\.\d{1,20})?_[\w.:-]{1,160}$/, 'That is not a page of places.'))
+  ),
 });
 
 const areaSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 export const areaSearchSchema = z.object({ q: typedText({ what: 'a city or street', max: 120 }) });
-export const areaResultsSchema = z.object({ results: z.array(areaSchema) });
+export const areaResultsSchema = z.object({
+  results: z.array(areaSchema),
+  /** What to type instead. */
+  message: z.optional(z.string()),
+});
 
 export const placeResultsSchema = z.object({
   /** Nearest first. */
   places: z.array(z.extend(placeSchema, { distanceKm: z.number() })),
   /** True when places further out may match too. */
   more: z.boolean(),
+  /** Asks for those. */
+  cursor: z.nullable(z.string()),
   /** False when no place at all is loaded within the widest search. */
   covered: z.boolean(),
   /** The sample district, until real places are imported. */
@@ -83,6 +92,7 @@ export const placeResultsSchema = z.object({
 });
 
 export type Area = z.infer<typeof areaSchema>;
+export type AreaResults = z.infer<typeof areaResultsSchema>;
 export type PlaceResults = z.infer<typeof placeResultsSchema>;
 
 /** The entries within reach of a point, nearest first, each with its distance. */
@@ -97,8 +107,13 @@ export function nearestFirst<Entry extends Point>(
     .sort((a, b) => a.distanceKm - b.distanceKm);
 }
 
+/** A name as it is searched: "McDonald’s" and "mc donalds" have one key. */
+export function placeNameKey(name: string): string {
+  return foldText(name).replace(/[ .\-‐‒–—―−'‘ʼʻ`′]/g, '');
+}
+
 export function nameMatches(place: { name: string }, typed: string): boolean {
-  return foldText(place.name).includes(foldText(typed));
+  return placeNameKey(place.name).includes(placeNameKey(typed));
 }
 
 /**

@@ -35,6 +35,8 @@ const tipSchema = z.object({
   price: z.nullable(z.number()),
   photoUrl: z.nullable(z.string()),
   createdAt: z.nullable(z.string()),
+  /** Whether the viewer has reported it. */
+  reported: z.optional(z.boolean()),
 });
 
 export const ownTipSchema = z.extend(tipSchema, {

@@ -126,3 +126,20 @@ export function review(
     throw new Refusal(404, 'not_found', `No post or tip has the id ${id}.`);
   });
 }
+
+/** The ids of those things that the account has reported. */
+export async function reportedAmong(
+  db: Db,
+  reporterId: string,
+  things: { id: string }[]
+): Promise<Set<string>> {
+  if (things.length === 0) return new Set();
+  const ids = things.map(({ id }) => id);
+  const rows = await db
+    .selectFrom('reports')
+    .select('target_id')
+    .where('reporter_id', '=', reporterId)
+    .where('target_id', 'in', ids)
+    .execute();
+  return new Set(rows.map(({ target_id }) => target_id));
+}

@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { COUNTRIES_WITH_HOLIDAYS } from './holidays';
 import { openAt } from './opening-hours';
 
 const HELSINKI = { time_zone: 'Europe/Helsinki', country: 'FI' };
@@ -28,6 +29,31 @@ describe('openAt', () => {
     [null, '2027-01-08T10:00:00Z', null],
   ])('judges %s at %s', async (hours, moment, isOpen) => {
     expect((await openAt(new Date(moment)))({ ...HELSINKI, hours })).toBe(isOpen);
+  });
+
+  it.each([
+    ['GB', 'Mo-Su,PH 11:00-23:00', '2027-01-08T12:00Z', true],
+    ['GB', 'Mo-Su,PH 11:00-23:00', '2027-01-08T10:00Z', false],
+    ['GB', 'Mo-Sa 09:00-17:00; PH off', '2027-01-08T12:00Z', true],
+    ['GB', 'Mo-Sa 09:00-17:00; PH off', '2027-01-01T12:00Z', false],
+    ['GB', 'Mo-Sa 09:00-17:00; PH off', '2027-11-30T12:00Z', null],
+    ['IN', 'PH,Mo-Su 11:00-23:00', '2027-01-08T12:00Z', true],
+    ['IN', 'Mo-Sa 09:00-17:00; PH 10:00-14:00', '2027-01-08T12:00Z', true],
+    ['IN', 'Mo-Sa 09:00-17:00; PH 10:00-14:00', '2027-01-08T15:00Z', null],
+    ['IN', 'Mo-Sa 09:00-17:00; PH off', '2027-01-08T18:00Z', false],
+    ['FI', 'Mo-Su 09:00-17:00; SH 09:00-20:00', '2027-01-08T12:00Z', true],
+    ['', 'Mo-Su,PH 11:00-23:00', '2027-01-08T12:00Z', true],
+    ...[...COUNTRIES_WITH_HOLIDAYS].map((code) => [
+      code,
+      'PH,Mo-Su 11:00-23:00',
+      '2027-01-08T12:00Z',
+      true,
+    ]),
+  ])('judges holidays in %s quietly: %s at %s', async (country, hours, moment, isOpen) => {
+    const printed = vi.spyOn(console, 'error');
+    onTestFinished(() => printed.mockRestore());
+    expect((await openAt(new Date(moment)))({ time_zone: 'UTC', country, hours })).toBe(isOpen);
+    expect(printed).not.toHaveBeenCalled();
   });
 
   it('goes by each place’s own clock', async () => {

@@ -2,6 +2,7 @@ import { dayOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
 import { LRUCache } from 'lru-cache';
 import type { opening_hours as Rules } from 'opening_hours';
 
+import { readingsOn, type Reading } from './holidays';
 import type { PlaceRow } from './rows';
 
 /** Whether a place is open, or null when its hours do not tell. */
@@ -14,7 +15,7 @@ type Spell = [from: Date, to: Date, isUnsure: boolean, ...rest: unknown[]];
 const SUN_TIMES = /sunrise|sunset|dawn|dusk/i;
 
 // A day's spells are kept and the parsed rules are not, since those are far larger.
-const spellsByDay = new LRUCache<string, Spell[] | 'unknown'>({ max: 50_000 });
+const spellsByDay = new LRUCache<string, (Spell[] | 'unknown')[]>({ max: 50_000 });
 
 /** The library reads a date in the process's zone, so it is handed the place's clock in that zone. */
 function wallClock(moment: Date, timeZone: string): Date {
@@ -39,20 +40,24 @@ function lastNightsSpell(rules: Rules, day: Day): Spell[] {
     });
 }
 
+function isOpenIn(spells: Spell[] | 'unknown', clock: Date): boolean | null {
+  if (spells === 'unknown') return null;
+  const spell = spells.find(([from, to]) => from <= clock && clock < to);
+  return spell?.[2] ? null : spell !== undefined;
+}
+
 /** Returns a judge of opening hours at one moment. The library is large, so it loads on first use. */
 export async function openAt(moment: Date): Promise<IsOpen> {
   const { default: OpeningHours } = await import('opening_hours');
   const clocks = new Map<string, { clock: Date; day: string }>();
 
-  function spellsOf(hours: string, country: string, day: string): Spell[] | 'unknown' {
+  function spellsOf({ hours, address }: Reading, day: string): Spell[] | 'unknown' {
     try {
-      // The country decides which days are public holidays.
-      const address = { country_code: country.toLowerCase(), state: '' };
       const rules = new OpeningHours(hours, { lat: 0, lon: 0, address });
       const spells = rules.getOpenIntervals(new Date(`${day}T00:00`), new Date(`${day}T24:00`));
       return [...lastNightsSpell(rules, day), ...spells];
     } catch {
-      // Mappers write anything in this tag, and not every country's holidays are known.
+      // Mappers write anything in this tag.
       return 'unknown';
     }
   }
@@ -64,10 +69,11 @@ export async function openAt(moment: Date): Promise<IsOpen> {
     clocks.set(time_zone, { clock, day });
 
     const key = `${day} ${country} ${hours}`;
-    const spells = spellsByDay.get(key) ?? spellsOf(hours, country, day);
-    spellsByDay.set(key, spells);
-    if (spells === 'unknown') return null;
-    const spell = spells.find(([from, to]) => from <= clock && clock < to);
-    return spell?.[2] ? null : spell !== undefined;
+    const readings =
+      spellsByDay.get(key) ??
+      readingsOn(clock.getDay(), hours, country).map((reading) => spellsOf(reading, day));
+    spellsByDay.set(key, readings);
+    const [first = null, ...others] = readings.map((spells) => isOpenIn(spells, clock));
+    return others.every((answer) => answer === first) ? first : null;
   };
 }

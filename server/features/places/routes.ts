@@ -18,11 +18,14 @@ import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
 import { assertTierAllows } from '../billing/queries';
 import { findAreas } from './geocode/find-areas';
+import { isPostcode } from './geocode/names';
 import { openAt } from './opening-hours';
 import { findPlace, unknownPlace } from './queries';
 import { placeOf } from './rows';
 import { searchPlaces } from './search';
 import { deleteTip, listTips, saveTip, withoutBlockedPhotos } from './tips';
+
+const NO_POSTCODES = 'Postcodes can’t be looked up. Type a town, or a street and its town.';
 
 const params = z.object({ id: placeIdSchema });
 
@@ -85,7 +88,8 @@ export function routes(api: Api, platform: Platform): void {
         response: { 200: areaResultsSchema },
       },
     },
-    async ({ query }) => ({ results: await findAreas(db, query.q) })
+    async ({ query: { q } }) =>
+      isPostcode(q) ? { results: [], message: NO_POSTCODES } : { results: await findAreas(db, q) }
   );
 
   api.get(

@@ -1,6 +1,6 @@
-import { foldText } from '@meal-decider/core/common/text';
 import type { Diet } from '@meal-decider/core/food/diets';
 import type { Place } from '@meal-decider/core/places/place';
+import { placeNameKey } from '@meal-decider/core/places/search';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import type { Selectable } from 'kysely';
 
@@ -41,7 +41,7 @@ export function columnsOf(place: PlaceSnapshot & Pick<Place, 'hours'>): OwnColum
   return {
     id: place.id,
     name: place.name,
-    name_key: foldText(place.name),
+    name_key: placeNameKey(place.name),
     lat: place.lat,
     lng: place.lng,
     address: place.address,

@@ -22,6 +22,9 @@ beforeAll(
         eatery(2, -16.8, -179.99, { name: 'East of the line' }),
         eatery(3, 48.15, 11.58, { name: '100% Café_Ü', cuisine: 'Pizza; kebab' }),
         eatery(4, 48.15, 11.581, { name: '1000 Cafes', cuisine: 'pizza_al_taglio' }),
+        ...['McDonald’s', 'Burger King', "Robert's Coffee", 'Robert´s Café', 'Wok-In'].map(
+          (name, index) => eatery(10 + index, 60.17, 24.94, { name })
+        ),
         node(5, 48.1601, 11.586),
         node(6, 60.17, 24.94),
         node(7, 48.165, 11.59, { place: 'suburb', name: 'Schwabing' }),
@@ -71,11 +74,44 @@ describe('GET /places', () => {
 
   it('offers the sample area where nothing is loaded, and never moves it', async () => {
     const { body } = await fresh.get('/places?lat=60.17&lng=24.94&radius=25');
-    expect(body).toEqual({ places: [], more: false, covered: false, sampleArea: SAMPLE_AREA });
+    expect(body).toEqual({
+      places: [],
+      more: false,
+      cursor: null,
+      covered: false,
+      sampleArea: SAMPLE_AREA,
+    });
     expect((await fresh.get('/places?lat=45.4&lng=9.19&radius=1')).body).toMatchObject({
       places: [],
       covered: true,
     });
+  });
+
+  it.each([
+    ['McDonalds', ['McDonald’s']],
+    ['mc donalds', ['McDonald’s']],
+    ['burgerking', ['Burger King']],
+    ['roberts', ["Robert's Coffee", 'Robert´s Café']],
+    ['wok in', ['Wok-In']],
+  ])('finds “%s” whatever the spaces, hyphens and apostrophes', async (name, names) => {
+    const found = await namesFound(server, `lat=60.17&lng=24.94&radius=1&name=${name}`);
+    expect(found.sort()).toEqual(names);
+  });
+
+  it.each([
+    ['the sample', fresh, `lat=${SAMPLE_AREA.lat}&lng=${SAMPLE_AREA.lng}`, 7, SAMPLE_PLACES.length],
+    ['places at one spot', server, 'lat=60.17&lng=24.94', 2, 5],
+  ])('pages through %s, each once and nearest first', async (_, from, position, limit, total) => {
+    const first = `/places?${position}&radius=25&limit=${limit}`;
+    const seen = [];
+    for (let path = first; path;) {
+      const { places, cursor } = (await from.get(path)).body;
+      seen.push(...places);
+      path = cursor && `${first}&cursor=${cursor}`;
+    }
+    expect([seen.length, new Set(seen.map(({ id }) => id)).size]).toEqual([total, total]);
+    const distances = seen.map(({ distanceKm }) => distanceKm);
+    expect(distances).toEqual([...distances].sort((a, b) => a - b));
   });
 
   it('searches across the date line', async () => {
@@ -178,6 +214,11 @@ describe('GET /geocode', () => {
     ['Roma', 'Rome, Italy'],
     ['東京', 'Tokyo, Japan'],
     ['st louis', 'St. Louis, MO, United States'],
+    ['Saint Louis', 'St. Louis, MO, United States'],
+    ['saint louis missouri', 'St. Louis, MO, United States'],
+    ['St Paul, MN', 'Saint Paul, MN, United States'],
+    ['Ft Worth', 'Fort Worth, TX, United States'],
+    ['London SW1A 1AA', 'London, United Kingdom'],
     ['paris texas', 'Paris, TX, United States'],
     ['London, Canada', 'London, Canada'],
     ['Leeds, West Yorkshire', 'Leeds, United Kingdom'],
@@ -187,9 +228,23 @@ describe('GET /geocode', () => {
     expect((await best(fresh, typed))?.name).toBe(name);
   });
 
+  it.each(['00100', 'SW1A 1AA', '1012 AB', '90210-1234'])(
+    'says what to type for “%s”',
+    async (q) => {
+      expect((await fresh.get(`/geocode?q=${q}`)).body).toEqual({
+        results: [],
+        message: expect.stringContaining('Type a town'),
+      });
+    }
+  );
+
   it.each([
     ['Leopoldstrasse 12, 80802 München', { name: 'Leopoldstraße, Munich, Germany', lat: 48.1601 }],
     ['12b leopoldstraße helsinki', { name: 'Leopoldstraße, Helsinki, Finland', lat: 60.17 }],
+    ['Leopoldstraße 52 A, Helsinki', { name: 'Leopoldstraße, Helsinki, Finland' }],
+    ['Leopoldstraße 52 A 7 00100 Helsinki', { name: 'Leopoldstraße, Helsinki, Finland' }],
+    ['Helsinki Leopoldstraße', { name: 'Leopoldstraße, Helsinki, Finland' }],
+    ['Helsinki, Leopoldstraße 5', { name: 'Leopoldstraße, Helsinki, Finland' }],
     ['schwabing', { name: 'Schwabing, Munich, Germany' }],
   ])('finds “%s” in an imported extract', async (typed, area) => {
     expect(await best(server, typed)).toMatchObject(area);

@@ -1,4 +1,3 @@
-import { foldText } from '@meal-decider/core/common/text';
 import {
   boxesAround,
   EARTH_RADIUS_KM,
@@ -11,6 +10,7 @@ import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
 import {
   MAX_RADIUS_KM,
   MAX_RESULTS,
+  placeNameKey,
   type PlaceResults,
   type PlaceSearch,
 } from '@meal-decider/core/places/search';
@@ -57,6 +57,7 @@ function matching(
   search: PlaceSearch
 ): SelectQueryBuilder<Tables, 'places', { id: string }> {
   const { cuisine = [], price = [], minRating = 0, name = '', openNow = false } = search;
+  const [closeness, lastId] = search.cursor?.split('_') ?? [];
   const boxes = boxesAround(search, search.radius + EDGE_KM);
   return db
     .selectFrom('places')
@@ -69,8 +70,11 @@ function matching(
     )
     .$if(price.length > 0, (query) => query.where('price', 'in', price))
     .$if(minRating > 0, (query) => query.where('rating', '>=', minRating))
-    .$if(name !== '', (query) => query.where(contains('name_key', foldText(name))))
-    .$if(openNow, (query) => query.where('hours', 'is not', null));
+    .$if(name !== '', (query) => query.where(contains('name_key', placeNameKey(name))))
+    .$if(openNow, (query) => query.where('hours', 'is not', null))
+    .$if(lastId !== undefined, (query) =>
+      query.where(sql<boolean>`(${closenessTo(search)}, id) < (${Number(closeness)}, ${lastId})`)
+    );
 }
 
 async function holdsAtLeast(db: Db, search: PlaceSearch, count: number): Promise<boolean> {
@@ -83,7 +87,7 @@ async function holdsAtLeast(db: Db, search: PlaceSearch, count: number): Promise
 }
 
 interface Found {
-  row: ShownRow & Partial<PlaceRow>;
+  row: ShownRow & Partial<PlaceRow> & { closeness: number };
   distanceKm: number;
 }
 
@@ -96,17 +100,19 @@ async function findNearest(db: Db, search: PlaceSearch, count: number): Promise<
   }
   const nearest = matching(db, { ...search, radius })
     .orderBy(closenessTo(search), 'desc')
+    .orderBy('id', 'desc')
     .limit(count);
   const rows = await db
     .selectFrom('places')
-    .select(SHOWN_COLUMNS)
+    .select([...SHOWN_COLUMNS, closenessTo(search).as('closeness')])
     .$if(search.openNow === true, (query) => query.select(['time_zone', 'country']))
     .where('id', 'in', nearest)
+    .orderBy('closeness', 'desc')
+    .orderBy('id', 'desc')
     .execute();
   return rows
     .map((row) => ({ row, distanceKm: haversineKm(search, row) }))
-    .filter(({ distanceKm }) => distanceKm <= search.radius)
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+    .filter(({ distanceKm }) => distanceKm <= search.radius);
 }
 
 /** Hours cannot be judged in SQL, so ever more places are read until enough of them are open. */
@@ -136,11 +142,14 @@ async function isSampleListed(db: Db, [first]: Found[]): Promise<boolean> {
 export async function searchPlaces(db: Db, search: PlaceSearch): Promise<PlaceResults> {
   const { lat, lng, openNow, limit = MAX_RESULTS } = search;
   const found = await (openNow ? findNearestOpen : findNearest)(db, search, limit + 1);
+  const last = found.length > limit ? found[limit - 1]?.row : undefined;
   return {
     places: found
       .slice(0, limit)
-      .map(({ row, distanceKm }) => Object.assign(placeOf(row), { distanceKm })),
-    more: found.length > limit,
+      .map(({ row, distanceKm }) => Object.assign(placeOf(row), { distanceKm }))
+      .sort((a, b) => a.distanceKm - b.distanceKm),
+    more: last !== undefined,
+    cursor: last ? `${last.closeness}_${last.id}` : null,
     covered: found.length > 0 || (await holdsAtLeast(db, { lat, lng, radius: MAX_RADIUS_KM }, 1)),
     sampleArea: (await isSampleListed(db, found)) ? SAMPLE_AREA : null,
   };

@@ -7,11 +7,12 @@ import { primaryKey, required } from '../../platform/database/migrations';
 import type { Db } from '../../platform/database/tables';
 import type { ReportableRow } from '../moderation/reportable';
 import { columnsOf, SAMPLE_SOURCE } from './rows';
+import { updateHold } from './tip-holds';
 
 export interface PlacesTable {
   id: string;
   name: string;
-  /** The name without case or accents. */
+  /** See `placeNameKey`. */
   name_key: string;
   lat: number;
   lng: number;
@@ -52,11 +53,21 @@ export interface TipRow extends ReportableRow {
   created_at: number;
 }
 
+/** That reports have hidden a person's tip on a place. It outlives the tip, until the review. */
+export interface TipHoldRow {
+  author_id: string;
+  /** A hash, so that it does not name the place once the tip is erased. */
+  place_key: string;
+  tip_id: string;
+  hidden_at: number;
+}
+
 declare module '../../platform/database/tables' {
   interface Tables {
     places: PlacesTable;
     areas: AreaRow;
     tips: TipRow;
+    tip_holds: TipHoldRow;
   }
 }
 
@@ -140,6 +151,31 @@ export const migrations: Migration[] = [
         rating: place.rating,
       }));
       await db.insertInto('places').values(rows).execute();
+    },
+  },
+  {
+    name: 'name-keys-without-gaps',
+    async up(db: Db): Promise<void> {
+      const key = [..." .-‐‒–—―−'‘ʼʻ`′"].reduce(
+        (text, gap) => sql<string>`replace(${text}, ${gap}, '')`,
+        sql.ref<string>('name_key')
+      );
+      await db.updateTable('places').set({ name_key: key }).where('name_key', '!=', key).execute();
+    },
+  },
+  {
+    name: 'tip-holds',
+    async up(db: Db): Promise<void> {
+      await db.schema
+        .createTable('tip_holds')
+        .addColumn('author_id', 'text', (column) => column.notNull().references('users.id'))
+        .addColumn('place_key', 'text', required)
+        .addColumn('tip_id', 'text', (column) => column.notNull().unique())
+        .addColumn('hidden_at', 'bigint', required)
+        .addPrimaryKeyConstraint('tip_holds_key', ['author_id', 'place_key'])
+        .execute();
+      const hidden = db.selectFrom('tips').selectAll().where('hidden_at', 'is not', null);
+      for (const tip of await hidden.execute()) await updateHold(db, tip);
     },
   },
 ];

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../../testing/fixtures';
 import { leave, runJobsNow } from '../deletion/testing/leaver';
 import { fetchPhoto, uploadPhoto } from '../media/testing/pictures';
+import { review } from '../moderation/reports';
 
 const server = await serverForFile({ runJobs: false });
 const signUpMany = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
@@ -74,6 +75,25 @@ describe('tips', () => {
     const second = await placeAt(`${place}/tips?cursor=${first.cursor}`);
     expect([first.tips.length, second.tips.length, second.cursor]).toEqual([20, 5, null]);
     expect(new Set([...first.tips, ...second.tips].map(({ id }) => id)).size).toBe(25);
+  });
+
+  it('stay hidden until the review, though deleted and written again', async () => {
+    const place = '/places/sample-nine-seats';
+    const [author, ...reporters] = await signUpMany(4);
+    const write = async () => (await author.put(`${place}/tip`, { text: 'Spam' })).body;
+    const rewrite = () => author.delete(`${place}/tip`).then(write);
+    const { id } = await write();
+    const shownTo = async (viewer) =>
+      (await viewer.get(`${place}/tips`)).body.tips.find((tip) => tip.text === 'Spam');
+    await reporters[0].post('/reports', { kind: 'tip', id });
+    expect(await shownTo(reporters[0])).toMatchObject({ reported: true });
+    for (const by of reporters) await by.post('/reports', { kind: 'tip', id });
+
+    expect(await rewrite()).toMatchObject({ id, hidden: true });
+    expect(await shownTo(server)).toBeUndefined();
+    await review(server.platform, id, 'restore');
+    expect(await rewrite()).toMatchObject({ hidden: false });
+    expect(await shownTo(server)).toMatchObject({ reported: false });
   });
 
   it('count beside a sample place’s invented ones', async () => {

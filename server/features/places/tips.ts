@@ -14,8 +14,10 @@ import type { Db, Trx } from '../../platform/database/tables';
 import { assertUsablePhotos } from '../media/photos';
 import { releaseUnusedPhotos } from '../media/unused';
 import type { Reportable } from '../moderation/reportable';
+import { reportedAmong } from '../moderation/reports';
 import { blockedEitherWay } from '../social/blocks';
 import { findPlace, unknownPlace } from './queries';
+import { heldTip, releaseHold, updateHold } from './tip-holds';
 
 const TIPS_PER_PAGE = 20;
 
@@ -85,8 +87,12 @@ export async function listTips(
     .execute();
   const mine = await tipsOn(db, placeId).where('tips.author_id', '=', viewerId).executeTakeFirst();
   const last = rows.length > TIPS_PER_PAGE ? rows[TIPS_PER_PAGE - 1] : undefined;
+  const reported = await reportedAmong(db, viewerId, rows);
+  const shown = rows
+    .slice(0, TIPS_PER_PAGE)
+    .map((row) => ({ ...tipOf(row), reported: reported.has(row.id) }));
   return {
-    tips: [...rows.slice(0, TIPS_PER_PAGE).map(tipOf), ...(last ? [] : sampleTips(placeId))],
+    tips: [...shown, ...(last ? [] : sampleTips(placeId))],
     mine: mine ? ownTipOf(mine) : null,
     cursor: last ? `${last.created_at}_${last.id}` : null,
   };
@@ -113,7 +119,7 @@ export async function withoutBlockedPhotos<Shown extends Place>(
   }));
 }
 
-/** Writes the author's one tip on a place. Editing a hidden tip leaves it hidden. */
+/** Writes the author's one tip on a place. A hidden tip stays hidden, edited or written anew. */
 export async function saveTip(
   trx: Trx,
   authorId: string,
@@ -135,6 +141,7 @@ export async function saveTip(
       place_id: placeId,
       created_at: Date.now(),
       ...content,
+      ...(await heldTip(trx, { author_id: authorId, place_id: placeId })),
     })
     .onConflict((conflict) => conflict.columns(['author_id', 'place_id']).doUpdateSet(content))
     .execute();
@@ -164,10 +171,14 @@ export const reportableTips: Reportable = {
   async afterHiddenChange(trx, { id }) {
     const tip = await trx
       .selectFrom('tips')
-      .select('place_id')
+      .selectAll()
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
+    await updateHold(trx, tip);
     await refreshSummary(trx, tip.place_id);
   },
-  remove: (trx, { id }) => deleteTip(trx, { id }),
+  async remove(trx, { id }) {
+    await deleteTip(trx, { id });
+    await releaseHold(trx, id);
+  },
 };

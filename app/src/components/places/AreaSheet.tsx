@@ -44,9 +44,9 @@ export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
       />
       {search ? (
         <Loaded query={search}>
-          {(areas) => (
+          {({ results: areas, message = t('area.none') }) => (
             <View>
-              {areas.length === 0 && <Text tone="muted">{t('area.none')}</Text>}
+              {areas.length === 0 && <Text tone="muted">{message}</Text>}
               {areas.map((area) => (
                 <ListRow
                   key={area.name}

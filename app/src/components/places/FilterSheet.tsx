@@ -1,7 +1,8 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
 import { CUISINES } from '@meal-decider/core/food/cuisines';
-import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM, type PlaceFilters } from '@meal-decider/core/places/search';
+import { radiusSteps } from '@meal-decider/core/places/distance';
+import { PRICE_LEVELS } from '@meal-decider/core/places/place';
+import type { PlaceFilters } from '@meal-decider/core/places/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,12 @@ import { Tick } from '~/components/kit/Tick';
 import { useTier } from '~/hooks/billing/useTier';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { NO_FILTERS } from '~/hooks/places/useNearbyFilters';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
+import { useSettings } from '~/hooks/settings/useSettings';
 import { toggled } from '~/utils/toggled';
 
 import { StepSlider } from './StepSlider';
 
-const RADII_KM = [MIN_RADIUS_KM, 1, 2, 3, 5, 8, 10, 15, 20, MAX_RADIUS_KM];
 const RATINGS = [0, 5, 6, 7, 7.5, 8, 8.5, 9, 9.5];
 
 interface FilterSheetProps {
@@ -31,9 +33,11 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): ReactElement {
   const { t } = useTranslation('places');
+  const priceSigns = usePriceSigns();
   const navigation = useNavigation();
   const distanceWords = useDistanceWords();
   const tier = useTier();
+  const { units } = useSettings();
   const [draft, setDraft] = useState(filters);
   const { cuisine = [], price = [], minRating = 0, openNow = false } = draft;
   const change = (part: Partial<PlaceFilters>): void => setDraft((last) => ({ ...last, ...part }));
@@ -59,7 +63,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       onClose={onClose}>
       <StepSlider
         title={t('filters.distance')}
-        steps={RADII_KM}
+        steps={radiusSteps(units)}
         value={draft.radius}
         describe={distanceWords}
         onChange={(radius) => change({ radius })}

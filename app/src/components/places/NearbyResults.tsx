@@ -2,9 +2,11 @@ import type { Place } from '@meal-decider/core/places/place';
 import { markedName } from '@meal-decider/core/places/snapshot';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AfterPaint } from '~/components/kit/AfterPaint';
+import { Button } from '~/components/kit/Button';
 import { Tick } from '~/components/kit/Tick';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
 import type { Origin } from '~/hooks/places/useOrigin';
@@ -22,6 +24,8 @@ interface NearbyResultsProps {
   selection: Selection;
   /** What is said about the results, above them. */
   notes: ReactNode;
+  /** Set while there are places further out to fetch. */
+  onMore?: () => void;
 }
 
 export function NearbyResults({
@@ -30,9 +34,17 @@ export function NearbyResults({
   asMap,
   selection,
   notes,
+  onMore,
 }: NearbyResultsProps): ReactElement {
+  const { t } = useTranslation('places');
   const openPlace = useOpenPlace();
   const { ids, toggle } = selection;
+  const footer = (
+    <>
+      {onMore && <Button variant="text" label={t('showMore')} onPress={onMore} />}
+      <MapCredit />
+    </>
+  );
 
   if (asMap) {
     return (
@@ -49,7 +61,7 @@ export function NearbyResults({
             />
           </AfterPaint>
         </View>
-        <MapCredit />
+        {footer}
       </ScrollView>
     );
   }
@@ -62,7 +74,11 @@ export function NearbyResults({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         ListHeaderComponent={<>{notes}</>}
-        ListFooterComponent={MapCredit}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={onMore}
+        onEndReachedThreshold={2}
+        ListFooterComponent={footer}
         renderItem={({ item: place }) =>
           ids ? (
             <Tick

@@ -1,25 +1,38 @@
+import type { Area } from '@meal-decider/core/places/search';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '~/components/kit/Button';
 import { EmptyState } from '~/components/kit/EmptyState';
-import { useSampleArea } from '~/hooks/places/useAreas';
-import { chooseArea } from '~/hooks/places/useOrigin';
+import { searchMaps } from '~/hooks/places/mapsApp';
 
-/** Says that no places are loaded around the point, and offers the sample district while it lasts. */
-export function NothingLoaded({ onSearchArea }: { onSearchArea: () => void }): ReactElement {
+import { SampleButton } from './NoOrigin';
+
+interface NothingLoadedProps {
+  /** The name or cuisine that was searched for, if any. */
+  wanted: string;
+  area: Area | null;
+  onSearchArea: () => void;
+}
+
+/** Where no places are loaded, the device's maps app still knows some. */
+export function NothingLoaded({ wanted, area, onSearchArea }: NothingLoadedProps): ReactElement {
   const { t } = useTranslation('places');
-  const sampleArea = useSampleArea();
+  const text = [wanted || t('uncovered.anything'), area?.name].filter(Boolean).join(' ');
   return (
     <EmptyState
       icon={MapPinOff}
       title={t('uncovered.title')}
-      message={t(sampleArea ? 'uncovered.withSample' : 'uncovered.message')}
-      action={
-        sampleArea
-          ? { label: t('trySample'), onPress: () => chooseArea(sampleArea) }
-          : { label: t('area.title'), onPress: onSearchArea }
-      }
-    />
+      message={t('uncovered.message')}
+      action={{ label: t('uncovered.searchMaps'), onPress: () => searchMaps(text) }}>
+      <Button
+        variant="outline"
+        className="min-w-44"
+        label={t('area.title')}
+        onPress={onSearchArea}
+      />
+      <SampleButton />
+    </EmptyState>
   );
 }

@@ -1,5 +1,5 @@
 import { haversineKm } from '@meal-decider/core/places/geometry';
-import { describeCategories, priceSigns } from '@meal-decider/core/places/place';
+import { describeCategories } from '@meal-decider/core/places/place';
 import { pictureFor } from '@meal-decider/core/wheel/picture';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,6 +16,7 @@ import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import type { KnownPlace } from '~/hooks/places/usePlace';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
 import { colorFor } from '~/theme/colorFor';
 import { scaled, useColumnWidth } from '~/theme/sizes';
 import { pastelColors, radii } from '~/theme/tokens';
@@ -53,6 +54,7 @@ export function PlacePhotos({ place }: { place: KnownPlace }): ReactElement {
 
 export function PlaceHeading({ place }: { place: KnownPlace }): ReactElement {
   const { t } = useTranslation(['places', 'kit']);
+  const priceSigns = usePriceSigns();
   const { from } = useOrigin();
   const distanceWords = useDistanceWords();
   const { rating = null, price = null, diets = [] } = place;

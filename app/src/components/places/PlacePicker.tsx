@@ -2,14 +2,13 @@ import { cleanLine } from '@meal-decider/core/common/text';
 import { placeChoice, type Choice } from '@meal-decider/core/food/choice';
 import { MAX_RADIUS_KM, nameMatches } from '@meal-decider/core/places/search';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { SearchField } from '~/components/filters/SearchField';
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
-import { Field } from '~/components/kit/Field';
 import { Loaded } from '~/components/kit/Loaded';
 import { Text } from '~/components/kit/Text';
 import { useSettledValue } from '~/hooks/kit/useSettledValue';
@@ -51,15 +50,7 @@ export function PlacePicker({ onPick }: { onPick: (choice: Choice) => void }): R
 
   return (
     <View className="flex-1 gap-2">
-      <Field
-        label={t('picker.field')}
-        labelInside
-        icon={Search}
-        autoCorrect={false}
-        maxLength={100}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField label={t('picker.field')} maxLength={100} value={typed} onChange={setTyped} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 pb-4 pt-1">
         {favourites.length > 0 && (
           <>
@@ -82,7 +73,10 @@ export function PlacePicker({ onPick }: { onPick: (choice: Choice) => void }): R
             />
             <Loaded query={search}>
               {({ places, covered }) => {
-                if (!covered) return <NothingLoaded onSearchArea={searchArea} />;
+                if (!covered)
+                  return (
+                    <NothingLoaded wanted={name} area={origin.area} onSearchArea={searchArea} />
+                  );
                 return places.length > 0 ? (
                   rowsOf(places.filter(({ id }) => !favourites.some((kept) => kept.id === id)))
                 ) : (

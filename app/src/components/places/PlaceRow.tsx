@@ -1,5 +1,5 @@
 import { haversineKm, type Point } from '@meal-decider/core/places/geometry';
-import { describeCategories, priceSigns, type Place } from '@meal-decider/core/places/place';
+import { describeCategories, type Place } from '@meal-decider/core/places/place';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import { thumbnailOf } from '@meal-decider/core/media/photo';
 import { pictureFor } from '@meal-decider/core/wheel/picture';
@@ -15,6 +15,7 @@ import { Photo } from '~/components/kit/Photo';
 import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
 import { colorFor } from '~/theme/colorFor';
 import { pastelColors, radii } from '~/theme/tokens';
 import { dotted } from '~/utils/dotted';
@@ -32,6 +33,7 @@ const TILE = { width: 56, height: 56, borderRadius: radii.field };
 
 export function PlaceSummary({ place, from }: PlaceSummaryProps): ReactElement {
   const { t } = useTranslation('places');
+  const priceSigns = usePriceSigns();
   const distanceWords = useDistanceWords();
   const photo = place.photoUrls?.[0];
   const facts = dotted(

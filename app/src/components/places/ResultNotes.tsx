@@ -46,7 +46,7 @@ export function FoundNote({
   const { t } = useTranslation('places');
   const distance = useDistanceWords()(filters.radius);
   const cuisines = filters.cuisine?.map(cuisineName).join(', ');
-  const found = more ? t('foundNearest', { count }) : t('found', { count, distance });
+  const found = t(more ? 'foundNearest' : 'found', { count, distance });
   return (
     <Text variant="smallLabel" aria-live="polite">
       {dotted(cuisines, found)}

@@ -1,4 +1,3 @@
-import { priceSigns } from '@meal-decider/core/places/place';
 import type { Tip } from '@meal-decider/core/places/tips';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Avatar } from '~/components/kit/Avatar';
 import { ListRow } from '~/components/kit/ListRow';
 import { Text } from '~/components/kit/Text';
 import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
 import { useOpenPerson } from '~/hooks/social/useOpenPerson';
 import { radii } from '~/theme/tokens';
 import { dotted } from '~/utils/dotted';
@@ -16,6 +16,7 @@ import { dateOf } from '~/utils/moments';
 /** A tip under its author, whose row leads to their profile and so to following or blocking. */
 export function TipEntry({ tip, actions }: { tip: Tip; actions: ReactNode }): ReactElement {
   const { t } = useTranslation('places');
+  const priceSigns = usePriceSigns();
   const openPerson = useOpenPerson();
   const { author } = tip;
   const name = author?.displayName ?? t('tips.sampleAuthor');

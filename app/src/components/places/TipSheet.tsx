@@ -1,7 +1,7 @@
 'use no memo';
 
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { PRICE_LEVELS, priceSigns } from '@meal-decider/core/places/place';
+import { PRICE_LEVELS } from '@meal-decider/core/places/place';
 import { tipDraftSchema, type Tip, type TipDraft } from '@meal-decider/core/places/tips';
 import type * as z from '@meal-decider/core/z';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -18,6 +18,7 @@ import { FormField } from '~/components/kit/FormField';
 import { Photo } from '~/components/kit/Photo';
 import { showNotice } from '~/hooks/kit/notices';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
 import { useTipChange } from '~/hooks/places/useTips';
 import { radii } from '~/theme/tokens';
 
@@ -59,6 +60,7 @@ interface TipSheetProps {
 
 export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement {
   const { t } = useTranslation('places');
+  const priceSigns = usePriceSigns();
   const change = useTipChange(placeId);
   const { pick, isPicking } = usePhotoPicker();
   const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};

@@ -10,7 +10,7 @@ import { Button } from '~/components/kit/Button';
 import { Callout } from '~/components/kit/Callout';
 import { Sheet } from '~/components/kit/Sheet';
 import { ServingsStepper } from '~/components/recipes/ServingsStepper';
-import { useDirections } from '~/hooks/places/useDirections';
+import { openDirections } from '~/hooks/places/mapsApp';
 import { changeServings, emptySlot } from '~/hooks/planner/slotEdits';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { describeSlot } from '~/utils/plannerWords';
@@ -27,7 +27,6 @@ interface SlotSheetProps {
 export function SlotSheet({ slot, onChange, onClose }: SlotSheetProps): ReactElement {
   const { t } = useTranslation('planner');
   const navigation = useNavigation();
-  const openDirections = useDirections();
   const { place } = slot;
   // Ahead of the stored value, so that each of several quick taps counts.
   const [servings, setServings] = useState(slot.servings);

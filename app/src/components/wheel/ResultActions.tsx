@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { deferred } from '~/components/kit/deferred';
-import { useDirections } from '~/hooks/places/useDirections';
+import { openDirections } from '~/hooks/places/mapsApp';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { useLivePlace } from '~/hooks/wheel/useLivePlace';
 import { openTab } from '~/navigation/openTab';
@@ -57,7 +57,6 @@ function PlanAction({ choice }: ActionProps): ReactElement {
 function ForPlace({ choice, snapshot }: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
   const { t } = useTranslation('wheel');
   const place = useLivePlace(snapshot);
-  const openDirections = useDirections();
   return (
     <>
       {place && (

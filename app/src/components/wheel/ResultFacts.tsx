@@ -1,7 +1,7 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import { DIETS } from '@meal-decider/core/food/diets';
 import { haversineKm } from '@meal-decider/core/places/geometry';
-import { describeCategories, priceSigns } from '@meal-decider/core/places/place';
+import { describeCategories } from '@meal-decider/core/places/place';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Text } from '~/components/kit/Text';
 import { describeMinutes } from '~/components/recipes/describe';
 import { useDistanceWords } from '~/hooks/places/useDistanceWords';
 import { useOrigin } from '~/hooks/places/useOrigin';
+import { usePriceSigns } from '~/hooks/places/usePriceSigns';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { useLivePlace } from '~/hooks/wheel/useLivePlace';
 import { dotted } from '~/utils/dotted';
@@ -24,6 +25,7 @@ function Facts({ facts }: { facts: Parameters<typeof dotted> }): ReactElement {
 
 function AboutPlace({ snapshot }: { snapshot: PlaceSnapshot }): ReactElement | null {
   const { t } = useTranslation('places');
+  const priceSigns = usePriceSigns();
   const place = useLivePlace(snapshot);
   const { device } = useOrigin();
   const distanceWords = useDistanceWords();

@@ -1,6 +1,6 @@
 import { cleanLine } from '@meal-decider/core/common/text';
 import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
-import type { Area } from '@meal-decider/core/places/search';
+import type { Area, AreaResults } from '@meal-decider/core/places/search';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchAreas } from '~/api/places';
@@ -8,7 +8,7 @@ import { useSettledValue } from '~/hooks/kit/useSettledValue';
 import { isSampleOffered } from '~/services/places/search';
 
 /** The cities and streets that match what is being typed; null while nothing is. */
-export function useAreaSearch(typed: string): UseQueryResult<Area[]> | null {
+export function useAreaSearch(typed: string): UseQueryResult<AreaResults> | null {
   const q = useSettledValue(cleanLine(typed));
   const query = useQuery({
     queryKey: ['areas', q],

@@ -5,38 +5,53 @@ import {
   type PlaceResults,
 } from '@meal-decider/core/places/search';
 import { useNetInfo } from '@react-native-community/netinfo';
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useStored } from '~/hooks/records/useStored';
 import { lastResults, type LastResults } from '~/services/places/lastResults';
+import { searchPlaces } from '~/services/places/search';
 import { isNoConnection } from '~/utils/failure';
 
-import { usePlaceSearch } from './usePlaceSearch';
-
 export interface Nearby {
-  search: UseQueryResult<PlaceResults>;
+  search: UseInfiniteQueryResult<InfiniteData<PlaceResults>>;
+  found: PlaceResults['places'];
   /** The last results, set only while there is no connection. */
   stale: LastResults | null;
 }
 
 export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
-  const search = usePlaceSearch(point, filters, NEARBY_RESULTS);
+  const asked = point && { ...filters, lat: point.lat, lng: point.lng, limit: NEARBY_RESULTS };
+  const search = useInfiniteQuery({
+    queryKey: ['places', 'pages', asked],
+    queryFn: asked
+      ? ({ pageParam, signal }) => searchPlaces({ ...asked, cursor: pageParam }, signal)
+      : skipToken,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ cursor }) => cursor,
+  });
   const { isConnected } = useNetInfo();
   const { value: last } = useStored(lastResults);
   const { data, dataUpdatedAt, error } = search;
+  const found = data?.pages.flatMap(({ places }) => places) ?? [];
+  const nearest = filters.name ? undefined : data?.pages[0]?.places;
 
   useEffect(() => {
-    if (!data?.places.length) return;
+    if (!nearest?.length) return;
     // Distances would give the position away, and so would their order.
-    const places = data.places
+    const places = nearest
       .map(({ distanceKm, ...place }) => place)
       .sort((a, b) => (a.name + a.id < b.name + b.id ? -1 : 1));
     // A storage failure is announced by the storage itself.
     lastResults.set({ places, savedAt: dataUpdatedAt }).catch(() => undefined);
-  }, [data, dataUpdatedAt]);
+  }, [nearest, dataUpdatedAt]);
 
   const isOffline = point ? isNoConnection(error) : isConnected === false;
-  if (!isOffline) return { search, stale: null };
-  return { search, stale: data ? { places: data.places, savedAt: dataUpdatedAt } : last };
+  if (!isOffline) return { search, found, stale: null };
+  return { search, found, stale: data ? { places: found, savedAt: dataUpdatedAt } : last };
 }

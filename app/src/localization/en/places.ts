@@ -29,10 +29,11 @@ export const places = {
     message: 'Search by city or address instead.',
   },
   uncovered: {
-    title: 'No places are loaded here',
-    message: 'This server has no map data for this area yet. Try another one.',
-    withSample:
-      'This server has no map data for this area yet. The sample area has invented places to try.',
+    title: 'We don’t know the places here yet',
+    message: 'Your maps app can find somewhere to eat.',
+    withSample: 'The sample area has invented places to try.',
+    searchMaps: 'Search in Maps',
+    anything: 'restaurants',
   },
   area: {
     title: 'Search an area',
@@ -47,7 +48,8 @@ export const places = {
   showList: 'List',
   found_one: '{{count}} place within {{distance}}',
   found_other: '{{count}} places within {{distance}}',
-  foundNearest: 'The nearest {{count}}. Filter to find others.',
+  foundNearest: 'The nearest {{count}} within {{distance}}',
+  showMore: 'Show more',
   fromDevice: 'Distances are from where you are now.',
   stale: 'These are your last results, from {{when}}. They may be out of date.',
   noMatch: {

@@ -1,3 +1,4 @@
+import { cuisineName } from '@meal-decider/core/food/cuisines';
 import { nearestFirst, passesFilters } from '@meal-decider/core/places/search';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BannerSlot } from '~/components/ads/BannerSlot';
+import { SearchField } from '~/components/filters/SearchField';
 import { Button } from '~/components/kit/Button';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { EmptyState } from '~/components/kit/EmptyState';
@@ -21,7 +23,7 @@ import { NoOrigin, SampleButton } from '~/components/places/NoOrigin';
 import { NothingLoaded } from '~/components/places/NothingLoaded';
 import { FoundNote, LeftOutNote } from '~/components/places/ResultNotes';
 import { useNearby } from '~/hooks/places/useNearby';
-import { countFilters, NO_FILTERS, useNearbyFilters } from '~/hooks/places/useNearbyFilters';
+import { useNearbyFilters } from '~/hooks/places/useNearbyFilters';
 import { useOrigin } from '~/hooks/places/useOrigin';
 import { useSelection } from '~/hooks/places/useSelection';
 import { FrameBody } from '~/layouts/FrameBody';
@@ -32,20 +34,20 @@ import { dayAndTimeOf } from '~/utils/moments';
 export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const { t } = useTranslation('places');
   const origin = useOrigin();
-  const [filters, setFilters] = useNearbyFilters(route.params);
-  const { search, stale } = useNearby(origin.point, filters);
+  const { applied: filters, ...form } = useNearbyFilters(route.params);
+  const { search, found, stale } = useNearby(origin.point, filters);
   const selection = useSelection();
   const [asMap, setAsMap] = useState(false);
   const [sheet, setSheet] = useState<'area' | 'filters' | null>(null);
   const searchArea = (): void => setSheet('area');
 
+  const fetchMore = (): void => void search.fetchNextPage({ cancelRefetch: false });
+  const wanted = filters.name ?? filters.cuisine?.map(cuisineName).join(' ') ?? '';
+
   const kept = stale?.places.filter((place) => passesFilters(place, filters));
   // Old results may lie anywhere, so only a distance that the person set cuts them.
-  const reach = filters.radius === NO_FILTERS.radius ? Infinity : filters.radius;
-  const places =
-    kept && origin.point
-      ? nearestFirst(kept, origin.point, reach)
-      : (kept ?? search.data?.places ?? []);
+  const reach = form.isRadiusSet ? filters.radius : Infinity;
+  const places = kept && origin.point ? nearestFirst(kept, origin.point, reach) : (kept ?? found);
   const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
 
   const staleNote = stale && (
@@ -90,13 +92,23 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
         )
       }>
       {(origin.point ?? stale) && (
-        <NearbyTools
-          asMap={asMap}
-          filterCount={countFilters(filters)}
-          selection={selection}
-          onSwitchView={() => setAsMap(!asMap)}
-          onFilter={() => setSheet('filters')}
-        />
+        <>
+          <View className="px-4 pt-3">
+            <SearchField
+              label={t('picker.field')}
+              maxLength={100}
+              value={form.typedName}
+              onChange={form.typeName}
+            />
+          </View>
+          <NearbyTools
+            asMap={asMap}
+            filterCount={form.count}
+            selection={selection}
+            onSwitchView={() => setAsMap(!asMap)}
+            onFilter={() => setSheet('filters')}
+          />
+        </>
       )}
       {places.length > 0 ? (
         <NearbyResults
@@ -105,14 +117,11 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
           origin={origin}
           asMap={asMap}
           selection={selection}
+          onMore={search.hasNextPage && !stale ? fetchMore : undefined}
           notes={
             <View className="gap-1 pb-2 pt-1">
               {staleNote ?? (
-                <FoundNote
-                  count={places.length}
-                  more={Boolean(search.data?.more)}
-                  filters={filters}
-                />
+                <FoundNote count={places.length} more={search.hasNextPage} filters={filters} />
               )}
               {origin.area && origin.device && (
                 <Text variant="small" tone="muted">
@@ -136,7 +145,13 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
           ) : origin.point ? (
             <>
               <Loaded query={search}>
-                {({ covered }) => (covered ? noMatch : <NothingLoaded onSearchArea={searchArea} />)}
+                {({ pages }) =>
+                  pages[0]?.covered ? (
+                    noMatch
+                  ) : (
+                    <NothingLoaded wanted={wanted} area={origin.area} onSearchArea={searchArea} />
+                  )
+                }
               </Loaded>
               {search.isError && <SampleButton />}
             </>
@@ -147,7 +162,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
       )}
       {sheet === 'area' && <AreaSheet onClose={() => setSheet(null)} />}
       {sheet === 'filters' && (
-        <FilterSheet filters={filters} onApply={setFilters} onClose={() => setSheet(null)} />
+        <FilterSheet filters={form.chosen} onApply={form.choose} onClose={() => setSheet(null)} />
       )}
     </TabFrame>
   );

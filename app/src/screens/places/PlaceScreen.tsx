@@ -17,7 +17,7 @@ import { FavouriteButton } from '~/components/places/FavouriteButton';
 import { MapCredit } from '~/components/places/MapCredit';
 import { AddressAndHours, PlaceHeading, PlacePhotos } from '~/components/places/PlaceFacts';
 import { TipList } from '~/components/places/TipList';
-import { useDirections } from '~/hooks/places/useDirections';
+import { openDirections } from '~/hooks/places/mapsApp';
 import { usePlace } from '~/hooks/places/usePlace';
 import { useAddToWheel } from '~/hooks/wheel/useAddToWheel';
 import { InnerFrame } from '~/layouts/InnerFrame';
@@ -29,7 +29,6 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): 
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const { place, query } = usePlace(params.id, params.snapshot);
-  const openDirections = useDirections();
   const addToWheel = useAddToWheel();
   const isUnknown = isRefusal(query.error, 'place_not_found');
 

@@ -47,6 +47,7 @@ export async function searchPlaces(
     return {
       places: places.slice(0, search.limit),
       more: false,
+      cursor: null,
       covered: true,
       sampleArea: SAMPLE_AREA,
     };

@@ -1,13 +1,14 @@
 import type { Area } from '@meal-decider/core/places/search';
 
 import {
+  cityIn,
   MAIN_NAME,
   OTHER_NAME,
-  readCityShelves,
-  SHELF_PREFIX,
-  shelfOf,
-  type CityShelves,
-} from './city-shelves';
+  readCityFile,
+  BUCKET_PREFIX,
+  bucketOf,
+  type CityFile,
+} from './city-file';
 import type { Reading } from './names';
 import { countryName, isWithin, regionKeys } from './regions';
 
@@ -35,27 +36,27 @@ function numberAt(bytes: Buffer, offset: number): number {
 export class CityIndex {
   private readonly regionKeys: string[][];
 
-  constructor(private readonly stored: CityShelves) {
+  constructor(private readonly stored: CityFile) {
     this.regionKeys = stored.regions.map(({ country, state }) => regionKeys(country, state));
   }
 
   /** The best matches, best first. A name of three letters or more also matches as a beginning. */
   search({ key, within }: Reading, limit: number): RankedArea[] {
-    const { shelves, region, population } = this.stored;
-    const shelf = shelves[shelfOf(key)] ?? Buffer.alloc(0);
+    const { buckets, region, population } = this.stored;
+    const bucket = buckets[bucketOf(key)] ?? Buffer.alloc(0);
     const needle = Buffer.from(`\n${key}`);
     const inRegion = this.regionKeys.map((keys) => isWithin(keys, within));
 
     const scores = new Map<number, number>();
-    for (let at = shelf.indexOf(needle); at >= 0; at = shelf.indexOf(needle, at + 1)) {
+    for (let at = bucket.indexOf(needle); at >= 0; at = bucket.indexOf(needle, at + 1)) {
       const keyEnd = at + needle.length;
       let mark = keyEnd;
-      while (shelf[mark] !== MAIN_MARK && shelf[mark] !== OTHER_MARK) mark += 1;
-      const number = numberAt(shelf, mark + 1);
-      if (mark > keyEnd && key.length < SHELF_PREFIX) continue;
+      while (bucket[mark] !== MAIN_MARK && bucket[mark] !== OTHER_MARK) mark += 1;
+      const number = numberAt(bucket, mark + 1);
+      if (mark > keyEnd && key.length < BUCKET_PREFIX) continue;
       if (!inRegion[region[number] ?? 0]) continue;
 
-      const weights = shelf[mark] === MAIN_MARK ? WEIGHTS.main : WEIGHTS.other;
+      const weights = bucket[mark] === MAIN_MARK ? WEIGHTS.main : WEIGHTS.other;
       const weight = mark === keyEnd ? weights.whole : weights.start;
       const score = Math.max(500, population[number] ?? 0) * weight;
       scores.set(number, Math.max(score, scores.get(number) ?? 0));
@@ -69,12 +70,8 @@ export class CityIndex {
   }
 
   private areaOf(number: number): Area {
-    const { details, detailsAt, region, regions } = this.stored;
-    const text = details.toString('utf8', detailsAt[number], detailsAt[number + 1]);
-    const [name, lat, lng] = text.split('\t');
-    const { state, country = '' } = regions[region[number] ?? 0] ?? {};
-    const parts = [name, state, countryName(country)];
-    return { name: parts.filter(Boolean).join(', '), lat: Number(lat), lng: Number(lng) };
+    const { name, state, country, lat, lng } = cityIn(this.stored, number);
+    return { name: [name, state, countryName(country)].filter(Boolean).join(', '), lat, lng };
   }
 }
 
@@ -82,5 +79,5 @@ let index: Promise<CityIndex> | undefined;
 
 /** Read on first use, so that a server that never geocodes does not hold it in memory. */
 export function cityIndex(): Promise<CityIndex> {
-  return (index ??= readCityShelves().then((stored) => new CityIndex(stored)));
+  return (index ??= readCityFile().then((stored) => new CityIndex(stored)));
 }

@@ -47,11 +47,13 @@ async function streetsAndDistricts(
 /** The cities, streets and districts that typed text may mean, the likeliest first. */
 export async function findAreas(db: Db, typed: string): Promise<Area[]> {
   const cities = await cityIndex();
-  for (const reading of readingsOf(typed)) {
-    const ranked = [
-      ...cities.search(reading, MAX_AREAS),
-      ...(await streetsAndDistricts(db, cities, reading)),
-    ].sort((a, b) => b.score - a.score);
+  for (const spellings of readingsOf(typed)) {
+    const ranked: RankedArea[] = [];
+    for (const reading of spellings) {
+      ranked.push(...cities.search(reading, MAX_AREAS));
+      ranked.push(...(await streetsAndDistricts(db, cities, reading)));
+    }
+    ranked.sort((a, b) => b.score - a.score);
     if (ranked.length === 0) continue;
     return ranked
       .filter((area, index) => ranked.findIndex(({ name }) => name === area.name) === index)

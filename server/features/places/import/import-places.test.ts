@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { serverForTest } from '../../../testing/fixtures';
 import { runCommand } from '../../../testing/process';
 import { importBytes, namesFound } from '../testing/extracts';
-import { eatery, node, pbfFile, way } from '../testing/osm-pbf';
+import { eatery, node, pbfBlock, pbfFile, pbfHeader, way } from '../testing/osm-pbf';
 import { readFeatures, surveyExtract } from './extract';
 import { eateryOf } from './tags';
 
@@ -114,6 +114,13 @@ describe('admin import-places', { timeout: 120_000 }, () => {
       code: 1,
       output: '/no/such.osm.pbf is not a file that can be read. No place was removed.\n',
     });
+  });
+
+  it('reads blocks that are not compressed', async () => {
+    const server = await serverForTest();
+    const raw = pbfBlock([named(1, 'Plain')], { isRaw: true });
+    await importBytes(server, Buffer.concat([pbfHeader(), raw]));
+    expect(await namesFound(server, HERE)).toEqual(['Plain']);
   });
 
   it('reads a file with any one byte changed rightly, or not at all', async () => {

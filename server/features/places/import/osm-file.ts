@@ -1,9 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { pipeline, type TransformCallback } from 'node:stream';
+import { open, stat, type FileHandle } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
 
 import { Refusal } from '@meal-decider/core/common/refusal';
-import { OSMTransform } from 'osm-pbf-parser-node';
+import { parse } from 'osm-pbf-parser-node';
+import Pbf from 'pbf';
 
 export type Tags = Record<string, string | undefined>;
 
@@ -13,29 +13,46 @@ export type OsmElement = { id: number; tags?: Tags } & (
   | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
 );
 
-// The format's own ceiling. A longer claim is damage, and waiting for it would fill the memory.
+// The format's own ceiling. A longer claim is damage, and reading it would fill the memory.
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 
-/** The parser throws from inside its stream, which would end the process. This one reports. */
-class ReportingParser extends OSMTransform {
-  declare needed: number;
+function headerOf(bytes: Buffer): { type?: string; length?: number } {
+  return new Pbf(bytes).readFields((field, header: ReturnType<typeof headerOf> = {}, pbf) => {
+    if (field === 1) header.type = pbf?.readString();
+    if (field === 3) header.length = pbf?.readVarint();
+  }, {});
+}
 
-  override _transform(chunk: Buffer, encoding: BufferEncoding, next: TransformCallback): void {
-    try {
-      if (this.needed > MAX_BLOCK_BYTES) throw new Error('A block is too long.');
-      super._transform(chunk, encoding, next);
-    } catch (error) {
-      next(error as Error);
-    }
-  }
+function contentOf(blob: Buffer): Buffer {
+  const { bytes, length } = new Pbf(blob).readFields(
+    (field, content: { bytes?: Uint8Array; length?: number } = {}, pbf) => {
+      if (!pbf) return;
+      if (field === 1) content.bytes = pbf.readBytes();
+      if (field === 2) content.length = pbf.readVarint();
+      if (field === 3)
+        content.bytes = inflateSync(pbf.readBytes(), { maxOutputLength: MAX_BLOCK_BYTES });
+    },
+    {}
+  );
+  if (!bytes || bytes.length !== (length ?? bytes.length))
+    throw new Error('A block is unreadable.');
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+}
 
-  override _flush(done: TransformCallback): void {
-    try {
-      super._flush(done);
-    } catch (error) {
-      done(error as Error);
-    }
+/** The parser's own stream takes compressed blocks only, so the frames are read here. */
+async function* readContents(file: FileHandle, size: number): AsyncGenerator<[Buffer, number]> {
+  let at = 0;
+  async function next(length = -1): Promise<Buffer> {
+    if (length < 0 || length > Math.min(MAX_BLOCK_BYTES, size - at)) throw new Error('Cut short.');
+    at += length;
+    return (await file.read(Buffer.alloc(length), 0, length, at - length)).buffer;
   }
+  do {
+    const { type, length } = headerOf(await next((await next(4)).readUInt32BE()));
+    const content = contentOf(await next(length));
+    if (type === 'OSMData') yield [content, at / size];
+    else if (type !== 'OSMHeader') throw new Error('A block is of no known type.');
+  } while (at < size);
 }
 
 export function unusableFile(path: string, why: string): Refusal {
@@ -50,13 +67,12 @@ export async function* readBlocks(
   const file = await stat(path).catch(() => null);
   if (!file?.isFile()) throw unusableFile(path, 'is not a file that can be read.');
 
-  const bytes = createReadStream(path, { highWaterMark: 256 * 1024 });
-  const parser = new ReportingParser({}, { highWaterMark: 1 });
+  let handle: FileHandle | undefined;
   try {
-    // Failures reach the loop, since the pipeline destroys the parser with them.
-    for await (const block of pipeline(bytes, parser, () => undefined)) {
-      onProgress(bytes.bytesRead / file.size);
-      yield block as OsmElement[];
+    handle = await open(path);
+    for await (const [content, share] of readContents(handle, file.size)) {
+      onProgress(share);
+      yield parse(content, { withTags: true }) as OsmElement[];
     }
   } catch (error) {
     const { syscall, code } = error as NodeJS.ErrnoException;
@@ -66,5 +82,7 @@ export async function* readBlocks(
         ? `cannot be read (${code}).`
         : 'is damaged, cut short or not an OpenStreetMap .osm.pbf file. Download it again.'
     );
+  } finally {
+    await handle?.close();
   }
 }

@@ -1,6 +1,6 @@
 import { offsetOf, type Point } from '@meal-decider/core/places/geometry';
 
-import { readCities } from '../geocode/geonames';
+import { cityIn, readCityFile } from '../geocode/city-file';
 
 export interface Town extends Point {
   name: string;
@@ -25,16 +25,11 @@ function cellOf({ lat, lng }: Point, rowsUp = 0, columnsEast = 0): number {
  */
 export async function loadTowns(): Promise<(point: Point) => Town | null> {
   const cells = new Map<number, Town[]>();
-  for await (const { name, country, lat, lng, population, isSection } of readCities()) {
+  const file = await readCityFile();
+  for (const number of file.population.keys()) {
+    const { name, country, lat, lng, population, isSection } = cityIn(file, number);
     if (isSection) continue;
-    // The copy lets go of the file's text, which a slice of it would keep alive.
-    const town = {
-      name: structuredClone(name),
-      country,
-      lat,
-      lng,
-      reach: Math.cbrt(Math.max(500, population)),
-    };
+    const town = { name, country, lat, lng, reach: Math.cbrt(Math.max(500, population)) };
     const cell = cells.get(cellOf(town));
     if (cell) cell.push(town);
     else cells.set(cellOf(town), [town]);

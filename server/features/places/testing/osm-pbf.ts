@@ -20,15 +20,17 @@ function field(tag: number, ...parts: Buffer[]): Buffer {
   return Buffer.concat([Buffer.from([...varint(tag * 8 + 2), ...varint(body.length)]), body]);
 }
 
-function fileBlock(type: string, content: Buffer): Buffer {
-  const blob = Buffer.concat([whole(2, content.length), field(3, deflateSync(content))]);
+function fileBlock(type: string, content: Buffer, isRaw = false): Buffer {
+  const blob = isRaw
+    ? field(1, content)
+    : Buffer.concat([whole(2, content.length), field(3, deflateSync(content))]);
   const header = Buffer.concat([field(1, Buffer.from(type)), whole(3, blob.length)]);
   return Buffer.concat([Buffer.from([0, 0, 0, header.length]), header, blob]);
 }
 
 export const pbfHeader = () => fileBlock('OSMHeader', field(4, Buffer.from('OsmSchema-V0.6')));
 
-export function pbfBlock(elements: OsmElement[]): Buffer {
+export function pbfBlock(elements: OsmElement[], { isRaw = false } = {}): Buffer {
   const strings = new Map([['', 0]]);
   const stringId = (text: string) => {
     if (!strings.has(text)) strings.set(text, strings.size);
@@ -82,12 +84,16 @@ export function pbfBlock(elements: OsmElement[]): Buffer {
     (group) => group.length > 0
   );
   const table = field(1, ...[...strings.keys()].map((text) => field(1, Buffer.from(text))));
-  return fileBlock('OSMData', Buffer.concat([table, ...groups.map((group) => field(2, ...group))]));
+  return fileBlock(
+    'OSMData',
+    Buffer.concat([table, ...groups.map((group) => field(2, ...group))]),
+    isRaw
+  );
 }
 
 /** A whole file, with one block for each list. */
 export const pbfFile = (...blocks: OsmElement[][]) =>
-  Buffer.concat([pbfHeader(), ...blocks.map(pbfBlock)]);
+  Buffer.concat([pbfHeader(), ...blocks.map((block) => pbfBlock(block))]);
 
 export const node = (id: number, lat: number, lon: number, tags?: Tags): OsmElement => ({
   type: 'node',

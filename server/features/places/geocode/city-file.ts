@@ -2,24 +2,24 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
 
-import { readCities } from './geonames';
+import { readCities, type City } from './geonames';
 import { nameKey, nameKeys } from './names';
 
 export const MAIN_NAME = '=';
 export const OTHER_NAME = '~';
-/** How many of a name's first letters decide its shelf. */
-export const SHELF_PREFIX = 3;
-const SHELVES = 4096;
+/** How many of a name's first letters decide its bucket. */
+export const BUCKET_PREFIX = 3;
+const BUCKETS = 4096;
 
 // From this source file, or from the bundle in dist/server.
 const BUILT = import.meta.url.endsWith('.ts') ? '../../../../dist/cities' : '../cities';
 const FILE = new URL(`${BUILT}/index.bin`, import.meta.url);
 
 /** Text is kept as bytes, which cost a fraction of as many strings and need no parsing. */
-export interface CityShelves {
+export interface CityFile {
   /** Each holds lines of `\n`, a name's key, its mark and the city's number. */
-  shelves: Buffer[];
-  /** The name, latitude and longitude of each city, from `detailsAt[number]` to the next. */
+  buckets: Buffer[];
+  /** Each city's name, position and whether it is a section, from `detailsAt[number]` to the next. */
   details: Buffer;
   detailsAt: Uint32Array;
   population: Uint32Array;
@@ -28,35 +28,37 @@ export interface CityShelves {
   regions: { country: string; state: string }[];
 }
 
-export function shelfOf(key: string): number {
+export function bucketOf(key: string): number {
   let hash = 0;
-  for (let index = 0; index < SHELF_PREFIX; index++) {
-    hash = (hash * 131 + (key.charCodeAt(index) || 0)) % SHELVES;
+  for (let index = 0; index < BUCKET_PREFIX; index++) {
+    hash = (hash * 131 + (key.charCodeAt(index) || 0)) % BUCKETS;
   }
   return hash;
 }
 
-export async function buildCityShelves(): Promise<void> {
-  const shelves = Array.from({ length: SHELVES }, (): string[] => []);
+export async function buildCityFile(): Promise<void> {
+  const buckets = Array.from({ length: BUCKETS }, (): string[] => []);
   const cities: { details: string; population: number; region: number }[] = [];
   const regionNumbers = new Map<string, number>();
-  const regions: CityShelves['regions'] = [];
+  const regions: CityFile['regions'] = [];
 
-  for await (const { name, otherNames, lat, lng, country, state, population } of readCities()) {
+  for await (const city of readCities()) {
+    const { name, otherNames, lat, lng, country, state, population, isSection } = city;
     const region = regionNumbers.get(country + state) ?? regions.push({ country, state }) - 1;
     regionNumbers.set(country + state, region);
-    const number = cities.push({ details: `${name}\t${lat}\t${lng}`, population, region }) - 1;
+    const details = [name, lat, lng, Number(isSection)].join('\t');
+    const number = cities.push({ details, population, region }) - 1;
     const mainKey = nameKey(name);
     for (const key of new Set([mainKey, ...nameKeys(otherNames)])) {
       const mark = key === mainKey ? MAIN_NAME : OTHER_NAME;
-      if (key) shelves[shelfOf(key)]?.push(`\n${key}${mark}${number}`);
+      if (key) buckets[bucketOf(key)]?.push(`\n${key}${mark}${number}`);
     }
   }
 
   let end = 0;
   const ends = cities.map(({ details }) => (end += Buffer.byteLength(details)));
-  const stored: CityShelves = {
-    shelves: shelves.map((lines) => Buffer.from(lines.join(''))),
+  const stored: CityFile = {
+    buckets: buckets.map((lines) => Buffer.from(lines.join(''))),
     details: Buffer.from(cities.map(({ details }) => details).join('')),
     detailsAt: Uint32Array.from([0, ...ends]),
     population: Uint32Array.from(cities, ({ population }) => population),
@@ -66,6 +68,21 @@ export async function buildCityShelves(): Promise<void> {
   await writeFile(FILE, serialize(stored));
 }
 
-export async function readCityShelves(): Promise<CityShelves> {
-  return deserialize(await readFile(FILE)) as CityShelves;
+export async function readCityFile(): Promise<CityFile> {
+  return deserialize(await readFile(FILE)) as CityFile;
+}
+
+export function cityIn(file: CityFile, number: number): Omit<City, 'otherNames'> {
+  const text = file.details.toString('utf8', file.detailsAt[number], file.detailsAt[number + 1]);
+  const [name = '', lat, lng, section] = text.split('\t');
+  const { state = '', country = '' } = file.regions[file.region[number] ?? 0] ?? {};
+  return {
+    name,
+    lat: Number(lat),
+    lng: Number(lng),
+    country,
+    state,
+    population: file.population[number] ?? 0,
+    isSection: section === '1',
+  };
 }
