@@ -227,6 +227,8 @@ describe('afterwards', () => {
       { key: 'photos', label: 'Photos', count: 2, part: 'account' },
       { key: 'wheels', label: 'Wheels', count: 230, inWords: '230 wheels', part: 'wheels' },
     ]);
+    const receiptId = await leave(ana);
+    await runJobsNow(server);
 
     const receipt = await receiptOf(server, receiptId);
     expect(receipt).toMatchObject({ status: FINAL_STATUS, photos: 2, wipes: ENGINE === 'sqlite' });
