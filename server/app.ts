@@ -4,6 +4,7 @@ import { SECOND } from './platform/durations';
 import type { Api } from './platform/feature';
 import { serveApi } from './platform/http/api';
 import { answerFailure, notFound } from './platform/http/errors';
+import { logMisconfiguration } from './platform/http/misconfiguration';
 import { refuseOverload } from './platform/http/overload';
 import { serveWeb } from './platform/http/web';
 import type { Platform } from './platform/platform';
@@ -29,7 +30,8 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
-  refuseOverload(app, platform);
+  await refuseOverload(app, platform);
+  logMisconfiguration(app, platform);
   await app.register((api: Api) => serveApi(api, platform), { prefix: '/api' });
   await app.register((web) => serveWeb(web, platform.settings));
   return app;

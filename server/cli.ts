@@ -5,7 +5,10 @@ import { networkInterfaces } from 'node:os';
 import { version } from '../package.json';
 import { FEATURES } from './features';
 import { isOutage } from './platform/database/faults';
+import { isDamage } from './platform/database/sqlite-thread';
 import type { CommandContext } from './platform/feature';
+import { adoptFileStore, refuseOtherFileStore } from './platform/files/identity';
+import { FileStoreError } from './platform/files/s3';
 import { codeOf } from './platform/log';
 import { Platform } from './platform/platform';
 import { OperatorError, readSettings } from './platform/settings';
@@ -13,9 +16,13 @@ import { serve } from './serve';
 
 const context: CommandContext = {
   settings: () => readSettings(process.env),
-  async withPlatform(work) {
-    const platform = await Platform.open(context.settings(), FEATURES, process.stderr);
+  features: FEATURES,
+  async withPlatform(work, { create, adoptFiles } = {}) {
+    const platform = await Platform.open(context.settings(), FEATURES, process.stderr, {
+      mustExist: !create,
+    });
     try {
+      await (adoptFiles ? adoptFileStore : refuseOtherFileStore)(platform.db, platform.files);
       return await work(platform);
     } finally {
       await platform.close();
@@ -59,10 +66,12 @@ function explain(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   const code = codeOf(error) ?? '';
   if (code === 'EADDRINUSE') return 'That port is in use. Set PORT to another.';
+  if (error instanceof OperatorError || error instanceof FileStoreError) return error.message;
+  if (isDamage(error)) return `The database is damaged (${error.message}). Restore a backup.`;
   if (isOutage(error) || /^(28|3D)/.test(code)) {
     return `The database cannot be used: ${error.message || code}.`;
   }
-  const isPlain = error instanceof OperatorError || error.name === 'Refusal' || 'syscall' in error;
+  const isPlain = error.name === 'Refusal' || 'syscall' in error;
   return isPlain ? error.message : undefined;
 }
 

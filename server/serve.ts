@@ -3,7 +3,10 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import { SECOND } from './platform/durations';
+import { adoptFileStore, refuseOtherFileStore } from './platform/files/identity';
 import type { Platform } from './platform/platform';
+import { tryLock, type ProcessLock } from './platform/process-lock';
+import { OperatorError } from './platform/settings';
 
 const DRAIN_MS = 20 * SECOND;
 const IDLE_SWEEP_MS = 20;
@@ -17,9 +20,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** SQLite's change events and job leases are one process's own, so a second server would miss them. */
+function lockFolder({ settings: { dataDir } }: Platform): ProcessLock {
+  const lock = tryLock(dataDir, 'server');
+  if (lock) return lock;
+  throw new OperatorError(
+    `Another server, or a restore, is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`
+  );
+}
+
 export async function serve(platform: Platform, { runJobs = true } = {}): Promise<RunningServer> {
   const { host, port, publicUrl } = platform.settings;
   const app = await buildApp(platform);
+  let lock: ProcessLock | undefined;
 
   async function stop(): Promise<void> {
     platform.beginStopping();
@@ -30,9 +43,13 @@ export async function serve(platform: Platform, { runJobs = true } = {}): Promis
     clearInterval(sweep);
     clearTimeout(deadline);
     await platform.close();
+    lock?.release();
   }
 
   try {
+    if (platform.sqlite) lock = lockFolder(platform);
+    await adoptFileStore(platform.db, platform.files, { unlessBound: true });
+    await refuseOtherFileStore(platform.db, platform.files);
     await platform.events.listen();
     await platform.jobs.scheduleRecurring();
     for (const feature of platform.features) await feature.beforeServing?.(platform);

@@ -23,10 +23,18 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+export interface CommandOptions {
+  /** For a command that loads data, and so may run before the server's first start. */
+  create?: boolean;
+  /** For a command that follows a restore: the file store becomes the database's own. */
+  adoptFiles?: boolean;
+}
+
 export interface CommandContext {
   settings(): Settings;
+  features: readonly Feature[];
   /** Opens the database for the length of `work`. A server may be running beside it. */
-  withPlatform<T>(work: (platform: Platform) => Promise<T>): Promise<T>;
+  withPlatform<T>(work: (platform: Platform) => Promise<T>, options?: CommandOptions): Promise<T>;
 }
 
 export interface Feature {

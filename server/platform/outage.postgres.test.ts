@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { cableTo } from '../testing/cable';
@@ -57,4 +58,25 @@ test('a database that stops answering gives 503 too', async () => {
   expect((await account.get('/account')).status).toBe(503);
   cable.mend();
   await expect.poll(async () => (await account.get('/account')).status).toBe(200);
+});
+
+test('a server that freezes with a row locked delays that account alone, and not for long', async () => {
+  const { storage, server, account } = await setUp();
+  const other = await serverForTest({ storage });
+  const bystander = await other.signUp();
+  const frozen = gate();
+  const write = server.platform.writeAs(account.id, frozen.pass);
+  await frozen.reached;
+  const rename = () => other.as(account.token).patch('/account', { displayName: 'After' });
+
+  expect(await rename()).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  expect((await bystander.patch('/account', { displayName: 'Fine' })).status).toBe(200);
+  const { rows } = await sql`
+    select current_setting('statement_timeout') as statement,
+      current_setting('idle_in_transaction_session_timeout') as idle`.execute(other.db);
+  expect(rows).toEqual([{ statement: '9s', idle: '10s' }]);
+  await expect.poll(async () => (await rename()).status).toBe(200);
+
+  frozen.open();
+  await expect(write).rejects.toThrow();
 });

@@ -1,18 +1,20 @@
 import { Kysely } from 'kysely';
 import { setMaxListeners } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { migrate, type Engine } from './database/migrate';
 import { platformMigrations } from './database/migrations';
 import { postgresDialect } from './database/postgres';
 import { SqliteFile } from './database/sqlite';
+import { copyDatabase, removeDatabase } from './database/sqlite-thread';
 import type { Db, Trx } from './database/tables';
 import { transact, writeAs } from './database/transactions';
 import { ChangeEvents } from './events';
 import type { Feature } from './feature';
 import { diskStore } from './files/disk';
 import type { FileStore } from './files/file-store';
+import { fileStoreMigration } from './files/identity';
 import { s3Store } from './files/s3';
 import { housekeeping } from './jobs/housekeeping';
 import { Jobs } from './jobs/runner';
@@ -20,10 +22,24 @@ import { createLog, type DestinationStream, type Logger } from './log';
 import { Mail } from './mail';
 import { RateLimits } from './rate-limits';
 import { Sessions } from './sessions';
-import type { Settings } from './settings';
+import { OperatorError, type Settings } from './settings';
 
 export const sqlitePathIn = (dataDir: string): string => path.join(dataDir, 'meal-decider.sqlite');
 export const filesPathIn = (dataDir: string): string => path.join(dataDir, 'files');
+
+export interface OpenOptions {
+  /** Refuses where there is no database yet, in place of making an empty one. */
+  mustExist?: boolean;
+  /** A SQLite file to open in place of DATA_DIR's: a scratch copy, which the caller then keeps or drops. */
+  scratchFile?: string;
+}
+
+const noData = ({ databaseUrl, dataDir }: Settings): OperatorError =>
+  new OperatorError(
+    databaseUrl
+      ? 'The database at DATABASE_URL holds no Meal Decider data. Give this command the server’s settings.'
+      : `There is no Meal Decider data in ${dataDir}. Set DATA_DIR to the server’s folder.`
+  );
 
 /** What every feature stands on. */
 export class Platform {
@@ -50,7 +66,8 @@ export class Platform {
   private constructor(
     readonly settings: Settings,
     readonly features: readonly Feature[],
-    logTo?: DestinationStream
+    logTo?: DestinationStream,
+    sqliteFile = sqlitePathIn(settings.dataDir)
   ) {
     const { dataDir, databaseUrl, s3 } = settings;
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -61,7 +78,7 @@ export class Platform {
     this.db = new Kysely({
       dialect: databaseUrl
         ? postgresDialect(databaseUrl, this.log, () => this.serving)
-        : (this.sqlite = new SqliteFile(sqlitePathIn(dataDir))),
+        : (this.sqlite = new SqliteFile(sqliteFile)),
     });
     this.events = new ChangeEvents(databaseUrl, this.log);
     this.jobs = new Jobs(this, [housekeeping, ...features.flatMap(({ jobs = [] }) => jobs)]);
@@ -75,17 +92,36 @@ export class Platform {
   static async open(
     settings: Settings,
     features: readonly Feature[],
-    logTo?: DestinationStream
+    logTo?: DestinationStream,
+    { mustExist, scratchFile }: OpenOptions = {}
   ): Promise<Platform> {
-    const platform = new Platform(settings, features, logTo);
+    if (mustExist && !settings.databaseUrl && !existsSync(sqlitePathIn(settings.dataDir))) {
+      throw noData(settings);
+    }
+    const platform = new Platform(settings, features, logTo, scratchFile);
     try {
-      const own = { name: 'platform', migrations: platformMigrations };
-      await migrate(platform.db, platform.engine, [own, ...features]);
+      const tables = mustExist && (await platform.db.introspection.getTables());
+      if (tables && !tables.some(({ name }) => name === 'migrations')) throw noData(settings);
+      await platform.upgrade(scratchFile ? undefined : platform.sqlite?.path);
       return platform;
     } catch (error) {
       await platform.close();
       throw error;
     }
+  }
+
+  /** The file is copied first, and the copy stays only while the upgrade has not succeeded. */
+  private async upgrade(fileToCopy: string | undefined): Promise<void> {
+    const own = { name: 'platform', migrations: [...platformMigrations, fileStoreMigration] };
+    const owners = [own, ...this.features];
+    if (!fileToCopy) return migrate(this.db, this.engine, owners);
+
+    const copy = `${fileToCopy}.before-upgrade`;
+    await migrate(this.db, this.engine, owners, async () => {
+      this.log.info(`Upgrading the database. Until that succeeds, a copy is kept at ${copy}`);
+      await copyDatabase(fileToCopy, copy);
+    });
+    await removeDatabase(copy);
   }
 
   /** A transaction that is on nobody's behalf. Inside, use only `trx`. */

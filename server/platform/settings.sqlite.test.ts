@@ -35,6 +35,9 @@ test.each([
   ['2001:db8::1', '2001:db8:0:0'],
   ['2001:0DB8:0:0:a:b:c:d', '2001:db8:0:0'],
   ['2001::5:6:7:8:9', '2001:0:0:5'],
+  ['203.0.113.9:4711', '203.0.113.9'],
+  ['[2001:db8::1]:4711', '2001:db8:0:0'],
+  ['not an address', 'unknown'],
 ])('%s is limited as the network %s', (ip, network) => {
   expect(networkOf({ ip })).toBe(network);
 });

@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { impersonalTable } from '../../platform/personal-data';
 import { sweepPhotos } from './files';
 import { personalData } from './personal-data';
 import { routes } from './routes';
@@ -9,5 +10,5 @@ export const media: Feature = {
   migrations,
   routes,
   jobs: [sweepPhotos],
-  data: personalData,
+  data: [...personalData, impersonalTable('file_store', 'Which file store holds the photos')],
 };

@@ -1,6 +1,10 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE, THUMBNAIL_SIDE } from '@meal-decider/core/media/photo';
+import { Semaphore } from 'async-mutex';
 import type { Sharp } from 'sharp';
+
+import { MEGABYTE } from '../../platform/disk-space';
+import { unavailable } from '../../platform/http/errors';
 
 export interface PreparedPhoto {
   full: Buffer;
@@ -9,6 +13,24 @@ export interface PreparedPhoto {
 
 /** The first bytes of JPEG, PNG and WebP. No other decoder ever sees an upload. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+// A large picture may have to be decoded whole, at up to 8 bytes a pixel, so those go one at a time,
+// in a queue that ordinary photos do not wait in. Together they leave one of Node's four pool
+// threads to files, compression and passwords.
+const LARGE_FROM_PIXELS = 4e6;
+const largeQueue = new Semaphore(1);
+const ordinaryQueue = new Semaphore(2);
+
+/** Each queue's waiting uploads are held in memory, so past this much it refuses more. */
+const MAX_QUEUED_BYTES = 64 * MEGABYTE;
+const queuedBytes = new Map<Semaphore, number>();
+
+async function inTurn<T>(queue: Semaphore, bytes: number, work: () => Promise<T>): Promise<T> {
+  const queued = (): number => queuedBytes.get(queue) ?? 0;
+  if (queued() >= MAX_QUEUED_BYTES) throw unavailable();
+  queuedBytes.set(queue, queued() + bytes);
+  return queue.runExclusive(work).finally(() => queuedBytes.set(queue, queued() - bytes));
+}
 
 const shrink = (image: Sharp, side: number): Promise<Buffer> =>
   image
@@ -30,13 +52,18 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   const { default: sharp } = await import('sharp');
   // Its cache would keep people's pixels in memory, and no photo is ever decoded twice.
   sharp.cache(false);
+  sharp.concurrency(1);
   // Cameras often write JPEGs that draw warnings and yet show perfectly.
   const original = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await original.metadata().catch(refuseDamaged);
+  const { width, height, format, isProgressive } = await original.metadata().catch(refuseDamaged);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     const message = `Choose a photo of at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`;
     throw new Refusal(413, 'photo_too_large', message);
   }
-  const full = await shrink(original.autoOrient(), PHOTO_SIDE).catch(refuseDamaged);
-  return { full, thumbnail: await shrink(sharp(full), THUMBNAIL_SIDE) };
+  // A camera's plain JPEG is shrunk while it is read, and so needs little memory at any size.
+  const isLarge = width * height > LARGE_FROM_PIXELS && (format !== 'jpeg' || isProgressive);
+  return inTurn(isLarge ? largeQueue : ordinaryQueue, bytes.length, async () => {
+    const full = await shrink(original.autoOrient(), PHOTO_SIDE).catch(refuseDamaged);
+    return { full, thumbnail: await shrink(sharp(full), THUMBNAIL_SIDE) };
+  });
 }

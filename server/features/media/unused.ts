@@ -2,6 +2,7 @@ import { photosOf } from '@meal-decider/core/sync/collection';
 import { COLLECTIONS } from '@meal-decider/core/sync/registry';
 
 import type { Db } from '../../platform/database/tables';
+import { beforeCommit } from '../../platform/database/transactions';
 import { readRecords } from '../sync/queries';
 import { releasePhoto } from './photos';
 
@@ -12,9 +13,12 @@ const PHOTO_COLUMNS = [
   { table: 'tips', owner: 'author_id', column: 'photo_url' },
 ] as const;
 
+/** The photos that each open transaction has dropped so far, by account. */
+const dropped = new WeakMap<Db, Map<string, Set<string>>>();
+
 /**
- * Releases those of the photos that nothing of the account's shows any more. One upload may serve
- * several things, so call it after the write that dropped them.
+ * Releases those of the photos that nothing of the account's shows when the transaction ends. One
+ * upload may serve several things, and they are read once, however many photos were dropped.
  */
 export async function releaseUnusedPhotos(
   trx: Db,
@@ -22,7 +26,20 @@ export async function releaseUnusedPhotos(
   urls: readonly string[]
 ): Promise<void> {
   if (urls.length === 0) return;
-  const unused = new Set(urls);
+  const earlier = dropped.get(trx);
+  const byAccount = earlier ?? new Map<string, Set<string>>();
+  const candidates = byAccount.get(userId) ?? new Set();
+  for (const url of urls) candidates.add(url);
+  dropped.set(trx, byAccount.set(userId, candidates));
+  if (earlier) return;
+  await beforeCommit(trx, async () => {
+    dropped.delete(trx);
+    for (const [owner, unused] of byAccount) await releaseUnlessShown(trx, owner, unused);
+  });
+}
+
+async function releaseUnlessShown(trx: Db, userId: string, unused: Set<string>): Promise<void> {
+  const urls = [...unused];
   for (const { table, owner, column } of PHOTO_COLUMNS) {
     const shown = await trx
       .selectFrom(table)

@@ -61,7 +61,7 @@ export const sync: Feature = {
       .command('resync')
       .description('after restoring the database by other means, make every device reconcile')
       .action(async () => {
-        await withPlatform(({ db }) => renewEpoch(db));
+        await withPlatform(({ db }) => renewEpoch(db), { adoptFiles: true });
         console.log('Each device will fetch everything again and send back what is missing.');
       });
   },

@@ -1,7 +1,9 @@
 import { codeOf } from '../log';
 
+// PostgreSQL's are: no connection, no resources, a shutdown or a statement's timeout (57), a lock's
+// timeout (55P03), and an idle transaction's (25P03).
 const OUTAGE_CODE =
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|SQLITE_(BUSY|FULL|IOERR))/;
+  /^(08|53|57|55P03|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|SQLITE_(BUSY|FULL|IOERR))/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout e|Client has encountered a connection)/;
 

@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely';
+import { CompiledQuery, PostgresDialect, type DatabaseConnection } from 'kysely';
 import type { Socket } from 'node:net';
 import pg from 'pg';
 
@@ -8,6 +8,11 @@ import type { Logger } from '../log';
 const POOL_SIZE = 10;
 /** A database that says nothing for this long is taken to be down. Hanging up rolls back. */
 const SILENCE_MS = 10 * SECOND;
+
+// PostgreSQL enforces these itself, so they also hold for a process that has frozen with a row locked.
+const TIMEOUTS_OF_A_SERVER = `set lock_timeout = '4s'; set statement_timeout = '9s';
+  set idle_in_transaction_session_timeout = '10s'`;
+const TIMEOUTS_OF_A_COMMAND = `set idle_in_transaction_session_timeout = '10min'`;
 
 const socketOf = (client: pg.PoolClient): Socket => client.connection.stream as Socket;
 
@@ -40,5 +45,18 @@ export function postgresDialect(
   // Migrations and admin commands may take as long as they need.
   pool.on('acquire', (client) => socketOf(client).setTimeout(isServing() ? SILENCE_MS : 0));
   pool.on('release', (_error, client) => socketOf(client).setTimeout(0));
-  return new PostgresDialect({ pool });
+
+  const timeoutsSet = new WeakMap<DatabaseConnection, string>();
+  return new PostgresDialect({
+    pool,
+    async onReserveConnection(connection) {
+      const timeouts = isServing() ? TIMEOUTS_OF_A_SERVER : TIMEOUTS_OF_A_COMMAND;
+      if (timeoutsSet.get(connection) === timeouts) return;
+      // Throwing here would keep the connection from the pool. The query that follows fails instead.
+      await connection.executeQuery(CompiledQuery.raw(timeouts)).then(
+        () => timeoutsSet.set(connection, timeouts),
+        (err: unknown) => log.warn({ err }, 'cannot set the database’s timeouts')
+      );
+    },
+  });
 }

@@ -5,6 +5,7 @@ import type { Db, Trx } from './tables';
 
 const DEADLOCK_TRIES = 3;
 const awaitingCommit = new WeakMap<Db, (() => void)[]>();
+const lastSteps = new WeakMap<Db, (() => Promise<void>)[]>();
 
 export function accountDeleted(): Refusal {
   return new Refusal(401, 'account_deleted', 'This account has been deleted.');
@@ -18,9 +19,13 @@ export async function transact<T>(db: Db, work: (trx: Trx) => Promise<T>): Promi
   for (let tries = 1; ; tries += 1) {
     const callbacks: (() => void)[] = [];
     try {
-      const result = await db.transaction().execute((trx) => {
+      const result = await db.transaction().execute(async (trx) => {
+        const steps: (() => Promise<void>)[] = [];
         awaitingCommit.set(trx, callbacks);
-        return work(trx);
+        lastSteps.set(trx, steps);
+        const outcome = await work(trx);
+        for (const step of steps) await step();
+        return outcome;
       });
       for (const callback of callbacks) callback();
       return result;
@@ -28,6 +33,13 @@ export async function transact<T>(db: Db, work: (trx: Trx) => Promise<T>): Promi
       if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
     }
   }
+}
+
+/** Runs `step` as the last part of the transaction, or at once outside one. */
+export async function beforeCommit(db: Db, step: () => Promise<void>): Promise<void> {
+  const steps = lastSteps.get(db);
+  if (steps) steps.push(step);
+  else await step();
 }
 
 /** Calls back once the transaction has committed, or at once outside one. */

@@ -8,6 +8,7 @@ import type { Api } from '../feature';
 import type { Platform } from '../platform';
 import { enforceAccess } from './access';
 import { notFound } from './errors';
+import { serveHealth } from './health';
 import { describeRoutes } from './openapi';
 
 // Smaller answers fit in the first round trip, so compressing them only costs time.
@@ -24,19 +25,7 @@ function acceptEmptyJson(api: FastifyInstance): void {
   );
 }
 
-function platformRoutes(api: Api, { db, mail }: Platform): void {
-  const health = z.object({ status: z.literal('ok'), mail: z.enum(['smtp', 'outbox']) });
-  api.get(
-    '/health',
-    {
-      config: { access: 'anyone' },
-      schema: { summary: 'Whether the server is ready', response: { 200: health } },
-    },
-    async () => {
-      await db.selectFrom('migrations').select('name').limit(1).execute();
-      return { status: 'ok' as const, mail: mail.delivery };
-    }
-  );
+function serveOpenApi(api: Api): void {
   api.get(
     '/openapi.json',
     {
@@ -69,7 +58,8 @@ export async function serveApi(api: Api, platform: Platform): Promise<void> {
     throw notFound();
   });
 
-  platformRoutes(api, platform);
+  serveHealth(api, platform);
+  serveOpenApi(api);
   for (const feature of platform.features) {
     await api.register(async (scope: Api) => feature.routes?.(scope, platform));
   }

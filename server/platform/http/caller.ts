@@ -1,12 +1,19 @@
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 
-const IPV6_GROUPS = 8;
+const GROUPS_IN_A_PREFIX = 4;
 
-/** The caller's network, as a key for rate limits. One household has a whole IPv6 /64. */
+/** The caller's network, as a key for limits. One household has a whole IPv6 /64. */
 export function networkOf({ ip }: Pick<FastifyRequest, 'ip'>): string {
-  if (!ip.includes(':') || ip.includes('.')) return ip.replace(/^::ffff:/i, '');
-  const [head = [], tail = []] = ip.split('::').map((part) => part.split(':').filter(Boolean));
-  const zeros = Array<string>(Math.max(0, IPV6_GROUPS - head.length - tail.length)).fill('0');
-  const prefix = [...head, ...zeros, ...tail].slice(0, IPV6_GROUPS / 2);
-  return prefix.map((group) => parseInt(group, 16).toString(16)).join(':');
+  // Some proxies forward the caller's port too, which differs for each connection.
+  const bare = (ip ?? '').replace(/^\[(.*)\](:\d+)?$|^([\d.]+):\d+$/, '$1$3');
+  if (!ipaddr.isValid(bare)) return 'unknown';
+  const address = ipaddr.process(bare);
+  if (address instanceof ipaddr.IPv4) return address.toString();
+  return address.toNormalizedString().split(':', GROUPS_IN_A_PREFIX).join(':');
+}
+
+export function isLoopback(hostname: string): boolean {
+  const bare = hostname.replace(/^\[|\]$/g, '');
+  return ipaddr.isValid(bare) ? ipaddr.process(bare).range() === 'loopback' : bare === 'localhost';
 }

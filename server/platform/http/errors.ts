@@ -2,6 +2,7 @@ import { Refusal, type RefusalBody } from '@meal-decider/core/common/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isOutage, isUnstorableText } from '../database/faults';
+import { isDiskFull } from '../disk-space';
 import { FileStoreError } from '../files/s3';
 import { RateLimited } from '../rate-limits';
 
@@ -42,7 +43,7 @@ export function answerFailure(
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ err: error, route }, 'a request failed');
     refusal =
-      isOutage(error) || error instanceof FileStoreError
+      isOutage(error) || isDiskFull(error) || error instanceof FileStoreError
         ? unavailable()
         : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
   }

@@ -20,8 +20,9 @@ export function commands(program: Command, context: CommandContext): void {
     .description('load restaurants, cafes and fast food from an OpenStreetMap .osm.pbf extract')
     .action(async (file: string) => {
       const { importPlaces } = await import('./import-places');
-      const { places, newAreas, delisted } = await context.withPlatform((platform) =>
-        importPlaces(platform, resolve(file), progressPrinter())
+      const { places, newAreas, delisted } = await context.withPlatform(
+        (platform) => importPlaces(platform, resolve(file), progressPrinter()),
+        { create: true }
       );
       const total = [...places.values()].reduce((sum, count) => sum + count, 0);
       const count = (kind: string): number => places.get(kind) ?? 0;
