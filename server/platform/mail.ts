@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { SECOND } from './durations';
 import type { Logger } from './log';
-import { digest } from './secrets';
 import type { Settings } from './settings';
 
 /** Plain text only, so that nothing a person typed can become markup. */
-export interface Letter {
+export interface Message {
   to: string;
   subject: string;
   text: string;
+  /** Set when the address is not that account's own, so that its deletion finds the copy. */
+  accountId?: string;
   /** When a copy in the outbox is removed. */
   expiresAt: number;
 }
@@ -23,9 +24,7 @@ const SMTP_TIMEOUTS = {
   socketTimeout: 6 * SECOND,
 };
 
-const addressTag = (address: string): string => digest(address).slice(0, 16);
-
-/** Sends by SMTP, or without it leaves each letter as a file for the operator to pass on. */
+/** Sends by SMTP, or without it leaves each message as a file for the operator to pass on. */
 export class Mail {
   readonly delivery: 'smtp' | 'outbox';
   readonly outbox: string;
@@ -38,8 +37,8 @@ export class Mail {
     this.outbox = path.join(settings.dataDir, 'outbox');
   }
 
-  /** Throws if the mail server does not take the letter. Nothing is queued. */
-  async send({ to, subject, text, expiresAt }: Letter): Promise<void> {
+  /** Throws if the mail server does not take the message. Nothing is queued. */
+  async send({ to, subject, text, accountId, expiresAt }: Message): Promise<void> {
     const { smtpUrl, mailFrom, publicUrl = 'http://localhost' } = this.settings;
     if (smtpUrl) {
       const { createTransport } = await import('nodemailer');
@@ -51,25 +50,32 @@ export class Mail {
       });
       return;
     }
-    const file = path.join(this.outbox, `${expiresAt}-${addressTag(to)}-${randomUUID()}.txt`);
+    // The name goes in the log, so it says nothing of the address.
+    const file = path.join(this.outbox, `${expiresAt}-${randomUUID()}.txt`);
+    const headers = [`To: ${to}`, `Subject: ${subject}`];
+    if (accountId) headers.push(`Account: ${accountId}`);
     await mkdir(this.outbox, { recursive: true });
-    await writeFile(file, `To: ${to}\nSubject: ${subject}\n\n${text}\n`, { mode: 0o600 });
+    await writeFile(file, `${headers.join('\n')}\n\n${text}\n`, { mode: 0o600 });
     this.log.warn(`SMTP_URL is not set, so a mail was left in ${file}`);
   }
 
-  /** Removes an address's letters from the outbox. */
-  discardFor(address: string): Promise<void> {
-    return this.discard((name) => name.split('-')[1] === addressTag(address));
+  /** Removes from the outbox what is for an address, or about an account. */
+  discardFor(address: string, accountId?: string): Promise<void> {
+    return this.discard(async (name) => {
+      // A file that has gone since it was listed matches nothing.
+      const text = await readFile(path.join(this.outbox, name), 'utf8').catch(() => '');
+      return text.startsWith(`To: ${address}\n`) || text.includes(`\nAccount: ${accountId}\n`);
+    });
   }
 
   discardExpired(): Promise<void> {
-    return this.discard((name) => parseInt(name, 10) <= Date.now());
+    return this.discard(async (name) => parseInt(name, 10) <= Date.now());
   }
 
-  private async discard(matches: (fileName: string) => boolean): Promise<void> {
+  private async discard(matches: (fileName: string) => Promise<boolean>): Promise<void> {
     await mkdir(this.outbox, { recursive: true });
-    for (const name of (await readdir(this.outbox)).filter(matches)) {
-      await rm(path.join(this.outbox, name), { force: true });
+    for (const name of await readdir(this.outbox)) {
+      if (await matches(name)) await rm(path.join(this.outbox, name), { force: true });
     }
   }
 }

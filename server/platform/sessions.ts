@@ -2,14 +2,16 @@ import { Refusal } from '@meal-decider/core/common/refusal';
 
 import { batchReads } from './database/batch-reads';
 import type { Db, SessionsTable, Trx } from './database/tables';
-import { DAY } from './durations';
+import { DAY, MINUTE } from './durations';
 import type { Logger } from './log';
-import { sealOf } from './seals';
+import { signatureOf } from './signatures';
 import { digest, newSecret } from './secrets';
 
 /** A sign-in ends after this long without use. */
 export const SESSION_IDLE_DAYS = 180;
 const LIFETIME_MS = SESSION_IDLE_DAYS * DAY;
+/** A session's use is written down no more often than this. */
+const RENEW_AFTER_MS = 10 * MINUTE;
 
 export interface Session {
   userId: string;
@@ -21,6 +23,13 @@ export interface Session {
 
 export const sessionEnded = (): Refusal =>
   new Refusal(401, 'session_ended', 'Your sign-in has ended. Sign in again to continue.');
+
+/** Tells the device to clear the account's data as well. */
+export const deviceSignedOut = (): Refusal =>
+  new Refusal(401, 'device_signed_out', 'This device was signed out from another one.');
+
+export const lastUseOf = ({ expires_at }: Pick<SessionsTable, 'expires_at'>): number =>
+  expires_at - LIFETIME_MS;
 
 /** Bearer tokens. Each call reads the database, so an ended sign-in is dead on every server. */
 export class Sessions {
@@ -46,8 +55,13 @@ export class Sessions {
   ) {}
 
   /** Returns the new token. The transaction must hold the account's row. */
-  async start(trx: Trx, userId: string, method: Session['method']): Promise<string> {
-    const token = `${userId}.${newSecret()}.${await sealOf(trx, userId)}`;
+  async start(
+    trx: Trx,
+    userId: string,
+    method: Session['method'],
+    deviceName?: string
+  ): Promise<string> {
+    const token = `${userId}.${newSecret()}.${await signatureOf(trx, userId)}`;
     const now = Date.now();
     await trx
       .insertInto('sessions')
@@ -55,6 +69,7 @@ export class Sessions {
         token_hash: digest(token),
         user_id: userId,
         method,
+        device_name: deviceName,
         created_at: now,
         expires_at: now + LIFETIME_MS,
       })
@@ -66,7 +81,7 @@ export class Sessions {
     const session = await this.read(digest(token));
     const left = session ? session.expiresAt - Date.now() : 0;
     if (!session || left <= 0) return undefined;
-    if (left < LIFETIME_MS - DAY) this.renew(session.tokenHash);
+    if (left < LIFETIME_MS - RENEW_AFTER_MS) this.renew(session.tokenHash);
     return session;
   }
 
@@ -85,6 +100,32 @@ export class Sessions {
       .where('user_id', '=', userId)
       .where('token_hash', '!=', except?.tokenHash ?? '')
       .execute();
+  }
+
+  /** Ends sessions so that their devices hear of it, whenever they next connect. */
+  async revoke(trx: Trx, tokenHashes: string[]): Promise<void> {
+    const expires_at = Date.now() + LIFETIME_MS;
+    for (const tokenHash of tokenHashes) {
+      const ended = await trx
+        .deleteFrom('sessions')
+        .where('token_hash', '=', tokenHash)
+        .returning(['token_hash', 'user_id'])
+        .executeTakeFirst();
+      if (ended)
+        await trx
+          .insertInto('revoked_sessions')
+          .values({ ...ended, expires_at })
+          .execute();
+    }
+  }
+
+  async wasRevoked(token: string): Promise<boolean> {
+    const revoked = await this.db
+      .selectFrom('revoked_sessions')
+      .select('user_id')
+      .where('token_hash', '=', digest(token))
+      .executeTakeFirst();
+    return revoked !== undefined;
   }
 
   /** Not awaited, so that a read never waits for a write. */

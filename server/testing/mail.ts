@@ -22,11 +22,16 @@ export async function outboxOf(dataDir: string, address: string) {
     .map((text) => read(address, text));
 }
 
-/** A real SMTP server on loopback. Give `url` as SMTP_URL; set `refusing` to make it fail. */
-export async function startSmtp() {
+/**
+ * A real SMTP server on loopback. Give `url` as SMTP_URL; set `refusing` to make it fail. With
+ * `starttls` it takes mail only after STARTTLS and a login, under a self-signed certificate.
+ */
+export async function startSmtp({ starttls = false } = {}) {
   const received: (ReturnType<typeof read> & { subject?: string; from?: string })[] = [];
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: starttls ? [] : ['AUTH', 'STARTTLS'],
+    onAuth: ({ username, password }, { secure }, done) =>
+      secure && password === 'p@ss' ? done(null, { user: username }) : done(new Error('No')),
     disableReverseLookup: true,
     onConnect: (_session, done) => done(smtp.refusing ? new Error('Try later') : undefined),
     async onData(stream, session, done) {
@@ -38,8 +43,13 @@ export async function startSmtp() {
     },
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  // A client that turns the certificate down hangs up, which the server reports as an error.
+  server.on('error', () => undefined);
+  const host = `127.0.0.1:${(server.server.address() as AddressInfo).port}`;
   const smtp = {
-    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    url: starttls
+      ? `smtp://meals:p%40ss@${host}?requireTLS=true&tls.rejectUnauthorized=false`
+      : `smtp://${host}`,
     refusing: false,
     received,
     lettersTo: (address: string) => received.filter(({ to }) => to === address),

@@ -1,9 +1,9 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 
 import type { Platform } from '../../platform/platform';
-import { CODES_BY_ADDRESS, CONFIRMATIONS_BY_ACCOUNT } from './limits';
+import { CODES_BY_ACCOUNT, CONFIRMATIONS_BY_ACCOUNT } from './limits';
 import { passwordMatches } from './passwords';
-import { proofOfCode, spendProof } from './proofs';
+import { proofOfCode, SIGN_IN_PURPOSES, spendProof } from './proofs';
 import { signedInUser } from './users';
 
 /**
@@ -17,8 +17,9 @@ export async function confirmIdentity(
 ): Promise<void> {
   const { email, password_hash } = await signedInUser(db, userId);
   if (code) {
-    const guess = (): ReturnType<typeof proofOfCode> => proofOfCode(db, email, code);
-    await spendProof(db, await limits.countFailure([[CODES_BY_ADDRESS, email]], guess));
+    const guess = (): ReturnType<typeof proofOfCode> =>
+      proofOfCode(db, { email, code, purposes: ['confirm', ...SIGN_IN_PURPOSES] });
+    await spendProof(db, await limits.countFailure([[CODES_BY_ACCOUNT, userId]], guess));
   } else if (password) {
     await limits.countFailure([[CONFIRMATIONS_BY_ACCOUNT, userId]], async () => {
       if (await passwordMatches(password_hash, password)) return;

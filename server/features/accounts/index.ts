@@ -1,4 +1,6 @@
 import type { Feature } from '../../platform/feature';
+import { deviceRoutes } from './devices';
+import { notifyOldAddress } from './email-change';
 import { personalData } from './personal-data';
 import { dropExpiredProofs } from './proofs';
 import { accountRoutes, signInRoutes } from './routes';
@@ -8,9 +10,10 @@ export const accounts: Feature = {
   name: 'accounts',
   migrations,
   data: personalData,
-  jobs: [dropExpiredProofs],
+  jobs: [dropExpiredProofs, notifyOldAddress],
   routes(api, platform) {
     signInRoutes(api, platform);
     accountRoutes(api, platform);
+    deviceRoutes(api, platform);
   },
 };

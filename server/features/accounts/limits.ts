@@ -26,7 +26,14 @@ export const CODES_BY_ADDRESS = limit(
   'code',
   20,
   DAY,
-  'There have been too many wrong codes, but the link in the mail still works.'
+  'There have been too many wrong codes, but a mailed sign-in link still works.'
+);
+/** For codes that confirm a change. Counted apart, so that a stranger cannot use them up. */
+export const CODES_BY_ACCOUNT = limit(
+  'account-code',
+  20,
+  DAY,
+  'There have been too many wrong codes.'
 );
 /** Counted for each network apart, so that one stranger cannot lock the owner out. */
 export const PASSWORDS_BY_CALLER = limit('password-caller', 10, 15 * MINUTE, WRONG_PASSWORDS);

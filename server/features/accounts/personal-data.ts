@@ -1,16 +1,24 @@
 import { PROOF_MINUTES } from '@meal-decider/core/accounts/fields';
 
-import { countOwned, type DataDeclaration, type Subject } from '../../platform/personal-data';
+import {
+  countOwned,
+  eraseOwned,
+  type DataDeclaration,
+  type Subject,
+} from '../../platform/personal-data';
 import { platformData } from '../../platform/platform-data';
+import { SESSION_IDLE_DAYS } from '../../platform/sessions';
 import { endProofs } from './proofs';
 import { describeUser, findUser, signedInUser } from './users';
+
+const REVOKED_SESSIONS = { name: 'revoked_sessions', owner: 'user_id', orderBy: ['token_hash'] };
 
 /** Frees the address and handle. What is filed under the address goes now, while it is known. */
 async function hideAccount({ db, userId, platform }: Subject): Promise<void> {
   const email = (await findUser(db, 'id', userId))?.email;
   if (!email) return;
-  await endProofs(db, email);
-  await platform.mail.discardFor(email);
+  await endProofs(db, email, userId);
+  await platform.mail.discardFor(email, userId);
   // Unique, and neither a possible address nor a possible handle.
   const vacated = `~${userId}`;
   await db
@@ -40,7 +48,7 @@ const goesWithTheAddress = {
 export const personalData: DataDeclaration[] = [
   {
     name: 'sign_in_proofs',
-    what: 'Your address, hashes of the link and code mailed to it, and an unfinished sign-up',
+    what: 'Your address, hashes of the link and code mailed to it, an unfinished sign-up or change of address, and the page and pick that you were on',
     ...goesWithTheAddress,
   },
   {
@@ -48,6 +56,15 @@ export const personalData: DataDeclaration[] = [
     outsideDatabase: true,
     what: 'Sign-in mail waiting to be passed on, where the server sends none itself',
     ...goesWithTheAddress,
+  },
+  {
+    name: 'revoked_sessions',
+    personal: true,
+    what: 'A hash of the token of each device that you signed out from another',
+    why: 'So that the device clears your data when it next connects',
+    keptFor: `${SESSION_IDLE_DAYS} days`,
+    holdings: [],
+    erase: (subject, limit) => eraseOwned(REVOKED_SESSIONS, subject, limit),
   },
   ...platformData,
   {

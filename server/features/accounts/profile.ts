@@ -58,10 +58,16 @@ export async function changePassword(
   return platform.writeAs(userId, async (trx) => {
     // The account's real owner may have ended this sign-in while the password was being hashed.
     await platform.sessions.assertLive(trx, session);
-    await trx.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
+    // No earlier password or sign-in is left for a later first proof to end.
+    const proven = code ? { email_proven_at: Date.now() } : {};
+    await trx
+      .updateTable('users')
+      .set({ password_hash, ...proven })
+      .where('id', '=', userId)
+      .execute();
     await platform.sessions.endAll(trx, userId, session);
     const row = await signedInUser(trx, userId);
-    await endProofs(trx, row.email);
+    await endProofs(trx, row.email, userId);
     return describeUser(trx, row);
   });
 }

@@ -1,3 +1,4 @@
+import type { Destination } from '@meal-decider/core/accounts/destination';
 import { CODE_LENGTH, PROOF_MINUTES } from '@meal-decider/core/accounts/fields';
 import type { MailSent } from '@meal-decider/core/accounts/requests';
 import { Refusal } from '@meal-decider/core/common/refusal';
@@ -8,25 +9,35 @@ import { MINUTE } from '../../platform/durations';
 import type { Job } from '../../platform/jobs/job';
 import type { Platform } from '../../platform/platform';
 import { digest, newSecret } from '../../platform/secrets';
-import { proofLetter, type Occasion } from './letters';
 import { MAILS_BY_ADDRESS, MAILS_BY_NETWORK } from './limits';
-import type { ProofsTable } from './tables';
+import { proofMail } from './mails';
+import type { ProofsTable, Purpose } from './tables';
+import { findUser } from './users';
 
 const CODE_TRIES = 5;
+
+/** The purposes whose link or code signs in. */
+export const SIGN_IN_PURPOSES: Purpose[] = ['sign-in', 'sign-up', 'reset', 'delete'];
 
 export type Proof = ProofsTable;
 
 interface ProofRequest {
   email: string;
-  occasion: Occasion;
+  purpose: Purpose;
   network: string;
+  destination?: Destination;
   signUp?: Pick<Proof, 'display_name' | 'handle' | 'password_hash'>;
+  /** The account that is moving to this address. */
+  accountId?: string;
 }
 
-/** Earlier mails keep working, since mail arrives late and a stranger can ask for one too. */
+/**
+ * Earlier mails keep working, since mail arrives late and a stranger can ask for one too. Only the
+ * mail itself tells whether the address has an account.
+ */
 export async function mailProof(
   { db, mail, limits, log, publicUrl }: Platform,
-  { email, occasion, network, signUp }: ProofRequest
+  { email, purpose, network, destination, signUp, accountId }: ProofRequest
 ): Promise<MailSent> {
   await limits.spend(MAILS_BY_NETWORK, network);
   await limits.spend(MAILS_BY_ADDRESS, email);
@@ -41,14 +52,18 @@ export async function mailProof(
       token_hash: tokenHash,
       email,
       code_hash: digest(tokenHash + code),
-      mailed: Number(mail.delivery === 'smtp'),
+      purpose,
+      user_id: accountId,
+      destination: destination && JSON.stringify(destination),
       tries: 0,
       expires_at: expiresAt,
       ...signUp,
     })
     .execute();
+  const hasAccount = (await findUser(db, 'email', email)) !== undefined;
+  const words = proofMail(purpose, { hasAccount, publicUrl, token, code });
   try {
-    await mail.send({ to: email, expiresAt, ...proofLetter(occasion, { publicUrl, token, code }) });
+    await mail.send({ to: email, accountId, expiresAt, ...words });
   } catch (err) {
     log.error({ err }, 'a sign-in mail could not be sent');
     await db.deleteFrom('sign_in_proofs').where('token_hash', '=', tokenHash).execute();
@@ -74,24 +89,46 @@ export async function proofOfLink(db: Db, token: string): Promise<Proof> {
     .selectFrom('sign_in_proofs')
     .selectAll()
     .where('token_hash', '=', digest(token))
+    .where('purpose', 'in', SIGN_IN_PURPOSES)
     .where('expires_at', '>', Date.now())
     .executeTakeFirst();
   if (!proof) throw proofExpired();
   return proof;
 }
 
+export function openProofs(db: Db, email: string): Promise<Proof[]> {
+  return db
+    .selectFrom('sign_in_proofs')
+    .selectAll()
+    .where('email', '=', email)
+    .where('expires_at', '>', Date.now())
+    .execute();
+}
+
 /** Uses up a try, so call it outside a transaction that a wrong code would roll back. */
-export async function proofOfCode(db: Db, email: string, code: string): Promise<Proof> {
+export async function proofOfCode(
+  db: Db,
+  { email, code, purposes }: { email: string; code: string; purposes: Purpose[] }
+): Promise<Proof> {
   const open = await db
     .updateTable('sign_in_proofs')
     .set((row) => ({ tries: row('tries', '+', 1) }))
     .where('email', '=', email)
+    .where('purpose', 'in', purposes)
     .where('tries', '<', CODE_TRIES)
     .where('expires_at', '>', Date.now())
     .returningAll()
     .execute();
   const proof = open.find(({ token_hash, code_hash }) => digest(token_hash + code) === code_hash);
-  if (proof) return proof;
+  if (proof) {
+    // A right code may be sent again, with the password that it turns out to need.
+    await db
+      .updateTable('sign_in_proofs')
+      .set((row) => ({ tries: row('tries', '-', 1) }))
+      .where('token_hash', '=', proof.token_hash)
+      .execute();
+    return proof;
+  }
   if (open.length === 0) throw proofExpired();
   const triesLeft = open.some(({ tries }) => tries < CODE_TRIES);
   const advice = triesLeft ? 'Check the mail and try again.' : 'Ask for a new one.';
@@ -103,10 +140,11 @@ export async function spendProof(db: Db, { email, token_hash }: Proof): Promise<
   if (!(await endProofs(db, email)).includes(token_hash)) throw proofExpired();
 }
 
-export async function endProofs(db: Db, email: string): Promise<string[]> {
+/** Given an account, it also ends that account's move to another address. */
+export async function endProofs(db: Db, email: string, accountId = ''): Promise<string[]> {
   const ended = await db
     .deleteFrom('sign_in_proofs')
-    .where('email', '=', email)
+    .where((row) => row.or([row('email', '=', email), row('user_id', '=', accountId)]))
     .returning('token_hash')
     .execute();
   return ended.map(({ token_hash }) => token_hash);

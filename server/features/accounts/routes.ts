@@ -1,4 +1,6 @@
 import {
+  emailChangeSchema,
+  emailProofSchema,
   loginSchema,
   magicLinkSchema,
   mailSentSchema,
@@ -15,10 +17,13 @@ import type { Api } from '../../platform/feature';
 import { sessionOf } from '../../platform/http/access';
 import { networkOf } from '../../platform/http/caller';
 import type { Platform } from '../../platform/platform';
+import { callerOf } from './devices';
+import { confirmEmailChange, requestEmailChange } from './email-change';
 import { changePassword, changeProfile } from './profile';
 import { mailProof } from './proofs';
-import { logIn, register, verify } from './sign-in';
+import { logIn, register } from './sign-in';
 import { describeUser, signedInUser } from './users';
+import { verify } from './verify';
 
 export function signInRoutes(api: Api, platform: Platform): void {
   const config = { access: 'anyone' } as const;
@@ -34,7 +39,7 @@ export function signInRoutes(api: Api, platform: Platform): void {
       },
     },
     async (request, reply) => {
-      const outcome = await register(platform, request.body, networkOf(request));
+      const outcome = await register(platform, request.body, callerOf(request));
       reply.code('token' in outcome ? 200 : 202);
       return outcome;
     }
@@ -50,7 +55,7 @@ export function signInRoutes(api: Api, platform: Platform): void {
         response: { 200: signedInSchema },
       },
     },
-    (request) => logIn(platform, request.body, networkOf(request))
+    (request) => logIn(platform, request.body, callerOf(request))
   );
 
   api.post(
@@ -64,9 +69,9 @@ export function signInRoutes(api: Api, platform: Platform): void {
       },
     },
     async (request, reply) => {
-      const { email, purpose = 'sign-in' } = request.body;
+      const { email, purpose = 'sign-in', destination } = request.body;
       reply.code(202);
-      return mailProof(platform, { email, occasion: purpose, network: networkOf(request) });
+      return mailProof(platform, { email, purpose, destination, network: networkOf(request) });
     }
   );
 
@@ -80,7 +85,7 @@ export function signInRoutes(api: Api, platform: Platform): void {
         response: { 200: signedInSchema },
       },
     },
-    (request) => verify(platform, request.body, networkOf(request))
+    (request) => verify(platform, request.body, callerOf(request))
   );
 }
 
@@ -127,5 +132,34 @@ export function accountRoutes(api: Api, platform: Platform): void {
       },
     },
     (request) => changePassword(platform, sessionOf(request), request.body)
+  );
+
+  api.post(
+    '/account/email',
+    {
+      config,
+      schema: {
+        summary: 'Prove the account by password or code, and mail a code to a new address',
+        body: emailChangeSchema,
+        response: { 202: mailSentSchema },
+      },
+    },
+    (request, reply) => {
+      reply.code(202);
+      return requestEmailChange(platform, sessionOf(request), request.body, networkOf(request));
+    }
+  );
+
+  api.put(
+    '/account/email',
+    {
+      config,
+      schema: {
+        summary: 'Move to the new address with its code, and notify the old one',
+        body: emailProofSchema,
+        response,
+      },
+    },
+    (request) => confirmEmailChange(platform, sessionOf(request), request.body)
   );
 }

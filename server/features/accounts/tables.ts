@@ -1,14 +1,21 @@
+import type { MagicLinkRequest } from '@meal-decider/core/accounts/requests';
+
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
 import type { Db } from '../../platform/database/tables';
+
+export type Purpose = NonNullable<MagicLinkRequest['purpose']> | 'sign-up' | 'new-address';
 
 /** A mailed link and its code. One from a sign-up also holds what the form said. */
 export interface ProofsTable {
   token_hash: string;
   email: string;
   code_hash: string;
-  /** 1 if it went by SMTP. A letter from the outbox signs in, but proves nothing of the address. */
-  mailed: number;
+  purpose: Purpose;
+  /** For `new-address`, the account that is moving to it. */
+  user_id: string | null;
+  /** A `Destination`, as JSON. */
+  destination: string | null;
   tries: number;
   expires_at: number;
   display_name: string | null;
@@ -39,6 +46,18 @@ export const migrations: Migration[] = [
         .addColumn('password_hash', 'text')
         .execute();
       await schema.createIndex('proofs_by_email').on('sign_in_proofs').column('email').execute();
+    },
+  },
+  {
+    name: 'proof-purposes',
+    async up({ schema }: Db): Promise<void> {
+      const table = schema.alterTable('sign_in_proofs');
+      await table.dropColumn('mailed').execute();
+      await table
+        .addColumn('purpose', 'text', (column) => column.notNull().defaultTo('sign-in'))
+        .execute();
+      await table.addColumn('user_id', 'text').execute();
+      await table.addColumn('destination', 'text').execute();
     },
   },
 ];

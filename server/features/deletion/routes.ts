@@ -14,7 +14,7 @@ import * as z from 'zod';
 
 import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
-import { accountSealedIn } from '../../platform/seals';
+import { accountOfSignedId } from '../../platform/signatures';
 import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
 import { exportAccount } from './export';
@@ -112,7 +112,7 @@ export function routes(api: Api, platform: Platform): void {
       },
     },
     async ({ body }) => {
-      const userId = await accountSealedIn(db, body.sealedId);
+      const userId = await accountOfSignedId(db, body.sealedId);
       return userId ? fateOf(platform, userId) : { deleted: false };
     }
   );

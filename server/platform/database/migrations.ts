@@ -85,4 +85,21 @@ export const platformMigrations: Migration[] = [
         .execute();
     },
   },
+  {
+    name: 'devices',
+    async up({ schema }: Db): Promise<void> {
+      await schema.alterTable('sessions').addColumn('device_name', 'text').execute();
+      await schema
+        .createTable('revoked_sessions')
+        .addColumn('token_hash', 'text', primaryKey)
+        .addColumn('user_id', 'text', (column) => column.notNull().references('users.id'))
+        .addColumn('expires_at', 'bigint', required)
+        .execute();
+      await schema
+        .createIndex('revoked_sessions_by_user')
+        .on('revoked_sessions')
+        .column('user_id')
+        .execute();
+    },
+  },
 ];

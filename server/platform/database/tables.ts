@@ -10,9 +10,11 @@ export interface Tables {
   migrations: { name: string };
   users: UsersTable;
   sessions: SessionsTable;
+  /** Tokens of devices that were signed out from another, kept so that each can be told. */
+  revoked_sessions: { token_hash: string; user_id: string; expires_at: number };
   jobs: JobsTable;
   rate_limits: { key_hash: string; subject_hash: string | null; spent: number; resets_at: number };
-  /** One row. */
+  /** One row: the key of `signatures.ts`. */
   seal_key: { secret: string };
 }
 
@@ -37,6 +39,8 @@ export interface SessionsTable {
   token_hash: string;
   user_id: string;
   method: 'password' | 'mail';
+  /** The kind of device, such as "Safari on iOS". */
+  device_name: string | null;
   created_at: number;
   expires_at: number;
 }

@@ -4,8 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { accountDeleted } from '../database/transactions';
 import type { Platform } from '../platform';
-import { accountSealedIn } from '../seals';
-import { sessionEnded, type Session } from '../sessions';
+import { accountOfSignedId } from '../signatures';
+import { deviceSignedOut, sessionEnded, type Session } from '../sessions';
 
 /**
  * Who may call a route. The token is checked here, before the body is read. From `owner` down, the
@@ -46,11 +46,11 @@ export function sessionOf(request: FastifyRequest): Session {
 /** Makes every route below `api` state an access rule, and enforces its sign-in. */
 export function enforceAccess(api: FastifyInstance, platform: Platform): void {
   async function refuseDead(token: string): Promise<never> {
-    const userId = await accountSealedIn(platform.db, sealedIdIn(token));
+    const userId = await accountOfSignedId(platform.db, sealedIdIn(token));
     for (const feature of platform.features) {
       if (userId && (await feature.wasDeleted?.(platform, userId))) throw accountDeleted();
     }
-    throw sessionEnded();
+    throw (await platform.sessions.wasRevoked(token)) ? deviceSignedOut() : sessionEnded();
   }
 
   async function requireToken(request: FastifyRequest): Promise<void> {

@@ -8,6 +8,7 @@ export const housekeeping: Job = {
     const now = Date.now();
     await db.deleteFrom('rate_limits').where('resets_at', '<=', now).execute();
     await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
+    await db.deleteFrom('revoked_sessions').where('expires_at', '<=', now).execute();
     await mail.discardExpired();
   },
 };
