@@ -47,6 +47,10 @@ export const accounts = {
       message:
         'To keep the account yours alone, its earlier password no longer works and other devices were signed out. You can set a password under Account.',
     },
+    password_not_set: {
+      title: 'Your address is confirmed',
+      message: 'Your account has no password yet. You can set one under Account.',
+    },
     already_registered: {
       title: 'You already had an account',
       message: 'You are signed in to it, and its password has not changed.',
