@@ -59,6 +59,7 @@ export const personalData: DataDeclaration[] = [
   },
   {
     name: 'revoked_sessions',
+    part: 'account',
     personal: true,
     what: 'A hash of the token of each device that you signed out from another',
     why: 'So that the device clears your data when it next connects',
