@@ -193,7 +193,7 @@ test('wheels are renamed, duplicated, made, switched and deleted, offline', asyn
   page,
   context,
 }) => {
-  const openShelf = (name) => button(page, `${name}. Switch or manage wheels`).click();
+  const openWheels = (name) => button(page, `${name}. Switch or manage wheels`).click();
   async function giveName(action, name) {
     await button(page, action).click();
     const field = page.getByRole('textbox', { name: 'Name' });
@@ -204,19 +204,19 @@ test('wheels are renamed, duplicated, made, switched and deleted, offline', asyn
   await addOptions(page, DINNERS);
   await context.setOffline(true);
 
-  await openShelf('My wheel');
+  await openWheels('My wheel');
   await giveName('Rename', 'Weeknights');
-  await openShelf('Weeknights');
+  await openWheels('Weeknights');
   await button(page, 'Duplicate').click();
-  await openShelf('Weeknights copy');
+  await openWheels('Weeknights copy');
   await expectSlices(page, DINNERS);
   expect(await accessFaults(page)).toEqual([]);
   await giveName('New wheel', 'Lunch');
   await expectSlices(page, []);
 
-  await openShelf('Lunch');
+  await openWheels('Lunch');
   await button(page, 'Weeknights').click();
-  await openShelf('Weeknights');
+  await openWheels('Weeknights');
   await button(page, 'Delete').click();
   await expectSlices(page, []);
   await button(page, 'Undo').click();
@@ -224,7 +224,7 @@ test('wheels are renamed, duplicated, made, switched and deleted, offline', asyn
 
   await context.setOffline(false);
   await page.reload();
-  await openShelf('Weeknights');
+  await openWheels('Weeknights');
 });
 
 test('a cuisine leads to its recipes, a place to directions, and either to the planner', async ({

@@ -8,6 +8,10 @@ export const colors = {
   ink: '#17213A',
   /** Text on `primary` or `ink`. */
   onDark: '#FFFFFF',
+  /** The stage: the light behind the wheel, the wheel's rim, and quiet text on `ink`. */
+  spotlight: '#2E3E6E',
+  rim: '#0B1120',
+  mutedOnDark: '#C3C9D6',
   accent: '#FACC15',
   accentTint: '#FEF3C7',
   muted: '#6B7280',

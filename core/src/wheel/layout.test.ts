@@ -72,8 +72,33 @@ test('Japanese wraps between characters, but not before a long-vowel mark', () =
   expect(fitLabel('味噌ラーメン', room).lines).toEqual(['味噌', 'ラーメ', 'ン']);
 });
 
-test('a picture gives way only where that shows the whole label', () => {
+test('a picture gives way before a word is cut', () => {
   expect(layOut('Tacos', 20).picture?.name).toBe('taco');
   expect(layOut('Mushroom risotto', 20)).toMatchObject({ isWhole: true, picture: undefined });
-  expect(layOut('Slow-roasted tomato and mozzarella pizza', 20).picture?.name).toBe('pizza');
+  const property = fc.property(...wheels, (label, count, size) => {
+    const { isWhole, picture } = layOut(label, count, wheelFrame(size));
+    return isWhole || !picture;
+  });
+  fc.assert(property, { seed: 4, numRuns: 200 });
+});
+
+test('every slice shows an owner, inside its edges and clear of the picture', () => {
+  const property = fc.property(...wheels, fc.integer({ min: 1, max: 6 }), (label, ...wheel) => {
+    const [count, size, owners] = wheel;
+    const { picture, avatars } = layOutSlice(
+      { kind: 'text', label },
+      count,
+      wheelFrame(size),
+      owners
+    );
+    expect(avatars.length).toBeGreaterThan(0);
+    let edge = -180 / count;
+    for (const spot of [...(picture ? [picture] : []), ...avatars]) {
+      const half = (Math.asin(spot.size / 2 / spot.distance) * 180) / Math.PI;
+      expect(spot.offset - half).toBeGreaterThanOrEqual(edge);
+      edge = spot.offset + half;
+    }
+    expect(edge).toBeLessThanOrEqual(180 / count);
+  });
+  fc.assert(property, { seed: 5, numRuns: 200 });
 });

@@ -9,6 +9,8 @@ const GAP = 4;
 /** A picture's width, as a share of the face's radius. */
 const LARGE_PICTURE = 0.25;
 const SMALL_PICTURE = 0.165;
+/** An avatar's width, as a share of the picture's beside it. */
+const AVATAR = 0.75;
 
 /** The radii of a wheel that is `size` wide. */
 export interface WheelFrame {
@@ -24,7 +26,16 @@ export interface SliceLayout extends FittedLabel {
   width: number;
   height: number;
   distance: number;
-  picture?: { name: Picture; size: number; distance: number };
+  picture?: Spot & { name: Picture };
+  /** Where its owners' avatars go. A narrow slice has room for fewer than it may have. */
+  avatars: Spot[];
+}
+
+/** A circle near the rim. Its `offset` is the angle from the slice's middle. */
+export interface Spot {
+  size: number;
+  distance: number;
+  offset: number;
 }
 
 export function wheelFrame(size: number): WheelFrame {
@@ -39,25 +50,54 @@ function fontSizes(face: number, count: number): number[] {
 }
 
 /**
- * Places one slice's label and picture; no other slice has a say. The picture shrinks for a long
- * label, and gives way altogether only where that saves the label from being cut.
+ * Places one slice's label, picture and owners; no other slice has a say. For a long label the
+ * picture shrinks, and then gives way before any word is cut. An owner always keeps a place.
  */
-export function layOutSlice(choice: Choice, count: number, frame: WheelFrame): SliceLayout {
+export function layOutSlice(
+  choice: Choice,
+  count: number,
+  frame: WheelFrame,
+  owners = 0
+): SliceLayout {
   const name = matchPicture(choice);
-  const bare = (): SliceLayout => layOutAround(undefined, choice.label, count, frame);
-  if (!name) return bare();
-
-  const withPicture = (share: number): SliceLayout => {
-    const size = Math.floor(frame.face * share);
-    const picture = { name, size, distance: frame.face - GAP - size / 2 };
-    return layOutAround(picture, choice.label, count, frame);
+  const withRow = (share: number, picture?: Picture): SliceLayout => {
+    const size = picture || owners > 0 ? Math.floor(frame.face * share) : 0;
+    return {
+      ...layOutLabel(choice.label, size, count, frame),
+      ...layOutRow(size, picture, owners, count, frame),
+    };
   };
-  const large = withPicture(Math.min(LARGE_PICTURE, 1.25 * spreadOf(count)));
+  const large = withRow(Math.min(LARGE_PICTURE, 1.25 * spreadOf(count)), name);
   if (large.isWhole && large.fontSize > MIN_FONT_SIZE) return large;
-  const small = withPicture(SMALL_PICTURE);
-  if (small.isWhole) return small;
-  const wordsOnly = bare();
-  return wordsOnly.isWhole ? wordsOnly : small;
+  const small = withRow(SMALL_PICTURE, name);
+  return small.isWhole || owners > 0 ? small : withRow(0);
+}
+
+/** Sets the picture and the avatars side by side along the rim. */
+function layOutRow(
+  size: number,
+  name: Picture | undefined,
+  owners: number,
+  count: number,
+  { face }: WheelFrame
+): Pick<SliceLayout, 'picture' | 'avatars'> {
+  const distance = face - GAP - size / 2;
+  const sweepOf = (width: number): number =>
+    (Math.asin((width + 2) / 2 / distance) * 360) / Math.PI;
+  const avatarSize = Math.round(size * AVATAR);
+  const step = sweepOf(avatarSize);
+  const hasPicture = name && (owners === 0 || sweepOf(size) + step <= 360 / count);
+  const taken = hasPicture ? sweepOf(size) : 0;
+  const shown = Math.min(owners, Math.max(1, Math.floor((360 / count - taken) / step)));
+  const start = -(taken + shown * step) / 2;
+  return {
+    picture: hasPicture ? { name, size, distance, offset: start + taken / 2 } : undefined,
+    avatars: Array.from({ length: shown }, (_, nth) => ({
+      size: avatarSize,
+      distance,
+      offset: start + taken + (nth + 0.5) * step,
+    })),
+  };
 }
 
 /** Half a slice's width at a distance of 1 from the centre. */
@@ -65,14 +105,14 @@ function spreadOf(count: number): number {
   return count > 2 ? Math.tan(Math.PI / count) : Infinity;
 }
 
-function layOutAround(
-  picture: SliceLayout['picture'],
+function layOutLabel(
   label: string,
+  rowSize: number,
   count: number,
   { face, hub }: WheelFrame
-): SliceLayout {
+): Omit<SliceLayout, 'picture' | 'avatars'> {
   const spread = spreadOf(count);
-  const outer = face - 2 * GAP - (picture?.size ?? 0);
+  const outer = face - 2 * GAP - rowSize;
   const inner = hub + GAP;
   const sizes = fontSizes(face, count);
 
@@ -85,7 +125,7 @@ function layOutAround(
     };
     const fitted = fitLabel(label, { sizes, widthAt });
     const height = heightOf(fitted);
-    return { ...fitted, reads: 'across', width: widthAt(height), height, distance, picture };
+    return { ...fitted, reads: 'across', width: widthAt(height), height, distance };
   }
 
   const endAt = (height: number): number =>
@@ -94,7 +134,7 @@ function layOutAround(
   const fitted = fitLabel(label, { sizes, widthAt });
   const height = heightOf(fitted);
   const width = widthAt(height);
-  return { ...fitted, reads: 'along', width, height, distance: endAt(height) - width / 2, picture };
+  return { ...fitted, reads: 'along', width, height, distance: endAt(height) - width / 2 };
 }
 
 function heightOf({ lines, fontSize }: FittedLabel): number {

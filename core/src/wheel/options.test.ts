@@ -6,7 +6,7 @@ import { cuisineChoice, type Choice } from '../food/choice';
 import type { Diet } from '../food/diets';
 import { historyByDay } from './history';
 import { listOptions, planAdd } from './options';
-import { arrangeShelf, BUILT_IN_WHEELS } from './shelf';
+import { arrangeWheels, BUILT_IN_WHEELS } from './wheel-list';
 import { cuisineIdeas, quickIdeas } from './starters';
 
 const text = (label: string): Choice => ({ kind: 'text', label });
@@ -44,22 +44,22 @@ test('adding repeats typed labels, skips what is linked already, and stops at 20
   });
 });
 
-describe('the shelf', () => {
+describe('the list of wheels', () => {
   const named = (id: string, name: string) => ({ id, data: { name } });
 
   const first = { id: BUILT_IN_WHEELS.first, origin: 'first' };
 
   test('a fresh install has one wheel without storing it', () => {
-    expect(arrangeShelf([], [], null)).toEqual({ shelf: [first], active: first });
+    expect(arrangeWheels([], [], null)).toEqual({ all: [first], active: first });
   });
 
   test('lists own wheels by name, then starters, and loses no stray options', () => {
-    const { shelf, active } = arrangeShelf(
+    const { all, active } = arrangeWheels(
       [named('a', 'Weekend'), named('b', 'émile')],
       [BUILT_IN_WHEELS.quickIdea, first.id, 'deleted-elsewhere'],
       'a'
     );
-    expect(shelf.map(({ name, origin }) => name ?? origin)).toEqual([
+    expect(all.map(({ name, origin }) => name ?? origin)).toEqual([
       'first',
       'recovered',
       'émile',
@@ -70,8 +70,8 @@ describe('the shelf', () => {
   });
 
   test('an emptied wheel stays open, and a deleted one gives way', () => {
-    expect(arrangeShelf([named('a', 'Weekend')], [], first.id).active).toEqual(first);
-    expect(arrangeShelf([named('a', 'Weekend')], [], 'gone').active.id).toBe('a');
+    expect(arrangeWheels([named('a', 'Weekend')], [], first.id).active).toEqual(first);
+    expect(arrangeWheels([named('a', 'Weekend')], [], 'gone').active.id).toBe('a');
   });
 });
 

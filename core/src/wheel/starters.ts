@@ -5,6 +5,8 @@ import { suitsDiets, type Diet } from '../food/diets';
 import type { Recipe } from '../recipes/recipe';
 
 export const STARTER_SIZE = 8;
+/** What an empty wheel shows faintly, and fills with when it is tapped. */
+export const FIRST_FOODS = ['Tacos', 'Sushi', 'Pizza', 'Ramen', 'Salad', 'Burgers'];
 
 type Idea = Pick<Recipe, 'id' | 'title' | 'dietTags' | 'course'>;
 

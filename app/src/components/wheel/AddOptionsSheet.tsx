@@ -1,6 +1,6 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import type { ListedOption } from '@meal-decider/core/wheel/options';
-import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { MAX_SLICES } from '@meal-decider/core/wheel/spin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ import { showNotice } from '~/hooks/kit/notices';
 import { addOptions, attempt, deleteOption } from '~/hooks/wheel/optionEdits';
 import { describeAdding } from '~/hooks/wheel/useAddToWheel';
 import { useOptionEntry } from '~/hooks/wheel/useOptionEntry';
-import { wheelName } from '~/hooks/wheel/useShelf';
+import { wheelName } from '~/hooks/wheel/useWheels';
 
 import { ChoicePicker } from './ChoicePicker';
 import { ChoicePicture } from './ChoicePicture';
@@ -24,7 +24,7 @@ import { Sheet } from '~/components/kit/Sheet';
 import { OptionEntry } from './OptionEntry';
 
 interface AddOptionsSheetProps {
-  wheel: ShelvedWheel;
+  wheel: ListedWheel;
   options: ListedOption[];
   onClose: () => void;
 }

@@ -1,12 +1,12 @@
 import type { ListedOption } from '@meal-decider/core/wheel/options';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
-import { SliceLine } from './SliceLine';
+import { useIsSpinning } from '~/hooks/wheel/useIsSpinning';
 
-const LOCKED: ViewStyle = { opacity: 0.5, pointerEvents: 'none' };
+import { SliceLine } from './SliceLine';
 
 export interface OptionListProps {
   options: ListedOption[];
@@ -26,16 +26,12 @@ function PlainOptions({ options, onEdit }: OptionListProps): ReactElement {
 }
 
 /** Shows at once, and becomes draggable when the drag library has loaded. */
-export function OptionList({
-  isLocked,
-  options,
-  onEdit,
-  scroller,
-}: OptionListProps & { isLocked: boolean }): ReactElement {
+export function OptionList({ options, onEdit, scroller }: OptionListProps): ReactElement {
+  const isSpinning = useIsSpinning();
   const [List, setList] = useState<ComponentType<OptionListProps>>(() => PlainOptions);
   useEffect(() => {
     // Swapping the list is work that must not land in the middle of a spin.
-    if (isLocked) return;
+    if (isSpinning) return;
     let isWanted = true;
     import('./SortableOptions').then(
       ({ SortableOptions }) => isWanted && setList(() => SortableOptions),
@@ -45,15 +41,6 @@ export function OptionList({
     return () => {
       isWanted = false;
     };
-  }, [isLocked]);
-  return (
-    // Locked as a whole, since disabling each row would delay the start of a spin.
-    <View
-      {...{ inert: isLocked }}
-      aria-hidden={isLocked}
-      collapsable={false}
-      style={isLocked && LOCKED}>
-      <List options={options} onEdit={onEdit} scroller={scroller} />
-    </View>
-  );
+  }, [isSpinning]);
+  return <List options={options} onEdit={onEdit} scroller={scroller} />;
 }

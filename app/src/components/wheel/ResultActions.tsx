@@ -1,127 +1,26 @@
 import type { Choice } from '@meal-decider/core/food/choice';
-import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
-import { asPlainText } from '@meal-decider/core/wheel/options';
-import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
-import { Children, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
 import { deferred } from '~/components/kit/deferred';
-import { openDirections } from '~/hooks/places/mapsApp';
-import { useRecipe } from '~/hooks/recipes/useRecipe';
-import { useLivePlace } from '~/hooks/wheel/useLivePlace';
-import { openTab } from '~/navigation/openTab';
 
-const AddToPlannerSheet = deferred(
-  async () => (await import('~/components/planner/AddToPlannerSheet')).AddToPlannerSheet,
-  null
-);
+import { ButtonRow } from './ButtonRow';
 
-interface ActionProps {
+const ResultLeads = deferred(async () => (await import('./ResultLeads')).ResultLeads, null);
+
+interface ResultActionsProps {
   choice: Choice;
+  /** Names the result's row in History, which can then offer to add what the meal cost. */
+  resultId?: string;
+  /** Further buttons, set side by side at the end. */
+  children?: ReactNode;
 }
 
-/** Buttons side by side, or one above the other where their words need the room. */
-function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {Children.map(
-        children,
-        (button) => button && <View className="min-w-[45%] max-w-full grow">{button}</View>
-      )}
-    </View>
-  );
-}
-
-function PlanAction({ choice }: ActionProps): ReactElement {
-  const { t } = useTranslation('wheel');
-  const [isPlanning, setPlanning] = useState(false);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon={CalendarPlus}
-        label={t('addToPlanner')}
-        onPress={() => setPlanning(true)}
-      />
-      {isPlanning && <AddToPlannerSheet choice={choice} onClose={() => setPlanning(false)} />}
-    </>
-  );
-}
-
-function ForPlace({ choice, snapshot }: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
-  const { t } = useTranslation('wheel');
-  const place = useLivePlace(snapshot);
-  return (
-    <>
-      {place && (
-        <Button icon={Navigation} label={t('directions')} onPress={() => openDirections(place)} />
-      )}
-      <PlanAction choice={place ? choice : asPlainText(choice)} />
-    </>
-  );
-}
-
-function ForRecipe({ choice, id }: ActionProps & { id: string }): ReactElement {
-  const { t } = useTranslation('wheel');
-  const navigation = useNavigation();
-  const isGone = useRecipe(id).status === 'gone';
-  return (
-    <>
-      {!isGone && (
-        <Button
-          icon={ChefHat}
-          label={t('viewRecipe')}
-          onPress={() => navigation.navigate('RecipeDetail', { id })}
-        />
-      )}
-      <PlanAction choice={isGone ? asPlainText(choice) : choice} />
-    </>
-  );
-}
-
-function ForCuisine({ choice, cuisine }: ActionProps & { cuisine: string }): ReactElement {
-  const { t } = useTranslation('wheel');
-  return (
-    <>
-      <ButtonRow>
-        <Button
-          icon={MapPin}
-          label={t('placesNearby')}
-          onPress={() => openTab('Nearby', { cuisine })}
-        />
-        <Button
-          icon={ChefHat}
-          label={t('findRecipes')}
-          onPress={() => openTab('Recipes', { cuisine })}
-        />
-      </ButtonRow>
-      <PlanAction choice={choice} />
-    </>
-  );
-}
-
-function OwnActions({ choice }: ActionProps): ReactElement {
-  const { kind, refId, place } = choice;
-  if (place) return <ForPlace choice={choice} snapshot={place} />;
-  if (kind === 'recipe' && refId) return <ForRecipe choice={choice} id={refId} />;
-  if (kind === 'cuisine' && refId) return <ForCuisine choice={choice} cuisine={refId} />;
-  return <PlanAction choice={choice} />;
-}
-
-/** Where a result leads. Its children are further buttons, set side by side at the end. */
-export function ResultActions({
-  choice,
-  children,
-}: ActionProps & { children?: ReactNode }): ReactElement {
+/** Where a result leads. */
+export function ResultActions({ choice, children }: ResultActionsProps): ReactElement {
   return (
     <View className="gap-2">
-      <OwnActions choice={choice} />
+      <ResultLeads choice={choice} />
       {children ? <ButtonRow>{children}</ButtonRow> : null}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Sheet } from '~/components/kit/Sheet';
 
@@ -10,7 +11,6 @@ interface ResultSheetProps {
   choice: Choice;
   caption: string;
   onClose: () => void;
-  backdrop?: ReactNode;
   /** Further buttons, set side by side. */
   children?: ReactNode;
 }
@@ -19,12 +19,13 @@ export function ResultSheet({
   choice,
   caption,
   onClose,
-  backdrop,
   children,
 }: ResultSheetProps): ReactElement {
   return (
-    <Sheet bare title={`${caption}: ${choice.label}`} onClose={onClose} backdrop={backdrop}>
-      <ResultSummary choice={choice} caption={caption} />
+    <Sheet bare title={`${caption}: ${choice.label}`} onClose={onClose}>
+      <View className="pe-6">
+        <ResultSummary choice={choice} caption={caption} />
+      </View>
       <ResultActions choice={choice}>{children}</ResultActions>
     </Sheet>
   );

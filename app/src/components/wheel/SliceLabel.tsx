@@ -2,18 +2,19 @@ import type { Choice } from '@meal-decider/core/food/choice';
 import {
   pointAt,
   sliceAngle,
-  sliceTone,
   wrapAngle,
+  type Point,
   type SliceTone,
 } from '@meal-decider/core/wheel/geometry';
 import { LINE_HEIGHT } from '@meal-decider/core/wheel/label-fit';
-import { layOutSlice, wheelFrame } from '@meal-decider/core/wheel/layout';
-import { useMemo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { layOutSlice, wheelFrame, type Spot } from '@meal-decider/core/wheel/layout';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FoodPicture } from '~/components/food/FoodPicture';
+import { Avatar } from '~/components/kit/Avatar';
 import { Text } from '~/components/kit/Text';
-import type { Tone } from '~/theme/tokens';
+import { colors, type Tone } from '~/theme/tokens';
 
 const INK: Record<SliceTone, Tone> = {
   primary: 'onDark',
@@ -24,24 +25,41 @@ const INK: Record<SliceTone, Tone> = {
 /** Widths are estimates, so the box is wider than the text: a wide font must not wrap or clip. */
 const SLACK = 1.5;
 
+/** A person, as far as their avatar needs. */
+export interface Owner {
+  name: string;
+  photoUrl?: string | null;
+  color?: string;
+}
+
 interface SliceLabelProps {
   choice: Choice;
+  owners?: readonly Owner[];
+  tone: SliceTone;
   index: number;
   count: number;
   size: number;
-  restsAt: number;
+  uprightAt: number;
 }
 
-/** A slice's words and picture. They are views, since SVG text on phones cannot shape Arabic. */
-export function SliceLabel({ choice, index, count, size, restsAt }: SliceLabelProps): ReactElement {
-  const { lines, fontSize, reads, width, height, distance, picture } = useMemo(
-    () => layOutSlice(choice, count, wheelFrame(size)),
-    [choice, count, size]
+/** A slice's words, picture and owners. They are views, since SVG text on phones cannot shape Arabic. */
+export const SliceLabel = memo(function SliceLabel({
+  choice,
+  owners = [],
+  tone,
+  index,
+  count,
+  size,
+  uprightAt,
+}: SliceLabelProps): ReactElement {
+  const ownerCount = owners.length;
+  const { lines, fontSize, reads, width, height, distance, picture, avatars } = useMemo(
+    () => layOutSlice(choice, count, wheelFrame(size), ownerCount),
+    [choice, count, size, ownerCount]
   );
   const angle = sliceAngle(index, count);
 
-  const place = (from: number, boxWidth: number, boxHeight: number, turn: number): ViewStyle => {
-    const { x, y } = pointAt(angle, from);
+  const place = ({ x, y }: Point, boxWidth: number, boxHeight: number, turn: number): ViewStyle => {
     return {
       position: 'absolute',
       left: size / 2 + x - boxWidth / 2,
@@ -52,17 +70,22 @@ export function SliceLabel({ choice, index, count, size, restsAt }: SliceLabelPr
     };
   };
 
+  const disc = (spot: Spot): ViewStyle[] => [
+    styles.disc,
+    place(pointAt(angle + spot.offset, spot.distance), spot.size, spot.size, -uprightAt),
+  ];
+
   // Turned so that it is the right way up where the wheel comes to rest.
   const baseline = reads === 'along' ? angle - 90 : angle;
-  const tilt = wrapAngle(baseline + restsAt);
+  const tilt = wrapAngle(baseline + uprightAt);
   const turn = tilt > 76 && tilt <= 256 ? baseline + 180 : baseline;
 
   return (
     <>
-      <View style={place(distance, width * SLACK, height, turn)}>
+      <View style={place(pointAt(angle, distance), width * SLACK, height, turn)}>
         <Text
           variant="strong"
-          tone={INK[sliceTone(index, count)]}
+          tone={INK[tone]}
           allowFontScaling={false}
           style={{
             fontSize,
@@ -74,12 +97,27 @@ export function SliceLabel({ choice, index, count, size, restsAt }: SliceLabelPr
         </Text>
       </View>
       {picture && (
-        <View
-          className="items-center justify-center rounded-full bg-surface"
-          style={place(picture.distance, picture.size, picture.size, -restsAt)}>
+        <View style={disc(picture)}>
           <FoodPicture picture={picture.name} size={Math.round(picture.size * 0.72)} />
         </View>
       )}
+      {owners.map(
+        (owner, nth) =>
+          avatars[nth] && (
+            <View key={nth} testID="slice-owner" style={disc(avatars[nth])}>
+              <Avatar {...owner} size={avatars[nth].size - 3} />
+            </View>
+          )
+      )}
     </>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: '50%',
+    backgroundColor: colors.surface,
+  },
+});

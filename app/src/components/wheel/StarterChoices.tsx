@@ -1,4 +1,4 @@
-import { STARTERS, type Starter } from '@meal-decider/core/wheel/shelf';
+import { STARTERS, type Starter } from '@meal-decider/core/wheel/wheel-list';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';

@@ -1,6 +1,14 @@
 import type { Choice } from '@meal-decider/core/food/choice';
-import { pointAt, sliceAngle, sliceTone, wedgePath } from '@meal-decider/core/wheel/geometry';
+import {
+  pointAt,
+  sliceAngle,
+  sliceTone,
+  wedgePath,
+  type SliceTone,
+} from '@meal-decider/core/wheel/geometry';
 import { wheelFrame } from '@meal-decider/core/wheel/layout';
+import { pictureFor } from '@meal-decider/core/wheel/picture';
+import { FIRST_FOODS } from '@meal-decider/core/wheel/starters';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -8,16 +16,18 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { FoodPicture } from '~/components/food/FoodPicture';
 import { colors } from '~/theme/tokens';
 
-import { SliceLabel } from './SliceLabel';
+import { SliceLabel, type Owner } from './SliceLabel';
 
-const BULBS = Array.from({ length: 24 }, (_, bulb) => sliceAngle(bulb + 0.5, 24));
+const BULBS_OF_A_COLOR = 12;
 /** What an empty wheel hints at. */
-const HINTS = ['taco', 'sushi', 'pizza', 'steaming-bowl', 'green-salad', 'hamburger'] as const;
+const HINTS = FIRST_FOODS.map((label) => pictureFor({ label }));
 const AS_IMAGE = { role: 'img' };
 
 export interface Slice {
   id: string;
   choice: Choice;
+  /** Who picked it. */
+  owners?: readonly Owner[];
 }
 
 function Canvas({ size, children }: { size: number; children: ReactNode }): ReactElement {
@@ -47,11 +57,21 @@ function Hints({ size }: { size: number }): ReactElement[] {
 interface WheelFaceProps {
   slices: readonly Slice[];
   size: number;
-  restsAt: number;
+  /** The wheel's rotation at which the labels are the right way up. */
+  uprightAt: number;
+  /** The index of the slice that is lit. */
+  winner?: number;
+  isInFront: boolean;
 }
 
 /** Everything that turns. */
-export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: WheelFaceProps) {
+export const WheelFace = memo(function WheelFace({
+  slices,
+  size,
+  uprightAt,
+  winner,
+  isInFront,
+}: WheelFaceProps) {
   const { rim, face } = wheelFrame(size);
   const count = slices.length;
   const edge = {
@@ -59,22 +79,26 @@ export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: Whee
     strokeWidth: size / 220,
     strokeLinejoin: 'round',
   } as const;
+  const bulbGap = (Math.PI * (rim + face)) / BULBS_OF_A_COLOR;
+  // The winner lights up red, since navy or blush would not stand out among faded slices.
+  const toneOf = (index: number): SliceTone =>
+    index === winner ? 'primary' : sliceTone(index, count);
   return (
     <>
       <Canvas size={size}>
-        <Circle r={rim} fill={colors.ink} />
-        {BULBS.map((angle, bulb) => {
-          const { x, y } = pointAt(angle, (rim + face) / 2);
-          return (
-            <Circle
-              key={angle}
-              cx={x}
-              cy={y}
-              r={size / 150}
-              fill={bulb % 2 ? colors.accent : colors.surface}
-            />
-          );
-        })}
+        <Circle r={rim} fill={colors.rim} />
+        {[colors.surface, colors.accent].map((color, nth) => (
+          <Circle
+            key={color}
+            r={(rim + face) / 2}
+            fill="none"
+            stroke={color}
+            strokeWidth={size / 75}
+            strokeLinecap="round"
+            strokeDasharray={[0.1, bulbGap - 0.1]}
+            strokeDashoffset={(bulbGap * (1 + 2 * nth)) / 4}
+          />
+        ))}
         {count === 0 &&
           HINTS.map((hint, index) => (
             <Path
@@ -87,10 +111,10 @@ export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: Whee
         {slices.map(({ id, choice }, index) => (
           <Path
             key={id}
-            testID="wheel-slice"
+            testID={isInFront ? 'wheel-slice' : undefined}
             accessibilityLabel={choice.label}
             d={wedgePath(sliceAngle(index, count), 360 / count, face)}
-            fill={colors[sliceTone(index, count)]}
+            fill={colors[toneOf(index)]}
             {...AS_IMAGE}
             {...edge}
           />
@@ -98,16 +122,21 @@ export const WheelFace = memo(function WheelFace({ slices, size, restsAt }: Whee
       </Canvas>
       <View aria-hidden style={styles.layer}>
         {count === 0 && <Hints size={size} />}
-        {slices.map(({ id, choice }, index) => (
-          <SliceLabel key={id} {...{ choice, index, count, size, restsAt }} />
+        {slices.map(({ id, choice, owners }, index) => (
+          <SliceLabel
+            key={id}
+            tone={toneOf(index)}
+            {...{ choice, owners, index, count, size, uprightAt }}
+          />
         ))}
       </View>
+      {winner !== undefined && <WinnerGlow {...{ winner, count, size }} />}
     </>
   );
 });
 
 /** Fades every slice but the winner, and rings that one in gold. */
-export function WinnerGlow({
+function WinnerGlow({
   winner,
   count,
   size,
@@ -122,7 +151,7 @@ export function WinnerGlow({
   return (
     <View aria-hidden testID="wheel-winner" style={styles.layer}>
       <Canvas size={size}>
-        <Path d={wedgePath(angle + 180, 360 - sweep, face)} fill={colors.surface} opacity={0.6} />
+        <Path d={wedgePath(angle + 180, 360 - sweep, face)} fill={colors.surface} opacity={0.5} />
         <Path
           d={wedgePath(angle, sweep, face)}
           fill="none"

@@ -1,9 +1,9 @@
 import { wheelNameSchema } from '@meal-decider/core/wheel/collections';
-import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { wheelName } from '~/hooks/wheel/useShelf';
+import { wheelName } from '~/hooks/wheel/useWheels';
 import { createWheel, renameWheel } from '~/hooks/wheel/wheelEdits';
 
 import { Sheet } from '~/components/kit/Sheet';
@@ -14,7 +14,7 @@ export function WheelNameSheet({
   wheel,
   onClose,
 }: {
-  wheel?: ShelvedWheel;
+  wheel?: ListedWheel;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(['wheel', 'kit']);

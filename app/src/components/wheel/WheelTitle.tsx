@@ -13,7 +13,7 @@ interface WheelTitleProps {
   onPress: () => void;
 }
 
-/** The open wheel's name in the header, which opens the shelf. */
+/** The open wheel's name in the header, which opens the list of wheels. */
 export function WheelTitle({ name, isLocked, onPress }: WheelTitleProps): ReactElement {
   const { t } = useTranslation('wheel');
   return (

@@ -17,7 +17,7 @@ import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, patchRecord, saving, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 
-import { openWheel } from './useShelf';
+import { openWheel } from './useWheels';
 
 const lock = new Mutex();
 

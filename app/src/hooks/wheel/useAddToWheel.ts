@@ -7,7 +7,7 @@ import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { openTab } from '~/navigation/openTab';
 
 import { addOptions } from './optionEdits';
-import { readActiveWheel, wheelName } from './useShelf';
+import { readActiveWheel, wheelName } from './useWheels';
 
 /** What became of the choices, in words for a person. */
 export function describeAdding({ added, alreadyThere, noRoom }: AddPlan, wheel: string): string {

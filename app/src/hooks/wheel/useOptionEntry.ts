@@ -1,6 +1,6 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import { readOptionList, writeOptionList } from '@meal-decider/core/wheel/option-list';
-import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -8,7 +8,7 @@ import { describeFailure } from '~/utils/failure';
 
 import { addOptions } from './optionEdits';
 import { describeAdding } from './useAddToWheel';
-import { wheelName } from './useShelf';
+import { wheelName } from './useWheels';
 
 export interface OptionEntryState {
   draft: string;
@@ -19,7 +19,7 @@ export interface OptionEntryState {
 }
 
 /** Typed or pasted text on its way to a wheel. */
-export function useOptionEntry(wheel: ShelvedWheel): OptionEntryState {
+export function useOptionEntry(wheel: ListedWheel): OptionEntryState {
   const [draft, setDraft] = useState('');
   const [error, setError] = useState<string>();
 

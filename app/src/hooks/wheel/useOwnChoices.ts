@@ -2,18 +2,18 @@ import { foldText } from '@meal-decider/core/common/text';
 import type { Choice } from '@meal-decider/core/food/choice';
 import { wheelOptions } from '@meal-decider/core/wheel/collections';
 import { listOptions } from '@meal-decider/core/wheel/options';
-import { isStarter } from '@meal-decider/core/wheel/shelf';
+import { isStarter } from '@meal-decider/core/wheel/wheel-list';
 
 import { useRecords } from '~/hooks/records/useRecords';
 
-import { useShelf } from './useShelf';
+import { useWheels } from './useWheels';
 import { useToday } from './useToday';
 
 /** The options of the person's wheels, each once, the open wheel's first. None that is set aside. */
 export function useOwnChoices(): Choice[] {
   const today = useToday();
-  const { shelf, active } = useShelf();
-  const others = shelf.filter(({ id, origin }) => id !== active.id && !isStarter(origin));
+  const { all, active } = useWheels();
+  const others = all.filter(({ id, origin }) => id !== active.id && !isStarter(origin));
   const ids = [active, ...others].map(({ id }) => id);
   const { records } = useRecords(wheelOptions, ids);
 

@@ -1,6 +1,6 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import type { Diet } from '@meal-decider/core/food/diets';
-import { BUILT_IN_WHEELS, type Starter } from '@meal-decider/core/wheel/shelf';
+import { BUILT_IN_WHEELS, type Starter } from '@meal-decider/core/wheel/wheel-list';
 import { MIN_SLICES } from '@meal-decider/core/wheel/spin';
 import { cuisineIdeas, quickIdeas, STARTER_SIZE } from '@meal-decider/core/wheel/starters';
 import { t } from 'i18next';
@@ -14,7 +14,7 @@ import { seedQuery } from '~/services/recipes/sources';
 import { fillSecurely } from '~/utils/secureRandom';
 
 import { attempt, suggestOptions } from './optionEdits';
-import { openWheel } from './useShelf';
+import { openWheel } from './useWheels';
 
 async function recipeIdeas(diets: readonly Diet[]): Promise<Choice[]> {
   const { byId } = await seedQuery.queryFn();

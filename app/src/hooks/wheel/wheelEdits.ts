@@ -1,6 +1,6 @@
 import { shorten } from '@meal-decider/core/common/text';
 import { MAX_WHEEL_NAME_LENGTH, wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
-import type { ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { t } from 'i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
@@ -8,17 +8,17 @@ import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, newRecordId, saveRecord, saving } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 
-import { closeWheel, openWheel, wheelName } from './useShelf';
+import { closeWheel, openWheel, wheelName } from './useWheels';
 
 export async function createWheel(name: string): Promise<void> {
   await openWheel(await saveRecord(wheels, { name }));
 }
 
-export async function renameWheel({ id }: ShelvedWheel, name: string): Promise<void> {
+export async function renameWheel({ id }: ListedWheel, name: string): Promise<void> {
   await saveRecord(wheels, { name }, id);
 }
 
-export async function duplicateWheel(wheel: ShelvedWheel): Promise<void> {
+export async function duplicateWheel(wheel: ListedWheel): Promise<void> {
   const room = MAX_WHEEL_NAME_LENGTH - t('wheel:copyName', { name: '' }).length;
   const name = t('wheel:copyName', { name: shorten(wheelName(wheel), room) });
   const wheelId = newRecordId();
@@ -33,7 +33,7 @@ export async function duplicateWheel(wheel: ShelvedWheel): Promise<void> {
   showNotice(t('wheel:duplicated', { name }));
 }
 
-export async function deleteWheel(wheel: ShelvedWheel): Promise<void> {
+export async function deleteWheel(wheel: ListedWheel): Promise<void> {
   const { id } = wheel;
   const options = await replica.list(wheelOptions, [id]);
   await removeWithUndo(

@@ -15,7 +15,7 @@ export const BUILT_IN_WHEELS = {
 export const STARTERS = ['quickIdea', 'cuisines', 'nearMe'] as const;
 export type Starter = (typeof STARTERS)[number];
 
-export interface ShelvedWheel {
+export interface ListedWheel {
   id: string;
   /** `recovered` holds options that were edited on one device after another deleted their wheel. */
   origin: Starter | 'first' | 'made' | 'recovered';
@@ -23,44 +23,44 @@ export interface ShelvedWheel {
   name?: string;
 }
 
-const FIRST_WHEEL: ShelvedWheel = { id: BUILT_IN_WHEELS.first, origin: 'first' };
+const FIRST_WHEEL: ListedWheel = { id: BUILT_IN_WHEELS.first, origin: 'first' };
 
-export function isStarter(origin: ShelvedWheel['origin']): origin is Starter {
+export function isStarter(origin: ListedWheel['origin']): origin is Starter {
   return STARTERS.some((starter) => starter === origin);
 }
 
 function listWheels(
   named: readonly StoredRecord<{ name: string }>[],
   idsWithOptions: readonly string[]
-): ShelvedWheel[] {
+): ListedWheel[] {
   const names = new Map(named.map(({ id, data }) => [id, data.name]));
   const ids = new Set([...names.keys(), ...idsWithOptions]);
   const starters = STARTERS.map((origin) => ({ id: BUILT_IN_WHEELS[origin], origin })).filter(
     ({ id }) => ids.delete(id)
   );
-  const own = [...ids].map((id): ShelvedWheel => {
+  const own = [...ids].map((id): ListedWheel => {
     const name = names.get(id);
     return { id, name, origin: id === FIRST_WHEEL.id ? 'first' : name ? 'made' : 'recovered' };
   });
-  const sortKey = ({ name = '', id }: ShelvedWheel): string => `${foldText(name)}\0${id}`;
+  const sortKey = ({ name = '', id }: ListedWheel): string => `${foldText(name)}\0${id}`;
   own.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
   return [...(own.length > 0 ? own : [FIRST_WHEEL]), ...starters];
 }
 
-export interface Shelf {
+export interface WheelList {
   /** The person's own wheels by name, then the starters that hold something. */
-  shelf: ShelvedWheel[];
-  /** The wheel last opened on this device, or the first on the shelf if that one is gone. */
-  active: ShelvedWheel;
+  all: ListedWheel[];
+  /** The wheel last opened on this device, or the first in the list if that one is gone. */
+  active: ListedWheel;
 }
 
-export function arrangeShelf(
+export function arrangeWheels(
   named: readonly StoredRecord<{ name: string }>[],
   idsWithOptions: readonly string[],
   lastId: string | null
-): Shelf {
+): WheelList {
   // A built-in wheel must not vanish from under someone who deletes its last option.
   const open = Object.values(BUILT_IN_WHEELS).filter((id) => id === lastId);
-  const shelf = listWheels(named, [...idsWithOptions, ...open]);
-  return { shelf, active: shelf.find(({ id }) => id === lastId) ?? shelf[0] ?? FIRST_WHEEL };
+  const all = listWheels(named, [...idsWithOptions, ...open]);
+  return { all, active: all.find(({ id }) => id === lastId) ?? all[0] ?? FIRST_WHEEL };
 }

@@ -1,17 +1,22 @@
+import type { ListedOption } from '@meal-decider/core/wheel/options';
 import { canSpin, MIN_SLICES } from '@meal-decider/core/wheel/spin';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Stage } from '~/components/stage/Stage';
 import { Button } from '~/components/kit/Button';
 import { IconButton } from '~/components/kit/IconButton';
 import { Text } from '~/components/kit/Text';
+import { attempt, setAside } from '~/hooks/wheel/optionEdits';
+import { useSoloSpin } from '~/hooks/wheel/useSoloSpin';
 import { useColumnWidth } from '~/theme/sizes';
 
-import { DecisionWheel, type Slice, type WheelSpin } from './DecisionWheel';
+import { DecisionWheel } from './DecisionWheel';
+import { ResultActions } from './ResultActions';
 
 const MIN_SIZE = 250;
 /** What the advice and the Add button of an empty wheel take. */
@@ -21,30 +26,24 @@ const SIDE_MARGINS = 40;
 /** The header, the chips, the Spin button and the tab bar, which share the first screenful. */
 const HEIGHT_OF_THE_REST = 310;
 
-interface WheelStageProps {
-  wheelId: string;
-  slices: readonly Slice[];
-  spin: WheelSpin | null;
-  isSpinning: boolean;
+interface SoloWheelProps {
+  name: string;
+  slices: ListedOption[];
   /** Whether the wheel is about to be replaced. */
   isFilling: boolean;
-  onSpin: (speed?: number) => void;
   onHistory: () => void;
   /** Given while there is no list, whose own Add button then stands here. */
   onAdd?: () => void;
 }
 
-/** The wheel with its Spin button. */
-export function WheelStage({
-  wheelId,
+/** The Wheel tab's wheel and its Spin button. The spin is kept here, so that a tap renders little. */
+export function SoloWheel({
+  name,
   slices,
-  spin,
-  isSpinning,
   isFilling,
-  onSpin,
   onHistory,
   onAdd,
-}: WheelStageProps): ReactElement {
+}: SoloWheelProps): ReactElement {
   const { t } = useTranslation('wheel');
   const { top, bottom } = useSafeAreaInsets();
   const tallest = useWindowDimensions().height - top - bottom - HEIGHT_OF_THE_REST;
@@ -56,22 +55,24 @@ export function WheelStage({
     )
   );
   const isReady = canSpin(slices.length);
+  const { round, start, dismiss } = useSoloSpin(slices);
+  // This wheel sets off at once, and the stage, which takes longer to draw, then covers it.
+  const isStaged = useDeferredValue(round !== null) && round !== null;
 
   return (
     <View className="gap-3">
       <View>
         <DecisionWheel
-          key={wheelId}
-          slices={slices}
+          slices={round?.slices ?? slices}
           size={size}
-          spin={spin}
-          onSpin={isReady && !spin && !isFilling ? onSpin : undefined}
+          spin={round}
+          isCovered={isStaged}
+          onSpin={isReady && !isFilling ? start : undefined}
         />
         <IconButton
           icon={History}
           label={t('history')}
           tone="ink"
-          disabled={isSpinning}
           onPress={onHistory}
           className="absolute end-0 top-0"
         />
@@ -82,13 +83,24 @@ export function WheelStage({
         </Text>
       )}
       {onAdd && <Button variant="secondary" icon={Plus} label={t('addOptions')} onPress={onAdd} />}
-      {/* It stays enabled mid-spin, where a press does nothing, so that it keeps the keyboard's focus. */}
-      <Button
-        label={t(isSpinning ? 'spinning' : 'spin')}
-        disabled={!isReady}
-        busy={isFilling}
-        onPress={onSpin}
-      />
+      <Button label={t('spin')} disabled={!isReady} busy={isFilling} onPress={start} />
+      {isStaged && (
+        <Stage
+          title={name}
+          slices={round.slices}
+          spin={round}
+          verdict={{ choice: round.won.choice, caption: t('verdict') }}
+          onClose={dismiss}>
+          <ResultActions choice={round.won.choice} resultId={round.id}>
+            <Button variant="outline" label={t('spinAgain')} disabled={!isReady} onPress={start} />
+            <Button
+              variant="outline"
+              label={t('notTonight')}
+              onPress={() => attempt(setAside(round.won).then(dismiss))}
+            />
+          </ResultActions>
+        </Stage>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { isStarter, type ShelvedWheel } from '@meal-decider/core/wheel/shelf';
+import { isStarter, type ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import Copy from 'lucide-react-native/icons/copy';
 import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,18 +14,18 @@ import { ListRow } from '~/components/kit/ListRow';
 import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
 import { attempt } from '~/hooks/wheel/optionEdits';
-import { openWheel, useShelf, wheelName } from '~/hooks/wheel/useShelf';
+import { openWheel, useWheels, wheelName } from '~/hooks/wheel/useWheels';
 import { deleteWheel, duplicateWheel } from '~/hooks/wheel/wheelEdits';
 
 import { STARTER_ICONS } from './StarterChoices';
 import { WheelNameSheet } from './WheelNameSheet';
 
 /** Switches between wheels, and renames, duplicates or deletes the open one. */
-export function ShelfSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function WheelsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['wheel', 'kit']);
-  const { shelf, active } = useShelf();
-  const [naming, setNaming] = useState<{ wheel?: ShelvedWheel }>();
-  const others = shelf.filter(({ id }) => id !== active.id);
+  const { all, active } = useWheels();
+  const [naming, setNaming] = useState<{ wheel?: ListedWheel }>();
+  const others = all.filter(({ id }) => id !== active.id);
 
   function closeAfter(edit: Promise<void>): void {
     onClose();

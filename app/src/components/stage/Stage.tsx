@@ -1,0 +1,143 @@
+import type { WheelSpin } from '@meal-decider/core/wheel/flight';
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { deferred } from '~/components/kit/deferred';
+import { IconButton } from '~/components/kit/IconButton';
+import { Layer } from '~/components/kit/Layer';
+import { Text } from '~/components/kit/Text';
+import { ResultSummary, type Verdict } from '~/components/wheel/ResultSummary';
+import type { Slice } from '~/components/wheel/WheelFace';
+import { useCalmMotion } from '~/hooks/wheel/useCalmMotion';
+import { useHasStopped } from '~/hooks/wheel/useHasStopped';
+import { useCountAsSpinning } from '~/hooks/wheel/useIsSpinning';
+import { colors, COLUMN_WIDTH } from '~/theme/tokens';
+import { feelWin } from '~/utils/wheel/haptics';
+
+import { Agreement } from './Agreement';
+import { ResultPanel } from './ResultPanel';
+import { StageWheel } from './StageWheel';
+
+const Confetti = deferred(async () => (await import('./Confetti')).Confetti, null);
+
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 160 };
+
+export interface StageProps {
+  /** The small line at the top: the wheel's name, or "Home · Wednesday". */
+  title: string;
+  /** Above the wheel while it turns: "Alex is spinning". */
+  headline?: string;
+  slices: readonly Slice[];
+  /** Null where everyone agreed: there is then no wheel, and the result shows at once. */
+  spin: WheelSpin | null;
+  /** Set for an agreement that has only just been reached, which is cheered as a spin's end is. */
+  isFresh?: boolean;
+  /** Shown, with the children under it, only once the wheel has stopped. */
+  verdict: Verdict;
+  /** The Close button, Escape and Android's Back. None of them acts while the wheel turns. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+function Spotlight(): ReactElement {
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={styles.spotlight}>
+      <Defs>
+        <RadialGradient id="spotlight" cx="50%" cy="36%" r="62%">
+          <Stop offset={0.3} stopColor={colors.spotlight} />
+          <Stop offset={0.85} stopColor={colors.ink} />
+        </RadialGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#spotlight)" />
+    </Svg>
+  );
+}
+
+function Show({
+  title,
+  headline,
+  slices,
+  spin,
+  verdict,
+  onClose,
+  children,
+  isOver,
+  isFresh,
+}: StageProps & { isOver: boolean }): ReactElement {
+  const { t } = useTranslation(['wheel', 'kit']);
+  const { top } = useSafeAreaInsets();
+  const isCalm = useCalmMotion();
+  // Whoever opens an old result, or comes back to one, gets no fanfare.
+  const [opensLive] = useState(!isOver || isFresh);
+  const [sawItTurn, setSawItTurn] = useState(false);
+  if (!isOver && !sawItTurn) setSawItTurn(true);
+  const celebrates = isOver && Boolean(opensLive || sawItTurn);
+  const status = headline ?? t('spinning');
+
+  useEffect(() => {
+    if (celebrates) feelWin();
+  }, [celebrates]);
+  useEffect(() => {
+    if (!isOver) AccessibilityInfo.announceForAccessibility(status);
+  }, [isOver, status]);
+
+  return (
+    <Animated.View testID="stage" style={[styles.stage, opensLive && !isCalm && FADE_IN]}>
+      <StatusBar style="light" />
+      <View style={[styles.column, { paddingTop: top }]}>
+        <Spotlight />
+        <View className="min-h-11 justify-center px-14">
+          <Text variant="small" tone="mutedOnDark" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+        </View>
+        {spin ? (
+          <StageWheel slices={slices} spin={spin} status={status} />
+        ) : (
+          <Agreement {...verdict} />
+        )}
+        {celebrates && !isCalm && <Confetti />}
+        {isOver && (
+          <>
+            <ResultPanel rises={celebrates && !isCalm}>
+              <ResultSummary {...verdict} />
+              {children}
+            </ResultPanel>
+            <View className="absolute end-2" style={{ top }}>
+              <IconButton icon={X} tone="onDark" label={t('kit:close')} onPress={onClose} />
+            </View>
+          </>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The whole screen for one spin and its result: alone, in a group, or round one phone. */
+export function Stage(props: StageProps): ReactElement {
+  const { title, spin, onClose } = props;
+  const isOver = useHasStopped(spin?.stopsAt) || !spin;
+  useCountAsSpinning(!isOver);
+  return (
+    <Layer label={title} onClose={() => isOver && onClose()}>
+      <Show {...props} isOver={isOver} />
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.ink,
+  },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  spotlight: { position: 'absolute', top: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,48 @@
+import { SPIN_MS, type Flight } from '@meal-decider/core/wheel/flight';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  type CSSAnimationKeyframes,
+  type CSSAnimationTimingFunction,
+} from 'react-native-reanimated';
+
+interface InFlightProps extends ViewProps {
+  flight: Flight | undefined;
+  keyframes: CSSAnimationKeyframes | undefined;
+  easing: CSSAnimationTimingFunction;
+}
+
+/** A view that the compositor, or a phone's UI thread, moves in step with a flight's clock. */
+export function InFlight({
+  flight,
+  keyframes,
+  easing,
+  style,
+  ...view
+}: InFlightProps): ReactElement {
+  // Read once the view is mounted, since drawing a wheel takes long enough to show as a lag.
+  const [joinedAt, setJoinedAt] = useState<number>();
+  const to = flight?.to;
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    setJoinedAt(to === undefined ? undefined : Date.now());
+  }, [to]);
+
+  return (
+    <Animated.View
+      {...view}
+      style={[
+        style,
+        flight &&
+          keyframes &&
+          joinedAt !== undefined && {
+            animationName: keyframes,
+            animationDuration: SPIN_MS,
+            animationDelay: flight.startsAt - joinedAt,
+            animationTimingFunction: easing,
+            animationFillMode: 'both',
+          },
+      ]}
+    />
+  );
+}
