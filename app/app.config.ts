@@ -56,6 +56,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     './plugins/withStorageSize',
     './plugins/withoutCloudBackup',
   ],

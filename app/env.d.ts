@@ -2,3 +2,8 @@
 /// <reference types="nativewind/types" />
 
 declare module '*.css';
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

@@ -6,6 +6,7 @@ import { buildCityFile } from '../server/features/places/geocode/city-file';
 import { drawBrand } from './build/brand';
 import { drawFoodPictures } from './build/pictures';
 import { bundleServer } from './build/server';
+import { makeSounds } from './build/sounds';
 import { buildIfStale, type BuildStep } from './build/stale';
 import { exportWeb, WEB } from './build/web';
 import { bundleZod } from './build/zod';
@@ -34,7 +35,7 @@ const steps: Record<string, BuildStep> = {
     inputs: [...TOOLING, 'core/src/z.ts', 'core/src/food/pictures.ts', 'app/src/theme/tokens.ts'],
     output: GENERATED,
     run: async () => {
-      await Promise.all([bundleZod(), drawFoodPictures(), drawBrand()]);
+      await Promise.all([bundleZod(), drawFoodPictures(), drawBrand(), makeSounds()]);
     },
   },
   cities: {

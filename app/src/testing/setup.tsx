@@ -17,6 +17,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('expo-audio', () => {
+  const { useState } = require('react');
+  const newPlayer = () => ({ currentTime: 0, seekTo: async () => undefined, play: jest.fn() });
+  return {
+    setAudioModeAsync: jest.fn(async () => undefined),
+    useAudioPlayer: jest.fn(() => useState(newPlayer)[0]),
+    useAudioPlayerStatus: () => ({ isLoaded: true }),
+  };
+});
 jest.mock('expo-crypto', () => ({
   getRandomValues: (target) => require('node:crypto').getRandomValues(target),
 }));

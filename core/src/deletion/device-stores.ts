@@ -43,6 +43,21 @@ export const DEVICE_STORES = {
     holds: 'Which wheel was open last, so that it opens again.',
     keptUntil: 'signOut',
   },
+  soundOff: {
+    name: 'soundOff',
+    holds: 'Whether you turned the wheel’s sound off.',
+    keptUntil: 'wipe',
+  },
+  diners: {
+    name: 'diners',
+    holds: 'For Pass the phone, the names of who eats with you and what each picked lately.',
+    keptUntil: 'signOut',
+  },
+  outings: {
+    name: 'outings',
+    holds: 'Which results you went out or ordered in for, so that History can ask what they cost.',
+    keptUntil: 'signOut',
+  },
   lastNearbyResults: {
     name: 'lastNearbyResults',
     holds:

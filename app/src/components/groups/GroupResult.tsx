@@ -2,13 +2,11 @@ import { choiceOf, maySitOutNext, type Outcome } from '@meal-decider/core/groups
 import type { UntimedState } from '@meal-decider/core/groups/state';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { Text } from '~/components/kit/Text';
 import { Tick } from '~/components/kit/Tick';
 import { ResultActions } from '~/components/wheel/ResultActions';
-import { ResultSummary } from '~/components/wheel/ResultSummary';
 import { useSpinAgain } from '~/hooks/groups/useSpinAgain';
 import { shareText } from '~/hooks/kit/sharing';
 import { dotted } from '~/utils/dotted';
@@ -16,23 +14,12 @@ import { describeOutcome, respinLabel } from '~/utils/groups/wording';
 
 import { Tally } from './Tally';
 
-// Upwards only, as the panel rests on the bottom of the screen.
-const PANEL_SHADOW = '0 -10px 18px -6px rgba(23, 33, 58, 0.16)';
-
 interface GroupResultProps {
   state: UntimedState;
   outcome: Outcome;
-  viewerId: string;
-  /** Told how far down the panel the winner's name ends. */
-  onSummaryEnd: (y: number) => void;
 }
 
-export function GroupResult({
-  state,
-  outcome,
-  viewerId,
-  onSummaryEnd,
-}: GroupResultProps): ReactElement {
+export function GroupResult({ state, outcome }: GroupResultProps): ReactElement {
   const { t } = useTranslation('groups');
   const [sitsOut, setSitsOut] = useState(state.rules.lastWinnerSitsOut);
   const again = useSpinAgain(state, sitsOut && maySitOutNext(state));
@@ -44,12 +31,7 @@ export function GroupResult({
   }
 
   return (
-    <View
-      className="gap-3 rounded-t-sheet bg-surface px-5 pb-4 pt-5"
-      style={{ boxShadow: PANEL_SHADOW }}>
-      <View onLayout={({ nativeEvent: { layout } }) => onSummaryEnd(layout.y + layout.height)}>
-        <ResultSummary choice={choice} caption={describeOutcome(outcome, viewerId)} />
-      </View>
+    <>
       <ResultActions choice={choice}>
         <Button compact variant="outline" label={t('shareResult')} onPress={share} />
         <Button compact variant={state.followUpOpen ? 'primary' : 'outline'} {...again} />
@@ -66,6 +48,6 @@ export function GroupResult({
         )
       )}
       <Tally state={state} isRevealed />
-    </View>
+    </>
   );
 }

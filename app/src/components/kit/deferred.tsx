@@ -19,7 +19,9 @@ const WAITING = (
  */
 export function deferred<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-  waiting: ReactNode = WAITING
+  waiting: ReactNode = WAITING,
+  /** An optional part that cannot be fetched is left out without a word. */
+  { isOptional = false } = {}
 ): ComponentType<Props> {
   let loaded: { Part: ComponentType<Props> } | undefined;
   const fetchPart = async (): Promise<typeof loaded> => (loaded ??= { Part: await load() });
@@ -31,6 +33,7 @@ export function deferred<Props extends object>(
       if (!state) fetchPart().then(setState, (error: unknown) => setState({ error }));
     }, [state]);
     if (state && 'error' in state) {
+      if (isOptional) return <>{waiting}</>;
       // Only a browser fetches code.
       const error = Platform.OS === 'web' ? new NoConnectionError() : state.error;
       return <LoadFailure error={error} onRetry={() => setState(undefined)} />;

@@ -1,7 +1,8 @@
-import type { WheelSpin } from '@meal-decider/core/wheel/flight';
+import { ticksOf, type WheelSpin } from '@meal-decider/core/wheel/flight';
+import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -14,8 +15,9 @@ import { Layer } from '~/components/kit/Layer';
 import { Text } from '~/components/kit/Text';
 import { ResultSummary, type Verdict } from '~/components/wheel/ResultSummary';
 import type { Slice } from '~/components/wheel/WheelFace';
+import { useUndoHold } from '~/hooks/kit/undo';
 import { useCalmMotion } from '~/hooks/wheel/useCalmMotion';
-import { useHasStopped } from '~/hooks/wheel/useHasStopped';
+import { useFlight, type WheelMotion } from '~/hooks/wheel/useFlight';
 import { useCountAsSpinning } from '~/hooks/wheel/useIsSpinning';
 import { colors, COLUMN_WIDTH } from '~/theme/tokens';
 import { feelWin } from '~/utils/wheel/haptics';
@@ -24,7 +26,9 @@ import { Agreement } from './Agreement';
 import { ResultPanel } from './ResultPanel';
 import { StageWheel } from './StageWheel';
 
-const Confetti = deferred(async () => (await import('./Confetti')).Confetti, null);
+const Fanfare = deferred(async () => (await import('./Fanfare')).Fanfare, null, {
+  isOptional: true,
+});
 
 const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 160 };
 
@@ -59,6 +63,13 @@ function Spotlight(): ReactElement {
   );
 }
 
+interface ShowProps extends StageProps {
+  motion: WheelMotion;
+  isOver: boolean;
+  /** Whether the result has only just come. An old one gets no fanfare. */
+  celebrates: boolean;
+}
+
 function Show({
   title,
   headline,
@@ -67,17 +78,17 @@ function Show({
   verdict,
   onClose,
   children,
+  motion,
   isOver,
-  isFresh,
-}: StageProps & { isOver: boolean }): ReactElement {
+  celebrates,
+}: ShowProps): ReactElement {
   const { t } = useTranslation(['wheel', 'kit']);
   const { top } = useSafeAreaInsets();
   const isCalm = useCalmMotion();
-  // Whoever opens an old result, or comes back to one, gets no fanfare.
-  const [opensLive] = useState(!isOver || isFresh);
-  const [sawItTurn, setSawItTurn] = useState(false);
-  if (!isOver && !sawItTurn) setSawItTurn(true);
-  const celebrates = isOver && Boolean(opensLive || sawItTurn);
+  const [opensLive] = useState(!isOver);
+  const { flight } = motion;
+  const count = slices.length;
+  const ticks = useMemo(() => flight && ticksOf(flight, count), [flight, count]);
   const status = headline ?? t('spinning');
 
   useEffect(() => {
@@ -98,11 +109,11 @@ function Show({
           </Text>
         </View>
         {spin ? (
-          <StageWheel slices={slices} spin={spin} status={status} />
+          <StageWheel {...motion} {...{ slices, spin, status, ticks }} />
         ) : (
           <Agreement {...verdict} />
         )}
-        {celebrates && !isCalm && <Confetti />}
+        <Fanfare {...{ flight, ticks, celebrates, isOver }} />
         {isOver && (
           <>
             <ResultPanel rises={celebrates && !isCalm}>
@@ -121,12 +132,21 @@ function Show({
 
 /** The whole screen for one spin and its result: alone, in a group, or round one phone. */
 export function Stage(props: StageProps): ReactElement {
-  const { title, spin, onClose } = props;
-  const isOver = useHasStopped(spin?.stopsAt) || !spin;
+  const { title, slices, spin, isFresh = false, onClose } = props;
+  const motion = useFlight(spin, slices.length);
+  const isOver = motion.hasStopped || !spin;
   useCountAsSpinning(!isOver);
+  useUndoHold(!isOver);
+
+  // Whoever follows a result to another screen comes back to a quiet stage.
+  const [isNews, setNews] = useState(isFresh);
+  if (!isOver && !isNews) setNews(true);
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => setNews(false)), [navigation]);
+
   return (
     <Layer label={title} onClose={() => isOver && onClose()}>
-      <Show {...props} isOver={isOver} />
+      <Show {...props} {...{ motion, isOver }} celebrates={isOver && isNews} />
     </Layer>
   );
 }

@@ -1,6 +1,6 @@
-import { ticksOf, type WheelSpin } from '@meal-decider/core/wheel/flight';
+import type { Tick, WheelSpin } from '@meal-decider/core/wheel/flight';
 import { restingAngle } from '@meal-decider/core/wheel/spin';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { pointerOverhang } from '~/components/wheel/Pointer';
 import { Wheel } from '~/components/wheel/Wheel';
 import type { Slice } from '~/components/wheel/WheelFace';
 import { useCalmMotion } from '~/hooks/wheel/useCalmMotion';
-import { useFlight } from '~/hooks/wheel/useFlight';
+import type { WheelMotion } from '~/hooks/wheel/useFlight';
 import { useColumnWidth } from '~/theme/sizes';
 
 import { Ticker } from './Ticker';
@@ -22,17 +22,24 @@ const STATUS_HEIGHT = 48;
 const HEIGHT_OF_THE_REST = 262;
 const GLIDE = { transitionProperty: 'transform', transitionDuration: 240 } as const;
 
-interface StageWheelProps {
+interface StageWheelProps extends WheelMotion {
+  ticks: readonly Tick[] | undefined;
   slices: readonly Slice[];
   spin: WheelSpin;
   status: string;
 }
 
 /** Fills the screen while it turns, and then shrinks into whatever room the result leaves it. */
-export function StageWheel({ slices, spin, status }: StageWheelProps): ReactElement {
+export function StageWheel({
+  slices,
+  spin,
+  status,
+  angle,
+  flight,
+  ticks,
+  hasStopped,
+}: StageWheelProps): ReactElement {
   const count = slices.length;
-  const { angle, flight, hasStopped } = useFlight(spin, count);
-  const ticks = useMemo(() => flight && ticksOf(flight, count), [flight, count]);
   const isCalm = useCalmMotion();
 
   const insets = useSafeAreaInsets();

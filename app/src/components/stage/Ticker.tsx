@@ -1,12 +1,13 @@
 import type { Flight, Tick } from '@meal-decider/core/wheel/flight';
 import { sliceUnderPointer } from '@meal-decider/core/wheel/geometry';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '~/components/kit/Avatar';
 import { Text } from '~/components/kit/Text';
 import type { Slice } from '~/components/wheel/WheelFace';
+import { useTicks } from '~/hooks/wheel/useTicks';
 import { feelTick } from '~/utils/wheel/haptics';
 
 interface TickerProps {
@@ -20,23 +21,10 @@ export function Ticker({ slices, flight, ticks }: TickerProps): ReactElement {
   const { t } = useTranslation('wheel');
   const [shown, setShown] = useState(() => sliceUnderPointer(flight.from, slices.length));
 
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // One timer at a time, so that ticks which a busy moment held up do not come in a burst.
-    function awaitTick(notBefore: number): void {
-      const elapsed = Date.now() - flight.startsAt;
-      const next = ticks.find(({ afterMs }) => afterMs > Math.max(elapsed, notBefore));
-      const passed = ticks.findLast(({ afterMs }) => afterMs <= Math.max(elapsed, notBefore));
-      if (passed) setShown(passed.slice);
-      if (!next) return;
-      timer = setTimeout(() => {
-        feelTick();
-        awaitTick(next.afterMs);
-      }, next.afterMs - elapsed);
-    }
-    awaitTick(0);
-    return () => clearTimeout(timer);
-  }, [flight, ticks]);
+  useTicks(flight, ticks, ({ slice }) => {
+    setShown(slice);
+    feelTick();
+  });
 
   const { choice, owners } = slices[shown] ?? {};
   return (

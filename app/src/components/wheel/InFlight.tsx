@@ -1,8 +1,9 @@
 import { SPIN_MS, type Flight } from '@meal-decider/core/wheel/flight';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, {
   type CSSAnimationKeyframes,
+  type CSSAnimationProperties,
   type CSSAnimationTimingFunction,
 } from 'react-native-reanimated';
 
@@ -28,21 +29,16 @@ export function InFlight({
     setJoinedAt(to === undefined ? undefined : Date.now());
   }, [to]);
 
-  return (
-    <Animated.View
-      {...view}
-      style={[
-        style,
-        flight &&
-          keyframes &&
-          joinedAt !== undefined && {
-            animationName: keyframes,
-            animationDuration: SPIN_MS,
-            animationDelay: flight.startsAt - joinedAt,
-            animationTimingFunction: easing,
-            animationFillMode: 'both',
-          },
-      ]}
-    />
-  );
+  const motion: CSSAnimationProperties | undefined =
+    flight && joinedAt !== undefined
+      ? {
+          animationName: keyframes,
+          animationDuration: SPIN_MS,
+          animationDelay: flight.startsAt - joinedAt,
+          animationTimingFunction: easing,
+          animationFillMode: 'both',
+        }
+      : undefined;
+  // Expo types these properties for the web, in a way that Reanimated's own do not fit.
+  return <Animated.View {...view} style={[style, motion as ViewStyle]} />;
 }

@@ -10,7 +10,9 @@ import { scaled } from '~/theme/sizes';
 import { ChoicePicture } from './ChoicePicture';
 import type { Owner } from './SliceLabel';
 
-const ResultFacts = deferred(async () => (await import('./ResultLeads')).ResultFacts, null);
+const ResultFacts = deferred(async () => (await import('./ResultLeads')).ResultFacts, null, {
+  isOptional: true,
+});
 
 /** A label longer than this is set smaller. */
 const SHORT_LABEL = 14;

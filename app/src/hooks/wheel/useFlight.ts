@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useCalmMotion } from './useCalmMotion';
 import { useHasStopped } from './useHasStopped';
 
-interface WheelMotion {
+export interface WheelMotion {
   /** Where the wheel last came to rest. */
   angle: number;
   /** Its way to the winner, while it turns. Under Reduce Motion it never does. */
