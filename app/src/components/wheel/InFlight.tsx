@@ -30,7 +30,7 @@ export function InFlight({
   }, [to]);
 
   const motion: CSSAnimationProperties | undefined =
-    flight && joinedAt !== undefined
+    flight && keyframes && joinedAt !== undefined
       ? {
           animationName: keyframes,
           animationDuration: SPIN_MS,
