@@ -4,9 +4,9 @@ import type { PostDraft, PostPage } from '@meal-decider/core/social/posts';
 import { http } from './http';
 
 /** One of the signed-in person's own lists of people. */
-export type Circle = 'followers' | 'follows' | 'blocks';
+export type PeopleListName = 'followers' | 'new-followers' | 'follows' | 'blocks';
 
-const pathOf = (list: Circle | 'users', handle: string): string =>
+const pathOf = (list: PeopleListName | 'users', handle: string): string =>
   `/${list}/${encodeURIComponent(handle)}`;
 
 /** One person's posts or, without a handle, the feed. */
@@ -27,17 +27,17 @@ export async function fetchPerson(handle: string): Promise<Profile> {
   return (await http.get<Profile>(pathOf('users', handle))).data;
 }
 
-export type PeopleSource = { circle: Circle } | { search: string };
+export type PeopleSource = { list: PeopleListName } | { search: string };
 
 export async function fetchPeople(source: PeopleSource, cursor?: string): Promise<PeoplePage> {
-  const [path, q] = 'circle' in source ? [`/${source.circle}`] : ['/users', source.search];
+  const [path, q] = 'list' in source ? [`/${source.list}`] : ['/users', source.search];
   return (await http.get<PeoplePage>(path, { params: { q, cursor } })).data;
 }
 
-export async function addToCircle(circle: 'follows' | 'blocks', handle: string): Promise<void> {
-  await http.put(pathOf(circle, handle));
+export async function addToList(list: PeopleListName, handle: string): Promise<void> {
+  await http.put(pathOf(list, handle));
 }
 
-export async function removeFromCircle(circle: Circle, handle: string): Promise<void> {
-  await http.delete(pathOf(circle, handle));
+export async function removeFromList(list: PeopleListName, handle: string): Promise<void> {
+  await http.delete(pathOf(list, handle));
 }

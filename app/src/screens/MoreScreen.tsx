@@ -15,6 +15,7 @@ import { ListRow } from '~/components/kit/ListRow';
 import { AccountBadge } from '~/components/shell/AccountBadge';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useInvitationCount } from '~/hooks/groups/useGroupList';
+import { useNewFollowerCount } from '~/hooks/social/useNewFollowers';
 import { TabFrame } from '~/layouts/TabFrame';
 
 const SECTIONS = [
@@ -47,6 +48,11 @@ export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const invitations = useInvitationCount();
+  const followers = useNewFollowerCount();
+  const notes: Record<string, string | undefined> = {
+    GroupSpins: invitations > 0 ? t('more.invitations', { count: invitations }) : undefined,
+    Feed: followers > 0 ? t('more.newFollowers', { count: followers }) : undefined,
+  };
   return (
     <TabFrame
       title={user ? <AccountBadge user={user} /> : t('tabs.More')}
@@ -67,11 +73,7 @@ export function MoreScreen(): ReactElement {
               key={route}
               icon={icon}
               title={t(`more.${route}`)}
-              value={
-                route === 'GroupSpins' && invitations > 0
-                  ? t('more.invitations', { count: invitations })
-                  : undefined
-              }
+              value={notes[route]}
               last={index === rows.length - 1}
               onPress={() => navigation.navigate(route)}
             />

@@ -9,15 +9,17 @@ export const MAX_FOLLOWING = 2000;
 const listedPersonSchema = z.extend(personSchema, {
   /** Whether the viewer follows them. */
   following: z.boolean(),
+  /** Whether the viewer has blocked them. */
+  blocked: z.boolean(),
 });
 
 export const profileSchema = z.extend(listedPersonSchema, {
   isSelf: z.boolean(),
-  /** Whether the viewer has blocked them. */
-  blocked: z.boolean(),
+  /** They follow the viewer, who has not accepted them yet. */
+  isNewFollower: z.boolean(),
   followerCount: z.int(),
   followingCount: z.int(),
-  /** Newest first. Null unless the viewer is this person or follows them. */
+  /** Newest first. Null unless the viewer is this person or an accepted follower. */
   favourites: z.nullable(z.array(placeSnapshotSchema)),
 });
 

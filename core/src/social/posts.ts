@@ -39,6 +39,8 @@ export const postSchema = z.object({
   createdAt: instantSchema,
   /** Reports have hidden it until it is reviewed. Only its author is sent such a post. */
   hidden: z.boolean(),
+  /** Whether the viewer has reported it. */
+  reported: z.boolean(),
 });
 
 export const postPageQuerySchema = z.object({

@@ -7,6 +7,7 @@ export interface ReportableRow {
   id: string;
   author_id: string;
   photo_url: string | null;
+  created_at: number;
   /** Kept on the row itself, so that it stays hidden when a reporter's account is erased. */
   hidden_at: number | null;
 }

@@ -26,7 +26,7 @@ async function lock(
     update ${sql.table(table)} set hidden_at = hidden_at
     where id = ${id}
       and exists (select 1 from users where users.id = author_id and deleting_at is null)
-    returning id, author_id, photo_url, hidden_at
+    returning id, author_id, photo_url, created_at, hidden_at
   `.execute(trx);
   return rows[0];
 }
@@ -83,8 +83,8 @@ export function fileReport(
 export async function listReported(platform: Platform): Promise<ReportedThing[]> {
   const lists = reportablesOf(platform).map(async ({ kind, table, textColumn }) => {
     const { rows } = await sql<Omit<ReportedThing, 'kind'>>`
-      select thing.id, thing.author_id, thing.photo_url, thing.hidden_at, users.handle,
-        ${sql.ref(`thing.${textColumn}`)} as text, coalesce(tally.total, 0) as reports
+      select thing.id, thing.author_id, thing.photo_url, thing.created_at, thing.hidden_at,
+        users.handle, ${sql.ref(`thing.${textColumn}`)} as text, coalesce(tally.total, 0) as reports
       from ${sql.table(table)} as thing
       join users on users.id = thing.author_id and users.deleting_at is null
       left join (

@@ -5,7 +5,7 @@ import {
   type Subject,
 } from '../../platform/personal-data';
 import { releaseUnusedPhotos } from '../media/unused';
-import type { TipRow } from './tables';
+import type { TipHoldRow, TipRow } from './tables';
 import { refreshSummary } from './tips';
 
 // Each tip costs a recount of its place, so fewer go in one transaction than plain rows do.
@@ -53,6 +53,19 @@ export const personalData: DataDeclaration[] = [
     }),
     erase: eraseTips,
   },
+  ownedTable<TipHoldRow>({
+    name: 'tip_holds',
+    owner: 'author_id',
+    orderBy: ['place_key'],
+    key: 'tipHolds',
+    label: 'Tips that await review',
+    noun: ['tip held for review', 'tips held for review'],
+    part: 'account',
+    what: 'That reports have hidden a tip of yours, and when, without its text or place',
+    why: 'So that the tip stays hidden if it is deleted and written again',
+    keptFor: 'Until the tip is reviewed, or you delete your account',
+    exportAs: ({ hidden_at }) => ({ hiddenAt: new Date(hidden_at).toISOString() }),
+  }),
   impersonalTable('places', 'Restaurants and cafes from map data, with the average of their tips'),
   impersonalTable('areas', 'Streets and districts from map data'),
 ];

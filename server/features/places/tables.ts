@@ -50,7 +50,6 @@ export interface TipRow extends ReportableRow {
   text: string;
   rating: number | null;
   price: number | null;
-  created_at: number;
 }
 
 /** That reports have hidden a person's tip on a place. It outlives the tip, until the review. */

@@ -3,15 +3,16 @@ import { POSTS_PER_PAGE, type Post, type PostPage } from '@meal-decider/core/soc
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
+import { reportedAmong } from '../moderation/reports';
 import { findPlaceSnapshots } from '../places/queries';
 import { findPublicRecipes } from '../recipes/queries';
-import { hasBlocked, maySee, personNamed, unknownPerson } from './ties';
+import { hasBlocked, OPEN_SINCE, personNamed, postsOpenSince, unknownPerson } from './relations';
 
 /** One more than a page, to tell whether another follows. */
 const LOOK_AHEAD = POSTS_PER_PAGE + 1;
 
 /** Posts with their authors and links, newest first. The caller decides who may see them. */
-export async function describePosts(db: Db, ids: string[]): Promise<Post[]> {
+export async function describePosts(db: Db, viewerId: string, ids: string[]): Promise<Post[]> {
   if (ids.length === 0) return [];
   const rows = await db
     .selectFrom('posts')
@@ -28,6 +29,7 @@ export async function describePosts(db: Db, ids: string[]): Promise<Post[]> {
   ];
   const places = await findPlaceSnapshots(db, linked('place_id'));
   const recipes = await findPublicRecipes(db, linked('recipe_id'));
+  const reported = await reportedAmong(db, viewerId, rows);
   return rows.map((row) => {
     const recipe = recipes.find(({ id }) => id === row.recipe_id);
     return {
@@ -47,15 +49,27 @@ export async function describePosts(db: Db, ids: string[]): Promise<Post[]> {
       recipe: recipe ? { id: recipe.id, title: recipe.title } : null,
       createdAt: new Date(row.created_at).toISOString(),
       hidden: row.hidden_at !== null,
+      reported: reported.has(row.id),
     };
   });
 }
 
+/** An author, and from when the viewer may see their posts: as values, or as SQL. */
+interface Source {
+  author: unknown;
+  since: unknown;
+}
+
 /** A query from `from` on: one author's posts past the cursor, newest first. */
-function postsBy(author: unknown, viewerId: string, cursor?: string): RawBuilder<unknown> {
+function postsBy(
+  { author, since }: Source,
+  viewerId: string,
+  cursor?: string
+): RawBuilder<unknown> {
   const [time, id] = cursor?.split('_') ?? [];
   return sql`
-    from posts where author_id = ${author} and (hidden_at is null or author_id = ${viewerId})
+    from posts where author_id = ${author} and created_at >= ${since}
+    and (hidden_at is null or author_id = ${viewerId})
     ${cursor ? sql`and (created_at, id) < (${Number(time)}, ${id})` : sql``}
     order by created_at desc, id desc
   `;
@@ -63,13 +77,13 @@ function postsBy(author: unknown, viewerId: string, cursor?: string): RawBuilder
 
 async function pageBy(
   db: Db,
-  authorIds: string[],
+  sources: Source[],
   viewerId: string,
   cursor?: string
 ): Promise<PostPage> {
-  const newestOfEach = authorIds.map(
-    (authorId) => sql`select * from (
-      select id, created_at ${postsBy(authorId, viewerId, cursor)} limit ${LOOK_AHEAD}
+  const newestOfEach = sources.map(
+    (source) => sql`select * from (
+      select id, created_at ${postsBy(source, viewerId, cursor)} limit ${LOOK_AHEAD}
     ) as newest`
   );
   const { rows } = await sql<{ id: string; created_at: number }>`
@@ -78,7 +92,7 @@ async function pageBy(
   const ids = rows.slice(0, POSTS_PER_PAGE).map(({ id }) => id);
   const last = rows.length > POSTS_PER_PAGE ? rows[POSTS_PER_PAGE - 1] : undefined;
   return {
-    posts: await describePosts(db, ids),
+    posts: await describePosts(db, viewerId, ids),
     cursor: last ? `${last.created_at}_${last.id}` : null,
   };
 }
@@ -88,19 +102,22 @@ async function pageBy(
  * takes a step into the index for each person followed, however much any of them has posted.
  */
 export async function readFeed(db: Db, viewerId: string, cursor?: string): Promise<PostPage> {
-  const next = postsBy(sql.ref('authors.author'), viewerId, cursor);
-  const { rows } = await sql<{ author: string }>`
-    select author from (
-      select followee_id as author from follows
+  const next = postsBy(
+    { author: sql.ref('authors.author'), since: sql.ref('authors.since') },
+    viewerId,
+    cursor
+  );
+  const { rows } = await sql<Source>`
+    select author, since from (
+      select followee_id as author, ${OPEN_SINCE} as since from follows
       join users on users.id = followee_id and users.deleting_at is null
       where follower_id = ${viewerId}
-      union all select cast(${viewerId} as text)
+      union all select cast(${viewerId} as text), 0
     ) as authors
     order by (select created_at ${next} limit 1) desc nulls last, (select id ${next} limit 1) desc
     limit ${LOOK_AHEAD}
   `.execute(db);
-  const authorIds = rows.map(({ author }) => author);
-  return pageBy(db, authorIds, viewerId, cursor);
+  return pageBy(db, rows, viewerId, cursor);
 }
 
 export async function readPostsOf(
@@ -110,7 +127,8 @@ export async function readPostsOf(
   cursor?: string
 ): Promise<PostPage> {
   const { id } = await personNamed(db, handle);
-  if (await maySee(db, viewerId, id)) return pageBy(db, [id], viewerId, cursor);
+  const since = await postsOpenSince(db, viewerId, id);
+  if (since !== undefined) return pageBy(db, [{ author: id, since }], viewerId, cursor);
   if (await hasBlocked(db, id, viewerId)) throw unknownPerson();
   throw new Refusal(403, 'followers_only', 'Follow this person to see their posts.');
 }

@@ -8,20 +8,35 @@ import * as z from 'zod';
 
 import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
-import { CIRCLES, listCircle, profileOf, searchPeople } from './people';
-import { block, changeTie, follow, removeFollower, unblock, unfollow } from './ties';
+import { PEOPLE_LISTS, listPeople, profileOf, searchPeople } from './people';
+import {
+  acceptFollower,
+  block,
+  changeRelation,
+  follow,
+  removeFollower,
+  unblock,
+  unfollow,
+} from './relations';
 
 export const handleParams = z.object({ handle: z.string() });
 
 const LISTS = [
-  ['/follows', 'The people you follow', CIRCLES.following],
-  ['/followers', 'Your followers', CIRCLES.followers],
-  ['/blocks', 'The people you have blocked', CIRCLES.blocks],
+  ['/follows', 'The people you follow', PEOPLE_LISTS.following],
+  ['/followers', 'Your followers', PEOPLE_LISTS.followers],
+  ['/new-followers', 'Followers whom you have not accepted yet', PEOPLE_LISTS.newFollowers],
+  ['/blocks', 'The people you have blocked', PEOPLE_LISTS.blocks],
 ] as const;
 
 const CHANGES = [
   ['PUT', '/follows/:handle', 'Follow someone', follow],
   ['DELETE', '/follows/:handle', 'Stop following someone', unfollow],
+  [
+    'PUT',
+    '/followers/:handle',
+    'Open your earlier posts and favourite places to a follower',
+    acceptFollower,
+  ],
   ['DELETE', '/followers/:handle', 'Remove one of your followers', removeFollower],
   ['PUT', '/blocks/:handle', 'Block someone, which ends any follow between you', block],
   ['DELETE', '/blocks/:handle', 'Unblock someone', unblock],
@@ -48,7 +63,7 @@ export function peopleRoutes(api: Api, platform: Platform): void {
     {
       config: { access: 'signed-in' },
       schema: {
-        summary: 'A profile, with favourite places for followers only',
+        summary: 'A profile, with favourite places for accepted followers only',
         params: handleParams,
         response: { 200: profileSchema },
       },
@@ -56,7 +71,7 @@ export function peopleRoutes(api: Api, platform: Platform): void {
     ({ userId, params }) => profileOf(db, userId, params.handle)
   );
 
-  for (const [url, summary, circle] of LISTS) {
+  for (const [url, summary, list] of LISTS) {
     api.get(
       url,
       {
@@ -67,7 +82,7 @@ export function peopleRoutes(api: Api, platform: Platform): void {
           response: { 200: peoplePageSchema },
         },
       },
-      ({ userId, query }) => listCircle(db, circle, userId, query.cursor)
+      ({ userId, query }) => listPeople(db, list, userId, query.cursor)
     );
   }
 
@@ -78,7 +93,7 @@ export function peopleRoutes(api: Api, platform: Platform): void {
       config: { access: 'self' },
       schema: { summary, params: handleParams, response: { 204: z.undefined() } },
       async handler({ userId, params }, reply) {
-        await changeTie(platform, userId, params.handle, change);
+        await changeRelation(platform, userId, params.handle, change);
         return reply.code(204).send();
       },
     });

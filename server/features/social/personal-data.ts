@@ -8,21 +8,21 @@ import {
   type Subject,
 } from '../../platform/personal-data';
 import { releaseUnusedPhotos } from '../media/unused';
-import { CIRCLES, countCircle, listCircle, type Circle } from './people';
+import { PEOPLE_LISTS, countListed, listPeople, type PeopleList } from './people';
 import type { PostRow } from './tables';
 
-function circleHolding(
-  key: keyof typeof CIRCLES,
+function listHolding(
+  key: keyof typeof PEOPLE_LISTS,
   words: Pick<Holding, 'label' | 'noun' | 'seenBy'>
 ): Holding {
   return {
     key,
     ...words,
-    count: ({ db, userId }) => countCircle(db, CIRCLES[key], userId),
+    count: ({ db, userId }) => countListed(db, PEOPLE_LISTS[key], userId),
     async *export({ db, userId }) {
       let cursor: string | undefined;
       do {
-        const page = await listCircle(db, CIRCLES[key], userId, cursor);
+        const page = await listPeople(db, PEOPLE_LISTS[key], userId, cursor);
         yield* page.people.map(({ handle, displayName }) => ({ handle, displayName }));
         cursor = page.cursor ?? undefined;
       } while (cursor);
@@ -30,10 +30,10 @@ function circleHolding(
   };
 }
 
-/** A tie goes with the account at either end of it. */
-function eraseBothWays(...circles: Circle[]): PersonalData['erase'] {
+/** A follow or block goes with the account at either end of it. */
+function eraseBothWays(...lists: PeopleList[]): PersonalData['erase'] {
   return async (subject, limit) => {
-    for (const { name, owner, listed } of circles) {
+    for (const { name, owner, listed } of lists) {
       const erased = await eraseOwned({ name, owner, orderBy: [listed] }, subject, limit);
       if (erased > 0) return erased;
     }
@@ -88,18 +88,18 @@ export const personalData: DataDeclaration[] = [
     name: 'follows',
     personal: true,
     part: 'social',
-    what: 'Whom you follow and who follows you, and since when',
+    what: 'Whom you follow and who follows you, since when, and whether the follow was accepted',
     why: 'To fill your feed, and to decide who sees your posts and favourite places',
     keptFor: 'Until either of you ends it or deletes their account',
     holdings: [
-      circleHolding('following', {
+      listHolding('following', {
         label: 'People you follow',
         noun: ['person you follow', 'people you follow'],
         seenBy,
       }),
-      circleHolding('followers', { label: 'Followers', noun: ['follower', 'followers'], seenBy }),
+      listHolding('followers', { label: 'Followers', noun: ['follower', 'followers'], seenBy }),
     ],
-    erase: eraseBothWays(CIRCLES.following, CIRCLES.followers),
+    erase: eraseBothWays(PEOPLE_LISTS.following, PEOPLE_LISTS.followers),
   },
   {
     name: 'blocks',
@@ -110,11 +110,11 @@ export const personalData: DataDeclaration[] = [
     keptFor: UNTIL_DELETED,
     // Who has blocked this account is those people's data, so it is erased but not exported.
     holdings: [
-      circleHolding('blocks', {
+      listHolding('blocks', {
         label: 'People you blocked',
         noun: ['person blocked', 'people blocked'],
       }),
     ],
-    erase: eraseBothWays(CIRCLES.blocks, CIRCLES.blockers),
+    erase: eraseBothWays(PEOPLE_LISTS.blocks, PEOPLE_LISTS.blockers),
   },
 ];

@@ -9,7 +9,7 @@ import type { Reportable } from '../moderation/reportable';
 import { findPlace, unknownPlace } from '../places/queries';
 import { findRecipeFor } from '../recipes/queries';
 import { describePosts } from './feed';
-import { maySee } from './ties';
+import { postsOpenSince } from './relations';
 
 const unknownPost = (): Refusal =>
   new Refusal(404, 'post_not_found', 'That post is no longer there.');
@@ -49,7 +49,7 @@ export async function savePost(trx: Trx, authorId: string, draft: PostDraft): Pr
     .execute();
   if (earlier) await releaseUnusedPhotos(trx, authorId, [earlier.photo_url]);
 
-  const [post] = await describePosts(trx, [id]);
+  const [post] = await describePosts(trx, authorId, [id]);
   if (!post) throw unknownPost();
   return post;
 }
@@ -68,6 +68,8 @@ export const reportablePosts: Reportable = {
   kind: 'post',
   table: 'posts',
   textColumn: 'caption',
-  isVisibleTo: (db, viewerId, { author_id }) => maySee(db, viewerId, author_id),
+  async isVisibleTo(db, viewerId, { author_id, created_at }) {
+    return created_at >= ((await postsOpenSince(db, viewerId, author_id)) ?? Infinity);
+  },
   remove: (trx, { author_id, id }) => deletePost(trx, author_id, id),
 };

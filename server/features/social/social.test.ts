@@ -26,6 +26,7 @@ const photoStatus = async ({ photoUrl }) => (await fetch(new URL(photoUrl, serve
 async function followerOf(author) {
   const reader = await server.signUp();
   expect((await reader.put(`/follows/${author.user.handle}`)).status).toBe(204);
+  await author.put(`/followers/${reader.user.handle}`);
   return reader;
 }
 
@@ -57,6 +58,30 @@ test('posts and favourite places reach their owner and followers, and nobody els
   await expectOutsider(await server.signUp(), at);
 });
 
+test.each(['followers', 'follows'])(
+  'a new follower is shown, and sees only later posts until PUT /%s opens the rest',
+  async (opening) => {
+    const { author, post, at } = await scene();
+    const stranger = await server.signUp();
+    await stranger.put(`/follows/${author.user.handle}`);
+    // Nobody accepts their own follow.
+    await stranger.put(`/followers/${author.user.handle}`);
+    const later = (await publish(author)).body;
+    const seen = async () => [
+      await feedOf(stranger),
+      (await stranger.get(`${at}/posts`)).body.posts,
+      (await stranger.get(at)).body.favourites,
+    ];
+    expect(await seen()).toEqual([[later], [later], null]);
+    expect((await stranger.post('/reports', { kind: 'post', id: post.id })).status).toBe(404);
+    expect(await handlesAt(author, '/new-followers')).toEqual([stranger.user.handle]);
+
+    await author.put(`/${opening}/${stranger.user.handle}`);
+    expect(await seen()).toEqual([[later, post], [later, post], [place]]);
+    expect(await handlesAt(author, '/new-followers')).toEqual([]);
+  }
+);
+
 test('unfollowing, or being removed, ends access', async () => {
   const { author, reader, at } = await scene();
   const removed = await followerOf(author);
@@ -87,6 +112,8 @@ test('a blocked person cannot find, follow or read the blocker until unblocked',
   }
   expect(await handlesAt(author, '/blocks')).toEqual([reader.user.handle]);
   expect((await author.put(`/follows/${reader.user.handle}`)).body.code).toBe('blocked_by_you');
+  const found = (await author.get(`/users?q=${reader.user.handle}`)).body.people;
+  expect(found.find(({ id }) => id === reader.id)).toMatchObject({ blocked: true });
 
   await author.delete(`/blocks/${reader.user.handle}`);
   await expectOutsider(reader, at);
@@ -124,6 +151,7 @@ test('paging gives each post once, newest first, however authors and times tie',
   while (authors.length < 40) {
     authors.push(await server.signUp());
     await reader.put(`/follows/${authors.at(-1).user.handle}`);
+    await authors.at(-1).put(`/followers/${reader.user.handle}`);
   }
   const made = fc.array(fc.tuple(fc.oneof(fc.nat(1), fc.nat(39)), fc.nat(3)), {
     minLength: 1,
@@ -203,13 +231,14 @@ test('three followers’ reports hide a post from all but its author until revie
   const report = (by) => by.post('/reports', { kind: 'post', id: post.id });
   expect((await report(await server.signUp())).status).toBe(404);
   for (const by of [reader, reader, await followerOf(author)]) await report(by);
-  expect(await feedOf(reader)).toEqual([post]);
+  const reported = { ...post, reported: true };
+  expect(await feedOf(reader)).toEqual([reported]);
   await report(await followerOf(author));
   expect(await feedOf(reader)).toEqual([]);
   expect(await feedOf(author)).toEqual([{ ...post, hidden: true }]);
 
   await review(server.platform, post.id, 'restore');
-  expect(await feedOf(reader)).toEqual([post]);
+  expect(await feedOf(reader)).toEqual([reported]);
   await review(server.platform, post.id, 'remove');
   expect([await feedOf(author), await photoStatus(post)]).toEqual([[], 404]);
 });

@@ -10,13 +10,20 @@ export interface PostRow extends ReportableRow {
   caption: string;
   place_id: string | null;
   recipe_id: string | null;
+}
+
+export interface FollowRow {
+  follower_id: string;
+  followee_id: string;
   created_at: number;
+  /** Until it is set, the follower sees only posts made since `created_at`. */
+  accepted_at: number | null;
 }
 
 declare module '../../platform/database/tables' {
   interface Tables {
     posts: PostRow;
-    follows: { follower_id: string; followee_id: string; created_at: number };
+    follows: FollowRow;
     blocks: { blocker_id: string; blocked_id: string; created_at: number };
   }
 }
@@ -24,7 +31,7 @@ declare module '../../platform/database/tables' {
 const account = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.notNull().references('users.id');
 
-async function createTies({ schema }: Db, name: string, from: string, to: string): Promise<void> {
+async function createPairs({ schema }: Db, name: string, from: string, to: string): Promise<void> {
   await schema
     .createTable(name)
     .addColumn(from, 'text', account)
@@ -39,8 +46,8 @@ export const migrations: Migration[] = [
   {
     name: 'follows-blocks-and-posts',
     async up(db: Db): Promise<void> {
-      await createTies(db, 'follows', 'follower_id', 'followee_id');
-      await createTies(db, 'blocks', 'blocker_id', 'blocked_id');
+      await createPairs(db, 'follows', 'follower_id', 'followee_id');
+      await createPairs(db, 'blocks', 'blocker_id', 'blocked_id');
       await db.schema
         .createTable('posts')
         .addColumn('id', 'text', primaryKey)
@@ -57,6 +64,16 @@ export const migrations: Migration[] = [
         .createIndex('posts_by_author')
         .on('posts')
         .columns(['author_id', 'created_at', 'id', 'hidden_at'])
+        .execute();
+    },
+  },
+  {
+    name: 'accepted-follows',
+    async up(db: Db): Promise<void> {
+      await db.schema.alterTable('follows').addColumn('accepted_at', 'bigint').execute();
+      await db
+        .updateTable('follows')
+        .set((row) => ({ accepted_at: row.ref('created_at') }))
         .execute();
     },
   },

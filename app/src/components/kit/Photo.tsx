@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
 import { colors } from '~/theme/tokens';
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onError'> {
   /** A server path, or the address of a picture on this device. */
   url: string;
   /** Left out where the text beside the photo says the same. */
@@ -19,6 +19,7 @@ export function Photo({
   contentFit = 'cover',
   style,
   keepsOffline,
+  onError,
 }: PhotoProps): ReactElement {
   const uri = usePhotoUri(url);
   return (
@@ -29,6 +30,7 @@ export function Photo({
       accessibilityLabel={alt}
       accessible={alt !== ''}
       contentFit={contentFit}
+      onError={onError}
       style={[{ backgroundColor: colors.surfaceDim }, style]}
     />
   );

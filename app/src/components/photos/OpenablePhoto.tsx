@@ -8,20 +8,23 @@ import { Sheet } from '~/components/kit/Sheet';
 import { Tappable } from '~/components/kit/Tappable';
 import { colors } from '~/theme/tokens';
 
-interface OpenablePhotoProps extends Pick<ComponentProps<typeof Photo>, 'url' | 'style'> {
+interface OpenablePhotoProps extends Pick<
+  ComponentProps<typeof Photo>,
+  'url' | 'style' | 'onError'
+> {
   alt: string;
   /** Shows the thumbnail until it is opened. */
   small?: boolean;
 }
 
 /** A photo cut to its frame, which a tap shows whole. */
-export function OpenablePhoto({ url, alt, style, small }: OpenablePhotoProps): ReactElement {
+export function OpenablePhoto({ url, alt, small, ...photo }: OpenablePhotoProps): ReactElement {
   const { t } = useTranslation('social');
   const [opened, setOpened] = useState<string>();
   return (
     <>
       <Tappable aria-label={alt} onPress={() => setOpened(url)}>
-        <Photo url={small ? thumbnailOf(url) : url} alt={alt} style={style} />
+        <Photo url={small ? thumbnailOf(url) : url} alt={alt} {...photo} />
       </Tappable>
       {/* A list reuses this component for other photos. */}
       {opened === url && (

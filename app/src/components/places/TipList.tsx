@@ -79,7 +79,9 @@ export function TipList({ placeId }: { placeId: string }): ReactElement {
             <TipEntry
               key={tip.id}
               tip={tip}
-              actions={tip.author && <ReportButton kind="tip" id={tip.id} />}
+              actions={
+                tip.author && <ReportButton kind="tip" id={tip.id} reported={tip.reported} />
+              }
             />
           ));
         }}

@@ -8,21 +8,22 @@ import { ActionFailure } from '~/components/kit/Failure';
 import { Loaded } from '~/components/kit/Loaded';
 import { Text } from '~/components/kit/Text';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
-import { usePeople, type PeopleSource, type TieChange } from '~/hooks/social/usePeople';
+import { usePeople, type PeopleSource, type RelationChange } from '~/hooks/social/usePeople';
 
 import { PersonRow } from './PersonRow';
-import { TieButton } from './TieButton';
+import { RelationButton } from './RelationButton';
 
-/** Search results or one of your circles, each person with the action that fits there. */
+/** Search results or one of your lists, each person with the action that fits there. */
 export function PeopleList({ source }: { source: PeopleSource }): ReactElement {
   const { t } = useTranslation('social');
   const ownId = useCurrentUser()?.id;
   const query = usePeople(source);
-  const list = 'circle' in source ? source.circle : 'search';
+  const list = 'list' in source ? source.list : 'search';
 
-  function changeFor({ following }: ListedPerson): TieChange {
+  function changeFor({ following, blocked }: ListedPerson): RelationChange {
     if (list === 'followers') return 'remove';
-    if (list === 'blocks') return 'unblock';
+    if (list === 'new-followers') return 'accept';
+    if (blocked) return 'unblock';
     return following ? 'unfollow' : 'follow';
   }
 
@@ -39,7 +40,7 @@ export function PeopleList({ source }: { source: PeopleSource }): ReactElement {
                 person={person}
                 trailing={
                   person.id !== ownId && (
-                    <TieButton change={changeFor(person)} handle={person.handle} />
+                    <RelationButton change={changeFor(person)} handle={person.handle} />
                   )
                 }
               />

@@ -8,39 +8,44 @@ import { Callout } from '~/components/kit/Callout';
 import { Chip, ChipRow } from '~/components/kit/Chip';
 import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
-import type { Circle } from '~/hooks/social/usePeople';
+import type { PeopleListName } from '~/hooks/social/usePeople';
 
+import { NewFollowers } from './NewFollowers';
 import { PeopleList } from './PeopleList';
-import { TieButton } from './TieButton';
+import { RelationButton } from './RelationButton';
 
-const CIRCLES: Circle[] = ['followers', 'follows', 'blocks'];
+const PEOPLE_LISTS: PeopleListName[] = ['followers', 'follows', 'blocks'];
 
-function OwnCircles(): ReactElement {
+function OwnLists(): ReactElement {
   const { t } = useTranslation('social');
-  const [open, setOpen] = useState<Circle>();
+  const [open, setOpen] = useState<PeopleListName>();
   return (
     <View className="gap-1">
       <Callout kind="quiet" message={t('person.audience')} />
+      <NewFollowers />
       <ChipRow>
-        {CIRCLES.map((circle) => (
-          <Chip key={circle} label={t(`people.${circle}.title`)} onPress={() => setOpen(circle)} />
+        {PEOPLE_LISTS.map((list) => (
+          <Chip key={list} label={t(`people.${list}.title`)} onPress={() => setOpen(list)} />
         ))}
       </ChipRow>
       {open && (
         <Sheet tall title={t(`people.${open}.title`)} onClose={() => setOpen(undefined)}>
-          <PeopleList source={{ circle: open }} />
+          <PeopleList source={{ list: open }} />
         </Sheet>
       )}
     </View>
   );
 }
 
-function Ties({ person: { handle, blocked, following } }: { person: Profile }): ReactElement {
-  if (blocked) return <TieButton change="unblock" handle={handle} />;
+function RelationButtons({ person }: { person: Profile }): ReactElement {
+  const { handle, blocked, following, isNewFollower } = person;
+  if (blocked) return <RelationButton change="unblock" handle={handle} />;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <TieButton className="grow" change={following ? 'unfollow' : 'follow'} handle={handle} />
-      <TieButton change="block" handle={handle} />
+      <RelationButton className="grow" change={following ? 'unfollow' : 'follow'} handle={handle} />
+      {isNewFollower && <RelationButton change="accept" handle={handle} />}
+      {isNewFollower && <RelationButton change="remove" handle={handle} />}
+      <RelationButton change="block" handle={handle} />
     </View>
   );
 }
@@ -61,7 +66,7 @@ export function PersonHeader({ person }: { person: Profile }): ReactElement {
           <Text variant="small">{counts.join(' · ')}</Text>
         </View>
       </View>
-      {person.isSelf ? <OwnCircles /> : <Ties person={person} />}
+      {person.isSelf ? <OwnLists /> : <RelationButtons person={person} />}
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { ReportButton } from '~/components/moderation/ReportButton';
 import { OpenablePhoto } from '~/components/photos/OpenablePhoto';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useOpenPlace } from '~/hooks/places/useOpenPlace';
+import { refreshSocial } from '~/hooks/social/socialCache';
 import { deleteOwnPost } from '~/hooks/social/usePosts';
 import { radii } from '~/theme/tokens';
 import { dateOf } from '~/utils/moments';
@@ -50,7 +51,7 @@ export function PostCard({
               onPress={() => void deleteOwnPost(id)}
             />
           ) : (
-            <ReportButton kind="post" id={id} />
+            <ReportButton kind="post" id={id} reported={post.reported} />
           )
         }
       />
@@ -59,6 +60,8 @@ export function PostCard({
         url={post.photoUrl}
         alt={t('post.photo', { name: author.displayName })}
         style={POST_PHOTO}
+        // Its author may have deleted it, or their account.
+        onError={() => void refreshSocial()}
       />
       {post.caption ? <Text>{post.caption}</Text> : null}
       {(place || recipe) && (

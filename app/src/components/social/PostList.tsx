@@ -10,6 +10,7 @@ import { Loaded } from '~/components/kit/Loaded';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { refreshSocial } from '~/hooks/social/socialCache';
 import { usePosts } from '~/hooks/social/usePosts';
+import { useRefetchOnFocus } from '~/hooks/social/useRefetchOnFocus';
 
 import { PostCard } from './PostCard';
 
@@ -23,6 +24,7 @@ interface PostListProps {
 export function PostList({ handle, header, empty }: PostListProps): ReactElement {
   const { t } = useTranslation('kit');
   const query = usePosts(handle);
+  useRefetchOnFocus(query.refetch);
   const [isPulled, setPulled] = useState(false);
 
   function pull(): void {

@@ -12,21 +12,24 @@ import { t } from 'i18next';
 
 import { serverCache } from '~/api/serverCache';
 import {
-  addToCircle,
+  addToList,
   fetchPeople,
   fetchPerson,
-  removeFromCircle,
+  removeFromList,
   type PeopleSource,
 } from '~/api/social';
 import { showFailure } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 
-import { BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
+import { askAbout, BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
 
-export type { Circle, PeopleSource } from '~/api/social';
+export type { PeopleListName, PeopleSource } from '~/api/social';
 
 export function usePerson(handle: string): UseQueryResult<Profile> {
-  return useQuery({ queryKey: [SOCIAL, 'person', handle], queryFn: () => fetchPerson(handle) });
+  return useQuery({
+    queryKey: [SOCIAL, 'person', handle],
+    queryFn: () => askAbout(handle, fetchPerson(handle)),
+  });
 }
 
 export function usePeople(source: PeopleSource): UseInfiniteQueryResult<InfiniteData<PeoplePage>> {
@@ -37,34 +40,37 @@ export function usePeople(source: PeopleSource): UseInfiniteQueryResult<Infinite
   });
 }
 
-const TIE_CHANGES = {
-  follow: (handle) => addToCircle('follows', handle),
-  unfollow: (handle) => removeFromCircle('follows', handle),
-  block: (handle) => addToCircle('blocks', handle),
-  unblock: (handle) => removeFromCircle('blocks', handle),
-  remove: (handle) => removeFromCircle('followers', handle),
+const RELATION_CHANGES = {
+  follow: (handle) => addToList('follows', handle),
+  unfollow: (handle) => removeFromList('follows', handle),
+  block: (handle) => addToList('blocks', handle),
+  unblock: (handle) => removeFromList('blocks', handle),
+  accept: (handle) => addToList('followers', handle),
+  remove: (handle) => removeFromList('followers', handle),
 } satisfies Record<string, (handle: string) => Promise<void>>;
 
-export type TieChange = keyof typeof TIE_CHANGES;
+export type RelationChange = keyof typeof RELATION_CHANGES;
 
-async function changeTie(change: TieChange, handle: string): Promise<void> {
+async function changeRelation(change: RelationChange, handle: string): Promise<void> {
   if (change === 'block' || change === 'remove') {
     const agrees = await ask({
-      title: t(`social:ties.${change}.question`, { handle }),
-      message: t(`social:ties.${change}.message`),
-      yes: t(`social:ties.${change}.label`),
+      title: t(`social:relations.${change}.question`, { handle }),
+      message: t(`social:relations.${change}.message`),
+      yes: t(`social:relations.${change}.label`),
     });
     if (!agrees) return;
   }
-  await TIE_CHANGES[change](handle);
+  await askAbout(handle, RELATION_CHANGES[change](handle));
   // A block also hides tips.
   await Promise.all([refreshSocial(), serverCache.invalidateQueries({ queryKey: ['places'] })]);
 }
 
-/** Changes your tie to someone. It asks before cutting them off, and shows a failure. */
-export function useTieChange(handle: string): UseMutationResult<void, unknown, TieChange> {
+/** Changes your relation to someone. It asks before cutting them off, and shows a failure. */
+export function useRelationChange(
+  handle: string
+): UseMutationResult<void, unknown, RelationChange> {
   return useMutation({
-    mutationFn: (change) => changeTie(change, handle),
+    mutationFn: (change) => changeRelation(change, handle),
     onError: showFailure,
   });
 }

@@ -17,13 +17,13 @@ import { shareRecipeFirst } from '~/hooks/recipes/ownRecipeActions';
 import { newRecordId } from '~/hooks/records/edits';
 import { describeFailure } from '~/utils/failure';
 
-import { BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
+import { askAbout, BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
 
 /** One person's posts or, without a handle, the feed. */
 export function usePosts(handle?: string): UseInfiniteQueryResult<InfiniteData<PostPage>> {
   return useInfiniteQuery({
     queryKey: [SOCIAL, 'posts', handle],
-    queryFn: ({ pageParam }) => fetchPosts(handle, pageParam),
+    queryFn: ({ pageParam }) => askAbout(handle ?? '', fetchPosts(handle, pageParam)),
     ...BY_CURSOR,
   });
 }

@@ -7,6 +7,8 @@ export const shell = {
     friends: 'Friends',
     account: 'Account',
     editAccount: 'Your account: {{name}}',
+    newFollowers_one: '{{count}} new follower',
+    newFollowers_other: '{{count}} new followers',
     invitations_one: '{{count}} invitation',
     invitations_other: '{{count}} invitations',
     GroupSpins: 'Group spins',

@@ -40,14 +40,16 @@ export const social = {
     followers_other: '{{count}} followers',
     following: '{{count}} following',
     audience:
-      'Your followers can see your posts and favourite places. Anyone with an account can follow you, unless you block them.',
+      'Anyone with an account can follow you and see what you post from then on. Your earlier posts and favourite places open once you accept or follow them.',
     posts: 'Posts',
     places: 'Favourite places',
     noPosts: 'No posts yet',
     noPlaces: 'No favourite places yet',
     noPlacesAdvice: 'Tap the heart on a place in Nearby to keep it here.',
     closedTitle: 'For followers only',
-    closedMessage: 'Follow them to see their posts and favourite places.',
+    closedMessage: 'Follow them to see what they post from now on.',
+    waitingTitle: 'Not open to you yet',
+    waitingMessage: 'Their earlier posts and favourite places open once they accept or follow you.',
     blockedTitle: 'You blocked this person',
     blockedMessage: 'They can’t follow you, see your posts or invite you to a group.',
     goneTitle: 'Nobody found',
@@ -57,11 +59,18 @@ export const social = {
     more: 'Show more',
     search: { none: 'Nobody found. Check the handle with your friend.' },
     followers: { title: 'Followers', none: 'Nobody follows you yet. Tell friends your handle.' },
+    'new-followers': {
+      title: 'New followers',
+      explained:
+        'They see what you post from now on. Accept them to open your earlier posts and favourite places too, or open their profile to remove or block them.',
+      none: 'Nobody is waiting.',
+    },
     follows: { title: 'Following', none: 'You follow nobody yet. Find people in the feed.' },
     blocks: { title: 'Blocked', none: 'You have blocked nobody.' },
   },
-  ties: {
+  relations: {
     follow: { label: 'Follow' },
+    accept: { label: 'Accept' },
     unfollow: { label: 'Unfollow' },
     unblock: { label: 'Unblock' },
     block: {

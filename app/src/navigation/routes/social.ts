@@ -1,9 +1,10 @@
 import { deferred } from '~/components/kit/deferred';
 
+import { outOfAddress } from '../outOfAddress';
 import type { ScreenTable } from '../screenTable';
 
 export interface SocialParams {
-  Feed: undefined;
+  Feed: { postedAt: number } | undefined;
   Compose: { placeId?: string; recipeId?: string } | undefined;
   Person: { handle?: string } | undefined;
 }
@@ -11,7 +12,7 @@ export interface SocialParams {
 export const socialScreens: ScreenTable<SocialParams> = {
   Feed: {
     component: deferred(async () => (await import('~/screens/social/FeedScreen')).FeedScreen),
-    link: 'feed',
+    link: { path: 'feed', ...outOfAddress('postedAt') },
   },
   Compose: {
     component: deferred(async () => (await import('~/screens/social/ComposeScreen')).ComposeScreen),

@@ -3,6 +3,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { postDraftSchema, type PostDraft } from '@meal-decider/core/social/posts';
 import * as z from '@meal-decider/core/z';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ import { LinkRow } from '~/components/social/LinkRow';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
-import { useGoBack } from '~/hooks/kit/useGoBack';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { usePublish } from '~/hooks/social/usePosts';
 import { InnerFrame } from '~/layouts/InnerFrame';
@@ -27,7 +27,7 @@ import type { ScreenProps } from '~/navigation/screenTable';
 export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): ReactElement {
   const { t } = useTranslation('social');
   const user = useCurrentUser();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   const publish = usePublish();
   // Held here, so that the photo outlasts a sign-in that ends mid-draft.
   const { pick, isPicking } = usePhotoPicker();
@@ -51,7 +51,7 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
       onSuccess(isPosted) {
         if (!isPosted) return;
         markSaved();
-        goBack();
+        navigation.dispatch(StackActions.popTo('Feed', { postedAt: Date.now() }));
         showNotice(t('compose.posted'));
       },
     })

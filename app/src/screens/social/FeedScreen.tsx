@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { handleKey } from '@meal-decider/core/accounts/fields';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BannerSlot } from '~/components/ads/BannerSlot';
+import { SearchField } from '~/components/filters/SearchField';
 import { EmptyState } from '~/components/kit/EmptyState';
-import { Field } from '~/components/kit/Field';
 import { IconButton } from '~/components/kit/IconButton';
 import { SignedInOnly } from '~/components/kit/SignedInOnly';
+import { NewFollowers } from '~/components/social/NewFollowers';
 import { PeopleList } from '~/components/social/PeopleList';
 import { PostList } from '~/components/social/PostList';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useSettledValue } from '~/hooks/kit/useSettledValue';
 import { FrameBody } from '~/layouts/FrameBody';
 import { InnerFrame } from '~/layouts/InnerFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
 
-export function FeedScreen(): ReactElement {
+function Feed(): ReactElement {
   const { t } = useTranslation('social');
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -34,22 +34,7 @@ export function FeedScreen(): ReactElement {
       action={user && <IconButton icon={Plus} tone="primary" {...compose} />}>
       <SignedInOnly reason={t('feed.signIn')}>
         <View className="px-4 py-2">
-          <Field
-            label={t('feed.search')}
-            labelInside
-            icon={Search}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            maxLength={60}
-            value={typed}
-            onChangeText={setTyped}
-            trailing={
-              typed !== '' && (
-                <IconButton icon={X} label={t('feed.clear')} onPress={() => setTyped('')} />
-              )
-            }
-          />
+          <SearchField label={t('feed.search')} maxLength={60} value={typed} onChange={setTyped} />
         </View>
         {search ? (
           <FrameBody>
@@ -57,6 +42,7 @@ export function FeedScreen(): ReactElement {
           </FrameBody>
         ) : (
           <PostList
+            header={<NewFollowers />}
             empty={
               <EmptyState
                 title={t('feed.emptyTitle')}
@@ -70,4 +56,9 @@ export function FeedScreen(): ReactElement {
       </SignedInOnly>
     </InnerFrame>
   );
+}
+
+/** A new post starts the feed afresh, at its top, where that post is. */
+export function FeedScreen({ route }: ScreenProps<'Feed'>): ReactElement {
+  return <Feed key={route.params?.postedAt} />;
 }

@@ -34,7 +34,7 @@ function PersonPage({ person }: { person: Profile }): ReactElement {
   const own = useFavouritePlaces();
   const favourites = isSelf ? own.places : person.favourites;
 
-  if (!favourites) {
+  if (!isSelf && !person.following) {
     const reason = person.blocked ? 'blocked' : 'closed';
     return (
       <FrameBody>
@@ -64,18 +64,24 @@ function PersonPage({ person }: { person: Profile }): ReactElement {
     </View>
   );
 
+  const notAccepted = !favourites && (
+    <EmptyState icon={Lock} title={t('person.waitingTitle')} message={t('person.waitingMessage')} />
+  );
+
   if (shown === 'places') {
     return (
       <FrameBody>
         {header}
-        {favourites.length > 0 ? (
+        {favourites?.length ? (
           <FriendsPlaces places={favourites} />
         ) : (
-          <EmptyState
-            icon={MapPin}
-            title={t('person.noPlaces')}
-            message={isSelf ? t('person.noPlacesAdvice') : undefined}
-          />
+          notAccepted || (
+            <EmptyState
+              icon={MapPin}
+              title={t('person.noPlaces')}
+              message={isSelf ? t('person.noPlacesAdvice') : undefined}
+            />
+          )
         )}
       </FrameBody>
     );
@@ -86,7 +92,11 @@ function PersonPage({ person }: { person: Profile }): ReactElement {
     <PostList
       handle={handle}
       header={<View className="pt-3">{header}</View>}
-      empty={<EmptyState title={t('person.noPosts')} action={isSelf ? share : undefined} />}
+      empty={
+        notAccepted || (
+          <EmptyState title={t('person.noPosts')} action={isSelf ? share : undefined} />
+        )
+      }
     />
   );
 }

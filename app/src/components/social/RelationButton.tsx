@@ -2,26 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '~/components/kit/Button';
-import { useTieChange, type TieChange } from '~/hooks/social/usePeople';
+import { useRelationChange, type RelationChange } from '~/hooks/social/usePeople';
 
-const LOOKS: Record<TieChange, ButtonProps['variant']> = {
+const LOOKS: Record<RelationChange, ButtonProps['variant']> = {
   follow: 'primary',
+  accept: 'primary',
   unfollow: 'outline',
   unblock: 'outline',
   remove: 'outline',
   block: 'text',
 };
 
-interface TieButtonProps {
-  change: TieChange;
+interface RelationButtonProps {
+  change: RelationChange;
   handle: string;
   className?: string;
 }
 
-export function TieButton({ change, handle, className }: TieButtonProps): ReactElement {
+export function RelationButton({ change, handle, className }: RelationButtonProps): ReactElement {
   const { t } = useTranslation('social');
-  const { mutate, isPending } = useTieChange(handle);
-  const label = t(`ties.${change}.label`);
+  const { mutate, isPending } = useRelationChange(handle);
+  const label = t(`relations.${change}.label`);
   return (
     <Button
       compact

@@ -1,13 +1,15 @@
 import type { Person } from '@meal-decider/core/accounts/user';
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { MAX_FOLLOWING } from '@meal-decider/core/social/people';
+import { sql } from 'kysely';
 
 import type { Db, Trx } from '../../platform/database/tables';
 import { accountDeleted, lockAccount } from '../../platform/database/transactions';
 import type { Platform } from '../../platform/platform';
 import { findPerson } from '../accounts/users';
+import type { FollowRow } from './tables';
 
-export type TieChange = (trx: Trx, userId: string, otherId: string) => Promise<void>;
+export type RelationChange = (trx: Trx, userId: string, otherId: string) => Promise<void>;
 
 export const unknownPerson = (): Refusal =>
   new Refusal(404, 'person_not_found', 'Nobody has that handle.');
@@ -18,13 +20,16 @@ export async function personNamed(db: Db, handle: string): Promise<Person> {
   return person;
 }
 
-export async function isFollowing(db: Db, userId: string, otherId: string): Promise<boolean> {
-  const row = await db
+export function findFollow(
+  db: Db,
+  userId: string,
+  otherId: string
+): Promise<FollowRow | undefined> {
+  return db
     .selectFrom('follows')
-    .select('created_at')
+    .selectAll()
     .where((eb) => eb.and({ follower_id: userId, followee_id: otherId }))
     .executeTakeFirst();
-  return row !== undefined;
 }
 
 export async function hasBlocked(db: Db, userId: string, otherId: string): Promise<boolean> {
@@ -36,17 +41,30 @@ export async function hasBlocked(db: Db, userId: string, otherId: string): Promi
   return row !== undefined;
 }
 
-/** Whether someone may see an account's posts and places. A block ends the follows both ways. */
-export async function maySee(db: Db, viewerId: string, ownerId: string): Promise<boolean> {
-  return viewerId === ownerId || isFollowing(db, viewerId, ownerId);
+/** The time of the oldest post that a row of `follows` opens. */
+export const OPEN_SINCE = sql<number>`case when accepted_at is null then follows.created_at else 0 end`;
+
+/** From when a viewer may see an account's posts, if at all. A block ends the follows both ways. */
+export async function postsOpenSince(
+  db: Db,
+  viewerId: string,
+  ownerId: string
+): Promise<number | undefined> {
+  if (viewerId === ownerId) return 0;
+  const follow = await db
+    .selectFrom('follows')
+    .select(OPEN_SINCE.as('since'))
+    .where((eb) => eb.and({ follower_id: viewerId, followee_id: ownerId }))
+    .executeTakeFirst();
+  return follow?.since;
 }
 
 /** Holds both accounts, so that no follow slips past a block or the other's deletion. */
-export async function changeTie(
+export async function changeRelation(
   platform: Platform,
   userId: string,
   handle: string,
-  change: TieChange
+  change: RelationChange
 ): Promise<void> {
   const other = await personNamed(platform.db, handle);
   if (other.id === userId) throw new Refusal(400, 'own_handle', 'That is your own handle.');
@@ -58,8 +76,18 @@ export async function changeTie(
   });
 }
 
-export const follow: TieChange = async (trx, userId, otherId) => {
-  if (await isFollowing(trx, userId, otherId)) return;
+export const acceptFollower: RelationChange = async (trx, userId, otherId) => {
+  await trx
+    .updateTable('follows')
+    .set({ accepted_at: Date.now() })
+    .where((eb) => eb.and({ follower_id: otherId, followee_id: userId }))
+    .where('accepted_at', 'is', null)
+    .execute();
+};
+
+/** People who follow each other have accepted each other. */
+export const follow: RelationChange = async (trx, userId, otherId) => {
+  if (await findFollow(trx, userId, otherId)) return;
   if (await hasBlocked(trx, otherId, userId)) throw unknownPerson();
   if (await hasBlocked(trx, userId, otherId)) {
     throw new Refusal(409, 'blocked_by_you', 'Unblock this person to follow them.');
@@ -77,18 +105,22 @@ export const follow: TieChange = async (trx, userId, otherId) => {
     .insertInto('follows')
     .values({ follower_id: userId, followee_id: otherId, created_at: Date.now() })
     .execute();
+  if (!(await findFollow(trx, otherId, userId))) return;
+  await acceptFollower(trx, userId, otherId);
+  await acceptFollower(trx, otherId, userId);
 };
 
-export const unfollow: TieChange = async (trx, userId, otherId) => {
+export const unfollow: RelationChange = async (trx, userId, otherId) => {
   await trx
     .deleteFrom('follows')
     .where((eb) => eb.and({ follower_id: userId, followee_id: otherId }))
     .execute();
 };
 
-export const removeFollower: TieChange = (trx, userId, otherId) => unfollow(trx, otherId, userId);
+export const removeFollower: RelationChange = (trx, userId, otherId) =>
+  unfollow(trx, otherId, userId);
 
-export const block: TieChange = async (trx, userId, otherId) => {
+export const block: RelationChange = async (trx, userId, otherId) => {
   await unfollow(trx, userId, otherId);
   await removeFollower(trx, userId, otherId);
   await trx
@@ -98,7 +130,7 @@ export const block: TieChange = async (trx, userId, otherId) => {
     .execute();
 };
 
-export const unblock: TieChange = async (trx, userId, otherId) => {
+export const unblock: RelationChange = async (trx, userId, otherId) => {
   await trx
     .deleteFrom('blocks')
     .where((eb) => eb.and({ blocker_id: userId, blocked_id: otherId }))
