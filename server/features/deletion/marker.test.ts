@@ -26,7 +26,14 @@ const LEAVER = 100;
 const REACH = 3;
 
 /** Tables in which an account cannot have three rows, with the number that it can have. */
-const FEWER_ROWS = { users: 1, sync_totals: 1, entitlements: 1, deletions: 0, erased_parts: 0 };
+const FEWER_ROWS = {
+  users: 1,
+  sync_totals: 1,
+  entitlements: 1,
+  tip_holds: 1,
+  deletions: 0,
+  erased_parts: 0,
+};
 /** The files of an export that refer to other people. */
 const SHARED_FILES = /^(groupSpins|reports|following|followers|blocks)\.json$/;
 
