@@ -119,7 +119,9 @@ test('a double tap spares the week, a grocery line, an expense and a favourite',
   await page.goto('/nearby');
   const hearts = button(page, /^Remove .* from favourites$/);
   for (const count of [1, 2]) {
-    await button(page, /^Add .* to favourites$/).first().click();
+    await button(page, /^Add .* to favourites$/)
+      .first()
+      .click();
     await expect(hearts).toHaveCount(count);
   }
   await page.goto('/favourites');

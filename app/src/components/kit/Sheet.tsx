@@ -1,18 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
+import { useDragDown } from '~/hooks/kit/useDragDown';
 import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
 import { usePress } from '~/hooks/kit/usePress';
+import { MotionView, useReducedMotion } from '~/theme/motion';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -38,20 +34,15 @@ interface SheetProps {
   tall?: boolean;
   /** False where the content scrolls by itself. */
   scroll?: boolean;
-  /** Drawn over the dimmed screen and behind the sheet. */
-  backdrop?: ReactNode;
 }
 
-function Rising({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
-  const drop = useSharedValue(80);
-  useEffect(() => {
-    drop.set(withTiming(0, { duration: 200, easing: Easing.out(Easing.cubic) }));
-  }, [drop]);
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  return <Animated.View style={[style, rise]}>{children}</Animated.View>;
-}
+const RISE = {
+  animationName: { from: { transform: [{ translateY: 80 }] } },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+} as const;
 
-/** A bottom sheet, open for as long as it is rendered. */
+/** A bottom sheet, open for as long as it is rendered. Dragging it down closes it. */
 export function Sheet({
   title,
   onClose,
@@ -62,15 +53,19 @@ export function Sheet({
   bare,
   tall,
   scroll = true,
-  backdrop,
 }: SheetProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
   const paddingBottom = useKeyboardTop() ? 0 : insets.bottom;
 
-  async function close(): Promise<void> {
-    if (!hasDraft || (await askToDiscard())) onClose();
+  const isCalm = useReducedMotion();
+
+  async function close(): Promise<boolean> {
+    const closes = !hasDraft || (await askToDiscard());
+    if (closes) onClose();
+    return closes;
   }
+  const drag = useDragDown(close);
   const pressScrim = usePress(close);
   const Panel = opensKeyboard ? Fragment : AfterPaint;
 
@@ -84,32 +79,48 @@ export function Sheet({
         onResponderRelease={pressScrim}
       />
       <Panel>
-        <View style={styles.backdrop}>{backdrop}</View>
         <AboveKeyboard style={[styles.floor, { paddingTop: insets.top + 24 }]}>
           <NoticeDock />
-          <Rising style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
-            <View
-              className={
-                bare ? 'absolute end-2 top-2 z-10' : 'flex-row items-center pe-2 ps-5 pt-3'
-              }>
-              {!bare && (
-                <Text variant="heading" role="heading" aria-level={2} className="min-w-0 flex-1">
-                  {title}
-                </Text>
+          <MotionView style={[styles.slot, tall && styles.tall, !isCalm && RISE]}>
+            <Animated.View
+              {...(scroll && drag.body)}
+              style={[
+                styles.sheet,
+                { paddingBottom, transform: [{ translateY: drag.offset }] },
+                // A browser would end a drag that began on a button with a click on it.
+                drag.isDragging && styles.untouchable,
+              ]}>
+              <View {...drag.header} className="web:touch-none web:select-none">
+                <View className="mt-2 h-1 w-9 self-center rounded-full bg-line" />
+                {!bare && (
+                  <View className="min-h-11 justify-center pe-14 ps-5">
+                    <Text variant="heading" role="heading" aria-level={2}>
+                      {title}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <IconButton
+                icon={X}
+                label={t('close')}
+                onPress={close}
+                className="absolute end-2 top-3 z-10"
+              />
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  bounces={false}
+                  scrollEventThrottle={32}
+                  onScroll={({ nativeEvent }) => drag.onScrolled(nativeEvent.contentOffset.y)}
+                  contentContainerClassName={`gap-3 px-5 pb-5 ${bare ? 'pt-2' : 'pt-1'}`}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="shrink grow gap-3 px-5 pt-1">{children}</View>
               )}
-              <IconButton icon={X} label={t('close')} onPress={close} />
-            </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName={`gap-3 px-5 pb-5 ${bare ? 'pt-5' : 'pt-1'}`}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="shrink grow gap-3 px-5 pt-1">{children}</View>
-            )}
-            {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
-          </Rising>
+              {footer ? <View className="gap-2 px-5 pb-5 pt-2">{footer}</View> : null}
+            </Animated.View>
+          </MotionView>
         </AboveKeyboard>
       </Panel>
     </Layer>
@@ -118,17 +129,17 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
   floor: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
     overflow: 'hidden',
   },
+  slot: { flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  untouchable: { pointerEvents: 'box-only' },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
+    flexGrow: 1,
     backgroundColor: colors.surface,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,

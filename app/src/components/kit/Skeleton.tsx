@@ -1,12 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+
+import { MotionView, useReducedMotion } from '~/theme/motion';
+
+const PULSE = {
+  animationName: { to: { opacity: 0.45 } },
+  animationDuration: 700,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
 
 /** Pulsing bars that stand where content is loading. */
 export function Skeleton({
@@ -17,16 +20,15 @@ export function Skeleton({
   height?: number;
 }): ReactElement {
   const { t } = useTranslation('kit');
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: 700 }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isCalm = useReducedMotion();
   return (
-    <Animated.View role="progressbar" aria-label={t('loading')} style={[{ gap: 12 }, pulse]}>
+    <MotionView
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[{ gap: 12 }, !isCalm && PULSE]}>
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} className="rounded-field bg-line" style={{ height }} />
       ))}
-    </Animated.View>
+    </MotionView>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MotionView } from '~/theme/motion';
 import { colors, radii } from '~/theme/tokens';
 
 /** The rest of the screen stays the wheel's, however much a result has to say. */
@@ -31,7 +31,7 @@ export function ResultPanel({
   }, []);
 
   return (
-    <Animated.View style={[styles.panel, { maxHeight }, rises && RISE]}>
+    <MotionView style={[styles.panel, { maxHeight }, rises && RISE]}>
       <ScrollView>
         <View
           ref={content}
@@ -41,7 +41,7 @@ export function ResultPanel({
           {children}
         </View>
       </ScrollView>
-    </Animated.View>
+    </MotionView>
   );
 }
 

@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -19,6 +18,7 @@ import { useUndoHold } from '~/hooks/kit/undo';
 import { useCalmMotion } from '~/hooks/wheel/useCalmMotion';
 import { useFlight, type WheelMotion } from '~/hooks/wheel/useFlight';
 import { useCountAsSpinning } from '~/hooks/wheel/useIsSpinning';
+import { MotionView } from '~/theme/motion';
 import { colors, COLUMN_WIDTH } from '~/theme/tokens';
 import { feelWin } from '~/utils/wheel/haptics';
 
@@ -99,7 +99,7 @@ function Show({
   }, [isOver, status]);
 
   return (
-    <Animated.View testID="stage" style={[styles.stage, opensLive && !isCalm && FADE_IN]}>
+    <MotionView testID="stage" style={[styles.stage, opensLive && !isCalm && FADE_IN]}>
       <StatusBar style="light" />
       <View style={[styles.column, { paddingTop: top }]}>
         <Spotlight />
@@ -126,7 +126,7 @@ function Show({
           </>
         )}
       </View>
-    </Animated.View>
+    </MotionView>
   );
 }
 

@@ -2,7 +2,6 @@ import type { Tick, WheelSpin } from '@meal-decider/core/wheel/flight';
 import { restingAngle } from '@meal-decider/core/wheel/spin';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '~/components/kit/Text';
@@ -11,6 +10,7 @@ import { Wheel } from '~/components/wheel/Wheel';
 import type { Slice } from '~/components/wheel/WheelFace';
 import { useCalmMotion } from '~/hooks/wheel/useCalmMotion';
 import type { WheelMotion } from '~/hooks/wheel/useFlight';
+import { MotionView } from '~/theme/motion';
 import { useColumnWidth } from '~/theme/sizes';
 
 import { Ticker } from './Ticker';
@@ -67,14 +67,14 @@ export function StageWheel({
           {status}
         </Text>
       )}
-      <Animated.View
+      <MotionView
         style={[styles.wheel, { transform: [{ translateY: top }, { scale }] }, !isCalm && GLIDE]}>
         <Wheel
           {...{ slices, size, angle, flight, ticks }}
           uprightAt={flight && restingAngle(spin, count)}
           winner={hasStopped ? spin.winner : undefined}
         />
-      </Animated.View>
+      </MotionView>
       {flight && ticks && (
         <View className="absolute w-full" style={{ top: top + height + 16 + lead / 2 }}>
           <Ticker {...{ slices, flight, ticks }} />

@@ -1,10 +1,9 @@
 import type { WheelSpin } from '@meal-decider/core/wheel/flight';
-import { useEffect, type ReactElement } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
 
 import { useFlight } from '~/hooks/wheel/useFlight';
 
-import { FlickArea } from './FlickArea';
+import { TouchableFace } from './TouchableFace';
 import { Wheel } from './Wheel';
 import type { Slice } from './WheelFace';
 
@@ -29,21 +28,12 @@ export function DecisionWheel({
   onSpin,
 }: DecisionWheelProps): ReactElement {
   const { angle, flight, hasStopped } = useFlight(spin, slices.length);
-  const dragged = useSharedValue(0);
-  const dragging = useAnimatedStyle(() => ({ transform: [{ rotate: `${dragged.get()}deg` }] }));
-  useEffect(() => {
-    if (hasStopped) dragged.set(0);
-  }, [hasStopped, dragged]);
 
   return (
     <Wheel
       {...{ slices, size, angle, isCovered }}
       flight={isCovered ? undefined : flight}
-      wrapFace={(face) => (
-        <FlickArea size={size} rotation={dragged} onSpin={onSpin}>
-          <Animated.View style={dragging}>{face}</Animated.View>
-        </FlickArea>
-      )}
+      wrapFace={(face) => <TouchableFace {...{ size, hasStopped, onSpin }}>{face}</TouchableFace>}
     />
   );
 }

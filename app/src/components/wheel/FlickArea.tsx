@@ -1,6 +1,6 @@
 import { angleOf, turnBetween } from '@meal-decider/core/wheel/geometry';
 import { flickSpeed, MIN_FLICK_SPEED } from '@meal-decider/core/wheel/spin';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Gesture,
@@ -8,7 +8,7 @@ import {
   type ComposedGesture,
   type PanGesture,
 } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { TapPoint } from '~/hooks/kit/secondTap';
@@ -16,9 +16,10 @@ import { useTapGuard } from '~/hooks/kit/useTapGuard';
 
 const FLANK_SHARE = 0.27;
 
-interface FlickAreaProps {
+export interface FlickAreaProps {
   size: number;
-  rotation: SharedValue<number>;
+  /** When a spin stops, what the finger had turned is taken back. */
+  hasStopped: boolean;
   /** Called with a flick's speed, or with nothing for a tap. Left out, the wheel ignores touches. */
   onSpin?: (speed?: number) => void;
   children: ReactNode;
@@ -28,7 +29,13 @@ interface FlickAreaProps {
  * Lets a finger turn the wheel. Its two flanks take a drag in any direction; up and down its
  * middle, a drag scrolls the page, which a small phone could not do otherwise.
  */
-export function FlickArea({ size, rotation, onSpin, children }: FlickAreaProps): ReactElement {
+export function FlickArea({ size, hasStopped, onSpin, children }: FlickAreaProps): ReactElement {
+  const rotation = useSharedValue(0);
+  const dragging = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
+  useEffect(() => {
+    if (hasStopped) rotation.set(0);
+  }, [hasStopped, rotation]);
+
   const radius = size / 2;
   const flank = size * FLANK_SHARE;
   const isEnabled = onSpin !== undefined;
@@ -69,7 +76,9 @@ export function FlickArea({ size, rotation, onSpin, children }: FlickAreaProps):
   return (
     <View style={{ width: size, height: size }}>
       <GestureDetector gesture={gestures(sideways, 0)} touchAction="pan-y">
-        <View collapsable={false}>{children}</View>
+        <View collapsable={false}>
+          <Animated.View style={dragging}>{children}</Animated.View>
+        </View>
       </GestureDetector>
       {isEnabled &&
         [0, size - flank].map((left) => (

@@ -1,11 +1,13 @@
 import { SPIN_MS, type Flight } from '@meal-decider/core/wheel/flight';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
-import Animated, {
-  type CSSAnimationKeyframes,
-  type CSSAnimationProperties,
-  type CSSAnimationTimingFunction,
+import type {
+  CSSAnimationKeyframes,
+  CSSAnimationProperties,
+  CSSAnimationTimingFunction,
 } from 'react-native-reanimated';
+
+import { MotionView } from '~/theme/motion';
 
 interface InFlightProps extends ViewProps {
   flight: Flight | undefined;
@@ -40,5 +42,5 @@ export function InFlight({
         }
       : undefined;
   // Expo types these properties for the web, in a way that Reanimated's own do not fit.
-  return <Animated.View {...view} style={[style, motion as ViewStyle]} />;
+  return <MotionView {...view} style={[style, motion as ViewStyle]} />;
 }

@@ -1,9 +1,8 @@
 import type { ListedOption } from '@meal-decider/core/wheel/options';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
+import type { ReactElement, RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
 
+import { useLateCode } from '~/hooks/kit/useLateCode';
 import { useIsSpinning } from '~/hooks/wheel/useIsSpinning';
 
 import { SliceLine } from './SliceLine';
@@ -12,7 +11,7 @@ export interface OptionListProps {
   options: ListedOption[];
   onEdit: (id: string) => void;
   /** Scrolls when a row is dragged to its edge. */
-  scroller: AnimatedRef<Animated.ScrollView>;
+  scroller: RefObject<ScrollView | null>;
 }
 
 function PlainOptions({ options, onEdit }: OptionListProps): ReactElement {
@@ -25,22 +24,11 @@ function PlainOptions({ options, onEdit }: OptionListProps): ReactElement {
   );
 }
 
+const loadSorting = (): Promise<typeof import('./SortableOptions')> => import('./SortableOptions');
+
 /** Shows at once, and becomes draggable when the drag library has loaded. */
 export function OptionList({ options, onEdit, scroller }: OptionListProps): ReactElement {
-  const isSpinning = useIsSpinning();
-  const [List, setList] = useState<ComponentType<OptionListProps>>(() => PlainOptions);
-  useEffect(() => {
-    // Swapping the list is work that must not land in the middle of a spin.
-    if (isSpinning) return;
-    let isWanted = true;
-    import('./SortableOptions').then(
-      ({ SortableOptions }) => isWanted && setList(() => SortableOptions),
-      // Offline before it was ever fetched, the Move buttons still reorder.
-      () => undefined
-    );
-    return () => {
-      isWanted = false;
-    };
-  }, [isSpinning]);
+  const sorting = useLateCode(loadSorting, !useIsSpinning());
+  const List = sorting?.SortableOptions ?? PlainOptions;
   return <List options={options} onEdit={onEdit} scroller={scroller} />;
 }

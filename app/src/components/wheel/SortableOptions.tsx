@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { attempt, moveOption } from '~/hooks/wheel/optionEdits';
@@ -7,12 +9,14 @@ import type { OptionListProps } from './OptionList';
 import { SliceLine } from './SliceLine';
 
 export function SortableOptions({ options, onEdit, scroller }: OptionListProps): ReactElement {
+  const scrollable = useAnimatedRef<ScrollView>();
+  useLayoutEffect(() => void scrollable(scroller.current), [scrollable, scroller]);
   return (
     <Sortable.Grid
       data={options}
       columns={1}
       customHandle
-      scrollableRef={scroller}
+      scrollableRef={scrollable}
       overDrag="vertical"
       dragActivationDelay={0}
       activeItemScale={1.02}

@@ -4,9 +4,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { cubicBezier } from 'react-native-reanimated';
 
 import { Icon } from '~/components/kit/Icon';
+import { cubicBezier } from '~/theme/motion';
 import { colors } from '~/theme/tokens';
 
 import { InFlight } from './InFlight';

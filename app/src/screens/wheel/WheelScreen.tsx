@@ -1,9 +1,8 @@
 import { isStarter } from '@meal-decider/core/wheel/wheel-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
@@ -23,7 +22,7 @@ import { TabFrame } from '~/layouts/TabFrame';
 
 export function WheelScreen(): ReactElement {
   const { t } = useTranslation('wheel');
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const scroller = useRef<ScrollView>(null);
   const wheels = useWheels();
   const { active } = wheels;
   const { options, slices, loading } = useWheelOptions(active.id);
@@ -47,7 +46,7 @@ export function WheelScreen(): ReactElement {
         />
       }
       action={<GroupSpinButton />}>
-      <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View className="gap-1 px-4 pb-6 pt-2">
           <StarterChoices
             accented={starters.filling ?? (isStarter(active.origin) ? active.origin : 'quickIdea')}
@@ -84,7 +83,7 @@ export function WheelScreen(): ReactElement {
             </View>
           )}
         </View>
-      </Animated.ScrollView>
+      </ScrollView>
 
       {sheet === 'wheels' && <WheelsSheet onClose={closeSheet} />}
       {sheet === 'add' && <AddOptionsSheet wheel={active} options={options} onClose={closeSheet} />}

@@ -5,7 +5,7 @@ import { MAX_STEPS } from '@meal-decider/core/recipes/recipe';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +14,7 @@ import { Card } from '~/components/kit/Card';
 import { FormField } from '~/components/kit/FormField';
 import { IconButton } from '~/components/kit/IconButton';
 import { useEditorRows, type EditorForm } from '~/hooks/recipes/useEditorRows';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 import type { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 
 import { AddButton } from './AddButton';
@@ -31,12 +32,20 @@ function StepPhoto({ form, photos, index }: StepFieldsProps & { index: number })
     name: `steps.${index}.photoUrl`,
   }).field;
   const number = index + 1;
+  const offerUndo = useFormUndo();
+  // The step may have moved, or got another photo, by the time of an Undo.
+  const latest = useRef({ url, onChange });
+  useEffect(() => {
+    latest.current = { url, onChange };
+  });
+
+  function remove(): void {
+    onChange(null);
+    offerUndo(t('editor.removed'), () => !latest.current.url && latest.current.onChange(url));
+  }
+
   return url ? (
-    <PhotoTile
-      url={url}
-      removeLabel={t('editor.removeStepPhoto', { number })}
-      onRemove={() => onChange(null)}
-    />
+    <PhotoTile url={url} removeLabel={t('editor.removeStepPhoto', { number })} onRemove={remove} />
   ) : (
     <IconButton
       icon={ImagePlus}

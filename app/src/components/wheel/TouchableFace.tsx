@@ -1,0 +1,1 @@
+export { FlickArea as TouchableFace } from './FlickArea';

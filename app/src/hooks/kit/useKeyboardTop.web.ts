@@ -1,0 +1,29 @@
+import { useSyncExternalStore } from 'react';
+
+/** A browser's own bars take less of the window than this. */
+const LOWEST_KEYBOARD = 120;
+
+/** Safari lays its keyboard over the page, and tells of it only by what stays in view. */
+function measure(): number | undefined {
+  if (!visualViewport) return undefined;
+  const { height, offsetTop, scale } = visualViewport;
+  const isCovered = innerHeight - height * scale > LOWEST_KEYBOARD;
+  return isCovered ? Math.round(offsetTop + height) : undefined;
+}
+
+// Measured only when it changes, since measuring in a render would force a layout.
+const keyboard: { top?: number } = {};
+
+function subscribe(onChange: () => void): () => void {
+  const follow = (): void => {
+    keyboard.top = measure();
+    onChange();
+  };
+  const events = ['resize', 'scroll'];
+  for (const name of events) visualViewport?.addEventListener(name, follow);
+  return () => events.forEach((name) => visualViewport?.removeEventListener(name, follow));
+}
+
+export function useKeyboardTop(): number | undefined {
+  return useSyncExternalStore(subscribe, () => keyboard.top);
+}
