@@ -90,7 +90,9 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
   });
 
   test('the device keeps its records and its unsent edit', async () => {
-    await expectHousehold(openDevice(), ['Made offline', 'Weeknights']);
+    const device = openDevice();
+    await device.signIn((await openServer()).aino.id);
+    await expectHousehold(device, ['Made offline', 'Weeknights']);
   });
 
   test('the device sends that edit, and a new device then receives everything', async () => {

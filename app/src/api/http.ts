@@ -1,45 +1,68 @@
 import { Refusal, refusalSchema } from '@meal-decider/core/common/refusal';
-import { create, isAxiosError, isCancel } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosInstance, type AxiosResponse } from 'axios';
 import { t } from 'i18next';
 
-import { endSession, useSession } from '~/store/session';
+import { currentScope, type Scope, type SessionEnding } from '~/store/scope';
+import { endSession } from '~/store/session';
 import { NoConnectionError } from '~/utils/failure';
 import { serverUrl } from '~/utils/serverUrl';
 
-const TIMEOUT_MS = 15_000;
-const GATEWAY_STATUSES = [502, 503, 504];
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The scope that made the call. */
+    scope?: Scope;
+  }
+}
 
-const bearer = (): string | null => {
-  const { token } = useSession.getState();
-  return token && `Bearer ${token}`;
+const TIMEOUT_MS = 15_000;
+const ENDINGS: Record<string, SessionEnding> = {
+  account_deleted: 'deleted',
+  device_signed_out: 'revoked',
 };
 
-/** The one HTTP client. A call rejects with a `Refusal`, or a `NoConnectionError`. */
-export const http = create({ baseURL: serverUrl('/api'), timeout: TIMEOUT_MS });
+const bearerOf = (scope?: Scope): string | null =>
+  scope?.session ? `Bearer ${scope.session.token}` : null;
 
-// Synchronous, so that a call carries the token of the account that made it.
-http.interceptors.request.use(
-  (request) => {
-    request.headers.Authorization ??= bearer();
-    return request;
-  },
-  null,
-  { synchronous: true }
-);
-
-http.interceptors.response.use(null, async (error: unknown) => {
-  if (isCancel(error) || !isAxiosError(error)) throw error;
-  if (!error.response) throw new NoConnectionError();
-
-  const { status, data, config } = error.response;
+async function refusalIn({ status, data, config }: AxiosResponse): Promise<Refusal> {
   const { data: refusal } = refusalSchema.safeParse(data);
-  if (!refusal && GATEWAY_STATUSES.includes(status)) throw new NoConnectionError();
-  if (status === 401 && refusal && config.headers.Authorization === bearer()) {
-    await endSession(refusal.code === 'account_deleted' ? 'deleted' : 'expired');
+  const { scope, headers } = config;
+  if (status === 401 && refusal && !scope?.hasEnded && headers.Authorization === bearerOf(scope)) {
+    await endSession(ENDINGS[refusal.code] ?? 'expired');
   }
-  throw new Refusal(
-    status,
-    refusal?.code ?? 'unexpected',
-    refusal?.message ?? t('kit:failedMessage')
+  const message = t(status >= 500 ? 'sync:serverTrouble' : 'kit:failedMessage');
+  return new Refusal(status, refusal?.code ?? 'unexpected', refusal?.message ?? message);
+}
+
+async function fail(error: unknown): Promise<never> {
+  if (isCancel(error) || !isAxiosError(error)) throw error;
+  throw error.response ? await refusalIn(error.response) : new NoConnectionError();
+}
+
+function createClient(): AxiosInstance {
+  const client = create({ baseURL: serverUrl('/api'), timeout: TIMEOUT_MS });
+  // Synchronous, so that a call belongs to the scope that made it.
+  client.interceptors.request.use(
+    (request) => {
+      request.scope = currentScope();
+      request.signal ??= request.scope.signal;
+      request.headers.Authorization ??= bearerOf(request.scope);
+      return request;
+    },
+    null,
+    { synchronous: true }
   );
-});
+  client.interceptors.response.use(
+    (response) => response.config.scope?.guard(Promise.resolve(response)) ?? response,
+    (error: unknown) => {
+      const scope = isAxiosError(error) ? error.config?.scope : undefined;
+      return scope?.guard(fail(error)) ?? fail(error);
+    }
+  );
+  return client;
+}
+
+/**
+ * The one HTTP client. A call rejects with a `Refusal` or a `NoConnectionError`, and never settles
+ * once its scope has ended.
+ */
+export const http = createClient();

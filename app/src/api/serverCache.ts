@@ -1,31 +1,31 @@
-import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { useSession } from '~/store/session';
+import { perScope } from '~/store/scope';
 import { isRefusal } from '~/utils/failure';
+import { logError } from '~/utils/log';
 
-// With the default, a timer, a second tap can arrive before `isPending` has made its button busy.
-notifyManager.setScheduler(queueMicrotask);
+const isOwnFault = (error: unknown): boolean => isRefusal(error) && error.status < 500;
 
-/** React Query's cache of the server's answers. It lives in memory and belongs to one account. */
-export const serverCache = new QueryClient({
-  defaultOptions: {
-    // Offline, a call fails at once and says so, where the default would wait in silence.
-    queries: {
-      networkMode: 'always',
-      refetchOnReconnect: true,
-      retry: (failures, error) => failures < 1 && !(isRefusal(error) && error.status < 500),
-      retryDelay: 400,
-    },
-    mutations: { networkMode: 'always', gcTime: 0 },
-  },
+/** A screen shows the failure. What is not the person's own doing is logged as well. */
+const logging = (task: string): { onError(error: unknown): void } => ({
+  onError: (error) => void (isOwnFault(error) || logError(task, error)),
 });
 
-export function keepServerCacheCurrent(): void {
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  useSession.subscribe((now, before) => {
-    if (now.user?.id === before.user?.id) return;
-    serverCache.removeQueries({ type: 'inactive' });
-    void serverCache.resetQueries();
-  });
-}
+/** React Query's cache of the server's answers, in memory only. */
+export const serverCache = perScope(
+  () =>
+    new QueryClient({
+      queryCache: new QueryCache(logging('fetch from the server')),
+      mutationCache: new MutationCache(logging('send to the server')),
+      defaultOptions: {
+        // Offline, a call fails at once and says so, where the default would wait in silence.
+        queries: {
+          networkMode: 'always',
+          refetchOnReconnect: true,
+          retry: (failures, error) => failures < 1 && !isOwnFault(error),
+          retryDelay: 400,
+        },
+        mutations: { networkMode: 'always', gcTime: 0 },
+      },
+    })
+);

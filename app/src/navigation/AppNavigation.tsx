@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { hideAsync as hideSplash } from 'expo-splash-screen';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,32 +9,20 @@ import { CrashGuard } from '~/components/shell/CrashGuard';
 import { TabBar } from '~/components/shell/TabBar';
 import { useTopLayer } from '~/hooks/kit/layers';
 import { colors } from '~/theme/tokens';
-import { serverUrl } from '~/utils/serverUrl';
 
+import { stateFor, type Landing } from './landing';
+import { linking } from './linking';
 import { navigationRef } from './navigationRef';
-import type { StackParams } from './params';
 import { Scene, STACK_OPTIONS } from './Scene';
 import { stackScreens, tabScreens } from './screens';
 
-type AnyScreens = Record<string, { component: unknown; link: unknown }>;
+type AnyScreens = Record<string, { component: unknown }>;
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const linksOf = (screens: AnyScreens): Record<string, unknown> =>
-  Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link]));
-
 const componentsOf = (screens: AnyScreens): [string, ComponentType][] =>
   Object.entries(screens).map(([name, { component }]) => [name, component as ComponentType]);
-
-const linking = {
-  prefixes: ['mealdecider://', serverUrl('')],
-  config: {
-    // A link opens its screen above the tabs, so Back always leads into the app.
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: linksOf(tabScreens) }, ...linksOf(stackScreens) },
-  },
-} as LinkingOptions<StackParams>;
 
 const theme = {
   ...DefaultTheme,
@@ -75,7 +62,13 @@ function BehindLayers({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function AppNavigation(): ReactElement {
+interface AppNavigationProps {
+  /** Without one, it opens on the link that opened the app. */
+  landing?: Landing;
+  onReady(): void;
+}
+
+export function AppNavigation({ landing, onReady }: AppNavigationProps): ReactElement {
   const { t } = useTranslation('shell');
   return (
     <BehindLayers>
@@ -83,8 +76,9 @@ export function AppNavigation(): ReactElement {
         ref={navigationRef}
         theme={theme}
         linking={linking}
+        initialState={landing && stateFor(landing, linking.config)}
         documentTitle={{ formatter: () => t('appName') }}
-        onReady={() => void hideSplash()}>
+        onReady={onReady}>
         <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {componentsOf(stackScreens).map(([name, component]) => (

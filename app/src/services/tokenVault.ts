@@ -1,22 +1,27 @@
-import {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  deleteItemAsync,
-  getItemAsync,
-  setItemAsync,
-} from 'expo-secure-store';
+import { secrets } from './secrets';
 
-const KEY = 'session-token';
+const CURRENT = 'session-token';
+const RETIRED = 'retired-tokens';
 
-export interface TokenVault {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
-  erase(): Promise<void>;
+export const tokenVault = {
+  read: (): Promise<string | null> => secrets.get(CURRENT),
+  write: (token: string): Promise<void> => secrets.set(CURRENT, token),
+  erase: (): Promise<void> => secrets.remove(CURRENT),
+};
+
+/** The sign-ins that have ended here, and that the server has yet to hear of. */
+export async function retiredTokens(): Promise<string[]> {
+  return (await secrets.get(RETIRED))?.split(' ') ?? [];
 }
 
-export const tokenVault: TokenVault = {
-  read: () => getItemAsync(KEY),
-  // A read that failed behind the lock screen would open the app signed out.
-  write: (token) =>
-    setItemAsync(KEY, token, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
-  erase: () => deleteItemAsync(KEY),
-};
+function keepRetired(tokens: string[]): Promise<void> {
+  return tokens.length > 0 ? secrets.set(RETIRED, tokens.join(' ')) : secrets.remove(RETIRED);
+}
+
+export async function retireToken(token: string): Promise<void> {
+  await keepRetired([...(await retiredTokens()), token]);
+}
+
+export async function forgetRetired(token: string): Promise<void> {
+  await keepRetired((await retiredTokens()).filter((other) => other !== token));
+}

@@ -6,9 +6,10 @@ import {
   type Tier,
 } from '@meal-decider/core/billing/tier';
 import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
-import { create } from 'zustand';
 
 import { defineStore } from '~/services/storage';
+
+import { createScoped, perScope } from './scope';
 
 /** Timers stand still while a phone sleeps and overflow after 24 days, so waits are kept short. */
 const LONGEST_WAIT_MS = 60_000;
@@ -18,19 +19,19 @@ export const storedEntitlement = defineStore({
   schema: entitlementSchema,
 });
 
-export const useEntitlement = create<{ entitlement: Entitlement; tier: Tier }>(() => ({
+export const useEntitlement = createScoped<{ entitlement: Entitlement; tier: Tier }>(() => ({
   entitlement: NO_ENTITLEMENT,
   tier: 'free',
 }));
 
-let expiryCheck: ReturnType<typeof setTimeout> | undefined;
+const expiryCheck = perScope((scope) => scope.timer());
 
 /** Shows an entitlement to the app, and turns the tier to free when it expires. */
 export function followEntitlement(entitlement: Entitlement): void {
-  clearTimeout(expiryCheck);
+  expiryCheck().stop();
   const tier = tierOf(entitlement, Date.now());
   useEntitlement.setState({ entitlement, tier });
   if (tier === 'free' || entitlement.expiresAt === null) return;
   const leftMs = Date.parse(entitlement.expiresAt) - Date.now();
-  expiryCheck = setTimeout(() => followEntitlement(entitlement), Math.min(leftMs, LONGEST_WAIT_MS));
+  expiryCheck().start(Math.min(leftMs, LONGEST_WAIT_MS), () => followEntitlement(entitlement));
 }

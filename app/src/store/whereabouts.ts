@@ -1,9 +1,8 @@
 import { haversineKm, type Point } from '@meal-decider/core/places/geometry';
 import type { Area } from '@meal-decider/core/places/search';
-import { create } from 'zustand';
 
 import { readPosition, type NoPosition } from '~/services/places/position';
-import { onStorageEvent } from '~/services/storage';
+import { createScoped, currentScope } from '~/store/scope';
 
 interface Whereabouts {
   device: Point | null;
@@ -18,14 +17,12 @@ interface Whereabouts {
 const MIN_MOVE_KM = 0.025;
 
 /** Where searches start from. It lives in memory only, since positions are never stored. */
-export const useWhereabouts = create<Whereabouts>(() => ({
+export const useWhereabouts = createScoped<Whereabouts>(() => ({
   device: null,
   whyNoDevice: null,
   isLocating: false,
   area: null,
 }));
-
-onStorageEvent(({ type }) => type === 'cleared' && chooseArea(null));
 
 export function chooseArea(area: Area | null): void {
   useWhereabouts.setState({ area });
@@ -34,7 +31,7 @@ export function chooseArea(area: Area | null): void {
 /** Looks where the device is. The system asks for permission only if `mayAsk` is set. */
 export async function locate(mayAsk: boolean): Promise<Point | NoPosition> {
   useWhereabouts.setState({ isLocating: true });
-  const found = await readPosition(mayAsk);
+  const found = await currentScope().guard(readPosition(mayAsk));
   useWhereabouts.setState(({ device }) => {
     if (typeof found === 'string') {
       // Indoors a fix can fail, and the last one is still the best there is.

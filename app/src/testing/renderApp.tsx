@@ -1,9 +1,9 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { http } from '~/api/http';
 import { navigationRef } from '~/navigation/navigationRef';
-import { startSession } from '~/store/session';
+import { endSession, startSession } from '~/store/session';
 
 export const SAM = {
   id: '7b0e7a52-5f0a-4c59-9f0e-3a1d2c4b5e6f',
@@ -27,12 +27,24 @@ export function answerCalls(answers = {}) {
   };
 }
 
+const firstScreen = () => waitFor(() => expect(navigationRef.isReady()).toBe(true));
+
+export async function signInAs(user, token = 'token') {
+  await act(() => startSession({ user, token }));
+  await firstScreen();
+}
+
+export async function endSignIn(reason = 'signedOut') {
+  await act(() => endSession(reason));
+  await firstScreen();
+}
+
 /** Renders the whole app, then opens a route in it. */
 export async function renderApp({ route, params, user, answers } = {}) {
   answerCalls(answers);
   const { App } = require('../../App');
   render(<App />);
   await screen.findByRole('tab', { name: 'More' });
-  if (user) await act(() => startSession({ user, token: 'token' }));
+  if (user) await signInAs(user);
   if (route) await act(async () => navigationRef.navigate(route, params));
 }

@@ -84,7 +84,7 @@ describe('the heads-up', () => {
   it('leaves the budget record alone', async () => {
     const { replica } = await budgetOf(300);
     const held = () =>
-      replica.transact((t) => t.shelves.entry({ collection: budgets, id: '2026-03' }));
+      replica.transact((t) => t.store.entry({ collection: budgets, id: '2026-03' }));
     const before = await held();
     await saveExpense(replica, entry(250));
     expect(await held()).toEqual(before);

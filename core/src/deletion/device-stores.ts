@@ -1,3 +1,5 @@
+import type { DataPart } from './parts';
+
 type KeptUntil = 'signOut' | 'wipe' | 'removed';
 
 export interface DeviceStore {
@@ -9,6 +11,8 @@ export interface DeviceStore {
    * account; `removed` only for what must outlive even a wipe.
    */
   keptUntil: KeptUntil;
+  /** The part of the account with which it is erased. */
+  part?: DataPart;
 }
 
 /** Everything that the app keeps on a device. The privacy notice and the manual list these. */
@@ -37,11 +41,13 @@ export const DEVICE_STORES = {
     name: 'recipes',
     holds: 'Copies of the recipes that you saved or planned, so that they open offline.',
     keptUntil: 'signOut',
+    part: 'recipes',
   },
   lastWheel: {
     name: 'lastWheel',
     holds: 'Which wheel was open last, so that it opens again.',
     keptUntil: 'signOut',
+    part: 'wheels',
   },
   soundOff: {
     name: 'soundOff',
@@ -52,17 +58,20 @@ export const DEVICE_STORES = {
     name: 'diners',
     holds: 'For Pass the phone, the names of who eats with you and what each picked lately.',
     keptUntil: 'signOut',
+    part: 'wheels',
   },
   outings: {
     name: 'outings',
     holds: 'Which results you went out or ordered in for, so that History can ask what they cost.',
     keptUntil: 'signOut',
+    part: 'wheels',
   },
   lastNearbyResults: {
     name: 'lastNearbyResults',
     holds:
       'The places that Nearby last found, to show offline. They tell the area, but your position is not kept.',
     keptUntil: 'signOut',
+    part: 'places',
   },
   entitlement: {
     name: 'entitlement',
@@ -107,6 +116,12 @@ export type DeclaredStore = (typeof DEVICE_STORES)[keyof typeof DEVICE_STORES];
 
 /** How a store's keys begin. The first part says how long they stay, so clearing needs no list. */
 export const prefixOf = ({ keptUntil, name }: DeclaredStore): string => `${keptUntil}/${name}/`;
+
+export function prefixesOfPart(part: string): string[] {
+  return Object.values(DEVICE_STORES)
+    .filter((store: DeviceStore) => store.part === part)
+    .map(prefixOf);
+}
 
 const KEPT_FOR: Record<KeptUntil, string> = {
   signOut: 'Until you sign out',

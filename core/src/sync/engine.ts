@@ -1,28 +1,22 @@
 import { Refusal } from '../common/refusal';
 import { isLocalPhoto } from '../media/photo';
 import { photosOf, withoutPhotos } from './collection';
-import {
-  requeued,
-  sentVersion,
-  withoutTime,
-  withRefusal,
-  withSaved,
-  withTime,
-  type Entry,
-} from './entry';
+import { sentVersion, withoutTime, withRefusal, withSaved, withTime, type Entry } from './entry';
+import { keepAccountCurrency } from './joining';
+import { applyPage } from './pages';
 import {
   byteLength,
   FUTURE_TIME,
+  PART_ERASED,
   SYNC_LIMITS,
   type Change,
   type ChangeResult,
   type Page,
   type PushAnswer,
 } from './protocol';
-import { collectionNamed } from './registry';
-import type { Replica, ReplicaTransaction } from './replica';
-import type { Address, Held } from './shelves';
-import { compareVersions, sameData, type Version } from './version';
+import type { Replica } from './replica';
+import type { Address, Held } from './entry-store';
+import { compareVersions, sameData, versionOf, type Version } from './version';
 
 /** The server, reached as one account. A call throws a `Refusal` or a network error. */
 export interface Transport {
@@ -36,18 +30,10 @@ interface Sending extends Address {
   version: Version;
 }
 
-/** The records changed hands during a sync: the person signed out, or the device was wiped. */
-export class OwnerChanged extends Error {}
-
 const MAX_ROUNDS = 3;
 const SYNCED_AT_STEP_MS = 60_000;
 // Room for a change's collection, id and time beside its data.
 const ENVELOPE_BYTES = 300;
-
-const versionOf = (change: Pick<Change, 'updatedAt' | 'data'>): Version => ({
-  updatedAt: Date.parse(change.updatedAt),
-  data: change.data,
-});
 
 const hasLocalPhotos = ({ collection, entry: { edit } }: Held): boolean =>
   Boolean(edit?.data) && photosOf(collection, edit?.data).some(isLocalPhoto);
@@ -66,6 +52,7 @@ function withResult(entry: Entry, sending: Sending, result: ChangeResult): Entry
   const waiting = sentVersion(entry);
   // The person has edited the record again since, and that edit gets its own answer.
   if (!waiting || compareVersions(waiting, sent) !== 0) return entry;
+  if (result.code === PART_ERASED) return { saved: entry.saved, refused: entry.refused };
   if (result.code === FUTURE_TIME) return withoutTime(entry);
   if (entry.edit && result.missingPhotos) {
     // Another device removed them meanwhile. The rest of this edit is still the last write.
@@ -82,8 +69,7 @@ export class SyncEngine {
 
   constructor(
     private readonly replica: Replica,
-    private readonly transport: Transport,
-    private readonly accountId: string
+    private readonly transport: Transport
   ) {}
 
   /**
@@ -92,34 +78,29 @@ export class SyncEngine {
    */
   async sync(): Promise<void> {
     await this.pull();
+    await this.replica.transact(({ store }) => keepAccountCurrency(store));
     // Another round is needed only for edits that were turned back or made meanwhile.
     for (let round = 0; round < MAX_ROUNDS; round++) {
-      const waiting = await this.own(({ shelves }) => shelves.queued('edit'));
+      const waiting = await this.replica.transact(({ store }) => store.queued('edit'));
       if (waiting.length === 0) break;
       await this.pushAll(waiting);
     }
-    await this.own(async ({ state, setState }) => {
+    await this.replica.transact(async ({ state, setState }) => {
       const now = this.replica.parts.now();
       if (Math.abs(now - (state.syncedAt ?? 0)) > SYNCED_AT_STEP_MS) setState({ syncedAt: now });
     });
   }
 
   private async pull(): Promise<void> {
-    let since = await this.own(async ({ state }) => state.cursor);
+    let since = await this.replica.transact(async ({ state }) => state.cursor);
     for (let more = true; more;) {
       const page = await this.transport.pull(since);
       this.setClock(page.serverTime);
-      const changes = page.changes.flatMap((change) => {
-        const collection = collectionNamed(change.collection);
-        return collection ? [{ collection, id: change.id, version: versionOf(change) }] : [];
-      });
-      [since, more] = await this.own(async ({ shelves, state, setState }) => {
-        // Another tab got there first, so go on from where it stopped.
-        if (state.cursor !== since) return [state.cursor, true];
-        if (page.fromStart) await shelves.update(await shelves.everything(), requeued);
-        await shelves.update(changes, (entry, { version }) => withSaved(entry, version));
-        if (page.cursor !== since) setState({ cursor: page.cursor });
-        return [page.cursor, page.more];
+      [since, more] = await this.replica.transact(async (transaction) => {
+        // If another tab got there first, go on from where it stopped.
+        const isNext = transaction.state.cursor === since;
+        const hasMore = !isNext || (await applyPage(transaction, page, this.offset));
+        return [transaction.state.cursor, hasMore];
       });
     }
   }
@@ -136,9 +117,9 @@ export class SyncEngine {
   }
 
   private giveTimes(batch: Address[]): Promise<Sending[]> {
-    return this.own(async ({ shelves }) => {
+    return this.replica.transact(async ({ store }) => {
       const sending: Sending[] = [];
-      await shelves.update(batch, (entry, { collection, id }) => {
+      await store.update(batch, (entry, { collection, id }) => {
         if (hasLocalPhotos({ collection, id, entry })) return entry;
         const timed = withTime(entry, this.replica.parts.now(), this.offset);
         const version = sentVersion(timed);
@@ -172,8 +153,8 @@ export class SyncEngine {
       results = [{ status: 'refused', code: error.code, message: error.message }];
     }
     const answered = batch.map((sending, index) => ({ ...sending, result: results[index] }));
-    await this.own(({ shelves }) =>
-      shelves.update(answered, (entry, { result, ...sending }) =>
+    await this.replica.transact(({ store }) =>
+      store.update(answered, (entry, { result, ...sending }) =>
         result ? withResult(entry, sending, result) : entry
       )
     );
@@ -185,8 +166,8 @@ export class SyncEngine {
       if (objectsToContent(error)) return error;
       throw error;
     });
-    await this.own(({ shelves }) =>
-      shelves.update([held], (entry) => {
+    await this.replica.transact(({ store }) =>
+      store.update([held], (entry) => {
         if (!entry.edit || !sameData(entry.edit.data, before)) return entry;
         if (outcome instanceof Refusal) return withRefusal(entry, outcome.code, outcome.message);
         return { ...entry, edit: { ...entry.edit, data: outcome } };
@@ -197,14 +178,6 @@ export class SyncEngine {
   // Taken on arrival, so a slow answer errs towards the past, which the server accepts.
   private setClock(serverTime: string): void {
     this.offset = Date.parse(serverTime) - this.replica.parts.now();
-  }
-
-  private async own<T>(work: (transaction: ReplicaTransaction) => Promise<T>): Promise<T> {
-    const done = await this.replica.transact(async (transaction) =>
-      transaction.state.owner === this.accountId ? { result: await work(transaction) } : null
-    );
-    if (!done) throw new OwnerChanged();
-    return done.result;
   }
 }
 

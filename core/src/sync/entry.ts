@@ -4,7 +4,14 @@ import { compareVersions, sameData, type Version } from './version';
 /** All that a device knows about one record. */
 export const entrySchema = z.object({
   /** The newest version that the server is known to hold. */
-  saved: z.optional(z.object({ updatedAt: z.number(), data: z.unknown() })),
+  saved: z.optional(
+    z.object({
+      updatedAt: z.number(),
+      data: z.unknown(),
+      /** Everything is being fetched afresh, and this record has not come by yet. */
+      unconfirmed: z.optional(z.boolean()),
+    })
+  ),
   /** An edit that the server has not answered for. */
   edit: z.optional(
     z.object({
@@ -30,16 +37,21 @@ export const ACCOUNT_HAS_IT = {
   message: 'Your account already had its own version, which was kept. Retry to use this one.',
 };
 
+export const DELETED_MEANWHILE = {
+  code: 'deleted_meanwhile',
+  message: 'It was deleted on another device. Retry to bring it back.',
+};
+
 /** What the person sees: their own edit over the server's version. Null when there is no record. */
 export function shownData({ edit, saved }: Entry): unknown {
   return (edit ?? saved)?.data ?? null;
 }
 
 /** The entry after a person saved `data`, or deleted the record with null. */
-export function withEdit(entry: Entry, data: unknown, madeAt: number, hasOwner: boolean): Entry {
+export function withEdit(entry: Entry, data: unknown, madeAt: number, hasAccount: boolean): Entry {
   const { saved, edit } = entry;
   const refused = entry.refused?.code === ACCOUNT_HAS_IT.code ? entry.refused : undefined;
-  const signedOut = !hasOwner || edit?.signedOut;
+  const signedOut = !hasAccount || edit?.signedOut;
   // The server never had this record, and the account's record of that id is not the one deleted.
   if (data === null && signedOut) return { saved, refused };
   const after = edit ? (edit.updatedAt ?? edit.after) : (saved?.updatedAt ?? 0);
@@ -49,7 +61,8 @@ export function withEdit(entry: Entry, data: unknown, madeAt: number, hasOwner: 
 /** The entry after the server showed that it holds `version`. */
 export function withSaved(entry: Entry, version: Version): Entry {
   const { edit, refused } = entry;
-  const saved = entry.saved && compareVersions(entry.saved, version) >= 0 ? entry.saved : version;
+  const known = entry.saved?.unconfirmed ? undefined : entry.saved;
+  const saved = known && compareVersions(known, version) >= 0 ? known : version;
   if (edit?.signedOut) {
     if (saved.data === null) return { saved, refused, edit: { ...edit, after: saved.updatedAt } };
     if (sameData(saved.data, edit.data)) return { saved, refused };
@@ -68,8 +81,9 @@ export function sentVersion({ edit }: Entry): Version | undefined {
 /** Gives the waiting edit its time on the server's clock, which is `offset` ahead of the device's. */
 export function withTime(entry: Entry, now: number, offset: number): Entry {
   if (!entry.edit || entry.edit.updatedAt !== undefined) return entry;
-  const { data, madeAt, after } = entry.edit;
-  const updatedAt = Math.max(Math.min(madeAt, now) + offset, after + 1);
+  const { data, madeAt, after, signedOut } = entry.edit;
+  // A signed-out record is new to the account, however long ago it was made.
+  const updatedAt = Math.max((signedOut ? now : Math.min(madeAt, now)) + offset, after + 1);
   return { ...entry, edit: { data, madeAt, after, updatedAt } };
 }
 
@@ -88,5 +102,39 @@ export function withRefusal({ saved, edit }: Entry, code: string, message: strin
 export function requeued(entry: Entry): Entry {
   const { saved, edit, refused } = entry;
   if (!saved) return entry;
-  return { refused, edit: edit ?? { ...saved, madeAt: saved.updatedAt, after: 0 } };
+  const { updatedAt, data } = saved;
+  return { refused, edit: edit ?? { updatedAt, data, madeAt: updatedAt, after: 0 } };
+}
+
+export function unconfirmed(entry: Entry): Entry {
+  return entry.saved ? { ...entry, saved: { ...entry.saved, unconfirmed: true } } : entry;
+}
+
+/** The entry once everything has been fetched afresh. What did not come by was deleted. */
+export function withoutUnconfirmed(entry: Entry): Entry {
+  const { saved, edit, refused } = entry;
+  if (!saved?.unconfirmed) return entry;
+  if (saved.data === null) return { edit, refused };
+  return { refused: edit?.data ? { data: edit.data, ...DELETED_MEANWHILE } : refused };
+}
+
+/** The entry after its part of the account was erased. What was made later stays. */
+export function withErasure(entry: Entry, erasedAt: number, offset: number): Entry {
+  const { saved, edit } = entry;
+  const isLater = edit && (edit.signedOut || (edit.updatedAt ?? edit.madeAt + offset) >= erasedAt);
+  return {
+    saved: saved && saved.updatedAt >= erasedAt ? saved : undefined,
+    edit: isLater ? edit : undefined,
+  };
+}
+
+/** The account's entry after a record that was made while signed out has joined it. */
+export function withJoined(entry: Entry, joining: Entry): Entry {
+  const { edit, refused = entry.refused } = joining;
+  if (!edit) return { ...entry, refused };
+  if (entry.edit) {
+    const isTwin = sameData(entry.edit.data, edit.data);
+    return isTwin ? entry : { ...entry, refused: { data: edit.data, ...ACCOUNT_HAS_IT } };
+  }
+  return entry.saved ? withSaved({ edit, refused }, entry.saved) : { edit, refused };
 }

@@ -10,8 +10,7 @@ import {
 } from './storage';
 
 const JOURNAL = 'journal';
-const FORMAT = 1;
-const journalSchema = z.array(z.tuple([z.string(), z.nullable(z.string())]));
+const FORMAT = { schema: z.array(z.tuple([z.string(), z.nullable(z.string())])) };
 
 type Pair = [key: string, text: string];
 
@@ -31,7 +30,7 @@ const removalsIn = (writes: Writes): Writes =>
 async function readJournal(store: StorageReader): Promise<Writes | null> {
   const [text = null] = await store.get([JOURNAL]);
   if (text === null) return null;
-  const entries = unwrap(text, FORMAT, journalSchema);
+  const entries = unwrap(text, FORMAT);
   const writes: Writes = new Map(entries);
   if (!entries) setAside(writes, JOURNAL, text, Date.now());
   return writes;

@@ -1,136 +1,112 @@
+// Each account that has been signed in on a device has its own share of the storage, and so has
+// nobody, for what is made while signed out. No screen can read another share than its own.
 import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
-import * as z from '../z';
-import { ACCOUNT_HAS_IT, entrySchema, shownData, withEdit } from './entry';
-import { PARKED_FORMAT, parkedPrefix } from './parked';
+import { RECORDS_PREFIX } from './documents';
+import { shownData, withEdit, withJoined } from './entry';
 import { unsentPhotosIn } from './queue';
-import { collectionNamed } from './registry';
-import { UNKNOWN_OWNER, type Replica, type ReplicaTransaction } from './replica';
-import { setAside, UNREADABLE_PREFIX, unwrap, wrap } from './storage';
+import { Replica } from './replica';
+import { NEW_STATE } from './state';
+import { keysIn, moveKeys, removeKeys, together, type DeviceStorage, type Writes } from './storage';
 
-const parkedSchema = z.object({ collection: z.string(), id: z.string(), entry: entrySchema });
-const PHOTO_PREFIX = prefixOf(DEVICE_STORES.photos);
+/** The owner of what is made while signed out. */
+export const NOBODY = 'nobody';
 
-/**
- * Makes the device's records this account's. Signed-out records join it. Another account's are
- * removed, except for its unsent and refused edits and their photos, which are parked out of sight
- * until it returns.
- */
-export async function claimFor(
-  replica: Replica,
-  accountId: string,
-  sealedId?: string
-): Promise<void> {
-  // Removing and adopting are separate transactions, and another tab may act between them.
-  for (;;) {
-    const claimed = await replica.transact(async (transaction) => {
-      const { owner } = transaction.state;
-      if (owner === null) await adopt(transaction, accountId, replica.parts.now());
-      else if (owner === UNKNOWN_OWNER) await setUnsentAside(transaction, replica.parts.now());
-      else if (owner !== accountId) await park(transaction, owner);
-      const { state, setState } = transaction;
-      if (state.owner !== accountId) return false;
-      if (sealedId && state.sealedId !== sealedId) setState({ sealedId });
-      return true;
-    });
-    if (claimed) return;
-  }
+/** How the keys of the stores that are about a person begin, as that person's code sees them. */
+export const PERSONAL = 'signOut/';
+const OWNERS = 'owner/';
+const PHOTOS = prefixOf(DEVICE_STORES.photos);
+
+/** Where one owner's value of a store really lies. Stores about the device are shared by all. */
+export const keyFor = (owner: string, key: string): string =>
+  key.startsWith(PERSONAL) ? `${OWNERS}${owner}/${key.slice(PERSONAL.length)}` : key;
+
+const ownerOf = (key: string): string | undefined =>
+  key.startsWith(OWNERS) ? key.split('/')[1] : undefined;
+
+/** The reverse of `keyFor`; undefined for what is not personal, or not this owner's. */
+function personalKey(owner: string, key: string): string | undefined {
+  const prefix = keyFor(owner, PERSONAL);
+  return key.startsWith(prefix) ? PERSONAL + key.slice(prefix.length) : undefined;
 }
 
-/** The same for a session that is under way, whose records these are even if their owner is unreadable. */
-export async function reclaimFor(
-  replica: Replica,
-  accountId: string,
-  sealedId?: string
-): Promise<void> {
-  await replica.transact(async ({ state, setState }) => {
-    if (state.owner === UNKNOWN_OWNER) setState({ owner: accountId });
+/** The device as one owner sees it. */
+export function storageOf(device: DeviceStorage, owner: string): DeviceStorage {
+  const seen = (key: string): string | never[] =>
+    ownerOf(key) || key.startsWith(PERSONAL) ? (personalKey(owner, key) ?? []) : key;
+  return {
+    transact: (work) =>
+      device.transact(async (reader, writes) => {
+        const own: Writes = new Map();
+        const result = await work(
+          {
+            get: (keys) => reader.get(keys.map((key) => keyFor(owner, key))),
+            keys: async () => (await reader.keys()).flatMap(seen),
+          },
+          own
+        );
+        for (const [key, text] of own) writes.set(keyFor(owner, key), text);
+        return result;
+      }),
+  };
+}
+
+export function replicaOf(device: DeviceStorage, owner: string, now = Date.now): Replica {
+  const hasAccount = (): boolean => owner !== NOBODY;
+  return new Replica({ storage: storageOf(device, owner), hasAccount, now });
+}
+
+/** The accounts that have something on the device. */
+export async function accountsOn(device: DeviceStorage): Promise<string[]> {
+  const owners = new Set((await keysIn(device)).flatMap((key) => ownerOf(key) ?? []));
+  return [...owners].filter((owner) => owner !== NOBODY);
+}
+
+/** The local addresses of everybody's picked photos. */
+export async function photosOn(device: DeviceStorage): Promise<string[]> {
+  return (await keysIn(device)).flatMap((key) => {
+    const own = personalKey(ownerOf(key) ?? NOBODY, key);
+    return own?.startsWith(PHOTOS) ? own.slice(PHOTOS.length) : [];
   });
-  await claimFor(replica, accountId, sealedId);
 }
 
-/** Turns an account's records into signed-out ones, which join the next account to sign in. */
-export function disown(replica: Replica, accountId: string): Promise<void> {
-  return replica.transact(async ({ shelves, state, setState }) => {
-    if (state.owner !== accountId) return;
-    await shelves.update(await shelves.everything(), (entry) => ({
-      ...withEdit({}, shownData(entry), replica.parts.now(), false),
-      refused: entry.refused,
-    }));
-    setState({ owner: null, sealedId: undefined, cursor: null, syncedAt: null });
-  });
+export function removeShare(device: DeviceStorage, owner: string): Promise<void> {
+  return removeKeys(device, (key) => ownerOf(key) === owner);
 }
 
-/** Removes the records, the queue and every store that is kept until signing out. */
-export function clearAccountData(replica: Replica): Promise<void> {
-  return replica.transact((transaction) => transaction.clear());
-}
-
-/** No account can return for these edits, so they are reported with the rest of the damage. */
-async function setUnsentAside(transaction: ReplicaTransaction, now: number): Promise<void> {
-  const { shelves, writes } = transaction;
-  const held = await shelves.unsent();
-  await transaction.clear();
-  for (const key of [...writes.keys()]) if (key.startsWith(UNREADABLE_PREFIX)) writes.delete(key);
-  for (const { collection, id, entry } of held) {
-    setAside(writes, `${collection.name}/${id}`, JSON.stringify(entry), now);
-  }
-}
-
-async function park(transaction: ReplicaTransaction, owner: string): Promise<void> {
-  const { shelves, state, writes } = transaction;
-  const held = await shelves.unsent();
-  await transaction.clear();
-  if (held.length > 0 && state.sealedId) {
-    writes.set(parkedPrefix(owner, 'sealedId'), wrap(state.sealedId, PARKED_FORMAT));
-  }
-  for (const { collection, id, entry } of held) {
-    const parked = { collection: collection.name, id, entry: { ...entry, saved: undefined } };
-    writes.set(
-      `${parkedPrefix(owner, 'edits')}${collection.name}/${id}`,
-      wrap(parked, PARKED_FORMAT)
+/** Hands one owner's records to another as signed-out ones, with the photos and other stores. */
+export function handOver(device: DeviceStorage, from: string, to: string): Promise<void> {
+  return together(device, async (inner) => {
+    const held = await replicaOf(inner, from).transact(({ store }) => store.everything());
+    await replicaOf(inner, to).transact(({ store }) =>
+      store.update(held, (entry, { entry: given }) => {
+        const { edit } = withEdit({}, shownData(given), Date.now(), false);
+        return withJoined(entry, { edit, refused: given.refused ?? entry.refused });
+      })
     );
-  }
-  await move(transaction, unsentPhotosIn(held), PHOTO_PREFIX, parkedPrefix(owner, 'photos'));
-}
-
-async function move(
-  { reader, writes }: Pick<ReplicaTransaction, 'reader' | 'writes'>,
-  names: string[],
-  from: string,
-  to: string
-): Promise<void> {
-  if (names.length === 0) return;
-  const texts = await reader.get(names.map((name) => from + name));
-  names.forEach((name, index) =>
-    writes.set(from + name, null).set(to + name, texts[index] ?? null)
-  );
-}
-
-async function adopt(
-  { shelves, reader, writes, setState }: ReplicaTransaction,
-  accountId: string,
-  now: number
-): Promise<void> {
-  const stored = await reader.keys();
-  const from = parkedPrefix(accountId, 'photos');
-  const photos = stored.filter((key) => key.startsWith(from)).map((key) => key.slice(from.length));
-  await move({ reader, writes }, photos, from, PHOTO_PREFIX);
-
-  const keys = stored.filter((key) => key.startsWith(parkedPrefix(accountId, 'edits')));
-  const texts = await reader.get(keys);
-  const returning = keys.flatMap((key, index) => {
-    const text = texts[index] ?? '';
-    const parked = unwrap(text, PARKED_FORMAT, parkedSchema);
-    const collection = parked && collectionNamed(parked.collection);
-    writes.set(key, null);
-    if (!collection) setAside(writes, key, text, now);
-    return collection ? [{ ...parked, collection }] : [];
+    const entitlement = prefixOf(DEVICE_STORES.entitlement);
+    await moveKeys(inner, (key) => {
+      const own = personalKey(from, key);
+      const stays = !own || own.startsWith(RECORDS_PREFIX) || own.startsWith(entitlement);
+      return stays ? undefined : keyFor(to, own);
+    });
+    await removeShare(inner, from);
   });
-  await shelves.update(returning, ({ edit }, { entry }) =>
-    edit && entry.edit
-      ? { edit: entry.edit, refused: { data: edit.data, ...ACCOUNT_HAS_IT } }
-      : { edit: entry.edit ?? edit, refused: entry.refused }
-  );
-  writes.set(parkedPrefix(accountId, 'sealedId'), null);
-  setState({ owner: accountId });
+}
+
+/** Clears an account's share but for what the server lacks: unsent edits, and their photos. */
+export function keepOnlyUnsent(device: DeviceStorage, accountId: string): Promise<void> {
+  return together(device, async (inner) => {
+    const replica = replicaOf(inner, accountId);
+    const { held, signedId } = await replica.transact(async ({ store, state }) => ({
+      held: await store.unsent(),
+      signedId: state.signedId,
+    }));
+    const photos = new Set(unsentPhotosIn(held).map((url) => keyFor(accountId, PHOTOS + url)));
+    await removeKeys(inner, (key) => ownerOf(key) === accountId && !photos.has(key));
+    if (held.length === 0) return;
+    await replica.transact(async ({ store, setState }) => {
+      await store.update(held, (_, { entry: { edit, refused } }) => ({ edit, refused }));
+      setState({ ...NEW_STATE, signedId });
+    });
+  });
 }

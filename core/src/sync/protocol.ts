@@ -75,6 +75,10 @@ export const pageSchema = z.object({
   more: z.boolean(),
   /** The page starts from the beginning: there was no cursor, or the server has been restored. */
   fromStart: z.boolean(),
+  /** The cursor is older than deletion markers that have expired, so the page starts over too. */
+  cursorExpired: z.optional(z.boolean()),
+  /** Deletions up to this time may have lost their markers. */
+  markersSince: z.optional(instantSchema),
   /** When each part was last erased. Its records from before then are gone, without markers. */
   erased: z.optional(z.record(z.string(), instantSchema)),
   serverTime: instantSchema,

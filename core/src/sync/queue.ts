@@ -2,14 +2,12 @@ import { isLocalPhoto } from '../media/photo';
 import { photosOf } from './collection';
 import { withEdit } from './entry';
 import type { Replica } from './replica';
-import type { Address, Held } from './shelves';
-import { removeKeys, UNREADABLE_PREFIX } from './storage';
+import type { Address, Held } from './entry-store';
+import { keysIn, removeKeys, UNREADABLE_PREFIX } from './storage';
 
 export interface QueueSummary {
   waiting: number;
   refused: number;
-  /** The account that the records belong to, even after its token has expired. */
-  owner: string | null;
   syncedAt: number | null;
 }
 
@@ -21,15 +19,14 @@ export interface RefusedEdit extends Address {
 }
 
 export function summariseQueue(replica: Replica): Promise<QueueSummary> {
-  return replica.transact(async ({ shelves, state: { owner, syncedAt } }) => ({
-    ...(await shelves.counts()),
-    owner,
+  return replica.transact(async ({ store, state: { syncedAt } }) => ({
+    ...(await store.counts()),
     syncedAt,
   }));
 }
 
 export async function listRefused(replica: Replica): Promise<RefusedEdit[]> {
-  const held = await replica.transact(({ shelves }) => shelves.queued('refused'));
+  const held = await replica.transact(({ store }) => store.queued('refused'));
   return held.flatMap(({ collection, id, entry: { refused, saved } }) => {
     if (!refused) return [];
     const data = refused.data ?? saved?.data;
@@ -40,16 +37,16 @@ export async function listRefused(replica: Replica): Promise<RefusedEdit[]> {
 
 /** Makes each refused edit again, as if the person had just made it. */
 export function retryRefused(replica: Replica, addresses: Address[]): Promise<void> {
-  return replica.transact(({ shelves, state }) =>
-    shelves.update(addresses, ({ refused, ...rest }) =>
-      refused ? withEdit(rest, refused.data, replica.parts.now(), state.owner !== null) : rest
+  return replica.transact(({ store }) =>
+    store.update(addresses, ({ refused, ...rest }) =>
+      refused ? withEdit(rest, refused.data, replica.parts.now(), replica.parts.hasAccount()) : rest
     )
   );
 }
 
 export function discardRefused(replica: Replica, addresses: Address[]): Promise<void> {
-  return replica.transact(({ shelves }) =>
-    shelves.update(addresses, ({ saved, edit }) => ({ saved, edit }))
+  return replica.transact(({ store }) =>
+    store.update(addresses, ({ saved, edit }) => ({ saved, edit }))
   );
 }
 
@@ -57,12 +54,12 @@ const isSetAside = (key: string): boolean => key.startsWith(UNREADABLE_PREFIX);
 
 /** How many stored values could not be read and were set aside. */
 export async function countUnreadable(replica: Replica): Promise<number> {
-  const keys = await replica.parts.storage.transact((reader) => reader.keys());
+  const keys = await keysIn(replica.parts.storage);
   return keys.filter(isSetAside).length;
 }
 
 export function discardUnreadable(replica: Replica): Promise<void> {
-  return replica.parts.storage.transact((reader, writes) => removeKeys(reader, writes, isSetAside));
+  return removeKeys(replica.parts.storage, isSetAside);
 }
 
 /** The photos in these entries' waiting and refused edits that are still only on the device. */

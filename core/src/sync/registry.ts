@@ -4,6 +4,7 @@ import { PLANNER_COLLECTIONS } from '../planner/collections';
 import { RECIPE_COLLECTIONS } from '../recipes/collections';
 import { SETTINGS_COLLECTIONS } from '../settings/collections';
 import { WHEEL_COLLECTIONS } from '../wheel/collections';
+import * as z from '../z';
 import type { AnyCollection } from './collection';
 
 /** Everything that syncs. */
@@ -20,4 +21,9 @@ const BY_NAME = new Map(COLLECTIONS.map((collection) => [collection.name, collec
 
 export function collectionNamed(name: string): AnyCollection | undefined {
   return BY_NAME.get(name);
+}
+
+/** Stands in for a collection of a later release, so that a device can keep its records unread. */
+export function unknownCollection(name: string): AnyCollection {
+  return { name, noun: [name, name], part: 'account', schema: z.unknown(), describe: () => '' };
 }

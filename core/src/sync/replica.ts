@@ -1,25 +1,12 @@
-import * as z from '../z';
+import { prefixesOfPart } from '../deletion/device-stores';
 import { checkData, checkId, checkIdFits, type Collection } from './collection';
 import { Documents } from './documents';
 import { shownData, withEdit } from './entry';
-import { Shelves, type Address } from './shelves';
-import { removeKeys, type DeviceStorage, type StorageReader, type Writes } from './storage';
-
-const stateSchema = z.object({
-  /** The account that the records belong to; null until someone signs in. */
-  owner: z.nullable(z.string()),
-  /** Lets the device ask whether that account was deleted, once its token is gone. */
-  sealedId: z.optional(z.string()),
-  cursor: z.nullable(z.string()),
-  /** When the device last agreed with the server, by its own clock and to within a minute. */
-  syncedAt: z.nullable(z.number()),
-});
-const STATE = 'state';
-/** The owner of records whose own could not be read. */
-export const UNKNOWN_OWNER = 'unknown';
-const NEW_STATE: ReplicaState = { owner: null, cursor: null, syncedAt: null };
-
-export type ReplicaState = z.infer<typeof stateSchema>;
+import { EntryStore, type Address } from './entry-store';
+import { collectionNamed } from './registry';
+import { NEW_STATE, STATE, STATE_NAME, type ReplicaState } from './state';
+import type { DeviceStorage } from './storage';
+import { keepingUnknownFields } from './unknown-fields';
 
 export interface StoredRecord<Data> {
   id: string;
@@ -39,25 +26,26 @@ export interface ReplicaChange {
   queue: boolean;
   /** Whether stored data could not be read, and was set aside. */
   unreadable: boolean;
-  cleared: boolean;
+  /** Whether a part of the account was erased. */
+  erased: boolean;
 }
 
 export interface ReplicaTransaction {
-  shelves: Shelves;
+  store: EntryStore;
   state: ReplicaState;
   setState(change: Partial<ReplicaState>): void;
-  /** Removes everything that is kept until signing out. It ends the work on records. */
-  clear(): Promise<void>;
-  /** The storage beneath, for keys that are not records. */
-  reader: StorageReader;
-  writes: Writes;
+  /** Empties the device's other stores that belong to this part of the account. */
+  removeStoresOf(part: string): Promise<void>;
 }
 
 export interface ReplicaParts {
+  /** One person's share of the device. */
   storage: DeviceStorage;
+  /** False for the records made while signed out, which no server has. */
+  hasAccount(): boolean;
   now(): number;
   /** Awaited after each transaction that changed something. */
-  onChange(change: ReplicaChange): void | Promise<void>;
+  onChange?(change: ReplicaChange): void | Promise<void>;
 }
 
 export function updating<Data>(
@@ -81,7 +69,7 @@ export class Replica {
     collection: Collection<Data>,
     partitions?: readonly string[]
   ): Promise<StoredRecord<Data>[]> {
-    const held = await this.transact(({ shelves }) => shelves.entries(collection, partitions));
+    const held = await this.transact(({ store }) => store.entries(collection, partitions));
     return held
       .map(({ id, entry }) => ({ id, data: shownData(entry) as Data }))
       .filter(({ data }) => data !== null)
@@ -89,25 +77,29 @@ export class Replica {
   }
 
   async get<Data>(collection: Collection<Data>, id: string): Promise<Data | null> {
-    const entry = await this.transact(({ shelves }) => shelves.entry({ collection, id }));
+    const entry = await this.transact(({ store }) => store.entry({ collection, id }));
     return shownData(entry) as Data | null;
   }
 
   /** The partitions that hold records, in order. */
   partitions<Data>(collection: Collection<Data>): Promise<string[]> {
-    return this.transact(({ shelves }) => shelves.partitions(collection.name));
+    return this.transact(({ store }) => store.partitions(collection.name));
   }
 
   /** Stores and queues all of the edits, or none: invalid data throws a `Refusal`. */
   async edit(edits: RecordEdit[]): Promise<void> {
     const checked = edits.map((edit) => ({ ...edit, id: checkId(edit.collection, edit.id) }));
-    await this.transact(({ shelves, state }) =>
-      shelves.update(checked, (entry, { collection, id, next }) => {
-        const wanted = next(shownData(entry));
+    const hasAccount = this.parts.hasAccount();
+    await this.transact(({ store }) =>
+      store.update(checked, (entry, { collection, id, next }) => {
+        const current = shownData(entry);
+        const wanted = next(current);
         if (wanted === undefined) return entry;
-        const data = wanted === null ? null : checkData(collection, wanted);
-        if (data !== null) checkIdFits(collection, id, data);
-        return withEdit(entry, data, this.parts.now(), state.owner !== null);
+        if (wanted === null) return withEdit(entry, null, this.parts.now(), hasAccount);
+        const known = checkData(collection, wanted);
+        checkIdFits(collection, id, known);
+        const data = keepingUnknownFields(collection, known, current);
+        return withEdit(entry, data, this.parts.now(), hasAccount);
       })
     );
   }
@@ -116,47 +108,51 @@ export class Replica {
   async transact<T>(work: (transaction: ReplicaTransaction) => Promise<T>): Promise<T> {
     const { result, change } = await this.parts.storage.transact(async (reader, writes) => {
       const documents = new Documents(reader, writes, this.parts.now());
-      const shelves = new Shelves(documents);
-      const [stored = NEW_STATE] = await documents.read([STATE], stateSchema);
+      const store = new EntryStore(documents);
+      const [stored = NEW_STATE] = await documents.read([STATE_NAME], STATE);
       const state = { ...stored };
-      let cleared = false;
-      const result = await work({
-        ...{ shelves, state, reader, writes },
-        setState: (update) => documents.write(STATE, Object.assign(state, update)),
-        clear: () => {
-          cleared = true;
-          return removeKeys(reader, writes, (key) => key.startsWith('signOut/'));
-        },
-      });
-      await shelves.flush();
+      const setState = (update: Partial<ReplicaState>): void =>
+        documents.write(STATE_NAME, Object.assign(state, update), STATE);
+      let erased = false;
+      async function removeStoresOf(part: string): Promise<void> {
+        erased = true;
+        const prefixes = prefixesOfPart(part);
+        for (const key of await reader.keys()) {
+          if (prefixes.some((prefix) => key.startsWith(prefix))) writes.set(key, null);
+        }
+      }
+      const transaction = { store, state, setState, removeStoresOf };
+      await refileLearnt(transaction);
+      const result = await work(transaction);
+      await store.flush();
 
       const unreadable = documents.unreadable.size > 0;
       if (unreadable) await repair(documents, stored);
       documents.flush();
-      const [collections, queue] = [[...shelves.touched], shelves.queueChanged];
-      return {
-        result,
-        change: { collections, queue, unreadable, cleared: cleared && !unreadable },
-      };
+      const [collections, queue] = [[...store.touched], store.queueChanged];
+      return { result, change: { collections, queue, unreadable, erased } };
     });
-    const { collections, queue, unreadable, cleared } = change;
-    if (collections.length > 0 || queue || unreadable || cleared) await this.parts.onChange(change);
+    const { collections, queue, unreadable, erased } = change;
+    if (collections.length > 0 || queue || unreadable || erased)
+      await this.parts.onChange?.(change);
     return unreadable ? this.transact(work) : result;
   }
 }
 
-/** Some account's records must not join whichever account comes next. */
-async function ownerShownBy(shelves: Shelves): Promise<string | null> {
-  const held = await shelves.everything();
-  return held.every(({ entry }) => entry.edit?.signedOut) ? null : UNKNOWN_OWNER;
+/** After an update of the app, takes up the records of collections that it has come to know. */
+async function refileLearnt({ store, state, setState }: ReplicaTransaction): Promise<void> {
+  const names = state.unknownCollections ?? [];
+  const learnt = names.flatMap((name) => collectionNamed(name) ?? []);
+  if (learnt.length === 0) return;
+  for (const collection of learnt) await store.refile(collection);
+  setState({ unknownCollections: names.filter((name) => !collectionNamed(name)) });
 }
 
 async function repair(documents: Documents, state: ReplicaState): Promise<void> {
   documents.rollBack();
-  const shelves = new Shelves(documents);
-  await shelves.reindex();
-  await shelves.flush();
-  const owner = documents.unreadable.has(STATE) ? await ownerShownBy(shelves) : state.owner;
+  const store = new EntryStore(documents);
+  await store.reindex();
+  await store.flush();
   // Fetching everything again brings back whatever the server had of what was lost.
-  documents.write(STATE, { ...state, owner, cursor: null });
+  documents.write(STATE_NAME, { ...state, refetch: true }, STATE);
 }

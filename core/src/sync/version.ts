@@ -5,6 +5,10 @@ export interface Version {
   data: unknown;
 }
 
+export function versionOf({ updatedAt, data }: { updatedAt: string; data: unknown }): Version {
+  return { updatedAt: Date.parse(updatedAt), data };
+}
+
 /** JSON with sorted keys, so that equal data is equal text on every device. */
 function canonicalJson(data: unknown): string {
   return JSON.stringify(data, (_key, value: unknown) =>

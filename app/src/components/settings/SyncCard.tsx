@@ -14,7 +14,7 @@ export function SyncCard({ status }: { status: SyncStatus }): ReactElement {
   const { t } = useTranslation('sync');
   const user = useCurrentUser();
   const [busy, setBusy] = useState(false);
-  const { waiting, syncedAt, owner, failure } = status;
+  const { waiting, syncedAt, failure } = status;
 
   const lastSync = syncedAt ? t('lastSync', { time: dayAndTimeOf(syncedAt) }) : t('never');
   const queue = waiting > 0 ? t('waiting', { count: waiting }) : t('nothingWaiting');
@@ -28,8 +28,8 @@ export function SyncCard({ status }: { status: SyncStatus }): ReactElement {
       <ListRow
         last
         icon={RefreshCw}
-        title={owner ? queue : t('deviceOnly')}
-        detail={user ? lastSync : t(owner ? 'expired' : 'signInToSync')}
+        title={user ? queue : t('deviceOnly')}
+        detail={user ? lastSync : t('signInToSync')}
       />
       {user && <ActionFailure error={failure} />}
       {user && <Button compact variant="outline" label={t('syncNow')} busy={busy} onPress={sync} />}

@@ -23,7 +23,7 @@ const notFound = (code) => (config) => {
 function show(choice, answers) {
   answerCalls(answers);
   render(
-    <QueryClientProvider client={serverCache}>
+    <QueryClientProvider client={serverCache()}>
       <NavigationContainer>
         <ResultActions choice={choice} />
       </NavigationContainer>
@@ -34,7 +34,7 @@ function show(choice, answers) {
 test('a place gives directions without a connection', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   show(place('offline'));
-  await waitFor(() => expect(serverCache.isFetching()).toBe(0));
+  await waitFor(() => expect(serverCache().isFetching()).toBe(0));
   fireEvent.press(screen.getByRole('button', { name: 'Directions' }));
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining('60.17,24.94'));
 });

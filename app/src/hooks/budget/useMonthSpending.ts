@@ -4,11 +4,11 @@ import { readMonth, type MonthSpending } from '@meal-decider/core/budget/spendin
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { replica } from '~/services/records/replica';
-import { views } from '~/services/records/views';
+import { deviceCache } from '~/services/records/deviceCache';
 
 export function useMonthSpending(month: Month): UseQueryResult<MonthSpending> {
   return useQuery(
     { queryKey: [[expenses.name, budgets.name], month], queryFn: () => readMonth(replica, month) },
-    views
+    deviceCache()
   );
 }

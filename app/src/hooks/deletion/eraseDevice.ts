@@ -2,8 +2,8 @@ import { t } from 'i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
 import { ask, inform } from '~/hooks/kit/questions';
-import { heldReceipt } from '~/services/deletion/request';
-import { wipeDevice } from '~/services/deletion/wipeDevice';
+import { eraseDevice } from '~/store/session';
+import { logError } from '~/utils/log';
 
 export async function askToEraseDevice(): Promise<void> {
   const isSure = await ask({
@@ -13,10 +13,10 @@ export async function askToEraseDevice(): Promise<void> {
   });
   if (!isSure) return;
   try {
-    await wipeDevice();
-    await heldReceipt.remove();
+    await eraseDevice();
     showNotice(t('deletion:device.done'));
-  } catch {
+  } catch (error) {
+    logError('erase the device', error);
     await inform(t('deletion:wipeFailedTitle'), t('deletion:wipeFailed'));
   }
 }

@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
-import { create } from 'zustand';
 
-const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+import { createScoped } from '~/store/scope';
+
+const useLayers = createScoped<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** The sheet or dialog that a component stands in, if any. */
 export const LayerContext = createContext<string | undefined>(undefined);

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
 
+import { createScoped } from '~/store/scope';
 import { describeFailure } from '~/utils/failure';
 
 export interface Notice {
@@ -8,7 +8,7 @@ export interface Notice {
   action?: { label: string; onPress: () => unknown };
 }
 
-const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+const useNoticeStore = createScoped<{ notice: Notice | null }>(() => ({ notice: null }));
 
 export function useNotice(): Notice | null {
   return useNoticeStore(({ notice }) => notice);

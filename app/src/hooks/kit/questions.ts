@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createScoped } from '~/store/scope';
 
 interface Question {
   title: string;
@@ -10,7 +10,7 @@ interface Question {
 
 type OpenQuestion = Question & { answer: (isYes: boolean) => void };
 
-const useQuestions = create<{ waiting: OpenQuestion[] }>(() => ({ waiting: [] }));
+const useQuestions = createScoped<{ waiting: OpenQuestion[] }>(() => ({ waiting: [] }));
 
 export function useQuestion(): OpenQuestion | undefined {
   return useQuestions(({ waiting }) => waiting[0]);
@@ -30,10 +30,6 @@ export function ask(question: Question): Promise<boolean> {
     };
     useQuestions.setState(({ waiting }) => ({ waiting: [...waiting, open] }));
   });
-}
-
-export function declineQuestions(): void {
-  for (const { answer } of useQuestions.getState().waiting) answer(false);
 }
 
 export async function inform(title: string, message?: string): Promise<void> {

@@ -3,9 +3,9 @@ import { undoable } from '@meal-decider/core/sync/undo';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
 
 import { editRecords } from '~/hooks/records/edits';
+import { createScoped } from '~/store/scope';
 
 import { showNotice } from './notices';
 
@@ -23,7 +23,7 @@ interface UndoState {
   holds: number;
 }
 
-export const useUndo = create<UndoState>(() => ({ offers: [], holds: 0 }));
+export const useUndo = createScoped<UndoState>(() => ({ offers: [], holds: 0 }));
 
 export function undoMessage(offers: readonly UndoOffer[]): string | undefined {
   return offers.length > 1 ? t('kit:removedMany', { count: offers.length }) : offers[0]?.message;

@@ -1,5 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { once } from '~/utils/once';
+
 import { SECOND_TAP, type TapPoint } from './secondTap';
 
 /** A control under one name. Save that turns into Remove is another control. */
@@ -15,7 +17,7 @@ interface Tap {
   control: Control;
 }
 
-const fresh: { tap?: Tap } = {};
+const fresh = once<{ tap?: Tap }>(() => ({}));
 
 /**
  * Tells whether a tap on this control lands. The second half of a double tap does not, if this
@@ -24,7 +26,7 @@ const fresh: { tap?: Tap } = {};
 export function useTapGuard(name?: string): (point?: TapPoint) => boolean {
   const control = useRef<Control>({ isGone: false });
   useLayoutEffect(() => {
-    const shown: Control = { cameWith: fresh.tap, isGone: false };
+    const shown: Control = { cameWith: fresh().tap, isGone: false };
     control.current = shown;
     return () => void (shown.isGone = true);
   }, [name]);
@@ -33,11 +35,11 @@ export function useTapGuard(name?: string): (point?: TapPoint) => boolean {
 
 function lands(control: Control, { pageX: x, pageY: y }: TapPoint = {}): boolean {
   if (x === undefined || y === undefined) return true;
-  const last = fresh.tap;
+  const last = fresh().tap;
   const isSecond = last && Math.hypot(x - last.x, y - last.y) <= SECOND_TAP.px;
   if (isSecond && (last.control.isGone || control.cameWith === last)) return false;
 
-  const tap = (fresh.tap = { x, y, control });
-  setTimeout(() => fresh.tap === tap && delete fresh.tap, SECOND_TAP.ms);
+  const tap = (fresh().tap = { x, y, control });
+  setTimeout(() => fresh().tap === tap && delete fresh().tap, SECOND_TAP.ms);
   return true;
 }

@@ -25,6 +25,6 @@ export function useReport(): (report: Report) => Promise<void> {
     if (!(await ask({ title, message: t('explanation'), yes: t('report') }))) return;
     showNotice(await postReport(report).then(() => t('thanks'), describeFailure));
     // This report may be the one that hides it.
-    await serverCache.invalidateQueries();
+    await serverCache().invalidateQueries();
   };
 }

@@ -6,6 +6,7 @@ import { ask, inform } from '~/hooks/kit/questions';
 import { discardUnused } from '~/services/photos/unusedPhotos';
 import { describeFailure, isRefusal, NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
+import { logged } from '~/utils/log';
 
 export { uploadPhoto } from '~/services/photos/localPhotos';
 
@@ -51,7 +52,10 @@ interface PhotoPicker {
 export function usePhotoPicker(): PhotoPicker {
   const [isPicking, setPicking] = useState(false);
   const [picked] = useState(() => new Set<string>());
-  useEffect(() => () => void discardUnused([...picked]).catch(() => undefined), [picked]);
+  useEffect(
+    () => () => void discardUnused([...picked]).catch(logged('remove unused photos')),
+    [picked]
+  );
   return {
     isPicking,
     async pick() {

@@ -3,11 +3,12 @@ import { useEffect, useState } from 'react';
 
 import { localPhotos } from '~/services/photos/localPhotos';
 import { photoFiles } from '~/services/photos/photoFiles';
-import { onStorageEvent } from '~/services/storage';
+import { onStorageChange } from '~/services/storage';
+import { logged } from '~/utils/log';
 import { serverUrl } from '~/utils/serverUrl';
 
 async function findLocal(url: string): Promise<string | undefined> {
-  const photo = await localPhotos.get(url).catch(() => null);
+  const photo = await localPhotos.get(url).catch(logged('read a picked photo'));
   if (!photo) return undefined;
   return 'kept' in photo ? photoFiles.uriOf(photo.kept) : serverUrl(photo.uploadedAs);
 }
@@ -19,8 +20,8 @@ export function usePhotoUri(url: string): string | undefined {
     if (!isLocalPhoto(url)) return;
     const look = (): void => void findLocal(url).then((uri) => setFound({ url, uri }));
     look();
-    return onStorageEvent((event) => {
-      if (event.type === 'value' && event.key === localPhotos.storageKey(url)) look();
+    return onStorageChange((change) => {
+      if (change.type === 'value' && change.key === localPhotos.storageKey(url)) look();
     });
   }, [url]);
   if (isLocalPhoto(url)) return found?.url === url ? found.uri : undefined;

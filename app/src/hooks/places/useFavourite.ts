@@ -10,9 +10,10 @@ import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, saveRecord } from '~/hooks/records/edits';
 import { useRecord } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
+import { perScope } from '~/store/scope';
 
 // Taps take turns, so that two quick ones cannot both take the last free place.
-const lock = new Mutex();
+const lock = perScope(() => new Mutex());
 
 /** Whether a place is a favourite, and the one tap that changes it or opens the paywall. */
 export function useFavourite(place: PlaceSnapshot): {
@@ -44,5 +45,5 @@ export function useFavourite(place: PlaceSnapshot): {
       { mayUndo: hasRoom }
     );
 
-  return { isFavourite: kept !== null, toggle: () => lock.runExclusive(kept ? remove : add) };
+  return { isFavourite: kept !== null, toggle: () => lock().runExclusive(kept ? remove : add) };
 }

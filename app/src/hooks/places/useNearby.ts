@@ -4,7 +4,6 @@ import {
   type PlaceFilters,
   type PlaceResults,
 } from '@meal-decider/core/places/search';
-import { useNetInfo } from '@react-native-community/netinfo';
 import {
   skipToken,
   useInfiniteQuery,
@@ -14,9 +13,11 @@ import {
 import { useEffect } from 'react';
 
 import { useStored } from '~/hooks/records/useStored';
+import { useIsOnline } from '~/hooks/sync/useIsOnline';
 import { lastResults, type LastResults } from '~/services/places/lastResults';
 import { searchPlaces } from '~/services/places/search';
 import { isNoConnection } from '~/utils/failure';
+import { logged } from '~/utils/log';
 
 export interface Nearby {
   search: UseInfiniteQueryResult<InfiniteData<PlaceResults>>;
@@ -35,7 +36,7 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ cursor }) => cursor,
   });
-  const { isConnected } = useNetInfo();
+  const isOnline = useIsOnline();
   const { value: last } = useStored(lastResults);
   const { data, dataUpdatedAt, error } = search;
   const found = data?.pages.flatMap(({ places }) => places) ?? [];
@@ -47,11 +48,10 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
     const places = nearest
       .map(({ distanceKm, ...place }) => place)
       .sort((a, b) => (a.name + a.id < b.name + b.id ? -1 : 1));
-    // A storage failure is announced by the storage itself.
-    lastResults.set({ places, savedAt: dataUpdatedAt }).catch(() => undefined);
+    lastResults.set({ places, savedAt: dataUpdatedAt }).catch(logged('keep the last results'));
   }, [nearest, dataUpdatedAt]);
 
-  const isOffline = point ? isNoConnection(error) : isConnected === false;
+  const isOffline = point ? isNoConnection(error) : !isOnline;
   if (!isOffline) return { search, found, stale: null };
   return { search, found, stale: data ? { places: found, savedAt: dataUpdatedAt } : last };
 }

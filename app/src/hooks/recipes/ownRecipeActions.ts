@@ -43,7 +43,7 @@ export async function deleteOwnRecipe(
   });
   if (!agrees) return false;
   // The server may be out of reach, or not have heard yet, so the device answers for itself.
-  serverCache.setQueryData(publicRecipeQuery(id).queryKey, null);
+  serverCache().setQueryData(publicRecipeQuery(id).queryKey, null);
   await editRecords([deleting(ownRecipes, id), deleting(savedRecipes, id)]);
   await recipeCopies.set({ recipe: null }, id);
   return true;

@@ -32,7 +32,7 @@ export function useCatalogue(search: RecipeSearch): CatalogueView {
     async queryFn({ pageParam, signal }) {
       const page = await fetchRecipePage(search, pageParam, signal);
       for (const recipe of page.recipes) {
-        serverCache.setQueryData(publicRecipeQuery(recipe.id).queryKey, recipe);
+        serverCache().setQueryData(publicRecipeQuery(recipe.id).queryKey, recipe);
       }
       return page;
     },
@@ -51,7 +51,7 @@ export function useCatalogue(search: RecipeSearch): CatalogueView {
     return [...new Map([...served, ...(bundled ?? [])].map((r) => [r.id, r])).values()];
   }, [data, isCutShort, seed.data, search]);
 
-  const served = serverCache.getQueriesData<typeof data>({ queryKey: ['recipes', 'catalogue'] });
+  const served = serverCache().getQueriesData<typeof data>({ queryKey: ['recipes', 'catalogue'] });
   return {
     recipes,
     cuisines: served.find(([, held]) => held)?.[1]?.pages[0]?.cuisines ?? seed.data?.cuisines ?? [],

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { serverCache } from '~/api/serverCache';
 import { useRecords } from '~/hooks/records/useRecords';
 import { publicRecipeQuery, recipeCopies, seedQuery } from '~/services/recipes/sources';
-import { views } from '~/services/records/views';
+import { deviceCache } from '~/services/records/deviceCache';
 
 export type RecipeLookup =
   | { status: 'ready'; recipe: Recipe }
@@ -55,7 +55,7 @@ export function useRecipesById(ids: readonly string[]): ReadonlyMap<string, Reci
       })),
       combine: answersOf<{ recipe: Recipe | null } | null>,
     },
-    views
+    deviceCache()
   );
 
   return useMemo(() => {
@@ -72,5 +72,5 @@ export function useRecipesById(ids: readonly string[]): ReadonlyMap<string, Reci
 
 /** Asks again for the recipes on screen, after `offline`. */
 export function retryRecipes(): void {
-  void serverCache.refetchQueries({ queryKey: ['recipes'], type: 'active' });
+  void serverCache().refetchQueries({ queryKey: ['recipes'], type: 'active' });
 }

@@ -3,7 +3,7 @@ import type { StoredRecord } from '@meal-decider/core/sync/replica';
 import { useQuery } from '@tanstack/react-query';
 
 import { replica } from '~/services/records/replica';
-import { views } from '~/services/records/views';
+import { deviceCache } from '~/services/records/deviceCache';
 
 const NONE: never[] = [];
 
@@ -18,7 +18,7 @@ export function useRecords<Data>(
       queryKey: [collection.name, 'list', partitions],
       queryFn: () => replica.list(collection, partitions),
     },
-    views
+    deviceCache()
   );
   return { records: data ?? NONE, loading: isPending };
 }
@@ -33,7 +33,7 @@ export function useRecord<Data>(
       queryKey: [collection.name, 'one', id],
       queryFn: () => (id ? replica.get(collection, id) : null),
     },
-    views
+    deviceCache()
   );
   return { data: data ?? null, loading: isPending && Boolean(id) };
 }
@@ -45,7 +45,7 @@ export function usePartitions<Data>(collection: Collection<Data>): {
 } {
   const { data, isPending } = useQuery(
     { queryKey: [collection.name, 'partitions'], queryFn: () => replica.partitions(collection) },
-    views
+    deviceCache()
   );
   return { partitions: data ?? NONE, loading: isPending };
 }

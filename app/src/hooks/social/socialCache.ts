@@ -14,7 +14,7 @@ export const BY_CURSOR = {
 
 /** Any change to posts, follows or blocks can show in every social list. */
 export function refreshSocial(): Promise<void> {
-  return serverCache.invalidateQueries({ queryKey: [SOCIAL] });
+  return serverCache().invalidateQueries({ queryKey: [SOCIAL] });
 }
 
 /** Passes a call's answer on. If it says that the person is gone, their posts go from every list. */
@@ -29,7 +29,7 @@ export async function askAbout<Answer>(handle: string, call: Promise<Answer>): P
 
 function dropPostsOf(handle: string): void {
   const isOthers = ({ author }: Post): boolean => handleKey(author.handle) !== handleKey(handle);
-  serverCache.setQueriesData<InfiniteData<PostPage>>(
+  serverCache().setQueriesData<InfiniteData<PostPage>>(
     { queryKey: [SOCIAL, 'posts'] },
     (list) =>
       list && {

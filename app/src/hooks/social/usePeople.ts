@@ -62,7 +62,7 @@ async function changeRelation(change: RelationChange, handle: string): Promise<v
   }
   await askAbout(handle, RELATION_CHANGES[change](handle));
   // A block also hides tips.
-  await Promise.all([refreshSocial(), serverCache.invalidateQueries({ queryKey: ['places'] })]);
+  await Promise.all([refreshSocial(), serverCache().invalidateQueries({ queryKey: ['places'] })]);
 }
 
 /** Changes your relation to someone. It asks before cutting them off, and shows a failure. */

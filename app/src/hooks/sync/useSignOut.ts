@@ -1,26 +1,13 @@
-import { summariseQueue } from '@meal-decider/core/sync/queue';
 import { t } from 'i18next';
 import { useState } from 'react';
 
-import { http } from '~/api/http';
 import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
-import { replica } from '~/services/records/replica';
-import { syncNow } from '~/services/sync/start';
+import { sendUnsent } from '~/services/sync/start';
 import { endSession } from '~/store/session';
 
-/** A poor connection must not keep someone from signing out. */
-const PATIENCE_MS = 4000;
-
-async function countUnsent(): Promise<number> {
-  const { waiting, refused } = await summariseQueue(replica);
-  return waiting + refused;
-}
-
 async function mayClear(): Promise<boolean> {
-  if ((await countUnsent()) === 0) return true;
-  await Promise.race([syncNow(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
-  const count = await countUnsent();
+  const count = await sendUnsent();
   return (
     count === 0 ||
     ask({
@@ -39,8 +26,6 @@ export function useSignOut(): { signOut: () => Promise<void>; busy: boolean } {
     setBusy(true);
     try {
       if (!(await mayClear())) return;
-      // The call takes the token now. Offline, the token is forgotten here and expires there.
-      http.post('/auth/logout').catch(() => undefined);
       await endSession('signedOut');
       showNotice(t('sync:signOut.done'));
     } catch (error) {

@@ -11,10 +11,10 @@ import {
 import { useQuery } from '@tanstack/react-query';
 
 import { replica } from '~/services/records/replica';
-import { QUEUE_VIEW, views } from '~/services/records/views';
-import { useSyncState } from '~/store/syncState';
+import { QUEUE_KEY, deviceCache } from '~/services/records/deviceCache';
+import { useSyncState } from '~/services/sync/start';
 
-export { syncNow } from '~/services/sync/start';
+export { sendUnsent, syncNow } from '~/services/sync/start';
 
 export interface SyncStatus extends QueueSummary {
   refusedEdits: RefusedEdit[];
@@ -30,7 +30,7 @@ export function useSyncStatus(): SyncStatus | null {
   const failure = useSyncState((state) => state.failure);
   const { data } = useQuery(
     {
-      queryKey: [QUEUE_VIEW],
+      queryKey: [QUEUE_KEY],
       queryFn: async () => ({
         ...(await summariseQueue(replica)),
         refusedEdits: await listRefused(replica),
@@ -39,7 +39,7 @@ export function useSyncStatus(): SyncStatus | null {
       staleTime: 0,
       refetchInterval: REFRESH_MS,
     },
-    views
+    deviceCache()
   );
   return data ? { ...data, failure } : null;
 }
@@ -49,5 +49,5 @@ export const discardEdits = (edits: RefusedEdit[]): Promise<void> => discardRefu
 
 export async function discardSetAside(): Promise<void> {
   await discardUnreadable(replica);
-  await views.invalidateQueries({ queryKey: [QUEUE_VIEW] });
+  await deviceCache().invalidateQueries({ queryKey: [QUEUE_KEY] });
 }

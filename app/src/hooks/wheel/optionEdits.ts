@@ -16,17 +16,18 @@ import { showFailure } from '~/hooks/kit/notices';
 import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, patchRecord, saving, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
+import { perScope } from '~/store/scope';
 
 import { openWheel } from './useWheels';
 
-const lock = new Mutex();
+const lock = perScope(() => new Mutex());
 
 /** Runs an edit on a wheel's options as they are stored, after those asked for before it. */
 function withOptions<T>(
   wheelId: string,
   edit: (options: ListedOption[]) => Promise<T>
 ): Promise<T> {
-  return lock.runExclusive(async () =>
+  return lock().runExclusive(async () =>
     edit(listOptions(await replica.list(wheelOptions, [wheelId]), dayOf(new Date())))
   );
 }

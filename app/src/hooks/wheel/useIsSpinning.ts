@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
 
-const useSpins = create(() => ({ running: 0 }));
+import { createScoped } from '~/store/scope';
+
+const useSpins = createScoped(() => ({ running: 0 }));
 
 /** Whether any wheel is spinning, on this screen or behind it. */
 export function useIsSpinning(): boolean {

@@ -8,7 +8,6 @@ export const sync = {
   syncNow: 'Sync now',
   deviceOnly: 'Kept on this device only',
   signInToSync: 'Sign in to have your wheels and plans on every device.',
-  expired: 'Your sign-in has expired. Sign in to the same account to go on syncing.',
   review: 'Review',
   refusedNotice_one: '1 edit was not saved to your account.',
   refusedNotice_other: '{{count}} edits were not saved to your account.',
@@ -27,6 +26,19 @@ export const sync = {
     message:
       'It was restored from a backup made before you joined. Your wheels, plans and other records are still on this device, and will join the next account that you create or sign in to.',
   },
+  storage: {
+    full: 'This device is out of space, so that was not saved. Free some space and try again.',
+    broken: 'This device’s storage could not be used, so nothing was changed. Try again.',
+  },
+  startUp: {
+    title: 'Meal Decider could not start',
+    full: 'This device is out of space. Free some, and try again. Your data is as it was.',
+    broken:
+      'This device’s storage could not be opened. In a browser, allow this site to keep data, and try again.',
+    slow: 'This device’s storage is not answering. In a browser, close this site’s other tabs, and try again.',
+  },
+  serverTrouble: 'The server can’t answer just now. Try again in a moment.',
+  revoked: 'This device was signed out from another one.',
   unreadable: {
     notice: 'Some data on this device could not be read.',
     title: 'Some data could not be read',

@@ -6,21 +6,19 @@ import { t } from 'i18next';
 import { endPremium, fetchEntitlement, startPremium } from '~/api/entitlement';
 import { ask } from '~/hooks/kit/questions';
 import { storedEntitlement } from '~/store/entitlement';
-import { useSession } from '~/store/session';
+import { currentScope, perScope } from '~/store/scope';
 
 import type { Billing } from './types';
 
-const lock = new Mutex();
+const lock = perScope(() => new Mutex());
 
 /** Calls take turns, so that a slow check cannot overwrite a purchase made after it. */
 function keepAnswer(call: () => Promise<Entitlement>): Promise<Entitlement> {
-  const { token } = useSession.getState();
-  const isSameSession = (): boolean => token !== null && useSession.getState().token === token;
-  return lock.runExclusive(async () => {
-    if (!isSameSession()) return NO_ENTITLEMENT;
+  return lock().runExclusive(async () => {
+    if (!currentScope().session) return NO_ENTITLEMENT;
     const entitlement = await call();
     await storedEntitlement.update((held) =>
-      isSameSession() && JSON.stringify(held) !== JSON.stringify(entitlement) ? entitlement : held
+      JSON.stringify(held) === JSON.stringify(entitlement) ? held : entitlement
     );
     return entitlement;
   });

@@ -1,45 +1,42 @@
-import { localPhotoIdOf } from '@meal-decider/core/media/photo';
-import { disown } from '@meal-decider/core/sync/ownership';
-import { dropParked, parkedAccounts, parkedPhotos } from '@meal-decider/core/sync/parked';
-import type { ReplicaState } from '@meal-decider/core/sync/replica';
+import {
+  accountsOn,
+  handOver,
+  NOBODY,
+  removeShare,
+  replicaOf,
+} from '@meal-decider/core/sync/ownership';
 import { t } from 'i18next';
 
 import { fetchFate } from '~/api/deletion';
 import { inform } from '~/hooks/kit/questions';
-import { photoFiles } from '~/services/photos/photoFiles';
-import { replica } from '~/services/records/replica';
+import { announce, currentOwner } from '~/services/storage/changes';
 import { deviceStorage } from '~/services/storage/device';
-import { useSession } from '~/store/session';
+import { currentScope } from '~/store/scope';
 
-import { leaveDeletedAccount } from './leave';
+import { removeUnusedFiles } from './wipeDevice';
 
-/** Whose records are on the device although their sign-in has ended. */
-async function expiredOwner(): Promise<Partial<ReplicaState>> {
-  const state = await replica.transact(async ({ state }) => state);
-  return useSession.getState().user ? {} : state;
+async function settle(accountId: string): Promise<void> {
+  const scope = currentScope();
+  const { signedId } = await scope.guard(
+    replicaOf(deviceStorage, accountId).transact(async ({ state }) => state)
+  );
+  if (!signedId) return;
+  const { deleted, lost } = await fetchFate(signedId);
+  if (deleted) {
+    await removeShare(deviceStorage, accountId);
+    await removeUnusedFiles();
+  } else if (lost && !scope.session) {
+    // This is the only copy now, and its account can never return for it.
+    await handOver(deviceStorage, accountId, NOBODY);
+    await announce({ type: 'everything' });
+    void inform(t('sync:lostAccount.title'), t('sync:lostAccount.message'));
+  }
 }
 
-/** Acts on what has become of that account. With no token, no 401 would tell. */
-export async function settleExpiredOwner(): Promise<void> {
-  const { owner, sealedId } = await expiredOwner();
-  if (!owner || !sealedId) return;
-  const { deleted, lost } = await fetchFate(sealedId);
-  // Someone may have signed in while the server answered.
-  if ((await expiredOwner()).owner !== owner) return;
-  if (deleted) return leaveDeletedAccount(owner);
-  if (!lost) return;
-  // This is the only copy now, and signing in to any account would otherwise clear it.
-  await disown(replica, owner);
-  void inform(t('sync:lostAccount.title'), t('sync:lostAccount.message'));
-}
-
-/** Removes what is parked for deleted accounts, and nothing of whoever has the device now. */
-export async function dropDeletedParked(): Promise<void> {
-  for (const { accountId, sealedId } of await parkedAccounts(deviceStorage)) {
-    if (!(await fetchFate(sealedId)).deleted) continue;
-    for (const url of await parkedPhotos(deviceStorage, accountId)) {
-      photoFiles.removeById(localPhotoIdOf(url));
-    }
-    await dropParked(deviceStorage, accountId);
+/** Acts on what has become of the accounts that left data here. With no token, no 401 would tell. */
+export async function settleFormerAccounts(): Promise<void> {
+  const scope = currentScope();
+  for (const accountId of await scope.guard(accountsOn(deviceStorage))) {
+    if (accountId !== currentOwner()) await scope.guard(settle(accountId));
   }
 }

@@ -2,58 +2,56 @@ import { t } from 'i18next';
 
 import { fetchReceipt } from '~/api/deletion';
 import { inform } from '~/hooks/kit/questions';
+import type { Destination } from '~/navigation/landing';
 import { navigationRef } from '~/navigation/navigationRef';
-import { endSession, useSession } from '~/store/session';
+import { currentScope } from '~/store/scope';
+import { endSession } from '~/store/session';
+import { logError } from '~/utils/log';
 
 import { heldReceipt } from './request';
-import { wipeDevice } from './wipeDevice';
-
-/** Drops every open screen, with whatever it still shows or holds. */
-function startAfresh(receiptId?: string): void {
-  const receipt = receiptId ? [{ name: 'Receipt', params: { receiptId } }] : [];
-  const reset = (): void => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }, ...receipt] });
-  if (navigationRef.isReady()) reset();
-  else navigationRef.addListener('ready', reset);
-}
+import { forgetAccount } from './wipeDevice';
 
 /** The receipt of this device's own request, if that is what deleted the account. */
 async function ownReceiptFor(accountId: string): Promise<string | undefined> {
-  const held = await heldReceipt.get().catch(() => null);
+  const held = await heldReceipt.get();
   // Without an account named, another tab has already found the receipt.
   if (!held?.askedFor) return held?.receiptId;
   if (held.askedFor !== accountId) return undefined;
-  // This device may have asked in vain before another one deleted the account.
-  return (await fetchReceipt(held.receiptId).catch(() => true)) ? held.receiptId : undefined;
+  try {
+    // This device may have asked in vain before another one deleted the account.
+    return (await fetchReceipt(held.receiptId)) ? held.receiptId : undefined;
+  } catch (error) {
+    logError('find a receipt', error);
+    return held.receiptId;
+  }
 }
 
-async function wipeAndExplain(accountId: string): Promise<void> {
-  const [wipe] = await Promise.allSettled([wipeDevice(accountId)]);
+/** Gives the receipt to open after a deletion, or says that another device asked for it. */
+export async function explainDeletion(accountId: string): Promise<Destination> {
   const receiptId = await ownReceiptFor(accountId);
-  startAfresh(receiptId);
-
-  if (wipe.status === 'rejected') {
-    return void inform(t('deletion:wipeFailedTitle'), t('deletion:wipeFailed'));
+  if (receiptId) {
+    await heldReceipt.set({ receiptId, askedFor: null });
+    return { above: { name: 'Receipt', params: { receiptId } } };
   }
-  if (receiptId) return heldReceipt.set({ receiptId, askedFor: null });
   await heldReceipt.remove();
   void inform(t('deletion:deletedElsewhereTitle'), t('deletion:deletedElsewhere'));
+  return {};
 }
 
-let leaving: Promise<void> | undefined;
-useSession.subscribe(({ token }) => token && (leaving = undefined));
-
-/** Runs once for a sign-in, though a 401, a lookup and a resumed request may each find out. */
-export function leaveDeletedAccount(accountId: string): Promise<void> {
-  return (leaving ??= wipeAndExplain(accountId));
-}
-
-/** The app may have been closed before the server's answer, during the wipe, or before Done. */
+/** Runs once the first screen is open: the app may have been closed during a deletion. */
 export async function resumeDeletion(): Promise<void> {
   const held = await heldReceipt.get();
   if (!held) return;
-  if (!held.askedFor) return startAfresh(held.receiptId);
-  if (!(await fetchReceipt(held.receiptId))) return heldReceipt.remove();
-  const signedInAs = useSession.getState().user?.id;
-  if (signedInAs === held.askedFor) await endSession('deleted');
-  else if (!signedInAs) await leaveDeletedAccount(held.askedFor);
+  const { receiptId, askedFor } = held;
+  const openScreen = (): string | undefined => navigationRef.getCurrentRoute()?.name;
+  // A receipt that was shown is not shown again, since the next reader may be somebody else.
+  if (!askedFor) return openScreen() === 'Receipt' ? undefined : heldReceipt.remove();
+  if (!(await fetchReceipt(receiptId))) return heldReceipt.remove();
+
+  const scope = currentScope();
+  if (scope.session?.user.id === askedFor) return endSession('deleted');
+  await scope.guard(forgetAccount(askedFor));
+  if (scope.session || openScreen() !== 'Wheel') return heldReceipt.remove();
+  await heldReceipt.set({ receiptId, askedFor: null });
+  navigationRef.navigate('Receipt', { receiptId });
 }

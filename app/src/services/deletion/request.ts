@@ -9,6 +9,7 @@ import { fetchReceipt, sendDeletionRequest } from '~/api/deletion';
 import { defineStore } from '~/services/storage';
 import { endSession } from '~/store/session';
 import { isRefusal } from '~/utils/failure';
+import { logged } from '~/utils/log';
 import { fillSecurely } from '~/utils/secureRandom';
 
 export const heldReceipt = defineStore({
@@ -26,7 +27,8 @@ async function sendOnce(accountId: string, proof: DeletionRequest): Promise<void
   const wasAsked = held?.askedFor === accountId;
   const receiptId = wasAsked ? held.receiptId : randomHex128(fillSecurely);
   // Looking first is what lets "nothing was deleted" be said for certain when there is no answer.
-  const earlier = await fetchReceipt(receiptId).catch(() => {
+  const earlier = await fetchReceipt(receiptId).catch((error: unknown) => {
+    if (!wasAsked && isRefusal(error)) throw error;
     throw failure(wasAsked ? 'outcomeUnknown' : 'notDeleted');
   });
   if (earlier) return;
@@ -41,7 +43,8 @@ async function sendOnce(accountId: string, proof: DeletionRequest): Promise<void
       throw error;
     }
     // The answer may have been lost after the deletion. Without a receipt, it may yet come.
-    if (!(await fetchReceipt(receiptId).catch(() => null))) throw failure('outcomeUnknown');
+    if (!(await fetchReceipt(receiptId).catch(logged('find a receipt'))))
+      throw failure('outcomeUnknown');
   }
 }
 

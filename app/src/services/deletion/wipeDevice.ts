@@ -1,17 +1,16 @@
 import { localPhotoIdOf } from '@meal-decider/core/media/photo';
-import { dropParked, parkedPhotos } from '@meal-decider/core/sync/parked';
+import { photosOn, removeShare } from '@meal-decider/core/sync/ownership';
+import { removeKeys } from '@meal-decider/core/sync/storage';
 
-import { serverCache } from '~/api/serverCache';
 import { photoFiles } from '~/services/photos/photoFiles';
 import { pushService } from '~/services/push/pushService';
-import { wipeStorage } from '~/services/storage';
+import { announce } from '~/services/storage/changes';
 import { deviceStorage } from '~/services/storage/device';
-import { tokenVault } from '~/services/tokenVault';
 
 import { removeExport } from './exportFile';
 
 /** Takes every step in turn even if one fails, and then throws the first failure. */
-async function attemptAll(steps: (() => unknown)[]): Promise<void> {
+export async function attemptAll(steps: (() => unknown)[]): Promise<void> {
   const failures: unknown[] = [];
   for (const step of steps) {
     try {
@@ -23,25 +22,26 @@ async function attemptAll(steps: (() => unknown)[]): Promise<void> {
   if (failures.length > 0) throw failures[0];
 }
 
-/** What lies outside the stores: picked photos that are not parked, cached pictures, the export. */
-export function removeUnparkedFiles(): Promise<void> {
-  return attemptAll([
-    async () => photoFiles.removeAll((await parkedPhotos(deviceStorage)).map(localPhotoIdOf)),
-    removeExport,
-  ]);
+/** The files of picked photos that nobody's store points at, and cached pictures. */
+export async function removeUnusedFiles(): Promise<void> {
+  await photoFiles.removeAll((await photosOn(deviceStorage)).map(localPhotoIdOf));
 }
 
-/**
- * Removes everything that the app keeps on this device, but for a receipt's id. After the deletion
- * of one account, what is parked for the others stays: it is their only copy.
- */
-export function wipeDevice(deletedAccountId?: string): Promise<void> {
+/** What an account leaves outside its share of the storage. */
+export function removeLooseData(): Promise<void> {
+  return attemptAll([removeUnusedFiles, removeExport, () => pushService.cancelAll()]);
+}
+
+/** Removes all that is this account's, and nothing of anybody else's. */
+export function forgetAccount(accountId: string): Promise<void> {
+  return attemptAll([() => removeShare(deviceStorage, accountId), removeLooseData]);
+}
+
+/** Removes everything, what accounts have left here included. */
+export function wipeDevice(): Promise<void> {
   return attemptAll([
-    tokenVault.erase,
-    () => dropParked(deviceStorage, deletedAccountId),
-    wipeStorage,
-    () => serverCache.clear(),
-    removeUnparkedFiles,
-    () => pushService.cancelAll(),
+    () => removeKeys(deviceStorage, () => true),
+    () => announce({ type: 'everything' }),
+    removeLooseData,
   ]);
 }

@@ -2,7 +2,7 @@ import { narrowGap, onDeviceClock, type ClockGap } from '@meal-decider/core/grou
 import type { GroupState, UntimedState } from '@meal-decider/core/groups/state';
 
 import { serverCache } from '~/api/serverCache';
-import { useSession } from '~/store/session';
+import { perScope } from '~/store/scope';
 
 /** A smaller correction of the clock is not worth disturbing a turning wheel for. */
 const CLOCK_JUMP_MS = 1000;
@@ -13,15 +13,15 @@ export interface Lobby {
   stopsAt?: number;
 }
 
-let gap: ClockGap | null = null;
+const clock = perScope<{ gap: ClockGap | null }>(() => ({ gap: null }));
 
 export const lobbyKey = (code: string): string[] => ['lobby', code];
 
 export const knownLobby = (code: string): Lobby | undefined =>
-  serverCache.getQueryData(lobbyKey(code));
+  serverCache().getQueryData(lobbyKey(code));
 
 export function forgetLobby(code: string): void {
-  void serverCache.resetQueries({ queryKey: lobbyKey(code) });
+  void serverCache().resetQueries({ queryKey: lobbyKey(code) });
 }
 
 /**
@@ -32,18 +32,18 @@ export async function receiveState(
   call: () => Promise<GroupState>,
   isFresh = false
 ): Promise<UntimedState> {
-  const askedBy = useSession.getState().user?.id;
   const sentAt = Date.now();
   const { askedAt, serverTime, ...state } = await call();
-  gap = narrowGap(gap, { sentAt, askedAt, serverTime, answeredAt: Date.now() });
+  const gap = narrowGap(clock().gap, { sentAt, askedAt, serverTime, answeredAt: Date.now() });
+  clock().gap = gap;
 
   const known = knownLobby(state.code);
   const isOvertaken = known && !isFresh && known.state.version > state.version;
-  if (isOvertaken || useSession.getState().user?.id !== askedBy) return state;
+  if (isOvertaken) return state;
 
   const moment = state.revealAt ? onDeviceClock(state.revealAt, gap) : undefined;
   const isSettled = Math.abs((moment ?? NaN) - (known?.stopsAt ?? NaN)) < CLOCK_JUMP_MS;
   const lobby: Lobby = { state, stopsAt: isSettled ? known?.stopsAt : moment };
-  serverCache.setQueryData(lobbyKey(state.code), lobby);
+  serverCache().setQueryData(lobbyKey(state.code), lobby);
   return state;
 }

@@ -1,13 +1,12 @@
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { saveRecord } from '~/hooks/records/edits';
-import { wipeDevice } from '~/services/deletion/wipeDevice';
-import { syncNow } from '~/services/sync/start';
-import { endSession, startSession } from '~/store/session';
-import { renderApp, SAM } from '~/testing/renderApp';
+import { eraseDevice } from '~/store/session';
+import { endSignIn, renderApp, SAM, signInAs } from '~/testing/renderApp';
 
 import { keepPhoto, localPhotos } from './localPhotos';
 import { sweepPickedPhotos } from './unusedPhotos';
@@ -31,10 +30,9 @@ jest.mock('expo-file-system', () => {
 
 const BEN = { ...SAM, id: '0c1d7a52-5f0a-4c59-9f0e-3a1d2c4b5e70', handle: 'ben' };
 
-// A sync must not outlive the test file.
-afterEach(() => act(() => endSession('signedOut').then(syncNow)));
+afterEach(() => AsyncStorage.clear());
 
-test('an expired account’s unsent photo waits out of sight while another has the device', async () => {
+test('a revoked account’s unsent photo waits out of sight while another has the device', async () => {
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   await renderApp({ user: SAM });
@@ -42,20 +40,18 @@ test('an expired account’s unsent photo waits out of sight while another has t
   const [photo, files] = [await localPhotos.get(url), [...mockFiles]];
   await keepPhoto('cache/in-no-record.jpg');
   await act(() => saveRecord(ownRecipes, sampleRecipe({ photoUrls: [url] })));
-  await act(() => endSession('expired'));
+  await endSignIn('revoked');
 
-  await act(() => startSession({ user: BEN, token: 'ben' }));
+  await signInAs(BEN, 'ben');
   expect(await localPhotos.keys()).toEqual([]);
-  await act(() => endSession('signedOut'));
-  await act(() => wipeDevice(BEN.id));
-  await act(() => startSession({ user: SAM, token: 'sam' }));
+  await endSignIn('deleted');
+  await signInAs(SAM, 'sam');
 
   expect(await localPhotos.get(url)).toEqual(photo);
   expect([...mockFiles]).toEqual(files);
 
-  await act(() => endSession('expired'));
-  await act(() => startSession({ user: BEN, token: 'ben' }));
-  await act(() => wipeDevice());
+  await endSignIn('expired');
+  await act(() => eraseDevice());
   expect([...mockFiles]).toEqual([]);
 });
 

@@ -7,6 +7,7 @@ import { t } from 'i18next';
 
 import { postPhoto } from '~/api/media';
 import { defineStore } from '~/services/storage';
+import { currentScope, perScope } from '~/store/scope';
 import { fillSecurely } from '~/utils/secureRandom';
 
 import { photoFiles } from './photoFiles';
@@ -22,12 +23,12 @@ export const localPhotos = defineStore({
   ]),
 });
 
-const uploads = new Map<string, Promise<string>>();
+const uploads = perScope(() => new Map<string, Promise<string>>());
 
 /** Keeps a JPEG on the device, and gives the local address that a record or a form holds. */
 export async function keepPhoto(temporaryUri: string): Promise<string> {
   const id = randomHex128(fillSecurely);
-  const kept = await photoFiles.keep(temporaryUri, id);
+  const kept = await currentScope().guard(photoFiles.keep(temporaryUri, id));
   await localPhotos.set({ kept, since: Date.now() }, localPhotoOf(id));
   return localPhotoOf(id);
 }
@@ -37,8 +38,8 @@ async function upload(url: string): Promise<string> {
   if (!photo) throw new Refusal(400, 'photo_gone', t('photos:gone'));
   if ('uploadedAs' in photo) return photo.uploadedAs;
 
-  const uploadedAs = await postPhoto(await photoFiles.asFormPart(photo.kept));
-  // The device may have been wiped meanwhile, and must then stay empty.
+  const uploadedAs = await postPhoto(await currentScope().guard(photoFiles.asFormPart(photo.kept)));
+  // The photo may have been discarded meanwhile, and must then stay away.
   await localPhotos.update((current) => current && { uploadedAs, since: Date.now() }, url);
   photoFiles.remove(photo.kept);
   return uploadedAs;
@@ -47,14 +48,14 @@ async function upload(url: string): Promise<string> {
 /** Gives a photo's address on the server, uploading it first if need be. Safe to repeat. */
 export async function uploadPhoto(url: string): Promise<string> {
   if (!isLocalPhoto(url)) return url;
-  const uploading = uploads.get(url) ?? upload(url).finally(() => uploads.delete(url));
-  uploads.set(url, uploading);
+  const uploading = uploads().get(url) ?? upload(url).finally(() => uploads().delete(url));
+  uploads().set(url, uploading);
   return uploading;
 }
 
 /** Frees a picked photo that nothing will use, once any upload has finished reading it. */
 export async function discardPhoto(url: string): Promise<void> {
-  await uploads.get(url)?.catch(() => undefined);
+  await Promise.allSettled([uploads().get(url)]);
   const photo = await localPhotos.get(url);
   await localPhotos.remove(url);
   if (photo && 'kept' in photo) photoFiles.remove(photo.kept);

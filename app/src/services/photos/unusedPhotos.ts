@@ -10,9 +10,7 @@ const GRACE_MS = 24 * 60 * 60 * 1000;
 /** Removes from the device each of these picked photos that no unsent record holds. */
 export async function discardUnused(urls: string[]): Promise<void> {
   if (urls.length === 0) return;
-  const held = await replica.transact(async ({ shelves }) =>
-    unsentPhotosIn(await shelves.unsent())
-  );
+  const held = await replica.transact(async ({ store }) => unsentPhotosIn(await store.unsent()));
   for (const url of urls) if (!held.includes(url)) await discardPhoto(url);
 }
 

@@ -7,6 +7,9 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+import { currentScope } from '~/store/scope';
+import { logError } from '~/utils/log';
+
 /** Why there is no position: never asked for, refused, or the device could not tell. */
 export type NoPosition = 'unasked' | 'denied' | 'unavailable';
 
@@ -16,7 +19,6 @@ const OPTIONS = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
 
 /** The device's position. The system asks for permission only if `mayAsk` is set. */
 export async function readPosition(mayAsk: boolean): Promise<Point | NoPosition> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     const { status } = await (mayAsk
       ? requestForegroundPermissionsAsync()
@@ -26,12 +28,11 @@ export async function readPosition(mayAsk: boolean): Promise<Point | NoPosition>
     // Android would otherwise offer to switch location on at every visit.
     const fix = await Promise.race([
       getCurrentPositionAsync({ ...OPTIONS, mayShowUserSettingsDialog: mayAsk }),
-      new Promise<undefined>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS))),
+      currentScope().sleep(PATIENCE_MS),
     ]);
     return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
-  } catch {
+  } catch (error) {
+    logError('find the position', error);
     return 'unavailable';
-  } finally {
-    clearTimeout(timer);
   }
 }

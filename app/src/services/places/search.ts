@@ -14,6 +14,7 @@ import { fetchPlaces } from '~/api/places';
 import { defineStore } from '~/services/storage';
 import { isNoConnection } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
+import { logged } from '~/utils/log';
 
 const sampleRetired = defineStore({
   ...DEVICE_STORES.sampleRetired,
@@ -34,8 +35,9 @@ export async function searchPlaces(
 ): Promise<PlaceResults> {
   try {
     const results = await fetchPlaces(search, signal);
-    // A storage failure is announced by the storage itself, and the results are still good.
-    void sampleRetired.update(() => (results.sampleArea ? null : true)).catch(() => undefined);
+    sampleRetired
+      .update(() => (results.sampleArea ? null : true))
+      .catch(logged('note the sample district'));
     return results;
   } catch (error) {
     const isLocal = isNoConnection(error) && isSampleArea(search) && !search.openNow;
@@ -57,6 +59,8 @@ export async function searchPlaces(
 /** Whether to offer the sample district: until the server is known to have real places. */
 export async function isSampleOffered(): Promise<boolean> {
   const { lat, lng } = SAMPLE_AREA;
-  const results = await searchPlaces({ lat, lng, radius: 1, limit: 1 }).catch(() => null);
+  const results = await searchPlaces({ lat, lng, radius: 1, limit: 1 }).catch(
+    logged('look for the sample district')
+  );
   return Boolean(results?.sampleArea);
 }

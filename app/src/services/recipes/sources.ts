@@ -6,6 +6,7 @@ import type { FetchQueryOptions } from '@tanstack/react-query';
 
 import { fetchPublicRecipes } from '~/api/recipes';
 import { defineStore } from '~/services/storage';
+import { currentScope, perScope } from '~/store/scope';
 import { NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
@@ -36,20 +37,23 @@ export const recipeCopies = defineStore({
   schema: z.object({ recipe: z.nullable(recipeSchema) }),
 });
 
-let gathering: { ids: string[]; answer: Promise<Recipe[]> } | undefined;
+const lookups = perScope<{ gathering?: { ids: string[]; answer: Promise<Recipe[]> } }>(() => ({}));
 
 /** Recipes that are asked for together share one call. Null means gone. */
 async function fetchPublicRecipe(id: string): Promise<Recipe | null> {
-  if (!gathering || gathering.ids.length === MAX_LOOKUP_IDS) {
+  const own = lookups();
+  if (!own.gathering || own.gathering.ids.length === MAX_LOOKUP_IDS) {
     const ids: string[] = [];
-    const answer = new Promise((resolve) => setTimeout(resolve)).then(() => {
-      if (gathering?.ids === ids) gathering = undefined;
-      return fetchPublicRecipes(ids);
-    });
-    gathering = { ids, answer };
+    const answer = currentScope()
+      .sleep(0)
+      .then(() => {
+        if (own.gathering?.ids === ids) own.gathering = undefined;
+        return fetchPublicRecipes(ids);
+      });
+    own.gathering = { ids, answer };
   }
-  gathering.ids.push(id);
-  return (await gathering.answer).find((recipe) => recipe.id === id) ?? null;
+  own.gathering.ids.push(id);
+  return (await own.gathering.answer).find((recipe) => recipe.id === id) ?? null;
 }
 
 export function publicRecipeQuery(id: string): FetchQueryOptions<Recipe | null> {

@@ -3,11 +3,13 @@ import { Mutex } from 'async-mutex';
 import { planSlots } from '@meal-decider/core/planner/collections';
 import { ownRecipes, savedRecipes } from '@meal-decider/core/recipes/collections';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { serverCache } from '~/api/serverCache';
+import { onReturn } from '~/services/connectivity';
 import { replica } from '~/services/records/replica';
-import { onStorageEvent } from '~/services/storage';
+import { onStorageChange } from '~/services/storage';
+import { currentScope } from '~/store/scope';
+import { logged } from '~/utils/log';
 
 import { publicRecipeQuery, recipeCopies, seedQuery } from './sources';
 
@@ -22,7 +24,7 @@ async function idsToCopy(): Promise<Set<string>> {
   );
   const ids = [...(await replica.list(savedRecipes)).map(({ id }) => id), ...planned];
   if (ids.length === 0) return new Set();
-  const seed = await serverCache.fetchQuery(seedQuery);
+  const seed = await currentScope().guard(serverCache().fetchQuery(seedQuery));
   const own = new Set((await replica.list(ownRecipes)).map(({ id }) => id));
   return new Set(ids.filter((id) => !seed.byId.has(id) && !own.has(id)));
 }
@@ -30,9 +32,9 @@ async function idsToCopy(): Promise<Set<string>> {
 async function copy(id: string): Promise<void> {
   const query = publicRecipeQuery(id);
   // Offline, a recipe that was just on the screen is still in memory.
-  const recipe = await serverCache
+  const recipe = await serverCache()
     .fetchQuery(query)
-    .catch(() => serverCache.getQueryData<Recipe | null>(query.queryKey));
+    .catch(() => serverCache().getQueryData<Recipe | null>(query.queryKey));
   if (recipe === undefined) return;
   await recipeCopies.update(
     (held) => (held && JSON.stringify(held.recipe) === JSON.stringify(recipe) ? held : { recipe }),
@@ -51,16 +53,14 @@ async function refreshCopies(which: 'all' | 'missing'): Promise<void> {
 export function keepRecipesOffline(): void {
   const lock = new Mutex();
   function refresh(which: 'all' | 'missing'): void {
-    // A storage failure is announced by the store, and the next occasion tries again.
-    void lock.runExclusive(() => refreshCopies(which)).catch(() => undefined);
+    // The next occasion tries again.
+    lock.runExclusive(() => refreshCopies(which)).catch(logged('copy recipes'));
   }
-  onStorageEvent((event) => {
+  onStorageChange((change) => {
     const isWatched =
-      event.type === 'records' && event.collections.some((c) => WATCHED.includes(c));
-    if (isWatched || event.type === 'cleared') refresh('missing');
+      change.type === 'records' && change.collections.some((name) => WATCHED.includes(name));
+    if (isWatched || change.type === 'everything') refresh('missing');
   });
-  for (const manager of [onlineManager, focusManager]) {
-    manager.subscribe((isBack) => isBack && refresh('all'));
-  }
+  onReturn(() => refresh('all'));
   refresh('all');
 }

@@ -3,16 +3,19 @@ import { recordIdAt } from '@meal-decider/core/sync/record-id';
 import { Replica, updating, type RecordEdit } from '@meal-decider/core/sync/replica';
 import { getRandomValues } from 'expo-crypto';
 
-import { announce, deviceStorage } from '~/services/storage/device';
+import { announce } from '~/services/storage/changes';
+import { scopeStorage } from '~/services/storage/scoped';
+import { currentScope } from '~/store/scope';
 
-/** This device's records. Outside React, read them with `list`, `get` and `partitions`. */
+/** The current scope's records. Outside React, read them with `list`, `get` and `partitions`. */
 export const replica = new Replica({
-  storage: deviceStorage,
+  storage: scopeStorage,
+  hasAccount: () => currentScope().session !== null,
   now: () => Date.now(),
-  async onChange({ collections, queue, unreadable, cleared }) {
-    // Not awaited: the read that met the damage may itself be one of the views that this reloads.
+  async onChange({ collections, queue, unreadable, erased }) {
+    // Not awaited: the read that met the damage may itself be one of the queries that this reloads.
     if (unreadable) return void announce({ type: 'unreadable' });
-    await announce(cleared ? { type: 'cleared' } : { type: 'records', collections, queue });
+    await announce(erased ? { type: 'everything' } : { type: 'records', collections, queue });
   },
 });
 

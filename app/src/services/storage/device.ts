@@ -1,50 +1,42 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import type { DeviceStorage } from '@meal-decider/core/sync/storage';
+import { t } from 'i18next';
 
-import { backend, otherTabs } from './backend';
+import { logError } from '~/utils/log';
+import { once } from '~/utils/once';
 
-export type StorageEvent =
-  | { type: 'records'; collections: string[]; queue: boolean }
-  | { type: 'value'; key: string }
-  /** Signing out or a wipe emptied the device. */
-  | { type: 'cleared' }
-  | { type: 'unreadable' }
-  | { type: 'failed'; message: string };
+import { openBackend } from './backend';
 
-type Listener = (event: StorageEvent) => unknown;
-const listeners = new Set<Listener>();
+export const STORAGE_FAILED = 'storage_failed';
 
-/** Hears of changes made in this tab and in others. Returns the function that stops it. */
-export function onStorageEvent(listener: Listener): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+export const backend = once(openBackend);
+
+function storageFailure(cause: unknown): never {
+  logError('use the device’s storage', cause);
+  const isFull = /quota|full|space/i.test(String(cause));
+  const message = t(isFull ? 'sync:storage.full' : 'sync:storage.broken');
+  throw Object.assign(new Refusal(507, STORAGE_FAILED, message), { cause });
 }
 
-async function deliver(event: StorageEvent): Promise<void> {
-  await Promise.all([...listeners].map((listener) => listener(event)));
-}
-
-/** Resolves once this tab's listeners have caught up. */
-export function announce(event: StorageEvent): Promise<void> {
-  otherTabs.tell(event);
-  return deliver(event);
-}
-
-otherTabs.listen((event) => void deliver(event as StorageEvent));
-
-const FULL = 'This device is out of space, so that was not saved. Free some space and try again.';
-const BROKEN = 'This device’s storage could not be used, so nothing was changed. Try again.';
-
-/** The device's storage. Its failures are announced, and thrown as a `Refusal` fit to show. */
+/**
+ * The whole device, with everybody's share. When the storage itself fails, it throws a `Refusal`
+ * fit to show; an error of the work that is done in it passes unchanged.
+ */
 export const deviceStorage: DeviceStorage = {
   async transact(work) {
-    try {
-      return await backend.transact(work);
-    } catch (error) {
-      if (error instanceof Refusal) throw error;
-      const message = /quota|full|space/i.test(String(error)) ? FULL : BROKEN;
-      void deliver({ type: 'failed', message });
-      throw Object.assign(new Refusal(507, 'storage_failed', message), { cause: error });
-    }
+    const ownErrors = new Set<unknown>();
+    return backend()
+      .transact((reader, writes) => {
+        const get = (keys: string[]): Promise<(string | null)[]> =>
+          reader.get(keys).catch(storageFailure);
+        const keys = (): Promise<string[]> => reader.keys().catch(storageFailure);
+        return work({ get, keys }, writes).catch((error: unknown) => {
+          ownErrors.add(error);
+          throw error;
+        });
+      })
+      .catch((error: unknown) =>
+        ownErrors.has(error) ? Promise.reject(error) : storageFailure(error)
+      );
   },
 };

@@ -1,18 +1,13 @@
 import { prefixOf, type DeclaredStore } from '@meal-decider/core/deletion/device-stores';
-import { PARKED_PREFIX } from '@meal-decider/core/sync/parked';
-import { removeKeys, setAside, unwrap, wrap } from '@meal-decider/core/sync/storage';
-import type * as z from '@meal-decider/core/z';
+import { keysIn, setAside, unwrap, wrap, type StoredFormat } from '@meal-decider/core/sync/storage';
 
-import { announce, deviceStorage } from './device';
+import { announce } from './changes';
+import { scopeStorage } from './scoped';
 
-export { onStorageEvent } from './device';
+export { onStorageChange } from './changes';
 
 /** An entry of `DEVICE_STORES`, with the shape of its values. */
-export type StoreDeclaration<T> = DeclaredStore & {
-  schema: z.ZodMiniType<T>;
-  /** Raise it when the schema stops reading older values; those are then set aside. */
-  format?: number;
-};
+export type StoreDeclaration<T> = DeclaredStore & StoredFormat<T>;
 
 /** Values kept on this device only. A store with one value leaves `key` out. */
 export interface Store<T> {
@@ -25,19 +20,19 @@ export interface Store<T> {
   keys(): Promise<string[]>;
 }
 
-export function defineStore<T>(declaration: StoreDeclaration<T>): Store<T> {
-  const { schema, format = 1 } = declaration;
+/** A store that is kept until signing out is each scope's own. The others are the device's. */
+export function defineStore<T>(declaration: StoreDeclaration<T>, storage = scopeStorage): Store<T> {
   const storageKey = (key = ''): string => prefixOf(declaration) + key;
 
   async function update(next: (current: T | null) => T | null, key?: string): Promise<T | null> {
     const at = storageKey(key);
-    const outcome = await deviceStorage.transact(async (reader, writes) => {
+    const outcome = await storage.transact(async (reader, writes) => {
       const [text = null] = await reader.get([at]);
-      const current = text === null ? null : unwrap(text, format, schema);
+      const current = text === null ? null : unwrap(text, declaration);
       if (text !== null && current === undefined) setAside(writes, at, text, Date.now());
       const value = next(current ?? null);
       const changed = value !== (current ?? null);
-      if (changed) writes.set(at, value === null ? null : wrap(value, format));
+      if (changed) writes.set(at, value === null ? null : wrap(value, declaration));
       return { value, changed, unreadable: current === undefined };
     });
     if (outcome.unreadable) void announce({ type: 'unreadable' });
@@ -52,20 +47,8 @@ export function defineStore<T>(declaration: StoreDeclaration<T>): Store<T> {
     set: async (value, key) => void (await update(() => value, key)),
     remove: async (key) => void (await update(() => null, key)),
     keys: async () =>
-      (await deviceStorage.transact((reader) => reader.keys()))
+      (await keysIn(storage))
         .filter((key) => key.startsWith(storageKey()))
         .map((key) => key.slice(storageKey().length)),
   };
-}
-
-/** Removes every record, the queue and every store but for parked edits and those kept until `removed`. */
-export async function wipeStorage(): Promise<void> {
-  await deviceStorage.transact((reader, writes) =>
-    removeKeys(
-      reader,
-      writes,
-      (key) => !key.startsWith('removed/') && !key.startsWith(PARKED_PREFIX)
-    )
-  );
-  await announce({ type: 'cleared' });
 }

@@ -1,101 +1,106 @@
-import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
-import { OwnerChanged, SyncEngine } from '@meal-decider/core/sync/engine';
-import { claimFor, clearAccountData, reclaimFor } from '@meal-decider/core/sync/ownership';
+import { SyncEngine, type Transport } from '@meal-decider/core/sync/engine';
+import type { Page } from '@meal-decider/core/sync/protocol';
 import { summariseQueue } from '@meal-decider/core/sync/queue';
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
-import { AppState } from 'react-native';
 
-import { syncCalls } from '~/api/sync';
-import { showNotice } from '~/hooks/kit/notices';
+import { pullPage, pushChanges } from '~/api/sync';
+import { showNotice, type Notice } from '~/hooks/kit/notices';
 import { navigationRef } from '~/navigation/navigationRef';
+import { isInFront, onLeaving, onReturn } from '~/services/connectivity';
 import { uploadLocalPhotos } from '~/services/photos/uploadLocalPhotos';
-import { pushService } from '~/services/push/pushService';
 import { replica } from '~/services/records/replica';
-import { onStorageEvent } from '~/services/storage';
-import { onSessionEvent, useSession } from '~/store/session';
-import { useSyncState } from '~/store/syncState';
-
-import { onReconnect } from './reconnection';
+import { onStorageChange } from '~/services/storage';
+import { createScoped, currentScope, perScope } from '~/store/scope';
+import { logError } from '~/utils/log';
 
 const POLL_MS = 4000;
 const LONGEST_WAIT_MS = 30_000;
 /** Long enough for a few quick edits to travel together. */
 const AFTER_EDIT_MS = 400;
+/** A poor connection must not keep someone from signing out. */
+const PATIENCE_MS = 4000;
 
-let timer: ReturnType<typeof setTimeout> | undefined;
-let running: Promise<void> | undefined;
-let next: Promise<void> | undefined;
-let failures = 0;
+interface SyncState {
+  /** Why this tab's last attempt failed, and how many have in a row. */
+  failure: unknown;
+  failures: number;
+  /** What the last page said beside its records. */
+  news?: Omit<Page, 'changes'>;
+}
 
-const review = (): { label: string; onPress: () => void } => ({
+export const useSyncState = createScoped<SyncState>(() => ({ failure: null, failures: 0 }));
+
+const runner = perScope((scope) => ({
+  timer: scope.timer(),
+  lock: new Mutex(),
+  /** The sync that has yet to begin. Whoever asks for one meanwhile shares it. */
+  next: undefined as Promise<void> | undefined,
+}));
+
+const review = (): Notice['action'] => ({
   label: t('sync:review'),
   onPress: () => navigationRef.navigate('Settings'),
 });
 
+const transport: Transport = {
+  async pull(since) {
+    const { changes, ...news } = await pullPage(since);
+    useSyncState.setState({ news });
+    return { changes, ...news };
+  },
+  push: pushChanges,
+  uploadPhotos: uploadLocalPhotos,
+};
+
 async function syncOnce(): Promise<void> {
-  const { user, token } = useSession.getState();
-  if (!user || !token) return;
   try {
-    await reclaimFor(replica, user.id, sealedIdIn(token));
     const before = await summariseQueue(replica);
-    const transport = { ...syncCalls(token), uploadPhotos: uploadLocalPhotos };
-    await new SyncEngine(replica, transport, user.id).sync();
-    failures = 0;
-    useSyncState.setState({ failure: null });
+    await new SyncEngine(replica, transport).sync();
+    useSyncState.setState({ failure: null, failures: 0 });
     const count = (await summariseQueue(replica)).refused - before.refused;
     if (count > 0) showNotice(t('sync:refusedNotice', { count }), review());
   } catch (failure) {
-    if (failure instanceof OwnerChanged) return;
-    failures += 1;
-    useSyncState.setState({ failure });
+    logError('sync', failure);
+    useSyncState.setState(({ failures }) => ({ failure, failures: failures + 1 }));
   }
-}
-
-function syncIn(delayMs: number): void {
-  clearTimeout(timer);
-  if (useSession.getState().token) timer = setTimeout(() => void syncNow(), delayMs);
 }
 
 /** Resolves once a sync that began after this call has ended. A failure goes to `useSyncState`. */
-export function syncNow(): Promise<void> {
-  if (running) {
-    return (next ??= running.then(() => {
-      next = undefined;
-      return syncNow();
-    }));
-  }
-  clearTimeout(timer);
-  return (running = syncOnce().finally(() => {
-    running = undefined;
-    if (AppState.currentState === 'background') return;
-    syncIn(Math.min(POLL_MS * 2 ** failures, LONGEST_WAIT_MS));
+export async function syncNow(): Promise<void> {
+  if (!currentScope().session) return;
+  const own = runner();
+  await (own.next ??= own.lock.runExclusive(async () => {
+    own.next = undefined;
+    own.timer.stop();
+    await syncOnce();
+    const waitMs = Math.min(POLL_MS * 2 ** useSyncState.getState().failures, LONGEST_WAIT_MS);
+    if (isInFront()) own.timer.start(waitMs, syncNow);
   }));
 }
 
-/** Ties the device's records to the session, and syncs whenever there is a reason to. */
+async function countUnsent(): Promise<number> {
+  const { waiting, refused } = await summariseQueue(replica);
+  return waiting + refused;
+}
+
+/** Tries for a few seconds to send what waits, and gives the number of edits that the server lacks. */
+export async function sendUnsent(): Promise<number> {
+  if ((await countUnsent()) === 0) return 0;
+  await Promise.race([syncNow(), currentScope().sleep(PATIENCE_MS)]);
+  return countUnsent();
+}
+
+/** Syncs whenever there is a reason to. */
 export function startSync(): void {
-  onSessionEvent(async (event) => {
-    if (event.type === 'starting') return claimFor(replica, event.user.id, event.sealedId);
-    // An expired token keeps the records and the queue for when that account signs in again.
-    if (event.reason === 'expired') return;
-    await clearAccountData(replica);
-    await pushService.cancelAll();
+  const afterEdit = currentScope().timer();
+  onStorageChange((change) => {
+    const isEdit = change.type === 'records' && change.queue && change.collections.length > 0;
+    if (isEdit) afterEdit.start(AFTER_EDIT_MS, syncNow);
+    if (change.type === 'unreadable') showNotice(t('sync:unreadable.notice'), review());
   });
-  useSession.subscribe(({ token }, before) => {
-    if (token === before.token) return;
-    useSyncState.setState({ failure: null });
-    syncIn(0);
-  });
-  onStorageEvent((event) => {
-    if (event.type === 'records' && event.queue && event.collections.length > 0) {
-      if (running) void syncNow();
-      else syncIn(AFTER_EDIT_MS);
-    }
-    if (event.type === 'failed') showNotice(event.message);
-    if (event.type === 'unreadable') showNotice(t('sync:unreadable.notice'), review());
-  });
-  // Leaving counts too: it is the last chance to send an edit that was just made.
-  AppState.addEventListener('change', () => void syncNow());
-  onReconnect(() => syncIn(0));
-  syncIn(0);
+  onReturn(syncNow);
+  // It is the last chance to send an edit that was just made.
+  onLeaving(syncNow);
+  void syncNow();
 }

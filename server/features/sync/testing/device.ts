@@ -1,11 +1,12 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import type { Collection } from '@meal-decider/core/sync/collection';
 import { SyncEngine, type Transport } from '@meal-decider/core/sync/engine';
-import { claimFor } from '@meal-decider/core/sync/ownership';
+import { migrateDevice } from '@meal-decider/core/sync/migrations';
+import { handOver, NOBODY, storageOf } from '@meal-decider/core/sync/ownership';
 import { pageSchema, pushAnswerSchema } from '@meal-decider/core/sync/protocol';
 import { listRefused, summariseQueue } from '@meal-decider/core/sync/queue';
-import { deleting, updating } from '@meal-decider/core/sync/replica';
-import { memoryReplica } from '@meal-decider/core/sync/testing/replica';
+import { deleting, Replica, updating } from '@meal-decider/core/sync/replica';
+import { memoryStorage } from '@meal-decider/core/sync/testing/memory-storage';
 
 import type { Account, Answer, Client } from '../../../testing/client';
 
@@ -26,9 +27,20 @@ function transportOf(client: Client): Transport {
 /** The app's own replica and engine, on a disk in memory and a clock that can be wrong. */
 export function newDevice(skewMs = 0) {
   const clock = { skewMs };
-  const { replica, disk } = memoryReplica(() => Date.now() + clock.skewMs);
+  const { storage, disk } = memoryStorage();
+  let owner = NOBODY;
+  const replica = new Replica({
+    storage: { transact: (work) => storageOf(storage, owner).transact(work) },
+    hasAccount: () => owner !== NOBODY,
+    now: () => Date.now() + clock.skewMs,
+  });
+  async function signIn(accountId: string) {
+    await migrateDevice(storage);
+    if (owner !== accountId) await handOver(storage, NOBODY, accountId);
+    owner = accountId;
+  }
   return {
-    ...{ replica, disk, clock },
+    ...{ replica, storage, disk, clock, signIn },
     save: <Data>(collection: Collection<Data>, id: string, data: Data) =>
       replica.edit([updating(collection, id, () => data)]),
     remove: <Data>(collection: Collection<Data>, id: string) =>
@@ -38,8 +50,8 @@ export function newDevice(skewMs = 0) {
     /** `meddle` replaces parts of the transport, to break or watch it. */
     async sync(account: Account, meddle?: (real: Transport) => Partial<Transport>) {
       const real = transportOf(account);
-      await claimFor(replica, account.id);
-      await new SyncEngine(replica, { ...real, ...meddle?.(real) }, account.id).sync();
+      await signIn(account.id);
+      await new SyncEngine(replica, { ...real, ...meddle?.(real) }).sync();
     },
   };
 }

@@ -2,20 +2,20 @@ import * as z from '../z';
 import type { AnyCollection } from './collection';
 import type { Documents } from './documents';
 import { entrySchema, shownData, type Entry } from './entry';
-import { collectionNamed } from './registry';
+import { collectionNamed, unknownCollection } from './registry';
 
-// A shelf is one stored value that holds a few dozen entries. Every id has a home shelf, chosen by
-// its hash. A live record of a partitioned collection sits on its partition's shelf instead, and
-// its home holds only that partition's name. So a screen reads one shelf, and an edit two.
+// A bucket is one stored value that holds a few dozen entries. Every id has a home bucket, chosen by
+// its hash. A live record of a partitioned collection sits on its partition's bucket instead, and
+// its home holds only that partition's name. So a screen reads one bucket, and an edit two.
 const HOMES = { plain: 16, partitioned: 128 };
 
-const shelfSchema = z.array(z.tuple([z.string(), z.union([z.string(), entrySchema])]));
-const partitionsSchema = z.array(z.string());
-/** For each shelf that has any, how many of its entries wait to be sent and how many were refused. */
-const queueSchema = z.record(z.string(), z.tuple([z.number(), z.number()]));
+const BUCKET = { schema: z.array(z.tuple([z.string(), z.union([z.string(), entrySchema])])) };
+const PARTITIONS = { schema: z.array(z.string()) };
+/** For each bucket that has any, how many of its entries wait to be sent and how many were refused. */
+const COUNTS = { schema: z.record(z.string(), z.tuple([z.number(), z.number()])) };
 const QUEUE = 'queue';
 
-type Shelf = Map<string, Entry | string>;
+type Bucket = Map<string, Entry | string>;
 
 export interface Address {
   collection: AnyCollection;
@@ -32,14 +32,14 @@ function homeOf({ collection, id }: Address): string {
   return `${collection.name}/#${hash % (collection.partitionOf ? HOMES.partitioned : HOMES.plain)}`;
 }
 
-const partitionShelf = (collection: AnyCollection, partition: string): string =>
+const partitionBucket = (collection: AnyCollection, partition: string): string =>
   `${collection.name}/@${partition}`;
 const partitionList = (collectionName: string): string => `${collectionName}/partitions`;
-const SHELF_NAME = /^(\w+)\/([#@])(.*)$/s;
+const BUCKET_NAME = /^(\w+)\/([#@])(.*)$/s;
 
 /** The records on a device, as one transaction reads and changes them. */
-export class Shelves {
-  private readonly open = new Map<string, Shelf>();
+export class EntryStore {
+  private readonly open = new Map<string, Bucket>();
   private readonly changed = new Set<string>();
   /** The collections in which something that a screen shows has changed. */
   readonly touched = new Set<string>();
@@ -53,10 +53,10 @@ export class Shelves {
     change: (entry: Entry, address: A) => Entry
   ): Promise<void> {
     await this.load(addresses.map(homeOf));
-    await this.load(addresses.map((address) => this.shelfHolding(address)));
+    await this.load(addresses.map((address) => this.bucketHolding(address)));
     for (const address of addresses) {
       const { collection, id } = address;
-      const from = this.shelfHolding(address);
+      const from = this.bucketHolding(address);
       const held = this.open.get(from)?.get(id);
       const before = typeof held === 'object' ? held : {};
       const after = change(before, address);
@@ -64,7 +64,7 @@ export class Shelves {
 
       const data = shownData(after);
       const partition = data === null ? undefined : collection.partitionOf?.(data);
-      const to = partition === undefined ? homeOf(address) : partitionShelf(collection, partition);
+      const to = partition === undefined ? homeOf(address) : partitionBucket(collection, partition);
       if (!this.open.has(to)) await this.load([to]);
       if (to !== from) {
         this.put(from, id, undefined);
@@ -88,26 +88,23 @@ export class Shelves {
       return this.heldOn(homes);
     }
     const wanted = new Set(partitions ?? (await this.partitions(collection.name)));
-    return this.heldOn([...wanted].map((partition) => partitionShelf(collection, partition)));
+    return this.heldOn([...wanted].map((partition) => partitionBucket(collection, partition)));
   }
 
   async partitions(collectionName: string): Promise<string[]> {
-    const [list = []] = await this.documents.read(
-      [partitionList(collectionName)],
-      partitionsSchema
-    );
+    const [list = []] = await this.documents.read([partitionList(collectionName)], PARTITIONS);
     return list;
   }
 
   async everything(): Promise<Held[]> {
-    return this.heldOn((await this.documents.names()).filter((name) => SHELF_NAME.test(name)));
+    return this.heldOn((await this.documents.names()).filter((name) => BUCKET_NAME.test(name)));
   }
 
   /** The entries that hold an unsent edit, or a refused one. */
   async queued(kind: 'edit' | 'refused'): Promise<Held[]> {
     const column = kind === 'edit' ? 0 : 1;
-    const shelves = Object.entries(await this.queue()).filter(([, counts]) => counts[column] > 0);
-    const held = await this.heldOn(shelves.map(([name]) => name));
+    const buckets = Object.entries(await this.queue()).filter(([, counts]) => counts[column] > 0);
+    const held = await this.heldOn(buckets.map(([name]) => name));
     return held.filter(({ entry }) => entry[kind]);
   }
 
@@ -125,9 +122,9 @@ export class Shelves {
     };
   }
 
-  /** Rebuilds the queue, the partition lists and the homes' pointers from the shelves themselves. */
+  /** Rebuilds the queue, the partition lists and the homes' pointers from the buckets themselves. */
   async reindex(): Promise<void> {
-    const names = (await this.documents.names()).filter((name) => SHELF_NAME.test(name));
+    const names = (await this.documents.names()).filter((name) => BUCKET_NAME.test(name));
     for (const { entry, ...address } of await this.heldOn(names)) {
       const data = shownData(entry);
       const partition = data === null ? undefined : address.collection.partitionOf?.(data);
@@ -140,17 +137,28 @@ export class Shelves {
     for (const name of [...names, ...queued]) this.changed.add(name);
   }
 
-  /** Hands the changed shelves to `documents`, and brings the lists that name them up to date. */
+  /** Moves records that arrived before this app knew their collection to where it looks for them. */
+  async refile(collection: AnyCollection): Promise<void> {
+    const unknown = unknownCollection(collection.name);
+    const held = await this.entries(unknown);
+    await this.update(
+      held.map(({ id }) => ({ collection: unknown, id })),
+      () => ({})
+    );
+    await this.update(held, (_, { entry }) => entry);
+  }
+
+  /** Hands the changed buckets to `documents`, and brings the lists that name them up to date. */
   async flush(): Promise<void> {
     if (this.changed.size === 0) return;
     const before = await this.queue();
     const queue = new Map(Object.entries(before));
     for (const name of this.changed) {
-      const shelf = [...(this.open.get(name) ?? [])];
-      this.documents.write(name, shelf.length > 0 ? shelf : undefined);
-      await this.list(name, shelf.length > 0);
+      const bucket = [...(this.open.get(name) ?? [])];
+      this.documents.write(name, bucket.length > 0 ? bucket : undefined, BUCKET);
+      await this.list(name, bucket.length > 0);
       const count = (kind: 'edit' | 'refused'): number =>
-        shelf.filter(([, entry]) => typeof entry === 'object' && entry[kind]).length;
+        bucket.filter(([, entry]) => typeof entry === 'object' && entry[kind]).length;
       const counts: [number, number] = [count('edit'), count('refused')];
       const queued = counts[0] + counts[1] > 0;
       this.queueChanged ||= queued || queue.has(name);
@@ -158,45 +166,46 @@ export class Shelves {
       else queue.delete(name);
     }
     if (this.queueChanged) {
-      this.documents.write(QUEUE, queue.size > 0 ? Object.fromEntries(queue) : undefined);
+      this.documents.write(QUEUE, queue.size > 0 ? Object.fromEntries(queue) : undefined, COUNTS);
     }
     this.changed.clear();
   }
 
-  private async list(shelfName: string, inUse: boolean): Promise<void> {
-    const [, collectionName = '', kind, partition = ''] = SHELF_NAME.exec(shelfName) ?? [];
+  private async list(bucketName: string, inUse: boolean): Promise<void> {
+    const [, collectionName = '', kind, partition = ''] = BUCKET_NAME.exec(bucketName) ?? [];
     if (kind !== '@') return;
     const listed = await this.partitions(collectionName);
     if (listed.includes(partition) === inUse) return;
     const list = inUse ? [...listed, partition].sort() : listed.filter((p) => p !== partition);
-    this.documents.write(partitionList(collectionName), list);
+    this.documents.write(partitionList(collectionName), list, PARTITIONS);
   }
 
-  private async queue(): Promise<z.infer<typeof queueSchema>> {
-    const [queue = {}] = await this.documents.read([QUEUE], queueSchema);
+  private async queue(): Promise<z.infer<typeof COUNTS.schema>> {
+    const [queue = {}] = await this.documents.read([QUEUE], COUNTS);
     return queue;
   }
 
   private async heldOn(names: string[]): Promise<Held[]> {
     await this.load(names);
     return names.flatMap((name) => {
-      const collection = collectionNamed(name.slice(0, name.indexOf('/')));
+      const collectionName = name.slice(0, name.indexOf('/'));
+      const collection = collectionNamed(collectionName) ?? unknownCollection(collectionName);
       return [...(this.open.get(name) ?? [])].flatMap(([id, entry]) =>
-        collection && typeof entry === 'object' ? [{ collection, id, entry }] : []
+        typeof entry === 'object' ? [{ collection, id, entry }] : []
       );
     });
   }
 
   private async load(names: string[]): Promise<void> {
     const missing = [...new Set(names)].filter((name) => !this.open.has(name));
-    const shelves = await this.documents.read(missing, shelfSchema);
-    missing.forEach((name, index) => this.open.set(name, new Map(shelves[index])));
+    const buckets = await this.documents.read(missing, BUCKET);
+    missing.forEach((name, index) => this.open.set(name, new Map(buckets[index])));
   }
 
-  private shelfHolding(address: Address): string {
+  private bucketHolding(address: Address): string {
     const home = homeOf(address);
     const held = this.open.get(home)?.get(address.id);
-    return typeof held === 'string' ? partitionShelf(address.collection, held) : home;
+    return typeof held === 'string' ? partitionBucket(address.collection, held) : home;
   }
 
   private put(name: string, id: string, value: Entry | string | undefined): void {

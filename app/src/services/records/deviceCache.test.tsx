@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { announce } from '~/services/storage/device';
+import { announce } from '~/services/storage/changes';
 
-import { views } from './views';
+import { deviceCache } from './deviceCache';
 
-test('a change during a view’s first read is not missed', async () => {
+test('a change during a query’s first read is not missed', async () => {
   let stored = 'before';
   let finishReading;
   const slowFirstRead = new Promise((resolve) => (finishReading = resolve));
@@ -14,7 +14,9 @@ test('a change during a view’s first read is not missed', async () => {
     await slowFirstRead;
     return read;
   };
-  const { result } = renderHook(() => useQuery({ queryKey: ['wheels'], queryFn }, views).data);
+  const { result } = renderHook(
+    () => useQuery({ queryKey: ['wheels'], queryFn }, deviceCache()).data
+  );
 
   stored = 'after';
   const announced = announce({ type: 'records', collections: ['wheels'], queue: false });

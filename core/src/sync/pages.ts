@@ -1,0 +1,84 @@
+import { requeued, unconfirmed, withErasure, withoutUnconfirmed, withSaved } from './entry';
+import type { Page } from './protocol';
+import { collectionNamed, unknownCollection } from './registry';
+import type { ReplicaTransaction } from './replica';
+import { versionOf } from './version';
+
+async function applyErasures(
+  { store, state, setState, removeStoresOf }: ReplicaTransaction,
+  { erased = {} }: Page,
+  offset: number
+): Promise<void> {
+  for (const [part, time] of Object.entries(erased)) {
+    const erasedAt = Date.parse(time);
+    if (erasedAt <= (state.erasedAt?.[part] ?? 0)) continue;
+    const held = (await store.everything()).filter(({ collection }) => collection.part === part);
+    await store.update(held, (entry) => withErasure(entry, erasedAt, offset));
+    await removeStoresOf(part);
+    // Only the server knows which part a collection of a later release belongs to.
+    const refetch = state.refetch || Boolean(state.unknownCollections?.length);
+    setState({ erasedAt: { ...state.erasedAt, [part]: erasedAt }, refetch });
+  }
+}
+
+/**
+ * The page starts from the beginning. A restored server may lack what the device holds, which is
+ * therefore sent back. Any other absence is a deletion whose marker has expired.
+ */
+async function startOver(
+  { store, state, setState }: ReplicaTransaction,
+  page: Page
+): Promise<void> {
+  const wasRestored = page.fromStart && state.cursor !== null;
+  const markersSince = page.markersSince ? Date.parse(page.markersSince) : -1;
+  await store.update(await store.everything(), (entry, { collection }) =>
+    wasRestored && collectionNamed(collection.name) && (entry.saved?.updatedAt ?? 0) > markersSince
+      ? requeued(entry)
+      : unconfirmed(entry)
+  );
+  setState({ confirming: true, refetch: undefined });
+}
+
+async function applyChanges(
+  { store, state, setState }: ReplicaTransaction,
+  page: Page
+): Promise<void> {
+  const changes = page.changes.map(({ collection: name, id, ...version }) => ({
+    collection: collectionNamed(name) ?? unknownCollection(name),
+    id,
+    version: versionOf(version),
+  }));
+  await store.update(changes, (entry, { version }) => withSaved(entry, version));
+
+  const unknown = changes
+    .map(({ collection }) => collection.name)
+    .filter((n) => !collectionNamed(n));
+  if (unknown.length === 0) return;
+  setState({ unknownCollections: [...new Set([...(state.unknownCollections ?? []), ...unknown])] });
+}
+
+/**
+ * Takes in the page that follows the replica's cursor, and tells whether there is more to fetch.
+ * The server's clock is `offset` ahead of the device's.
+ */
+export async function applyPage(
+  transaction: ReplicaTransaction,
+  page: Page,
+  offset: number
+): Promise<boolean> {
+  const { store, state, setState } = transaction;
+  await applyErasures(transaction, page, offset);
+  if (page.fromStart || page.cursorExpired) await startOver(transaction, page);
+  await applyChanges(transaction, page);
+  if (page.cursor !== state.cursor) setState({ cursor: page.cursor });
+  if (page.more) return true;
+
+  if (state.confirming) {
+    await store.update(await store.everything(), withoutUnconfirmed);
+    setState({ confirming: undefined });
+  }
+  if (!state.refetch) return false;
+  // Only now, since the old cursor is what shows whether the server has been restored.
+  setState({ cursor: null });
+  return true;
+}
