@@ -17,7 +17,7 @@ export const platformData: DataDeclaration[] = [
     name: 'sessions',
     personal: true,
     part: 'account',
-    what: 'When each of your devices signed in, and a hash of its token',
+    what: 'The kind of each of your devices, when it signed in and was last used, and a hash of its token',
     why: 'To keep you signed in',
     keptFor: `Until you sign out, or ${SESSION_IDLE_DAYS} days after the last use`,
     holdings: [
@@ -27,8 +27,11 @@ export const platformData: DataDeclaration[] = [
         noun: ['sign-in', 'sign-ins'],
         count: (subject) => countOwned(SESSIONS, subject),
         async *export(subject: Subject): AsyncIterable<unknown> {
-          for await (const { method, created_at } of readOwned<SessionsTable>(SESSIONS, subject)) {
-            yield { method, signedInAt: new Date(created_at).toISOString() };
+          for await (const { method, created_at, device_name } of readOwned<SessionsTable>(
+            SESSIONS,
+            subject
+          )) {
+            yield { device: device_name, method, signedInAt: new Date(created_at).toISOString() };
           }
         },
       },

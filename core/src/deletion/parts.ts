@@ -18,4 +18,15 @@ export type DataPart = (typeof DATA_PARTS)[number];
 /** What belongs to the account itself goes only when the account does. */
 export type PartOrAccount = DataPart | 'account';
 
+export const PART_TITLES: Record<PartOrAccount, string> = {
+  wheels: 'Wheels and history',
+  groups: 'Group spins',
+  plans: 'Plans and groceries',
+  recipes: 'Recipes',
+  budget: 'Budget',
+  places: 'Places and tips',
+  social: 'Posts and follows',
+  account: 'Your account',
+};
+
 export const SEEN_ONLY_BY_YOU = 'Seen only by you';

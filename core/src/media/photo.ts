@@ -19,6 +19,11 @@ export const uploadedPhotoSchema = z.object({ url: photoUrlSchema });
 export const photoUrlOf = (id: string): string => `/api/media/${id}.jpg`;
 export const photoIdOf = (url: string): string | undefined => PHOTO_URL.exec(url)?.[1];
 
+/** Where an export keeps the photo with this address. */
+export function photoFileOf(url: string): string | undefined {
+  return PHOTO_URL.test(url) ? url.replace('/api/media/', 'photos/') : undefined;
+}
+
 /** The small copy of an upload. Any other address is given back as it is. */
 export function thumbnailOf(url: string): string {
   return PHOTO_URL.test(url) ? url.replace(/\.jpg$/, '.thumb.jpg') : url;

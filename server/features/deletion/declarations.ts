@@ -25,13 +25,16 @@ export function holdingsOf(features: readonly Feature[]): DeclaredHolding[] {
   );
 }
 
+export const countInWords = (count: number, [one, many]: Holding['noun']): string =>
+  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
 export async function countHoldings(subject: Subject, only?: DataPart): Promise<HoldingCount[]> {
   const counts = [];
   for (const holding of holdingsOf(subject.platform.features)) {
     const { key, label, noun, part, seenBy, keptFor } = holding;
     if (only && part !== only) continue;
     const count = await holding.count(subject);
-    const inWords = `${count.toLocaleString('en')} ${noun[count === 1 ? 0 : 1]}`;
+    const inWords = countInWords(count, noun);
     counts.push({ key, label, count, inWords, part, seenBy, keptFor });
   }
   return counts;

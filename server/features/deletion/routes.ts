@@ -17,13 +17,16 @@ import type { Platform } from '../../platform/platform';
 import { accountOfSignedId } from '../../platform/signatures';
 import { confirmIdentity } from '../accounts/confirm-identity';
 import { countHoldings, privacyNoticeOf } from './declarations';
-import { exportAccount } from './export';
+import { exportAccount } from './exporting/zip';
 import { deleteAccount, erasePart, fateOf, newReceiptId } from './hide';
+import { importRoutes } from './importing/routes';
 import { findReceipt } from './receipts';
 
-export function routes(api: Api, platform: Platform): void {
+export async function routes(api: Api, platform: Platform): Promise<void> {
   const { db } = platform;
   const notice = privacyNoticeOf(platform.features);
+
+  await importRoutes(api, platform);
 
   api.get(
     '/privacy',

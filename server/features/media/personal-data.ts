@@ -17,7 +17,7 @@ const UPLOAD_POLL_MS = 100;
 
 const pathInExport = ({ id }: PhotoRow): string => `photos/${id}.jpg`;
 
-async function* readyPhotos(subject: Subject): AsyncIterable<PhotoRow> {
+export async function* readyPhotos(subject: Subject): AsyncIterable<PhotoRow> {
   for await (const photo of readOwned<PhotoRow>({ name: 'photos', owner: 'owner_id' }, subject)) {
     if (photo.state === 'ready') yield photo;
   }

@@ -1,5 +1,6 @@
 import type { AnyCollection } from '@meal-decider/core/sync/collection';
 import { COLLECTIONS } from '@meal-decider/core/sync/registry';
+import { wheels } from '@meal-decider/core/wheel/collections';
 
 import {
   eraseOwned,
@@ -7,8 +8,10 @@ import {
   UNTIL_DELETED,
   type DataDeclaration,
   type Holding,
+  type Subject,
 } from '../../platform/personal-data';
 import { eraseRecords, recordErasure } from './erasure';
+import { FIRST_WHEEL_STAND_IN, hasUnrecordedFirstWheel } from './first-wheel';
 import { countRecords, readRecords } from './queries';
 
 function holdingOf(collection: AnyCollection): Holding {
@@ -18,14 +21,22 @@ function holdingOf(collection: AnyCollection): Holding {
     part,
     seenBy,
   } = collection;
+  const standIns = async ({ db, userId }: Subject): Promise<unknown[]> =>
+    collection === wheels && (await hasUnrecordedFirstWheel(db, userId))
+      ? [FIRST_WHEEL_STAND_IN]
+      : [];
   return {
     key: name,
     label: many,
     noun: [one.toLowerCase(), many.toLowerCase()],
     part,
     seenBy,
-    count: ({ db, userId }) => countRecords(db, userId, collection),
-    async *export({ db, userId }) {
+    count: async (subject) =>
+      (await standIns(subject)).length +
+      (await countRecords(subject.db, subject.userId, collection)),
+    async *export(subject) {
+      const { db, userId } = subject;
+      yield* await standIns(subject);
       for await (const { id, updatedAt, data } of readRecords(db, userId, collection)) {
         yield { id, updatedAt, ...(data as object) };
       }

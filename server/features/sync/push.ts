@@ -20,7 +20,7 @@ import type { RecordHook } from './hooks';
 
 const timeSchema = z.iso.datetime({ offset: true });
 
-function checkChange(change: SentChange): CheckedChange {
+export function checkChange(change: SentChange): CheckedChange {
   const collection = collectionNamed(change.collection);
   if (!collection) {
     throw new Refusal(400, 'unknown_collection', 'This server does not keep that kind of record.');
@@ -92,7 +92,7 @@ async function apply(change: CheckedChange, pushing: Pushing): Promise<ChangeRes
 }
 
 /** Applies an account's changes in one transaction, and answers for each one, in order. */
-export async function pushChanges(
+export function pushChanges(
   platform: Platform,
   userId: string,
   sent: SentChange[]
@@ -104,6 +104,15 @@ export async function pushChanges(
       return refused(error);
     }
   });
+  return applyChanges(platform, userId, checked);
+}
+
+/** The same for changes that have been checked. Those that failed keep their answer. */
+export function applyChanges(
+  platform: Platform,
+  userId: string,
+  checked: (CheckedChange | ChangeResult)[]
+): Promise<ChangeResult[]> {
   const valid = checked.filter((change) => 'collection' in change);
   const hooks = platform.features.flatMap(({ recordHooks = [] }) => recordHooks);
 

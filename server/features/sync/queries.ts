@@ -18,7 +18,7 @@ export interface LiveRecord<Data> {
   data: Data;
 }
 
-function live(
+export function liveRecords(
   db: Db,
   userId: string,
   collection: AnyCollection
@@ -35,7 +35,7 @@ export async function countRecords(
   userId: string,
   collection: AnyCollection
 ): Promise<number> {
-  const { total } = await live(db, userId, collection)
+  const { total } = await liveRecords(db, userId, collection)
     .select(({ fn }) => fn.countAll().as('total'))
     .executeTakeFirstOrThrow();
   return Number(total);
@@ -47,11 +47,28 @@ export async function findRecord<Data>(
   collection: Collection<Data>,
   id: string
 ): Promise<Data | null> {
-  const row = await live(db, userId, collection)
+  const row = await liveRecords(db, userId, collection)
     .where('id', '=', id)
     .select('data')
     .executeTakeFirst();
   return JSON.parse(row?.data ?? 'null') as Data | null;
+}
+
+/** When each of these records last changed, deleted ones included. */
+export async function updateTimesOf(
+  db: Db,
+  userId: string,
+  collection: AnyCollection,
+  ids: string[]
+): Promise<Map<string, { updatedAt: number; isLive: boolean }>> {
+  const rows = await db
+    .selectFrom('sync_records')
+    .select(['id', 'updated_at', 'bytes'])
+    .where('user_id', '=', userId)
+    .where('collection', '=', collection.name)
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, { updatedAt: row.updated_at, isLive: row.bytes > 0 }]));
 }
 
 /** An account's records in id order, a page at a time. The caller decides who may see them. */
@@ -61,7 +78,7 @@ export async function* readRecords<Data>(
   collection: Collection<Data>
 ): AsyncIterable<LiveRecord<Data>> {
   for (let after: string | undefined = ''; after !== undefined;) {
-    const rows: { id: string; updated_at: number; data: string | null }[] = await live(
+    const rows: { id: string; updated_at: number; data: string | null }[] = await liveRecords(
       db,
       userId,
       collection

@@ -2,9 +2,11 @@ import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
-import type { Holding, Subject } from '../../platform/personal-data';
-import { signedInUser } from '../accounts/users';
-import { holdingsOf } from './declarations';
+import type { Holding, Subject } from '../../../platform/personal-data';
+import { signedInUser } from '../../accounts/users';
+import { holdingsOf } from '../declarations';
+import { expensesCsv } from './expenses-csv';
+import { readablePage } from './page';
 
 const CHUNK_CHARACTERS = 64 * 1024;
 
@@ -12,24 +14,34 @@ const readmeFor = (holdings: Holding[]): string =>
   [
     'Your data in Meal Decider',
     '',
-    'Each file is a JSON list. Your photos are in the photos folder.',
+    'Unzip this, and open index.html in a browser to read it. expenses.csv opens in a spreadsheet.',
+    'Your photos are in the photos folder. The files below are JSON lists, which Import reads.',
     '',
     ...holdings.map(({ key, label }) => `${key}.json: ${label}`),
     '',
   ].join('\n');
 
-async function* asJsonList(entries: AsyncIterable<unknown>): AsyncIterable<string> {
-  let chunk = '[';
-  let separator = '';
-  for await (const entry of entries) {
-    // A list of one, less its brackets, is the entry indented as in a longer list.
-    chunk += separator + JSON.stringify([entry], null, 2).slice(1, -2);
-    separator = ',';
+/** Compressing many small pieces one by one is slow. */
+async function* inChunks(pieces: AsyncIterable<string>): AsyncIterable<string> {
+  let chunk = '';
+  for await (const piece of pieces) {
+    chunk += piece;
     if (chunk.length < CHUNK_CHARACTERS) continue;
     yield chunk;
     chunk = '';
   }
-  yield `${chunk}\n]\n`;
+  yield chunk;
+}
+
+async function* asJsonList(entries: AsyncIterable<unknown>): AsyncIterable<string> {
+  yield '[';
+  let separator = '';
+  for await (const entry of entries) {
+    // A list of one, less its brackets, is the entry indented as in a longer list.
+    yield separator + JSON.stringify([entry], null, 2).slice(1, -2);
+    separator = ',';
+  }
+  yield '\n]\n';
 }
 
 async function fill(zip: ZipFile, subject: Subject, signal: AbortSignal): Promise<void> {
@@ -44,8 +56,10 @@ async function fill(zip: ZipFile, subject: Subject, signal: AbortSignal): Promis
 
   const holdings = holdingsOf(subject.platform.features);
   await add('README.txt', readmeFor(holdings));
+  await add('index.html', inChunks(readablePage(subject)));
+  await add('expenses.csv', inChunks(expensesCsv(subject)));
   for (const holding of holdings) {
-    await add(`${holding.key}.json`, asJsonList(holding.export(subject)));
+    await add(`${holding.key}.json`, inChunks(asJsonList(holding.export(subject))));
     for await (const { path, bytes } of holding.files?.(subject) ?? []) await add(path, bytes);
   }
   // Had a deletion begun meanwhile, the zip would look whole and lack part of the data.

@@ -1,10 +1,10 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { serverForFile } from '../../testing/fixtures';
-import { gate } from '../../testing/gate';
-import { fetchPhoto } from '../media/testing/pictures';
-import { leave, signUpLeaver, wheelsNamed } from './testing/leaver';
-import { exportOf } from './testing/traces';
+import { serverForFile } from '../../../testing/fixtures';
+import { gate } from '../../../testing/gate';
+import { fetchPhoto } from '../../media/testing/pictures';
+import { leave, signUpLeaver, wheelsNamed } from '../testing/leaver';
+import { exportOf } from '../testing/traces';
 
 const server = await serverForFile({ runJobs: false });
 const { files } = server.platform;
