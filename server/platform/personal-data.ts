@@ -86,7 +86,7 @@ export interface PersonalData extends Described {
 /** The preview, the export, the erasure and the privacy notice are all made from these. */
 export type DataDeclaration = PersonalData | ImpersonalData;
 
-export const UNTIL_DELETED = 'Until you delete it or your account';
+export const UNTIL_DELETED = 'Until you erase it or delete your account';
 
 const EXPORT_PAGE_ROWS = 500;
 
@@ -158,7 +158,7 @@ interface OwnedTable<Stored>
   keptFor?: string;
   hide?: PersonalData['hide'];
   /** Shapes a row for the export. By default every column but `owner` goes in as it is. */
-  exportAs?(row: Stored): unknown;
+  exportAs?(row: Stored, subject: Subject): unknown;
 }
 
 /** The whole declaration of the common table, whose rows belong to the account in one column. */
@@ -179,7 +179,7 @@ export function ownedTable<Stored = Row>(table: OwnedTable<Stored>): PersonalDat
   async function* exportRows(subject: Subject): AsyncIterable<unknown> {
     for await (const row of readOwned(table, subject)) {
       const { [table.owner]: _owner, ...rest } = row;
-      yield table.exportAs ? table.exportAs(row as Stored) : rest;
+      yield table.exportAs ? await table.exportAs(row as Stored, subject) : rest;
     }
   }
   return {

@@ -36,6 +36,8 @@ export const deletionPreviewSchema = z.object({
   erased: z.array(holdingCountSchema),
   /** What is left afterwards, a sentence each. */
   stays: z.array(z.string()),
+  /** The same after erasing one part. */
+  staysOfPart: z.record(z.string(), z.array(z.string())),
 });
 
 export const privacyNoticeSchema = z.object({

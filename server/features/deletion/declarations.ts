@@ -40,11 +40,16 @@ export async function countHoldings(subject: Subject, only?: DataPart): Promise<
   return counts;
 }
 
+export function staysOf(features: readonly Feature[], only?: DataPart): string[] {
+  const erased = inErasureOrder(features, only).toReversed();
+  return [...new Set(erased.flatMap(({ stays }) => stays ?? []))];
+}
+
 export function privacyNoticeOf(features: readonly Feature[]): PrivacyNotice {
   // What a feature erases last is its main table, which a reader wants first.
   const personal = inErasureOrder(features).toReversed();
   return {
     stored: personal.map(({ name, what, why, keptFor }) => ({ name, what, why, keptFor })),
-    stays: [...new Set(personal.flatMap(({ stays }) => stays ?? []))],
+    stays: staysOf(features),
   };
 }

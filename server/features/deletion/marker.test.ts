@@ -3,21 +3,16 @@ import { expect, test } from 'vitest';
 import { FEATURES } from '..';
 import { MINUTE } from '../../platform/durations';
 import { digest } from '../../platform/secrets';
-import { serverForTest } from '../../testing/fixtures';
 import { ENGINE } from '../../testing/storage';
-import { storePhoto } from '../media/photos';
-import { plainPicture } from '../media/testing/pictures';
 import { personalDataOf } from './declarations';
+import { busyServer } from './testing/busy-server';
 import {
-  detailsMarked,
   expectOnlyLedgerKnows,
   FINAL_STATUS,
   leave,
-  newMarker,
   receiptOf,
   runJobsNow,
 } from './testing/leaver';
-import type { FillMarker, MarkerScene } from './testing/marker-shape';
 import { dumpTables, exportOf, tracesOf } from './testing/traces';
 
 const ACCOUNTS = 200;
@@ -37,48 +32,13 @@ const FEWER_ROWS = {
 /** The files of an export that refer to other people. */
 const SHARED_FILES = /^(groupSpins|reports|following|followers|blocks)\.json$/;
 
-const fillers = import.meta.glob<FillMarker>('../*/testing/marker.ts', {
-  import: 'fill',
-  eager: true,
-});
-
-async function busyServer() {
-  const server = await serverForTest({ runJobs: false });
-  const people = [];
-  for (let index = 0; index < ACCOUNTS; index += 1) {
-    const marker = newMarker();
-    people.push({ ...(await server.signUp(detailsMarked(marker))), marker, handle: marker });
-  }
-  const jpeg = await plainPicture().jpeg().toBuffer();
-  const tools: Pick<MarkerScene, 'server' | 'call' | 'uploadPhoto'> = {
-    server,
-    async call(as, method, path, body) {
-      const answer = await server.as(as.token).call(method, path, body);
-      if (answer.status < 300) return answer.body;
-      throw new Error(`${method} ${path} answered ${answer.status}: ${answer.body.message}`);
-    },
-    uploadPhoto(as) {
-      // Bytes after a JPEG's end are ignored by viewers, and let the file be found by its marker.
-      const marked = Buffer.concat([jpeg, Buffer.from(as.marker)]);
-      return storePhoto(server.platform, as.id, { full: marked, thumbnail: marked });
-    },
-  };
-  for (const { name } of FEATURES) {
-    for (const [index, person] of people.entries()) {
-      const others = [1, 2, 3].map((step) => people[(index + step) % ACCOUNTS]);
-      await fillers[`../${name}/testing/marker.ts`]?.({ ...tools, person, others });
-    }
-  }
-  return { server, people };
-}
-
 const textsWith = (marker: string, value: unknown) =>
   new Set(JSON.stringify(value).match(new RegExp(`"[^"]*${marker}[^"]*"`, 'g')));
 
 test(
   'one of 200 busy accounts is deleted, and only the ledger knows of it',
   async () => {
-    const { server, people } = await busyServer();
+    const { server, people } = await busyServer(ACCOUNTS);
     const leaver = people[LEAVER];
 
     const signs = [leaver.id, leaver.marker, digest(leaver.email), digest(leaver.id)];

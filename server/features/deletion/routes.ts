@@ -1,5 +1,5 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
-import { dataPartSchema } from '@meal-decider/core/deletion/parts';
+import { DATA_PARTS, dataPartSchema } from '@meal-decider/core/deletion/parts';
 import { RECEIPT_DAYS, receiptSchema } from '@meal-decider/core/deletion/receipt';
 import {
   deletionAcceptedSchema,
@@ -16,7 +16,7 @@ import type { Api } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
 import { accountOfSignedId } from '../../platform/signatures';
 import { confirmIdentity } from '../accounts/confirm-identity';
-import { countHoldings, privacyNoticeOf } from './declarations';
+import { countHoldings, privacyNoticeOf, staysOf } from './declarations';
 import { exportAccount } from './exporting/zip';
 import { deleteAccount, erasePart, fateOf, newReceiptId } from './hide';
 import { importRoutes } from './importing/routes';
@@ -45,13 +45,16 @@ export async function routes(api: Api, platform: Platform): Promise<void> {
     {
       config: { access: 'self' },
       schema: {
-        summary: 'What deleting the account would erase, and what would stay',
+        summary: 'What is held, by part, and what would stay after erasing it',
         response: { 200: deletionPreviewSchema },
       },
     },
     async ({ userId }) => ({
       erased: await countHoldings({ db, platform, userId }),
       stays: notice.stays,
+      staysOfPart: Object.fromEntries(
+        DATA_PARTS.map((part) => [part, staysOf(platform.features, part)])
+      ),
     })
   );
 

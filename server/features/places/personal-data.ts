@@ -5,6 +5,7 @@ import {
   type Subject,
 } from '../../platform/personal-data';
 import { releaseUnusedPhotos } from '../media/unused';
+import { findPlace } from './queries';
 import type { TipHoldRow, TipRow } from './tables';
 import { refreshSummary } from './tips';
 
@@ -42,8 +43,9 @@ export const personalData: DataDeclaration[] = [
       part: 'places',
       what: 'Your tips on places: text, rating, price level and photo',
       why: 'To show them to anyone who opens the place, and to work out its rating and price',
-      exportAs: (tip) => ({
+      exportAs: async (tip, { db }) => ({
         placeId: tip.place_id,
+        placeName: (await findPlace(db, tip.place_id))?.name,
         text: tip.text,
         rating: tip.rating,
         price: tip.price,

@@ -1,6 +1,7 @@
 import {
   eraseOwned,
   ownedTable,
+  readOwned,
   UNTIL_DELETED,
   type DataDeclaration,
   type Holding,
@@ -8,8 +9,25 @@ import {
   type Subject,
 } from '../../platform/personal-data';
 import { releaseUnusedPhotos } from '../media/unused';
-import { PEOPLE_LISTS, countListed, listPeople, type PeopleList } from './people';
+import { findPlace } from '../places/queries';
+import { PEOPLE_LISTS, countListed, type PeopleList } from './people';
 import type { PostRow } from './tables';
+
+async function* exportList(
+  { name, owner, listed }: PeopleList,
+  subject: Subject
+): AsyncIterable<unknown> {
+  type Row = Record<typeof listed, string> & { created_at: number };
+  for await (const row of readOwned<Row>({ name, owner, orderBy: [listed] }, subject)) {
+    const person = await subject.db
+      .selectFrom('users')
+      .select(['handle', 'display_name as displayName'])
+      .where('id', '=', row[listed])
+      .where('deleting_at', 'is', null)
+      .executeTakeFirst();
+    if (person) yield { ...person, since: new Date(row.created_at).toISOString() };
+  }
+}
 
 function listHolding(
   key: keyof typeof PEOPLE_LISTS,
@@ -19,14 +37,7 @@ function listHolding(
     key,
     ...words,
     count: ({ db, userId }) => countListed(db, PEOPLE_LISTS[key], userId),
-    async *export({ db, userId }) {
-      let cursor: string | undefined;
-      do {
-        const page = await listPeople(db, PEOPLE_LISTS[key], userId, cursor);
-        yield* page.people.map(({ handle, displayName }) => ({ handle, displayName }));
-        cursor = page.cursor ?? undefined;
-      } while (cursor);
-    },
+    export: (subject) => exportList(PEOPLE_LISTS[key], subject),
   };
 }
 
@@ -73,11 +84,12 @@ export const personalData: DataDeclaration[] = [
       part: 'social',
       what: 'Your posts: photo, caption and the linked place or recipe',
       why: 'To show them to your followers',
-      exportAs: (post) => ({
+      exportAs: async (post, { db }) => ({
         id: post.id,
         photoUrl: post.photo_url,
         caption: post.caption,
         placeId: post.place_id,
+        placeName: post.place_id && (await findPlace(db, post.place_id))?.name,
         recipeId: post.recipe_id,
         createdAt: new Date(post.created_at).toISOString(),
       }),

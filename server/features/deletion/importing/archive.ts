@@ -64,7 +64,8 @@ function checkSizes(files: Map<string, Entry>): void {
   let [textBytes, swelling] = [0, 0];
   for (const [name, { compressedSize, uncompressedSize }] of files) {
     if (!name.endsWith('.jpg')) textBytes += uncompressedSize;
-    else swelling += uncompressedSize > MAX_PHOTO_BYTES ? Infinity : uncompressedSize - compressedSize;
+    else
+      swelling += uncompressedSize > MAX_PHOTO_BYTES ? Infinity : uncompressedSize - compressedSize;
   }
   if (textBytes > MAX_TEXT_BYTES || swelling > MAX_PHOTO_SWELLING_BYTES) {
     throw tooLarge('That zip is too large: it unpacks to more than an account can hold.');
@@ -100,6 +101,9 @@ export class ExportArchive {
     const broken = damaged(`${name} in that zip is damaged.`);
     let checksum = 0;
     try {
+      // A name is outside the checksum, but is written twice.
+      const { fileName } = await this.zip.readLocalFileHeaderPromise(entry);
+      if (!fileName.equals(entry.fileNameRaw)) throw broken;
       for await (const chunk of await this.zip.openReadStreamPromise(entry)) {
         checksum = crc32(chunk as Buffer, checksum);
         yield chunk as Buffer;
@@ -112,7 +116,8 @@ export class ExportArchive {
 
   /** Reads every file through, to find damage before anything is written. */
   private async verify(): Promise<void> {
-    for (const name of this.files.keys()) await finished(Readable.from(this.chunksOf(name)).resume());
+    for (const name of this.files.keys())
+      await finished(Readable.from(this.chunksOf(name)).resume());
   }
 
   bytesOf(name: string): Promise<Buffer> {

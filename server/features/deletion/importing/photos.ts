@@ -37,12 +37,16 @@ export class ImportedPhotos {
       return url;
     }
     try {
-      const address = await storePhoto(platform, userId, await preparePhoto(await archive.bytesOf(file)));
+      const address = await storePhoto(
+        platform,
+        userId,
+        await preparePhoto(await archive.bytesOf(file))
+      );
       this.stored.push(address);
       tally.take(PHOTOS_KEY);
       return address;
     } catch (error) {
-      if (!(error instanceof Refusal) || error.status === 401) throw error;
+      if (!(error instanceof Refusal) || error.status === 401 || error.status >= 500) throw error;
       tally.leave(PHOTOS_KEY, error.message);
       return null;
     }

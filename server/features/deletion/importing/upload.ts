@@ -2,9 +2,10 @@ import { Refusal } from '@meal-decider/core/common/refusal';
 import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES } from '@meal-decider/core/deletion/import-report';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
-import { open, rm, statfs, writeFile, type FileHandle } from 'node:fs/promises';
+import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
+import { freeBytesIn } from '../../../platform/disk-space';
 import { tooLarge } from './refusals';
 
 /** Room for the multipart envelope around a file of the largest size. */
@@ -15,9 +16,8 @@ const noFile = (): Refusal =>
 
 async function checkRoom(declaredBytes: number, folder: string): Promise<void> {
   if (declaredBytes > MAX_IMPORT_BYTES + ENVELOPE_BYTES) throw tooLarge(IMPORT_TOO_LARGE);
-  const { bavail, bsize } = await statfs(folder);
   // Once for the zip, and once for what comes out of it.
-  if (2 * declaredBytes > bavail * bsize) {
+  if (2 * declaredBytes > (await freeBytesIn(folder))) {
     throw tooLarge('The server’s disk has no room for that file. Tell whoever runs it.');
   }
 }

@@ -40,6 +40,15 @@ export async function leave(account: Account): Promise<string> {
   return body.receiptId;
 }
 
+/** Asks for one part's erasure, and gives the receipt's id. */
+export async function erase(account: Account, part: string): Promise<string> {
+  const { status, body } = await account.delete(`/account/data/${part}`, {
+    password: account.password,
+  });
+  expect({ status, body }).toMatchObject({ status: 202 });
+  return body.receiptId;
+}
+
 export const receiptOf = async (server: Client, receiptId: string) =>
   (await server.get(`/deletions/${receiptId}`)).body;
 

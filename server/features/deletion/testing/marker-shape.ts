@@ -1,3 +1,5 @@
+import type { DataPart } from '@meal-decider/core/deletion/parts';
+
 import type { TestServer } from '../../../testing/server';
 
 export interface MarkedPerson {
@@ -6,8 +8,10 @@ export interface MarkedPerson {
   handle: string;
   password: string;
   token: string;
-  /** Twelve lower-case letters, unique to this person. Put it in every text that they type. */
+  /** Unique to this person and to the feature's part. Put it in every text that they type. */
   marker: string;
+  /** For a feature that fills several parts. */
+  markerOf(part: DataPart): string;
 }
 
 export interface MarkerScene {

@@ -1,9 +1,10 @@
 import { budgetHeadsUps, budgets, expenses } from '@meal-decider/core/budget/collections';
+import { DATA_PARTS } from '@meal-decider/core/deletion/parts';
 import { favourites } from '@meal-decider/core/places/collections';
 import { groceryItems, menus, planSlots } from '@meal-decider/core/planner/collections';
 import { ownRecipes, savedRecipes } from '@meal-decider/core/recipes/collections';
 import { settings } from '@meal-decider/core/settings/collections';
-import { COLLECTIONS } from '@meal-decider/core/sync/registry';
+import { collectionNamed, COLLECTIONS } from '@meal-decider/core/sync/registry';
 import { spinResults, wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
@@ -24,6 +25,8 @@ function oneOfEach(marker: string, n: number) {
     change(ownRecipes, ownRecipe(marker)),
     change(savedRecipes, { recipeId: `${marker}-${n}`, title: marker, savedAt: now }),
     change(favourites, favourite(`${marker}-${n}`)),
+    change(favourites, null, `${marker}-removed-${n}`),
+    change(savedRecipes, null, `${marker}-removed-${n}`),
     change(planSlots, { ...meal, date }),
     change(menus, { name: marker, slots: [{ ...meal, dayIndex: n }] }),
     change(groceryItems, {
@@ -41,7 +44,13 @@ export const fill: FillMarker = async ({ person, call }) => {
     change(settings, { key: 'diets', value: ['vegan'] }),
     change(settings, { key: 'currency', value: 'EUR' }),
     change(settings, { key: 'units', value: 'metric' }),
-    ...[1, 2, 3].flatMap((n) => oneOfEach(person.marker, n)),
+    ...[1, 2, 3].flatMap((n) =>
+      DATA_PARTS.flatMap((part) =>
+        oneOfEach(person.markerOf(part), n).filter(
+          ({ collection }) => collectionNamed(collection)?.part === part
+        )
+      )
+    ),
   ];
   const filled = new Set(changes.map(({ collection }) => collection));
   expect(filled).toEqual(new Set(COLLECTIONS.map(({ name }) => name)));
