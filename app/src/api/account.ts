@@ -1,4 +1,7 @@
 import type {
+  Device,
+  EmailChange,
+  EmailProof,
   PasswordSignIn,
   MagicLinkRequest,
   MailSent,
@@ -42,4 +45,21 @@ export async function patchAccount(change: ProfileChange): Promise<User> {
 
 export async function putPassword(change: PasswordChange): Promise<User> {
   return (await http.put<User>('/account/password', change)).data;
+}
+
+export async function requestEmailChange(change: EmailChange): Promise<MailSent> {
+  return (await http.post<MailSent>('/account/email', change)).data;
+}
+
+export async function putEmail(proof: EmailProof): Promise<User> {
+  return (await http.put<User>('/account/email', proof)).data;
+}
+
+export async function fetchDevices(): Promise<Device[]> {
+  return (await http.get<{ devices: Device[] }>('/account/devices')).data.devices;
+}
+
+/** Without an id, every device but this one. */
+export async function signOutDevices(id?: string): Promise<void> {
+  await http.delete(id ? `/account/devices/${id}` : '/account/devices');
 }

@@ -27,6 +27,17 @@ export const DEVICE_STORES = {
     holds: 'While you are signed in, your name, handle and address, to show offline.',
     keptUntil: 'wipe',
   },
+  awaitedCode: {
+    name: 'awaitedCode',
+    holds:
+      'The address and name for which a form waits for a mailed code, so that a reload carries on.',
+    keptUntil: 'signOut',
+  },
+  keptPick: {
+    name: 'keptPick',
+    holds: 'An invitation’s link and your pick, until you have signed in and it is placed.',
+    keptUntil: 'wipe',
+  },
   records: {
     name: 'records',
     holds: 'A copy of your records, and edits that wait to be sent, so that the app works offline.',

@@ -1,16 +1,13 @@
 'use no memo';
 
 import { codeSchema } from '@meal-decider/core/accounts/fields';
-import type { MailSent } from '@meal-decider/core/accounts/requests';
 import * as z from '@meal-decider/core/z';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/kit/Button';
-import { ActionFailure } from '~/components/kit/Failure';
-import { signInByProof, type OnAccepted } from '~/hooks/account/signIn';
 import { useAccountForm } from '~/hooks/account/useAccountForm';
+import type { AwaitedCode } from '~/hooks/account/useAwaitedCode';
 import { showNotice } from '~/hooks/kit/notices';
 
 import { CodeField } from './fields';
@@ -19,47 +16,50 @@ import { MailNote } from './MailNote';
 
 const schema = z.object({ code: codeSchema });
 
-export interface AwaitedCode extends MailSent {
-  email: string;
-  resend(): Promise<unknown>;
-}
-
-interface CodeFormProps {
+export interface CodeFormProps {
   awaited: AwaitedCode;
-  onChangeAddress(): void;
-  onAccepted?: OnAccepted;
+  onCode(code: string): Promise<unknown>;
+  onResend(): Promise<unknown>;
+  onChangeAddress(): unknown;
 }
 
+/** Takes a mailed code, and sends it as soon as it is whole. */
 export function CodeForm({
-  awaited: { email, delivery, resend },
+  awaited,
+  onCode,
+  onResend,
   onChangeAddress,
-  onAccepted,
 }: CodeFormProps): ReactElement {
   const { t } = useTranslation('accounts');
   const form = useAccountForm({
     schema,
     defaults: { code: '' },
-    send: ({ code }) => signInByProof({ email, code }, onAccepted),
+    send: ({ code }) => onCode(code),
     fieldOf: { wrong_code: 'code', proof_expired: 'code' },
   });
-  const again = useMutation({ mutationFn: resend, onSuccess: () => showNotice(t('resent')) });
+  const wholeCode = codeSchema.safeParse(form.watch('code')).data;
+  const submit = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (wholeCode) void submit();
+  }, [wholeCode]);
+
+  async function resend(): Promise<void> {
+    await onResend();
+    form.reset();
+    showNotice(t('resent'));
+  }
+
   return (
     <FormBody
       form={form}
       action={t('continue')}
       after={
         <>
-          <ActionFailure error={again.error} />
-          <Button
-            variant="text"
-            label={t('resend')}
-            busy={again.isPending}
-            onPress={again.mutate}
-          />
+          <Button variant="text" label={t('resend')} onPress={resend} />
           <Button variant="text" label={t('changeAddress')} onPress={onChangeAddress} />
         </>
       }>
-      <MailNote email={email} delivery={delivery} />
+      <MailNote {...awaited} />
       <CodeField control={form.control} name="code" autoFocus onSubmitEditing={form.submit} />
     </FormBody>
   );

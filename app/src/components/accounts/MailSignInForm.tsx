@@ -1,45 +1,47 @@
 'use no memo';
 
-import { magicLinkSchema } from '@meal-decider/core/accounts/requests';
-import { useState, type ReactElement } from 'react';
+import type { Destination } from '@meal-decider/core/accounts/destination';
+import { emailSchema } from '@meal-decider/core/accounts/fields';
+import * as z from '@meal-decider/core/z';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '~/components/kit/Text';
-import { requestMail, type OnAccepted } from '~/hooks/account/signIn';
+import { requestMail } from '~/hooks/account/signIn';
 import { useAccountForm } from '~/hooks/account/useAccountForm';
+import { useAwaitedCode } from '~/hooks/account/useAwaitedCode';
 
-import { CodeForm, type AwaitedCode } from './CodeForm';
 import { EmailField } from './fields';
 import { FormBody } from './FormBody';
+import { SignInCodeForm } from './SignInCodeForm';
+
+const schema = z.object({ email: emailSchema });
 
 interface MailSignInFormProps {
-  purpose: 'sign-in' | 'reset';
-  email?: string;
-  onAccepted: OnAccepted;
+  purpose: 'sign-in' | 'reset' | 'delete';
+  typedEmail: string;
+  destination?: Destination;
 }
 
 export function MailSignInForm({
   purpose,
-  email = '',
-  onAccepted,
-}: MailSignInFormProps): ReactElement {
+  typedEmail,
+  destination,
+}: MailSignInFormProps): ReactElement | null {
   const { t } = useTranslation('accounts');
-  const [awaited, setAwaited] = useState<AwaitedCode>();
-  const form = useAccountForm({
-    schema: magicLinkSchema,
-    defaults: { email, purpose },
-    async send(request) {
-      const resend = (): ReturnType<typeof requestMail> => requestMail(request);
-      setAwaited({ ...(await resend()), email: request.email, resend });
-    },
-  });
+  const { awaited, loading, remember, forget } = useAwaitedCode(purpose);
+  const send = async ({ email }: { email: string }): Promise<void> =>
+    remember({ ...(await requestMail({ email, purpose, destination })), email });
+  const form = useAccountForm({ schema, defaults: { email: typedEmail }, send });
 
+  if (loading) return null;
   if (awaited) {
     return (
-      <CodeForm
+      <SignInCodeForm
         awaited={awaited}
-        onAccepted={onAccepted}
-        onChangeAddress={() => setAwaited(undefined)}
+        isReset={purpose === 'reset'}
+        onResend={() => send(awaited)}
+        onChangeAddress={forget}
       />
     );
   }

@@ -1,5 +1,6 @@
 'use no memo';
 
+import type { Destination } from '@meal-decider/core/accounts/destination';
 import { loginSchema } from '@meal-decider/core/accounts/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +12,20 @@ import { useAccountForm } from '~/hooks/account/useAccountForm';
 import { EmailField, PasswordField } from './fields';
 import { FormBody } from './FormBody';
 
-export function PasswordSignInForm({ onForgot }: { onForgot(email: string): void }): ReactElement {
+interface PasswordSignInFormProps {
+  destination?: Destination;
+  onForgot(email: string): void;
+}
+
+export function PasswordSignInForm({
+  destination,
+  onForgot,
+}: PasswordSignInFormProps): ReactElement {
   const { t } = useTranslation(['accounts', 'kit']);
   const form = useAccountForm({
     schema: loginSchema,
     defaults: { email: '', password: '' },
-    send: signInByPassword,
+    send: (login) => signInByPassword(login, destination),
     fieldOf: { wrong_password: 'password' },
   });
   const { control, getValues, setFocus, submit } = form;

@@ -1,37 +1,82 @@
 'use no memo';
 
-import { registerSchema } from '@meal-decider/core/accounts/requests';
-import { useState, type ReactElement } from 'react';
+import type { Destination } from '@meal-decider/core/accounts/destination';
+import {
+  displayNameSchema,
+  emailSchema,
+  newPasswordSchema,
+} from '@meal-decider/core/accounts/fields';
+import * as z from '@meal-decider/core/z';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signUp } from '~/hooks/account/signIn';
 import { useAccountForm } from '~/hooks/account/useAccountForm';
+import { useAwaitedCode } from '~/hooks/account/useAwaitedCode';
 
-import { CodeForm, type AwaitedCode } from './CodeForm';
 import { EmailField, NameField, PasswordField } from './fields';
 import { FormBody } from './FormBody';
+import { SignInCodeForm } from './SignInCodeForm';
 
-/** The whole of signing up, the mailed code included. It starts the session and never navigates. */
-export function SignUpForm(): ReactElement {
+const withoutPassword = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: z.string(),
+});
+const withPassword = z.extend(withoutPassword, { password: newPasswordSchema });
+
+interface SignUpFormProps {
+  asksForPassword: boolean;
+  destination?: Destination;
+  /** Other ways on, shown until a code has been mailed. */
+  after?: ReactNode;
+}
+
+/** The whole of signing up, the mailed code included. */
+export function SignUpForm({
+  asksForPassword,
+  destination,
+  after,
+}: SignUpFormProps): ReactElement | null {
   const { t } = useTranslation('accounts');
-  const [awaited, setAwaited] = useState<AwaitedCode>();
+  const { awaited, loading, remember, forget } = useAwaitedCode('sign-up');
+  const [sentPassword, setSentPassword] = useState<string>();
+
+  async function send(displayName: string, email: string, password?: string): Promise<void> {
+    const sent = await signUp({ displayName, email, password, destination });
+    setSentPassword(password);
+    if (sent) await remember({ ...sent, displayName, email });
+  }
+
   const form = useAccountForm({
-    schema: registerSchema,
+    schema: asksForPassword ? withPassword : withoutPassword,
     defaults: { displayName: '', email: '', password: '' },
-    async send(details) {
-      const sent = await signUp(details);
-      if (sent) setAwaited({ ...sent, email: details.email, resend: () => signUp(details) });
-    },
+    send: ({ displayName, email, password }) => send(displayName, email, password || undefined),
     fieldOf: { email_taken: 'email' },
   });
   const { control, setFocus, submit } = form;
 
-  if (awaited) return <CodeForm awaited={awaited} onChangeAddress={() => setAwaited(undefined)} />;
+  if (loading) return null;
+  if (awaited) {
+    const { displayName = '', email } = awaited;
+    return (
+      <SignInCodeForm
+        awaited={awaited}
+        password={sentPassword}
+        onResend={() => send(displayName, email, sentPassword)}
+        onChangeAddress={() => {
+          form.reset({ ...form.getValues(), displayName, email });
+          return forget();
+        }}
+      />
+    );
+  }
   return (
-    <FormBody form={form} action={t('createAccount')}>
+    <FormBody form={form} action={t(asksForPassword ? 'createAccount' : 'mailCode')} after={after}>
       <NameField
         control={control}
         name="displayName"
+        autoFocus
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
@@ -40,11 +85,13 @@ export function SignUpForm(): ReactElement {
         control={control}
         name="email"
         hint={t('emailHint')}
-        enterKeyHint="next"
+        enterKeyHint={asksForPassword ? 'next' : 'send'}
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={asksForPassword ? () => setFocus('password') : submit}
       />
-      <PasswordField control={control} name="password" isNew onSubmitEditing={submit} />
+      {asksForPassword && (
+        <PasswordField control={control} name="password" isNew onSubmitEditing={submit} />
+      )}
     </FormBody>
   );
 }

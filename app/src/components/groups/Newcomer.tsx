@@ -23,7 +23,7 @@ export function Newcomer({ code }: { code: string }): ReactElement {
           {t('invitedMessage')}
         </Text>
       </View>
-      <SignUpForm />
+      <SignUpForm asksForPassword />
       <View>
         <Button
           variant="text"

@@ -1,11 +1,17 @@
-import type { PasswordChange, ProfileChange } from '@meal-decider/core/accounts/requests';
+import type {
+  EmailProof,
+  PasswordChange,
+  ProfileChange,
+} from '@meal-decider/core/accounts/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchAccount, patchAccount, putPassword } from '~/api/account';
+import { fetchAccount, patchAccount, putEmail, putPassword } from '~/api/account';
 import { uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { refreshSocial } from '~/hooks/social/socialCache';
 import { updateSessionUser } from '~/store/session';
+
+import { refreshDevices } from './useDevices';
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
   await updateSessionUser(await patchAccount(change));
@@ -14,6 +20,13 @@ export async function saveProfile(change: ProfileChange): Promise<void> {
 
 export async function savePassword(change: PasswordChange): Promise<void> {
   await updateSessionUser(await putPassword(change));
+  void refreshDevices();
+}
+
+export { requestEmailChange } from '~/api/account';
+
+export async function saveEmail(proof: EmailProof): Promise<void> {
+  await updateSessionUser(await putEmail(proof));
 }
 
 /** Picks up what another device changed. Offline, the stored account stands. */

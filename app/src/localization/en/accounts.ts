@@ -8,7 +8,6 @@ export const accounts = {
     link: 'Sign in',
     name: 'Welcome',
     'new-password': 'Choose a new password',
-    done: 'Sign in',
   },
   welcome: {
     title: 'Decide dinner together',
@@ -17,35 +16,65 @@ export const accounts = {
     signUp: 'Create an account',
     password: 'Sign in with a password',
     mail: 'Email me a link',
+    deletingTitle: 'Which account?',
+    deleting: 'Sign in to the account that you want to delete. Nothing goes until you confirm.',
   },
   mailLead: {
     'sign-in':
       'You get a link and a code, so you need no password. New here? This makes your account.',
+    delete: 'If this address has an account, you get a link and a code to sign in with.',
     reset: 'You get a link and a code to sign in with, and then you choose a new password.',
   },
   sent: {
     smtp: {
       title: 'Check your email',
-      message: 'A code is on its way to {{email}}. It works for {{minutes}} minutes.',
+      message: 'A mail is on its way to {{email}}. Its code works for {{minutes}} minutes.',
     },
     outbox: {
       title: 'This server sends no email',
       message:
-        'The code for {{email}} is in the server’s outbox folder. Ask whoever runs the server to pass it on within {{minutes}} minutes.',
+        'The mail for {{email}} is in the server’s outbox folder. Ask whoever runs the server to pass it on within {{minutes}} minutes.',
     },
   },
   link: {
     title: 'One more tap',
     message: 'Continue to sign in on this device.',
     switching:
-      'You are signed in as {{email}}. If this link is for another account, that one takes over, and changes that have not synced are lost.',
+      'You are signed in as {{email}}. If this link is for another account, that one takes over on this device.',
+  },
+  passwordCheck: {
+    title: 'Did you choose a password?',
+    message:
+      'One was given with this address before anybody had confirmed it. If it is yours, enter it to keep it. Otherwise it ends, and so does every earlier sign-in.',
+    keep: 'Keep my password',
+    skip: 'Continue without it',
+  },
+  devices: {
+    title: 'Devices',
+    current: 'This device',
+    lastUsed: 'Last used {{time}}',
+    signOut: 'Sign out',
+    signOutNamed: 'Sign out {{name}}, last used {{time}}',
+    signOutOthers: 'Sign out all other devices',
+    question: 'Sign out {{name}}?',
+    questionOthers: 'Sign out all other devices?',
+    consequence:
+      'Your data is cleared there at the next connection. Edits that were not sent wait out of sight until you sign in there again.',
+    done: 'Signed out',
+  },
+  emailChange: {
+    title: 'Change email address',
+    field: 'New email address',
+    hint: 'A code goes to the new address, and a notice to the old one.',
+    send: 'Send code',
+    done: 'Your address is now {{email}}.',
   },
   naming: { title: 'What should we call you?', message: 'Friends see this name in group spins.' },
   notices: {
     older_access_ended: {
       title: 'Your address is confirmed',
       message:
-        'To keep the account yours alone, its earlier password no longer works and other devices were signed out. You can set a password under Account.',
+        'To keep the account yours alone, its earlier password no longer works and other devices were signed out. You can change your password under Account.',
     },
     password_not_set: {
       title: 'Your address is confirmed',
@@ -72,6 +101,7 @@ export const accounts = {
   handle: 'Handle',
   handleHint: 'Friends find you by this.',
   hideTyping: 'Hide what I type',
+  mailCode: 'Email me a code',
   name: 'Your name',
   newPassword: 'New password',
   password: 'Password',

@@ -3,6 +3,7 @@ import { billing } from './billing';
 import { budget } from './budget';
 import { deletion } from './deletion';
 import { groups } from './groups';
+import { invitation } from './invitation';
 import { kit } from './kit';
 import { moderation } from './moderation';
 import { photos } from './photos';
@@ -22,6 +23,7 @@ export const en = {
   budget,
   deletion,
   groups,
+  invitation,
   kit,
   moderation,
   photos,

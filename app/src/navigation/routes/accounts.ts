@@ -2,9 +2,14 @@ import { deferred } from '~/components/kit/deferred';
 
 import type { ScreenTable } from '../screenTable';
 
+export type SignInStep = 'sign-up' | 'password' | 'mail' | 'reset' | 'name' | 'new-password';
+
 export interface AccountsParams {
-  /** `token` and `reset` come from a mailed link. */
-  SignIn: { step?: 'sign-up' | 'password' | 'mail'; token?: string; reset?: string } | undefined;
+  /**
+   * The whole of the screen's state, so that a reload carries on. `next` is the address to go on to.
+   * `token` and `reset` come from a mailed link.
+   */
+  SignIn: { step?: SignInStep; next?: string; token?: string; reset?: string } | undefined;
   Account: undefined;
 }
 

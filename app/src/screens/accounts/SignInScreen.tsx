@@ -1,5 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { destinationSchema } from '@meal-decider/core/accounts/destination';
+import {
+  useIsFocused,
+  useLinkTo,
+  useNavigation,
+  type NavigationProp,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
@@ -8,89 +14,106 @@ import { MailSignInForm } from '~/components/accounts/MailSignInForm';
 import { NamingForm } from '~/components/accounts/NamingForm';
 import { NewPasswordForm } from '~/components/accounts/NewPasswordForm';
 import { PasswordSignInForm } from '~/components/accounts/PasswordSignInForm';
+import { SignInMethods } from '~/components/accounts/SignInMethods';
 import { SignUpForm } from '~/components/accounts/SignUpForm';
-import { WaysIn, type WayIn } from '~/components/accounts/WaysIn';
-import type { OnAccepted } from '~/hooks/account/signIn';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useKeptPick } from '~/hooks/invitations/useKeptPick';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { InnerFrame } from '~/layouts/InnerFrame';
-import type { AccountsParams } from '~/navigation/routes/accounts';
+import { wantedPath } from '~/navigation/linking';
+import type { StackParams } from '~/navigation/params';
+import type { SignInStep } from '~/navigation/routes/accounts';
 import type { ScreenProps } from '~/navigation/screenTable';
 
-type Step = WayIn | 'welcome' | 'reset' | 'link' | 'name' | 'new-password' | 'done';
-
-const WAYS_IN: Step[] = ['sign-up', 'password', 'mail'];
-/** At any other step, being signed in ends the screen, even if it happened in another tab. */
-const OPEN_WHEN_SIGNED_IN: Step[] = ['link', 'name', 'new-password'];
+/** The steps before signing in, each with the one that Back returns to. */
+const STEP_BEFORE = new Map<SignInStep | undefined, SignInStep | undefined>([
+  ['sign-up', undefined],
+  ['password', undefined],
+  ['mail', undefined],
+  ['reset', 'password'],
+]);
 
 export function SignInScreen({ route: { params = {} } }: ScreenProps<'SignIn'>): ReactElement {
-  // A link may be opened while the screen is waiting for its code.
-  return <SignInSteps key={params.token} {...params} />;
-}
-
-function SignInSteps({
-  step: asked,
-  token,
-  reset,
-}: NonNullable<AccountsParams['SignIn']>): ReactElement {
   const { t } = useTranslation('accounts');
+  const navigation = useNavigation<NavigationProp<StackParams, 'SignIn'>>();
   const user = useCurrentUser();
-  const leave = useGoBack();
   const isFocused = useIsFocused();
-  const [step, setStep] = useState<Step>(
-    token ? 'link' : (WAYS_IN.find((way) => way === asked) ?? 'welcome')
-  );
+  const [goBack, linkTo] = [useGoBack(), useLinkTo()];
   const [typedEmail, setTypedEmail] = useState('');
+  const { token, reset, next } = params;
 
-  const isOver = isFocused && user !== null && !OPEN_WHEN_SIGNED_IN.includes(step);
-  useEffect(() => {
-    if (isOver) leave();
-  }, [isOver, leave]);
+  const isLastStep = params.step === 'name' || params.step === 'new-password';
+  const step = (user ? isLastStep : STEP_BEFORE.has(params.step)) ? params.step : undefined;
+  const goTo = (to?: SignInStep): void =>
+    navigation.setParams({ step: to, token: undefined, reset: undefined });
 
-  const stepBefore = step === 'reset' ? 'password' : WAYS_IN.includes(step) ? 'welcome' : undefined;
+  // The screens underneath do not outlive a reload, and the address does.
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !stepBefore) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(stepBefore);
-      return true;
-    });
+    if (next === undefined && !token) navigation.setParams({ next: wantedPath() });
+  }, [navigation, next, token]);
+  const { kept } = useKeptPick(next ?? '');
+  const destination = destinationSchema.safeParse({ path: next, pick: kept?.pick }).data;
+  const isDeleting = next?.startsWith('/delete-account') ?? false;
+
+  function leave(): void {
+    const isUnderneath = wantedPath() === destination?.path;
+    goBack();
+    if (destination && !isUnderneath) linkTo(destination.path);
+  }
+
+  const isOver = isFocused && user !== null && !step && !token;
+  const onOver = useEffectEvent(goBack);
+  useEffect(() => {
+    if (isOver) onOver();
+  }, [isOver]);
+
+  const stepBack = STEP_BEFORE.has(step) ? () => goTo(STEP_BEFORE.get(step)) : undefined;
+  const onHardwareBack = useEffectEvent(() => {
+    stepBack?.();
+    return stepBack !== undefined;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => onHardwareBack());
     return () => listener.remove();
-  }, [isFocused, stepBefore]);
+  }, [isFocused]);
 
-  const isResetting = step === 'reset' || (step === 'link' && Boolean(reset));
-  const finish = (): void => setStep('done');
-  const onAccepted: OnAccepted = ({ notice }) =>
-    setStep(notice === 'needs_name' ? 'name' : isResetting ? 'new-password' : 'done');
-
+  if (token) {
+    return (
+      <InnerFrame title={t('titles.link')}>
+        <MailedLink
+          key={token}
+          token={token}
+          isReset={Boolean(reset)}
+          onAskAgain={() => goTo(reset ? 'reset' : 'mail')}
+        />
+      </InnerFrame>
+    );
+  }
   return (
-    <InnerFrame title={t(`titles.${step}`)} onBack={stepBefore && (() => setStep(stepBefore))}>
-      {step === 'welcome' && <WaysIn onChoose={setStep} />}
-      {step === 'sign-up' && <SignUpForm />}
+    <InnerFrame title={t(`titles.${step ?? 'welcome'}`)} onBack={stepBack}>
+      {!step && <SignInMethods isDeleting={isDeleting} onChoose={goTo} />}
+      {step === 'sign-up' && <SignUpForm asksForPassword destination={destination} />}
       {step === 'password' && (
         <PasswordSignInForm
+          destination={destination}
           onForgot={(email) => {
             setTypedEmail(email);
-            setStep('reset');
+            goTo('reset');
           }}
         />
       )}
       {(step === 'mail' || step === 'reset') && (
         <MailSignInForm
-          purpose={isResetting ? 'reset' : 'sign-in'}
-          email={typedEmail}
-          onAccepted={onAccepted}
+          key={step}
+          purpose={step === 'reset' ? step : isDeleting ? 'delete' : 'sign-in'}
+          typedEmail={typedEmail}
+          destination={destination}
         />
       )}
-      {step === 'link' && token && (
-        <MailedLink
-          token={token}
-          onAccepted={onAccepted}
-          onAskAgain={() => setStep(isResetting ? 'reset' : 'mail')}
-        />
-      )}
-      {step === 'name' && user && <NamingForm onSaved={finish} />}
+      {step === 'name' && <NamingForm onSaved={leave} />}
       {step === 'new-password' && user && (
-        <NewPasswordForm email={user.email} asksForCurrent={false} onSaved={finish} />
+        <NewPasswordForm email={user.email} asksForCurrent={false} onSaved={leave} />
       )}
     </InnerFrame>
   );

@@ -5,20 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
-import { useServerSendsMail } from '~/hooks/account/signIn';
+import { useMailDelivery } from '~/hooks/account/signIn';
+import type { SignInStep } from '~/navigation/routes/accounts';
 
 import { StepHeading } from './StepHeading';
 
-export type WayIn = 'sign-up' | 'password' | 'mail';
+interface SignInMethodsProps {
+  /** Someone who came to delete an account is not offered a new one. */
+  isDeleting: boolean;
+  onChoose(step: SignInStep): void;
+}
 
 /** A password comes first, as it works on every server. Without SMTP, the link steps back. */
-export function WaysIn({ onChoose }: { onChoose(way: WayIn): void }): ReactElement {
+export function SignInMethods({ isDeleting, onChoose }: SignInMethodsProps): ReactElement {
   const { t } = useTranslation('accounts');
-  const sendsMail = useServerSendsMail();
+  const sendsMail = useMailDelivery() === 'smtp';
   return (
     <View className="gap-3">
-      <StepHeading title={t('welcome.title')} message={t('welcome.message')} />
-      <Button label={t('welcome.signUp')} onPress={() => onChoose('sign-up')} />
+      {isDeleting ? (
+        <StepHeading title={t('welcome.deletingTitle')} message={t('welcome.deleting')} />
+      ) : (
+        <>
+          <StepHeading title={t('welcome.title')} message={t('welcome.message')} />
+          <Button label={t('welcome.signUp')} onPress={() => onChoose('sign-up')} />
+        </>
+      )}
       <Button
         variant="secondary"
         icon={KeyRound}
