@@ -10,6 +10,7 @@ import type { PlannerParams } from './routes/planner';
 import type { RecipesParams } from './routes/recipes';
 import type { SettingsParams } from './routes/settings';
 import type { SocialParams } from './routes/social';
+import type { WheelParams } from './routes/wheel';
 
 // React Navigation wants types, which the compiler checks against an index signature.
 type Flat<Params> = { [Name in keyof Params]: Params[Name] };
@@ -32,7 +33,8 @@ export type StackParams = Flat<
     PlannerParams &
     RecipesParams &
     SettingsParams &
-    SocialParams
+    SocialParams &
+    WheelParams
 >;
 
 declare global {

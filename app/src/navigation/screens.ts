@@ -11,7 +11,7 @@ import { plannerTab, plannerScreens } from './routes/planner';
 import { recipesTab, recipesScreens } from './routes/recipes';
 import { settingsScreens } from './routes/settings';
 import { socialScreens } from './routes/social';
-import { wheelTab } from './routes/wheel';
+import { wheelScreens, wheelTab } from './routes/wheel';
 import type { ScreenTable } from './screenTable';
 
 export const tabScreens: ScreenTable<TabParams> = {
@@ -33,4 +33,5 @@ export const stackScreens: ScreenTable<Omit<StackParams, 'Tabs'>> = {
   ...recipesScreens,
   ...settingsScreens,
   ...socialScreens,
+  ...wheelScreens,
 };

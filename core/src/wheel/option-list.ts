@@ -1,6 +1,8 @@
 import { Refusal } from '../common/refusal';
 import { cleanLine, fitsIn, shorten } from '../common/text';
 import { MAX_LABEL_LENGTH } from '../food/choice';
+import { withoutChatDetails, withoutMarkdown } from './pasted-lines';
+import { kindOfFood } from './picture';
 
 export const MAX_LIST_LENGTH = 5000;
 
@@ -20,7 +22,13 @@ const runUpTo = (separators: string): RegExp =>
 const CELL = runUpTo(';；؛|\t');
 const ITEM = runUpTo(',，、،');
 const QUOTED = /^"(.*)"$|^“(.*)”$/;
-const LAST_CONJUNCTION = /^\s*(?:or|and)\s/i;
+const LAST_CONJUNCTION = /^\s*(?:or|and|&)\s/i;
+/** "or", or a slash between words: not the one in "1/2" or "w/o". Quotes, brackets and links hide both. */
+const ALTERNATIVE =
+  /"[^"]*"|“[^“”]*”|\([^()]*\)|(?:https?:|www\.)\S*|(\sor\s|\s\/\s|(?<=[a-zà-ɏ]{2})\/(?=\s?[a-zà-ɏ]{2}))/gi;
+const PAIR = /^([^"“(]+?)\s(?:and|&)\s(.+)$/i;
+const TITLE_WORDS = /\b(?:ideas|list|options|menu|meals|dinners|plan|to (?:eat|try|cook))\b|\?$/i;
+const DIRECTION_MARKS = /[\u200e\u200f]/g;
 
 function unflatten(line: string): string[] {
   if (/^1[.)]\s/.test(line)) return line.split(INNER_NUMBER);
@@ -28,13 +36,55 @@ function unflatten(line: string): string[] {
   return line.split(INNER_BULLET).map((part) => (part === line ? part : `• ${part}`));
 }
 
+function splitAlternatives(item: string): string[] {
+  const parted = item.replace(ALTERNATIVE, (match, separator) => (separator ? '\n' : match));
+  return parted === item ? [item] : parted.replace(/\?+$/, '').split('\n');
+}
+
+/** A meal, or a name such as a restaurant's; not "cheese" in "Mac and Cheese". */
+function standsAlone(words: string): boolean {
+  const kind = kindOfFood(words);
+  return kind ? kind === 'meal' : words.charAt(0) !== words.charAt(0).toLowerCase();
+}
+
+/** The end of a list, where "and" may part two options or join one. */
+function splitLast(item: string): string[] {
+  if (LAST_CONJUNCTION.test(item)) return [item.replace(LAST_CONJUNCTION, '')];
+  const pair = PAIR.exec(item.trim())?.slice(1);
+  return pair?.every(standsAlone) ? pair : [item];
+}
+
 function splitItems(line: string): string[] {
   // Where tabs or semicolons part the options, commas belong to their names.
   const cells = line.match(CELL) ?? [];
   const items = cells.length > 1 ? cells : (line.match(ITEM) ?? []);
-  return items.map((item, index) =>
-    index > 0 && index === items.length - 1 ? item.replace(LAST_CONJUNCTION, '') : item
-  );
+  return items
+    .flatMap((item, index) => (index > 0 && index === items.length - 1 ? splitLast(item) : item))
+    .flatMap(splitAlternatives);
+}
+
+/** Whether a note's first line names the list: by its words, or by standing apart with no food. */
+function hasTitle([first = '', ...rest]: readonly string[]): boolean {
+  const items = rest.filter(Boolean);
+  if (items.length === 0 || MARKER.test(first) || splitItems(first).length > 1) return false;
+  if (TITLE_WORDS.test(first) && !items.some((line) => TITLE_WORDS.test(line))) return true;
+  const standsApart =
+    items.every((line) => MARKER.test(line)) ||
+    (items.length > 1 && rest.lastIndexOf('') < rest.findIndex(Boolean) && rest[0] === '');
+  return standsApart && !kindOfFood(first);
+}
+
+/** The lines that hold options, clean and without what a chat or a note adds. */
+function linesOf(text: string): string[] {
+  const copied = text
+    .replace(DIRECTION_MARKS, '')
+    .trim()
+    .split(LINE_BREAK)
+    .map((line) => line.split('\t').map(cleanLine).join('\t').replace(EDGE_SEPARATORS, ''));
+  const messages = withoutChatDetails(copied);
+  const lines = messages.map(withoutMarkdown);
+  const all = (messages === copied && hasTitle(lines) ? lines.slice(1) : lines).filter(Boolean);
+  return copied.length === 1 ? all.flatMap(unflatten) : all.filter((line) => !HEADING.test(line));
 }
 
 function tidy(item: string): string {
@@ -44,11 +94,7 @@ function tidy(item: string): string {
 }
 
 function splitList(text: string): string[] {
-  const all = text
-    .split(LINE_BREAK)
-    .map((line) => line.split('\t').map(cleanLine).join('\t').replace(EDGE_SEPARATORS, ''))
-    .filter(Boolean);
-  const lines = all.length === 1 ? all.flatMap(unflatten) : all.filter((l) => !HEADING.test(l));
+  const lines = linesOf(text);
   // Among lines that hold one option each, a rare comma is part of a name: "Ham, egg and chips".
   const plain = lines.filter((line) => !MARKER.test(line));
   const listsInLines = plain.filter((line) => splitItems(line).length > 1).length;
@@ -78,7 +124,37 @@ export function readOptionList(text: string): string[] {
   return labels;
 }
 
+/** A line that was read as a list, as the one label that it could be instead. */
+export function asOneLabel(text: string): string | undefined {
+  const label = cleanLine(text);
+  const isOneLine = !LINE_BREAK.test(text.trim());
+  return isOneLine && fitsIn(label, MAX_LABEL_LENGTH) ? label : undefined;
+}
+
 /** Labels as text that `readOptionList` reads back unchanged. */
 export function writeOptionList(labels: readonly string[]): string {
-  return labels.map((label) => (splitItems(label).length > 1 ? `"${label}"` : label)).join(', ');
+  const wouldSplit = (label: string): boolean => splitItems(`x, ${label}`).length > 2;
+  return labels.map((label) => (wouldSplit(label) ? `"${label}"` : label)).join(', ');
+}
+
+/**
+ * A field's text after lines were pasted into it, as what was typed and what was pasted, so that
+ * the two do not run together. `selected` is what the paste replaced, as far as that is known.
+ */
+export function separatePaste(
+  before: string,
+  after: string,
+  selected: { start: number; end: number }
+): string[] {
+  for (const [head, tail] of [
+    [before.slice(0, selected.start), before.slice(selected.end)],
+    [before, ''],
+  ] as const) {
+    if (!after.startsWith(head) || !after.endsWith(tail)) continue;
+    const pasted = after.slice(head.length, after.length - tail.length);
+    // One line with a break at its end goes on from what was typed.
+    if (!LINE_BREAK.test(pasted.trim())) break;
+    return [head + tail, pasted].filter((part) => part.replace(EDGE_SEPARATORS, ''));
+  }
+  return [after];
 }

@@ -1,4 +1,5 @@
 import type { Day } from '../common/calendar';
+import { foldText } from '../common/text';
 import type { Choice } from '../food/choice';
 import type { StoredRecord } from '../sync/replica';
 import type { WheelOption } from './collections';
@@ -16,6 +17,8 @@ export interface ListedOption {
   stored: WheelOption;
 }
 
+const UNLINKED = { kind: 'text', refId: undefined, place: undefined } as const;
+
 export function choiceOf({ kind, label, refId, place }: Choice): Choice {
   return { kind, label, ...(refId && { refId }), ...(place && { place }) };
 }
@@ -23,6 +26,12 @@ export function choiceOf({ kind, label, refId, place }: Choice): Choice {
 /** What a choice becomes once the recipe or place behind it is gone. */
 export function asPlainText({ label }: Choice): Choice {
   return { kind: 'text', label };
+}
+
+/** An option with other words. They are the person's own, and no longer lead where the old ones did. */
+export function reworded(option: WheelOption, label: string): WheelOption {
+  const link = foldText(label) !== foldText(option.label) && UNLINKED;
+  return { ...option, ...link, label, suggested: undefined };
 }
 
 /** A wheel's options in order, each with where it stands today. Nothing here is ever stored. */

@@ -111,7 +111,7 @@ export const INGREDIENT_WORDS: PictureWords = {
   'leafy-green': 'spinach kale cabbage vegan vegetarian',
   oyster: 'oyster mussel clam moules',
   'pea-pod': 'tofu pea',
-  potato: 'potato',
+  potato: 'potato mash',
   'poultry-leg': 'chicken turkey duck wing',
   'red-apple': 'apple fruit',
   'roasted-sweet-potato': 'sweet-potato',

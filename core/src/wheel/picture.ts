@@ -13,6 +13,7 @@ type Pictured = Pick<Choice, 'label' | 'place'>;
 type WordIndex = Map<string, Picture>;
 
 const LONGEST_PHRASE = 3;
+const SIDE_DISHES: Picture[] = ['bread', 'flatbread', 'french-fries', 'falafel'];
 
 function indexWords(table: PictureWords): WordIndex {
   return new Map(
@@ -64,6 +65,15 @@ export function matchPicture({ label, place }: Pictured): Picture | undefined {
   }
   const signs = SIGNS.filter(([sign]) => label.includes(sign));
   return signs.sort(([a], [b]) => label.indexOf(a) - label.indexOf(b))[0]?.[1];
+}
+
+/** What some words name, as far as the pictures' words tell. */
+export function kindOfFood(text: string): 'meal' | 'side' | undefined {
+  const words = foldText(text);
+  const dish = lookUp(DISHES, words);
+  if (dish) return SIDE_DISHES.includes(dish) ? 'side' : 'meal';
+  if (lookUp(CUISINES, words)) return 'meal';
+  return lookUp(INGREDIENTS, words) && 'side';
 }
 
 /** The matching picture, or a plate. */

@@ -1,5 +1,6 @@
-import { foldText } from '../common/text';
+import { characters, foldText, shorten } from '../common/text';
 import type { StoredRecord } from '../sync/replica';
+import { MAX_WHEEL_NAME_LENGTH } from './collections';
 
 /**
  * Wheels that exist without a record. Their ids are the same everywhere, so a fresh install
@@ -63,4 +64,14 @@ export function arrangeWheels(
   const open = Object.values(BUILT_IN_WHEELS).filter((id) => id === lastId);
   const all = listWheels(named, [...idsWithOptions, ...open]);
   return { all, active: all.find(({ id }) => id === lastId) ?? all[0] ?? FIRST_WHEEL };
+}
+
+/** The first of "Weeknights copy", "Weeknights copy 2" and so on that no wheel has. */
+export function nameOfCopy(name: string, copyWord: string, taken: readonly string[]): string {
+  const original = name.replace(new RegExp(` ${copyWord}( \\d+)?$`), '');
+  for (let nth = 1; ; nth += 1) {
+    const ending = nth === 1 ? ` ${copyWord}` : ` ${copyWord} ${nth}`;
+    const copy = shorten(original, MAX_WHEEL_NAME_LENGTH - characters(ending).length) + ending;
+    if (!taken.some((other) => foldText(other) === foldText(copy))) return copy;
+  }
 }

@@ -3,7 +3,7 @@ import type { ListedOption } from '@meal-decider/core/wheel/options';
 import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { MAX_SLICES } from '@meal-decider/core/wheel/spin';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,6 +32,8 @@ interface AddOptionsSheetProps {
 export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProps): ReactElement {
   const { t } = useTranslation(['wheel', 'kit']);
   const entry = useOptionEntry(wheel);
+  const [kind, setKind] = useState<Choice['kind']>('text');
+  const over = options.length - MAX_SLICES;
   const hasDraft = entry.draft.trim() !== '';
 
   async function addPicked(choice: Choice): Promise<void> {
@@ -40,7 +42,9 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
 
   // Whoever types a last option and taps Done means to add it.
   async function finish(): Promise<void> {
-    if (!hasDraft || (await entry.submit(entry.draft))) onClose();
+    if (!hasDraft || (await entry.finish())) onClose();
+    // The reason stands under the field.
+    else setKind('text');
   }
 
   return (
@@ -54,7 +58,7 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
       footer={
         <View className="flex-row items-center gap-4">
           <Text variant="smallLabel" tone="muted" role="status">
-            {t('onTheWheel', { count: options.length, max: MAX_SLICES })}
+            {over > 0 ? t('overfull', { count: over }) : t('onTheWheel', { count: options.length, max: MAX_SLICES })}
           </Text>
           <Button className="flex-1" label={t('kit:done')} onPress={finish} />
         </View>
@@ -62,6 +66,7 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
       <ChoicePicker
         held={options.map(({ choice }) => choice)}
         onPick={(choice) => attempt(addPicked(choice))}
+        tab={[kind, setKind]}
         entry={<OptionEntry {...entry} />}>
         <AfterPaint>
           <View>

@@ -30,6 +30,8 @@ interface ChoicePickerProps {
   held?: readonly Choice[];
   /** Stands in for the plain text field. */
   entry?: ReactNode;
+  /** The open tab, for an owner that needs to change it. */
+  tab?: readonly [Choice['kind'], (kind: Choice['kind']) => void];
   /** Shown under the text field: suggestions, for one. */
   children?: ReactNode;
 }
@@ -41,10 +43,12 @@ export function ChoicePicker({
   onType,
   held,
   entry,
+  tab,
   children,
 }: ChoicePickerProps): ReactElement {
   const { t } = useTranslation('wheel');
-  const [kind, setKind] = useState(kinds[0]);
+  const ownTab = useState(kinds[0]);
+  const [kind, setKind] = tab ?? ownTab;
   const [draft, setDraft] = useState('');
 
   function type(text: string): void {

@@ -1,5 +1,6 @@
 import { noonOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
 import type { Choice } from '@meal-decider/core/food/choice';
+import { PASS_THE_PHONE_ID } from '@meal-decider/core/wheel/diners';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { clearHistory, useSpinHistory } from '~/hooks/wheel/useSpinHistory';
 import { useToday } from '~/hooks/wheel/useToday';
 import { formatDate } from '~/utils/formatDate';
 
+import { AddCostButton } from './AddCostButton';
 import { ChoicePicture } from './ChoicePicture';
 import { ResultSheet } from './ResultSheet';
 
@@ -24,7 +26,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation('wheel');
   const today = useToday();
   const { days, loading, showEarlier } = useSpinHistory();
-  const [reopened, setReopened] = useState<{ choice: Choice; day: Day }>();
+  const [reopened, setReopened] = useState<{ id: string; choice: Choice; day: Day }>();
 
   function nameDay(day: Day): string {
     if (day === today) return t('today');
@@ -65,15 +67,17 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
         {days.map(({ day, results }) => (
           <View key={day}>
             <SectionTitle title={nameDay(day)} />
-            {results.map(({ id, data: { choice, spunAt } }, index) => (
-              <ListRow
-                key={id}
+            {results.map(({ id, data: { choice, spunAt, wheelId } }, index) => (
+              <View key={id} className={index < results.length - 1 ? 'border-b border-line' : ''}>
+<ListRow
                 title={choice.label}
+                detail={wheelId === PASS_THE_PHONE_ID ? t('passThePhone.title') : undefined}
                 value={formatDate(spunAt, { hour: 'numeric', minute: '2-digit' })}
                 leading={<ChoicePicture choice={choice} />}
-                last={index === results.length - 1}
-                onPress={() => setReopened({ choice, day })}
+last
+                onPress={() => setReopened({ id, choice, day })}
               />
+<AddCostButton resultId={id} choice={choice} /></View>
             ))}
           </View>
         ))}
@@ -82,6 +86,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
       {reopened && (
         <ResultSheet
           choice={reopened.choice}
+          resultId={reopened.id}
           caption={nameDay(reopened.day)}
           onClose={() => setReopened(undefined)}
         />

@@ -1,21 +1,26 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
+import { Chip } from '~/components/kit/Chip';
 import { Field } from '~/components/kit/Field';
 import type { OptionEntryState } from '~/hooks/wheel/useOptionEntry';
 
 const IME_KEY_CODE = 229;
 
 /** Takes option after option without leaving the keyboard. */
-export function OptionEntry({ draft, error, change, submit }: OptionEntryState): ReactElement {
+export function OptionEntry({ draft, error, reading, change, submit }: OptionEntryState): ReactElement {
   const { t } = useTranslation('wheel');
   const input = useRef<TextInput>(null);
 
+  const selected = useRef({ start: 0, end: 0 });
+
   function add(): void {
     input.current?.focus();
-    void submit(draft);
+    submit();
   }
 
   // React Native Web has no `submitBehavior`. An Enter that confirms Japanese input is left alone.
@@ -27,6 +32,7 @@ export function OptionEntry({ draft, error, change, submit }: OptionEntryState):
   }
 
   return (
+    <>
     <Field
       ref={input}
       label={t('typeOptions')}
@@ -42,9 +48,17 @@ export function OptionEntry({ draft, error, change, submit }: OptionEntryState):
       style={{ minHeight: 48, maxHeight: 120 }}
       returnKeyType="next"
       submitBehavior="submit"
-      onChangeText={change}
+      onSelectionChange={({ nativeEvent }) => (selected.current = nativeEvent.selection)}
+      onChangeText={(text) => change(text, selected.current)}
       onSubmitEditing={add}
       trailing={<Button variant="text" label={t('add')} className="pe-1" onPress={add} />}
     />
+    {reading && (
+      <Callout kind="quiet" message={reading.message}>
+        {reading.keepWhole && <Chip label={t('keepWhole')} onPress={reading.keepWhole} />}
+        <Chip icon={Undo2} label={t('undoAdding')} onPress={reading.undo} />
+      </Callout>
+    )}
+    </>
   );
 }

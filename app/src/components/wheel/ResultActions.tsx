@@ -17,10 +17,10 @@ interface ResultActionsProps {
 }
 
 /** Where a result leads. */
-export function ResultActions({ choice, children }: ResultActionsProps): ReactElement {
+export function ResultActions({ choice, resultId, children }: ResultActionsProps): ReactElement {
   return (
     <View className="gap-2">
-      <ResultLeads choice={choice} />
+      <ResultLeads choice={choice} resultId={resultId} />
       {children ? <ButtonRow>{children}</ButtonRow> : null}
     </View>
   );

@@ -4,7 +4,6 @@ import { asPlainText } from '@meal-decider/core/wheel/options';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +13,9 @@ import { deferred } from '~/components/kit/deferred';
 import { openDirections } from '~/hooks/places/mapsApp';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { useLivePlace } from '~/hooks/wheel/useLivePlace';
-import { openTab } from '~/navigation/openTab';
+import { noteOuting } from '~/hooks/wheel/useOutings';
 
-import { ButtonRow } from './ButtonRow';
+import { MealTiles, type OnOuting } from './MealTiles';
 
 export { ResultFacts } from './ResultFacts';
 
@@ -29,13 +28,13 @@ interface ActionProps {
   choice: Choice;
 }
 
-function PlanAction({ choice }: ActionProps): ReactElement {
+function PlanAction({ choice, isMain }: ActionProps & { isMain: boolean }): ReactElement {
   const { t } = useTranslation('wheel');
   const [isPlanning, setPlanning] = useState(false);
   return (
     <>
       <Button
-        variant="secondary"
+        variant={isMain ? 'primary' : 'secondary'}
         icon={CalendarPlus}
         label={t('addToPlanner')}
         onPress={() => setPlanning(true)}
@@ -45,15 +44,18 @@ function PlanAction({ choice }: ActionProps): ReactElement {
   );
 }
 
-function ForPlace({ choice, snapshot }: ActionProps & { snapshot: PlaceSnapshot }): ReactElement {
+function ForPlace({ choice, snapshot, onOuting }: ActionProps & { snapshot: PlaceSnapshot; onOuting: OnOuting }): ReactElement {
   const { t } = useTranslation('wheel');
   const place = useLivePlace(snapshot);
   return (
     <>
       {place && (
-        <Button icon={Navigation} label={t('directions')} onPress={() => openDirections(place)} />
+        <Button icon={Navigation} label={t('directions')} onPress={() => {
+openDirections(place);
+return onOuting('dining_out');
+}} />
       )}
-      <PlanAction choice={place ? choice : asPlainText(choice)} />
+      <PlanAction choice={place ? choice : asPlainText(choice)} isMain={!place} />
     </>
   );
 }
@@ -71,36 +73,25 @@ function ForRecipe({ choice, id }: ActionProps & { id: string }): ReactElement {
           onPress={() => navigation.navigate('RecipeDetail', { id })}
         />
       )}
-      <PlanAction choice={isGone ? asPlainText(choice) : choice} />
+      <PlanAction choice={isGone ? asPlainText(choice) : choice} isMain={isGone} />
     </>
   );
 }
 
-function ForCuisine({ choice, cuisine }: ActionProps & { cuisine: string }): ReactElement {
-  const { t } = useTranslation('wheel');
+function OwnLeads({ choice, onOuting }: ActionProps & { onOuting: OnOuting }): ReactElement {
+  const { kind, refId, place } = choice;
+  if (place) return <ForPlace choice={choice} snapshot={place} onOuting={onOuting} />;
+  if (kind === 'recipe' && refId) return <ForRecipe choice={choice} id={refId} />;
   return (
     <>
-      <ButtonRow>
-        <Button
-          icon={MapPin}
-          label={t('placesNearby')}
-          onPress={() => openTab('Nearby', { cuisine })}
-        />
-        <Button
-          icon={ChefHat}
-          label={t('findRecipes')}
-          onPress={() => openTab('Recipes', { cuisine })}
-        />
-      </ButtonRow>
-      <PlanAction choice={choice} />
+      <MealTiles choice={choice} onOuting={onOuting} />
+      <PlanAction choice={choice} isMain />
     </>
   );
 }
 
-export function ResultLeads({ choice }: ActionProps): ReactElement {
-  const { kind, refId, place } = choice;
-  if (place) return <ForPlace choice={choice} snapshot={place} />;
-  if (kind === 'recipe' && refId) return <ForRecipe choice={choice} id={refId} />;
-  if (kind === 'cuisine' && refId) return <ForCuisine choice={choice} cuisine={refId} />;
-  return <PlanAction choice={choice} />;
+/** The ways from a result to a meal. */
+export function ResultLeads({ choice, resultId }: ActionProps & { resultId?: string }): ReactElement {
+  const onOuting: OnOuting = (category) => (resultId ? noteOuting(resultId, category) : undefined);
+  return <OwnLeads choice={choice} onOuting={onOuting} />;
 }

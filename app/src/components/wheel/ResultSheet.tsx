@@ -1,5 +1,5 @@
 import type { Choice } from '@meal-decider/core/food/choice';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '~/components/kit/Sheet';
@@ -9,24 +9,21 @@ import { ResultSummary } from './ResultSummary';
 
 interface ResultSheetProps {
   choice: Choice;
+  resultId: string;
   caption: string;
   onClose: () => void;
-  /** Further buttons, set side by side. */
-  children?: ReactNode;
 }
 
 export function ResultSheet({
   choice,
-  caption,
-  onClose,
-  children,
+  resultId, caption, onClose
 }: ResultSheetProps): ReactElement {
   return (
     <Sheet bare title={`${caption}: ${choice.label}`} onClose={onClose}>
       <View className="pe-6">
         <ResultSummary choice={choice} caption={caption} />
       </View>
-      <ResultActions choice={choice}>{children}</ResultActions>
+      <ResultActions choice={choice} resultId={resultId} />
     </Sheet>
   );
 }

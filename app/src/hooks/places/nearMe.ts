@@ -5,24 +5,24 @@ import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/search';
 import { t } from 'i18next';
 
-import { showFailure } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
 import { openTab } from '~/navigation/openTab';
-import { isSampleOffered, searchPlaces } from '~/services/places/search';
+import { searchPlaces } from '~/services/places/search';
 import { locate, useWhereabouts } from '~/store/whereabouts';
 import { fillSecurely } from '~/utils/secureRandom';
 
 const CANDIDATES = 30;
 
-async function offerNearby(why: 'denied' | 'unavailable' | 'uncovered'): Promise<null> {
+async function offerNearby(why: 'denied' | 'unavailable'): Promise<null> {
   const question = { title: t(`places:${why}.title`), message: t(`places:${why}.message`) };
   if (await ask({ ...question, yes: t('places:openNearby') })) openTab('Nearby');
   return null;
 }
 
 /** The device's position, or else the area typed in Nearby. It explains before the system asks. */
-async function startingPoint(): Promise<Point | null> {
+async function startingPoint(signal: AbortSignal): Promise<Point | null> {
   let found = await locate(false);
+  if (signal.aborted) return null;
   const { area } = useWhereabouts.getState();
   if (typeof found !== 'string') return found;
   if (area) return area;
@@ -36,6 +36,7 @@ async function startingPoint(): Promise<Point | null> {
     });
     if (!isWilling) return null;
     found = await locate(true);
+    if (signal.aborted) return null;
     if (typeof found !== 'string') return found;
   }
   return offerNearby(found === 'denied' ? 'denied' : 'unavailable');
@@ -49,28 +50,15 @@ async function choicesAround({ lat, lng }: Point): Promise<Choice[]> {
   return [...drawSample(walkable, walkable.length, fillSecurely), ...further].map(placeChoice);
 }
 
-/** Where nothing is loaded around `start`: the area chosen in Nearby, or else the sample. */
-async function choicesAwayFrom(start: Point): Promise<Choice[] | null> {
+/** Places near the person, or else in the area chosen in Nearby. Null once they have been told why not. */
+export async function placesNearMe(signal: AbortSignal): Promise<Choice[] | null> {
+  const start = await startingPoint(signal);
+  if (!start) return null;
+  const choices = await choicesAround(start);
   const { area } = useWhereabouts.getState();
-  const inArea = area && area !== start ? await choicesAround(area) : [];
-  if (inArea.length > 0) return inArea;
-  if (!(await isSampleOffered())) return offerNearby('uncovered');
-  const wantsSample = await ask({
-    title: t('places:uncovered.title'),
-    message: t('places:uncovered.withSample'),
-    yes: t('places:trySample'),
-  });
-  return wantsSample ? choicesAround(SAMPLE_AREA) : null;
+  return choices.length === 0 && area && area !== start ? choicesAround(area) : choices;
 }
 
-export async function findNearMe(): Promise<Choice[] | null> {
-  const start = await startingPoint();
-  if (!start) return null;
-  try {
-    const choices = await choicesAround(start);
-    return choices.length > 0 ? choices : await choicesAwayFrom(start);
-  } catch (error) {
-    showFailure(error);
-    return null;
-  }
+export function samplePlaces(): Promise<Choice[]> {
+  return choicesAround(SAMPLE_AREA);
 }

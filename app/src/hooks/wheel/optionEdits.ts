@@ -1,20 +1,24 @@
-import { dayOf, shiftDay } from '@meal-decider/core/common/calendar';
+import { dayOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
 import { Mutex } from 'async-mutex';
 import type { Choice } from '@meal-decider/core/food/choice';
-import { wheelOptions } from '@meal-decider/core/wheel/collections';
+import { sameChoice } from '@meal-decider/core/groups/sameness';
+import type { RecordEdit } from '@meal-decider/core/sync/replica';
+import { wheelOptions, type WheelOption } from '@meal-decider/core/wheel/collections';
 import {
   choiceOf,
   listOptions,
   planAdd,
+  reworded,
   type AddPlan,
   type ListedOption,
 } from '@meal-decider/core/wheel/options';
 import { planMove, positionAtEnd } from '@meal-decider/core/wheel/order';
+import { freshIdeas, STARTER_SIZE, surplusSuggestions } from '@meal-decider/core/wheel/starters';
 import { t } from 'i18next';
 
 import { showFailure } from '~/hooks/kit/notices';
 import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
-import { deleting, editRecords, patchRecord, saving, updating } from '~/hooks/records/edits';
+import { deleting, editRecords, saving, updating } from '~/hooks/records/edits';
 import { replica } from '~/services/records/replica';
 import { perScope } from '~/store/scope';
 
@@ -39,70 +43,133 @@ export function attempt(edit: Promise<unknown>): void {
 
 const choicesOf = (options: ListedOption[]): Choice[] => options.map(({ choice }) => choice);
 
-export function addOptions(wheelId: string, choices: readonly Choice[]): Promise<AddPlan> {
+/** Changes an option as it is stored by then, unless it has gone. */
+function changing(id: string, change: (option: WheelOption) => WheelOption): RecordEdit {
+  return updating(wheelOptions, id, (current) => (current ? change(current) : undefined));
+}
+
+async function optionsOfEveryWheel(): Promise<ListedOption[]> {
+  return listOptions(await replica.list(wheelOptions), dayOf(new Date()));
+}
+
+const isAside = ({ standing }: ListedOption): boolean => standing === 'notTonight';
+
+export interface Addition extends AddPlan {
+  /** Of the options that were made. */
+  ids: string[];
+}
+
+/** A suggestion that is added on purpose becomes the person's own, and outlasts a refill. */
+export function addOptions(wheelId: string, choices: readonly Choice[]): Promise<Addition> {
   return withOptions(wheelId, async (options) => {
-    const plan = planAdd(choicesOf(options), choices);
-    const now = Date.now();
-    await editRecords(
-      plan.added.map((choice, nth) =>
-        saving(wheelOptions, {
-          ...choiceOf(choice),
-          wheelId,
-          position: positionAtEnd(options, nth, now),
-        })
-      )
+    const isWanted = ({ stored }: ListedOption, { kind, refId }: Choice): boolean =>
+      Boolean(stored.suggested && refId) && stored.kind === kind && stored.refId === refId;
+    const adopted = options.filter((option) => choices.some((choice) => isWanted(option, choice)));
+    const plan = planAdd(
+      choicesOf(options),
+      choices.filter((choice) => !adopted.some((option) => isWanted(option, choice)))
     );
-    return plan;
+    const now = Date.now();
+    const made = plan.added.map((choice, nth) =>
+      saving(wheelOptions, {
+        ...choiceOf(choice),
+        wheelId,
+        position: positionAtEnd(options, nth, now),
+      })
+    );
+    await editRecords([
+      ...made,
+      ...adopted.map(({ id }) => changing(id, (option) => ({ ...option, suggested: undefined }))),
+    ]);
+    const added = [...choicesOf(adopted), ...plan.added];
+    return { ...plan, added, ids: made.map(({ id }) => id) };
   });
 }
 
-/** Replaces a starter's earlier suggestions, reusing their records, and keeps the person's own. */
-export function suggestOptions(wheelId: string, choices: readonly Choice[]): Promise<void> {
-  return withOptions(wheelId, (options) => {
-    const own = options.filter(({ stored }) => !stored.suggested);
-    const earlier = options.filter(({ stored }) => stored.suggested);
-    const { added } = planAdd(choicesOf(own), choices);
-    const now = Date.now();
-    return editRecords([
-      ...added.map((choice, nth) => {
-        const position = positionAtEnd(own, nth, now);
-        return saving(
-          wheelOptions,
-          { ...choiceOf(choice), wheelId, position, suggested: true },
-          earlier[nth]?.id
-        );
-      }),
-      ...earlier.slice(added.length).map(({ id }) => deleting(wheelOptions, id)),
-    ]);
+/** Takes back what was just added. */
+export function withdrawOptions(ids: readonly string[]): Promise<void> {
+  return editRecords(ids.map((id) => deleting(wheelOptions, id)));
+}
+
+/** Edits that put ideas in the place of suggestions, passing over what is set aside on any wheel. */
+async function replacing(
+  wheelId: string,
+  options: ListedOption[],
+  replaced: ListedOption[],
+  ideas: readonly Choice[],
+  count: number
+): Promise<RecordEdit[]> {
+  const kept = options.filter((option) => !replaced.includes(option));
+  const taken = choicesOf([...kept, ...(await optionsOfEveryWheel()).filter(isAside)]);
+  // A suggestion that is set aside stays only as a reminder, and takes no room.
+  const held = kept.filter((option) => !(option.stored.suggested && isAside(option)));
+  const { added } = planAdd(choicesOf(held), freshIdeas(ideas, taken, count));
+  const now = Date.now();
+  return [
+    ...added.map((choice, nth) => {
+      const position = positionAtEnd(kept, nth, now);
+      const option = { ...choiceOf(choice), wheelId, position, suggested: true };
+      return saving(wheelOptions, option, replaced[nth]?.id);
+    }),
+    ...replaced.slice(added.length).map(({ id }) => deleting(wheelOptions, id)),
+  ];
+}
+
+/** Replaces a starter's suggestions with the first ideas that will do, and keeps the person's own. */
+export function suggestOptions(wheelId: string, ideas: readonly Choice[]): Promise<void> {
+  return withOptions(wheelId, async (options) => {
+    const earlier = options.filter((option) => option.stored.suggested && !isAside(option));
+    await editRecords(await replacing(wheelId, options, earlier, ideas, STARTER_SIZE));
   });
+}
+
+/** Replaces those of a starter's suggestions that are not among its ideas any more. */
+export function replaceUnsuitable(wheelId: string, ideas: readonly Choice[]): Promise<void> {
+  const suitable = new Set(ideas.map(({ refId }) => refId));
+  return withOptions(wheelId, async (options) => {
+    const unsuitable = options.filter(
+      (option) => option.stored.suggested && !isAside(option) && !suitable.has(option.choice.refId)
+    );
+    if (unsuitable.length === 0) return;
+    await editRecords(await replacing(wheelId, options, unsuitable, ideas, unsuitable.length));
+  });
+}
+
+export function dropSurplus(wheelId: string): Promise<void> {
+  return withOptions(wheelId, (options) =>
+    withdrawOptions(surplusSuggestions(options).map(({ id }) => id))
+  );
 }
 
 export function moveOption({ id, stored }: ListedOption, toIndex: number): Promise<void> {
   return withOptions(stored.wheelId, (options) =>
     editRecords(
-      planMove(options, id, toIndex).map((moved) =>
-        updating(wheelOptions, moved.id, (current) =>
-          current ? { ...current, position: moved.position } : undefined
-        )
+      planMove(options, id, toIndex).map(({ id: moved, position }) =>
+        changing(moved, (option) => ({ ...option, position }))
       )
     )
   );
 }
 
-/** A reworded suggestion is the person's own from then on. */
 export function relabelOption({ id }: ListedOption, label: string): Promise<void> {
-  return patchRecord(wheelOptions, id, { label, suggested: undefined });
+  return editRecords([changing(id, (option) => reworded(option, label))]);
 }
 
-export function bringBack({ id }: ListedOption): Promise<void> {
-  return patchRecord(wheelOptions, id, { asideUntil: undefined });
+/** Edits that put an option and its equals on every wheel aside, or back, as of a day. */
+async function returningOn(asideUntil: Day, { choice }: ListedOption): Promise<RecordEdit[]> {
+  const setsAside = asideUntil > dayOf(new Date());
+  return (await optionsOfEveryWheel())
+    .filter((other) => isAside(other) !== setsAside && sameChoice(other.choice, choice))
+    .map(({ id }) => changing(id, (option) => ({ ...option, asideUntil })));
 }
 
-export function setAside({ id, choice }: ListedOption): Promise<void> {
-  const asideUntil = shiftDay(dayOf(new Date()), 1);
-  return editWithUndo(t('wheel:setAside', { label: choice.label }), [
-    updating(wheelOptions, id, (current) => (current ? { ...current, asideUntil } : undefined)),
-  ]);
+export async function bringBack(option: ListedOption): Promise<void> {
+  await editRecords(await returningOn(dayOf(new Date()), option));
+}
+
+export async function setAside(option: ListedOption): Promise<void> {
+  const edits = await returningOn(shiftDay(dayOf(new Date()), 1), option);
+  await editWithUndo(t('wheel:setAside', { label: option.choice.label }), edits);
 }
 
 export async function deleteOption({ id, stored }: ListedOption): Promise<void> {

@@ -1,6 +1,6 @@
+import type { Choice } from '@meal-decider/core/food/choice';
 import { spinResults } from '@meal-decider/core/wheel/collections';
 import { SPIN_MS, type WheelSpin } from '@meal-decider/core/wheel/flight';
-import type { ListedOption } from '@meal-decider/core/wheel/options';
 import { canSpin, drawSpin } from '@meal-decider/core/wheel/spin';
 import { useEffect, useState } from 'react';
 
@@ -14,37 +14,42 @@ import { useHasStopped } from './useHasStopped';
 /** Under Reduce Motion, just long enough to show that something was decided. */
 const CALM_MS = 400;
 
-interface Round extends WheelSpin {
+interface Drawable {
+  id: string;
+  choice: Choice;
+}
+
+interface Round<Slice> extends WheelSpin {
   /** Of its record in the history. */
   id: string;
   /** As they were at the draw: an edit from another device must not move them under the pointer. */
-  slices: ListedOption[];
-  won: ListedOption;
+  slices: readonly Slice[];
+  won: Slice;
 }
 
-interface SoloSpin {
-  round: Round | null;
-  start: (speed?: number) => void;
+interface SoloSpin<Slice> {
+  round: Round<Slice> | null;
+  /** Spins some slices, unless a spin is under way. */
+  start: (slices: readonly Slice[], speed?: number) => void;
   dismiss: () => void;
 }
 
-export function useSoloSpin(slices: ListedOption[]): SoloSpin {
+export async function keepResult(wheelId: string, won: Drawable, id: string): Promise<void> {
+  const spunAt = new Date().toISOString();
+  await saveRecord(spinResults, { wheelId, optionId: won.id, choice: won.choice, spunAt }, id);
+}
+
+/** A spin that this device decides. Its result goes into the history once the wheel has stopped. */
+export function useSoloSpin<Slice extends Drawable>(wheelId: string): SoloSpin<Slice> {
   const isCalm = useCalmMotion();
-  const [round, setRound] = useState<Round | null>(null);
-  // Signing out or erasing empties the wheel, and its spin must not outlive it.
-  if (round && slices.length === 0) setRound(null);
+  const [round, setRound] = useState<Round<Slice> | null>(null);
   const hasStopped = useHasStopped(round?.stopsAt);
 
   useEffect(() => {
-    if (!round || !hasStopped) return;
-    const { id: optionId, stored, choice } = round.won;
-    const spunAt = new Date().toISOString();
-    attempt(
-      saveRecord(spinResults, { wheelId: stored.wheelId, optionId, choice, spunAt }, round.id)
-    );
-  }, [round, hasStopped]);
+    if (round && hasStopped) attempt(keepResult(wheelId, round.won, round.id));
+  }, [wheelId, round, hasStopped]);
 
-  function start(speed?: number): void {
+  function start(slices: readonly Slice[], speed?: number): void {
     if ((round && !hasStopped) || !canSpin(slices.length)) return;
     const draw = drawSpin(slices.length, fillSecurely);
     const won = slices[draw.winner];

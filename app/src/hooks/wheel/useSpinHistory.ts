@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { deleting, editRecords } from '~/hooks/records/edits';
 import { usePartitions, useRecords } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
+import { outings } from '~/store/wheel/outings';
 
 const MONTHS_PER_READ = 2;
 const DAYS_PER_PAGE = 10;
@@ -44,4 +45,5 @@ export function useSpinHistory(): SpinHistory {
 export async function clearHistory(): Promise<void> {
   const results = await replica.list(spinResults);
   await editRecords(results.map(({ id }) => deleting(spinResults, id)));
+  await outings.remove();
 }

@@ -1,6 +1,5 @@
-import { shorten } from '@meal-decider/core/common/text';
-import { MAX_WHEEL_NAME_LENGTH, wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
-import type { ListedWheel } from '@meal-decider/core/wheel/wheel-list';
+import { wheelOptions, wheels } from '@meal-decider/core/wheel/collections';
+import { nameOfCopy, type ListedWheel } from '@meal-decider/core/wheel/wheel-list';
 import { t } from 'i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
@@ -19,8 +18,8 @@ export async function renameWheel({ id }: ListedWheel, name: string): Promise<vo
 }
 
 export async function duplicateWheel(wheel: ListedWheel): Promise<void> {
-  const room = MAX_WHEEL_NAME_LENGTH - t('wheel:copyName', { name: '' }).length;
-  const name = t('wheel:copyName', { name: shorten(wheelName(wheel), room) });
+  const taken = (await replica.list(wheels)).map(({ data }) => data.name);
+  const name = nameOfCopy(wheelName(wheel), t('wheel:copy'), taken);
   const wheelId = newRecordId();
   const options = await replica.list(wheelOptions, [wheel.id]);
   await editRecords([

@@ -31,7 +31,6 @@ export const places = {
   uncovered: {
     title: 'We don’t know the places here yet',
     message: 'Your maps app can find somewhere to eat.',
-    withSample: 'The sample area has invented places to try.',
     searchMaps: 'Search in Maps',
     anything: 'restaurants',
   },

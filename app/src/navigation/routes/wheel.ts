@@ -1,5 +1,19 @@
+import { deferred } from '~/components/kit/deferred';
 import { WheelScreen } from '~/screens/wheel/WheelScreen';
 
-import type { ScreenEntry } from '../screenTable';
+import type { ScreenEntry, ScreenTable } from '../screenTable';
+
+export interface WheelParams {
+  PassThePhone: undefined;
+}
 
 export const wheelTab: ScreenEntry<'Wheel'> = { component: WheelScreen, link: '' };
+
+export const wheelScreens: ScreenTable<WheelParams> = {
+  PassThePhone: {
+    component: deferred(
+      async () => (await import('~/screens/wheel/PassThePhoneScreen')).PassThePhoneScreen
+    ),
+    link: 'pass-the-phone',
+  },
+};

@@ -6,9 +6,9 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
+import { deferred } from '~/components/kit/deferred';
 import { AddOptionsSheet } from '~/components/wheel/AddOptionsSheet';
 import { GroupSpinButton } from '~/components/wheel/GroupSpinButton';
-import { HistorySheet } from '~/components/wheel/HistorySheet';
 import { OptionList } from '~/components/wheel/OptionList';
 import { OptionSheet } from '~/components/wheel/OptionSheet';
 import { WheelsSheet } from '~/components/wheel/WheelsSheet';
@@ -17,8 +17,12 @@ import { SoloWheel } from '~/components/wheel/SoloWheel';
 import { WheelTitle } from '~/components/wheel/WheelTitle';
 import { useWheels, wheelName } from '~/hooks/wheel/useWheels';
 import { useStarters } from '~/hooks/wheel/useStarters';
+import { useFreshSuggestions } from '~/hooks/wheel/useFreshSuggestions';
 import { useWheelOptions } from '~/hooks/wheel/useWheelOptions';
 import { TabFrame } from '~/layouts/TabFrame';
+
+const HistorySheet = deferred(async () => (await import('~/components/wheel/HistorySheet')).HistorySheet, null);
+const NoPlacesSheet = deferred(async () => (await import('~/components/wheel/NoPlacesSheet')).NoPlacesSheet, null);
 
 export function WheelScreen(): ReactElement {
   const { t } = useTranslation('wheel');
@@ -30,10 +34,21 @@ export function WheelScreen(): ReactElement {
   const [sheet, setSheet] = useState<'wheels' | 'add' | 'history'>();
   const [editingId, setEditingId] = useState<string>();
 
-  const isFilling = wheels.loading || loading || starters.loading || starters.filling !== undefined;
+  const isFilling = wheels.loading || loading || starters.isFilling;
   const isEmpty = options.length === 0 && !wheels.loading && !loading;
   const editing = options.find(({ id }) => id === editingId);
   const closeSheet = (): void => setSheet(undefined);
+  useFreshSuggestions();
+
+  // Places that came late would swap the wheel under whatever the person has gone on to do.
+  function openSheet(name: typeof sheet): void {
+    starters.cancel();
+    setSheet(name);
+  }
+  function edit(id: string): void {
+    starters.cancel();
+    setEditingId(id);
+  }
 
   return (
     <TabFrame
@@ -42,24 +57,27 @@ export function WheelScreen(): ReactElement {
         <WheelTitle
           name={wheels.loading ? '' : wheelName(active)}
           isLocked={isFilling}
-          onPress={() => setSheet('wheels')}
+          onPress={() => openSheet('wheels')}
         />
       }
       action={<GroupSpinButton />}>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View className="gap-1 px-4 pb-6 pt-2">
           <StarterChoices
-            accented={starters.filling ?? (isStarter(active.origin) ? active.origin : 'quickIdea')}
+            open={isStarter(active.origin) ? active.origin : undefined}
+            isLocating={starters.isLocating}
+            onCancel={starters.cancel}
             isLocked={isFilling}
             onChoose={starters.fill}
           />
           <SoloWheel
             key={active.id}
-            name={wheelName(active)}
+            wheel={active}
+            onStart={starters.cancel}
             slices={slices}
             isFilling={isFilling}
-            onHistory={() => setSheet('history')}
-            onAdd={isEmpty ? () => setSheet('add') : undefined}
+            onHistory={() => openSheet('history')}
+            onAdd={isEmpty ? () => openSheet('add') : undefined}
           />
           {options.length > 0 && (
             <View>
@@ -75,11 +93,11 @@ export function WheelScreen(): ReactElement {
                     label={t('add')}
                     spokenLabel={t('addOptions')}
                     disabled={isFilling}
-                    onPress={() => setSheet('add')}
+                    onPress={() => openSheet('add')}
                   />
                 }
               />
-              <OptionList options={options} onEdit={setEditingId} scroller={scroller} />
+              <OptionList options={options} onEdit={edit} scroller={scroller} />
             </View>
           )}
         </View>
@@ -88,6 +106,7 @@ export function WheelScreen(): ReactElement {
       {sheet === 'wheels' && <WheelsSheet onClose={closeSheet} />}
       {sheet === 'add' && <AddOptionsSheet wheel={active} options={options} onClose={closeSheet} />}
       {sheet === 'history' && <HistorySheet onClose={closeSheet} />}
+      {starters.foundNoPlaces && <NoPlacesSheet onSample={starters.fillWithSample} onClose={starters.cancel} />}
       {editing && (
         <OptionSheet
           option={editing}
