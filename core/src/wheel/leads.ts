@@ -44,7 +44,11 @@ export function recipeSearchFor(
 }
 
 /** A cuisine where the label is one or a dish of one; otherwise it may be a place's name. */
-export function placeSearchFor({ kind, label, refId }: Choice): { cuisine: string } | { name: string } {
+export function placeSearchFor({
+  kind,
+  label,
+  refId,
+}: Choice): { cuisine: string } | { name: string } {
   if (kind === 'cuisine' && refId) return { cuisine: refId };
   const subject = subjectOf(label);
   const cuisine = CUISINES.find((key) =>

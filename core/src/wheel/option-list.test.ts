@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 
 import { Refusal } from '../common/refusal';
 import { labelSchema } from '../food/choice';
-import { asOneLabel, MAX_LIST_LENGTH, readOptionList, separatePaste, writeOptionList } from './option-list';
+import {
+  asOneLabel,
+  MAX_LIST_LENGTH,
+  readOptionList,
+  separatePaste,
+  writeOptionList,
+} from './option-list';
 
 test.each([
   'Tacos\nPad Thai\nPizza',
@@ -132,12 +138,26 @@ test.each([
 });
 
 test('reads back what it wrote', () => {
-  const labels = ['Ham, egg and chips', 'Curry (mild, no nuts)', '寿司', 'Tea or coffee', 'Sushi and Pizza'];
+  const labels = [
+    'Ham, egg and chips',
+    'Curry (mild, no nuts)',
+    '寿司',
+    'Tea or coffee',
+    'Sushi and Pizza',
+  ];
   expect(readOptionList(writeOptionList(labels))).toEqual(labels);
 });
 
 test('any text gives valid labels or a refusal', () => {
-  const unit = fc.constantFrom(...'ab1 .,;-•"()\t\n:#*/', ' or ', ' and ', '1:00', '\u200b', '\ud83c', '🌮');
+  const unit = fc.constantFrom(
+    ...'ab1 .,;-•"()\t\n:#*/',
+    ' or ',
+    ' and ',
+    '1:00',
+    '\u200b',
+    '\ud83c',
+    '🌮'
+  );
   const property = fc.property(fc.string({ unit, maxLength: 80, size: 'max' }), (text) => {
     let labels;
     try {

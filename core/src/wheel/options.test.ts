@@ -91,7 +91,13 @@ describe('the list of wheels', () => {
 
 describe('starters', () => {
   const recipes = (prefix: string, count: number, dietTags: Diet[], course?: 'breakfast') =>
-    Array.from({ length: count }, (_, n) => ({ id: prefix + n, title: prefix, dietTags, course, cookMinutes: 20 }));
+    Array.from({ length: count }, (_, n) => ({
+      id: prefix + n,
+      title: prefix,
+      dietTags,
+      course,
+      cookMinutes: 20,
+    }));
   const catalogue = [
     ...recipes('vegan', 30, ['vegan']),
     ...recipes('both', 3, ['vegan', 'gluten-free']),
@@ -154,7 +160,13 @@ describe('starters', () => {
   });
 
   test('Cuisines draws eight different cuisines', () => {
-    expect(new Set(cuisineIdeas(randomFillSync).slice(0, 8).map(({ refId }) => refId)).size).toBe(8);
+    expect(
+      new Set(
+        cuisineIdeas(randomFillSync)
+          .slice(0, 8)
+          .map(({ refId }) => refId)
+      ).size
+    ).toBe(8);
   });
 });
 

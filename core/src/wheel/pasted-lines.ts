@@ -26,7 +26,8 @@ export function withoutChatDetails(lines: readonly string[]): readonly string[] 
   const isSender = (index: number): boolean =>
     !timesFollow && ONLY_TIME.test(filled[index + 1] ?? '');
   const [first = ''] = filled;
-  const opensWithTime = (HAS_TIME.test(first) && !kindOfFood(first)) || ONLY_TIME.test(filled[1] ?? '');
+  const opensWithTime =
+    (HAS_TIME.test(first) && !kindOfFood(first)) || ONLY_TIME.test(filled[1] ?? '');
   const messages = filled.filter((line, index) => !HAS_TIME.test(line) && !isSender(index));
   return opensWithTime && messages.length > 0 ? messages : lines;
 }

@@ -30,7 +30,7 @@ interface TurnProps {
 /** One person's secret pick. Give it a new key each turn, so that nothing shows to the next. */
 export function Turn({ pickers, turn, onPick, onChangeWho }: TurnProps): ReactElement {
   const { t } = useTranslation('wheel');
-  const { name, usuals = [] } = pickers[turn] ?? {};
+  const { name = '', usuals = [] } = pickers[turn] ?? {};
   const next = pickers[turn + 1];
   const heading = t('passThePhone.turn', { name });
   useEffect(() => AccessibilityInfo.announceForAccessibility(heading), [heading]);
@@ -62,7 +62,12 @@ export function Turn({ pickers, turn, onPick, onChangeWho }: TurnProps): ReactEl
     <InnerFrame
       title={t('passThePhone.title')}
       action={
-        <IconButton icon={Users} tone="primary" label={t('passThePhone.changeWho')} onPress={onChangeWho} />
+        <IconButton
+          icon={Users}
+          tone="primary"
+          label={t('passThePhone.changeWho')}
+          onPress={onChangeWho}
+        />
       }
       footer={
         <>

@@ -24,7 +24,9 @@ export function TurnOrder({
       aria-label={t('passThePhone.progress', { done: turn, count: pickers.length })}
       className="flex-row flex-wrap items-center justify-center gap-2.5">
       {pickers.map(({ name, color }, index) => (
-        <View key={name} className={index === turn ? 'rounded-full border-[3px] border-accent p-0.5' : ''}>
+        <View
+          key={name}
+          className={index === turn ? 'rounded-full border-[3px] border-accent p-0.5' : ''}>
           <Avatar
             name={name}
             size={index === turn ? 52 : 40}

@@ -58,7 +58,9 @@ export function AddOptionsSheet({ wheel, options, onClose }: AddOptionsSheetProp
       footer={
         <View className="flex-row items-center gap-4">
           <Text variant="smallLabel" tone="muted" role="status">
-            {over > 0 ? t('overfull', { count: over }) : t('onTheWheel', { count: options.length, max: MAX_SLICES })}
+            {over > 0
+              ? t('overfull', { count: over })
+              : t('onTheWheel', { count: options.length, max: MAX_SLICES })}
           </Text>
           <Button className="flex-1" label={t('kit:done')} onPress={finish} />
         </View>

@@ -69,15 +69,16 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
             <SectionTitle title={nameDay(day)} />
             {results.map(({ id, data: { choice, spunAt, wheelId } }, index) => (
               <View key={id} className={index < results.length - 1 ? 'border-b border-line' : ''}>
-<ListRow
-                title={choice.label}
-                detail={wheelId === PASS_THE_PHONE_ID ? t('passThePhone.title') : undefined}
-                value={formatDate(spunAt, { hour: 'numeric', minute: '2-digit' })}
-                leading={<ChoicePicture choice={choice} />}
-last
-                onPress={() => setReopened({ id, choice, day })}
-              />
-<AddCostButton resultId={id} choice={choice} /></View>
+                <ListRow
+                  title={choice.label}
+                  detail={wheelId === PASS_THE_PHONE_ID ? t('passThePhone.title') : undefined}
+                  value={formatDate(spunAt, { hour: 'numeric', minute: '2-digit' })}
+                  leading={<ChoicePicture choice={choice} />}
+                  last
+                  onPress={() => setReopened({ id, choice, day })}
+                />
+                <AddCostButton resultId={id} choice={choice} />
+              </View>
             ))}
           </View>
         ))}

@@ -44,7 +44,13 @@ function Tile({ icon, label, detail, onPress }: TileProps): ReactElement {
 }
 
 /** Cook it, Go out and Order in, for a result that is only words or a cuisine. */
-export function MealTiles({ choice, onOuting }: { choice: Choice; onOuting: OnOuting }): ReactElement {
+export function MealTiles({
+  choice,
+  onOuting,
+}: {
+  choice: Choice;
+  onOuting: OnOuting;
+}): ReactElement {
   const { t } = useTranslation('wheel');
   const { label } = choice;
   const recipes = useMatchingRecipes(choice);

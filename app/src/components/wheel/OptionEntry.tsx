@@ -12,7 +12,13 @@ import type { OptionEntryState } from '~/hooks/wheel/useOptionEntry';
 const IME_KEY_CODE = 229;
 
 /** Takes option after option without leaving the keyboard. */
-export function OptionEntry({ draft, error, reading, change, submit }: OptionEntryState): ReactElement {
+export function OptionEntry({
+  draft,
+  error,
+  reading,
+  change,
+  submit,
+}: OptionEntryState): ReactElement {
   const { t } = useTranslation('wheel');
   const input = useRef<TextInput>(null);
 
@@ -33,32 +39,32 @@ export function OptionEntry({ draft, error, reading, change, submit }: OptionEnt
 
   return (
     <>
-    <Field
-      ref={input}
-      label={t('typeOptions')}
-      placeholder={t('typeExample')}
-      hint={t('typeHint')}
-      error={error}
-      value={draft}
-      autoFocus
-      // A one-line field would flatten a pasted list.
-      multiline
-      scrollEnabled
-      {...(Platform.OS === 'web' && { rows: error && draft ? 3 : 1, onKeyPress: addOnEnter })}
-      style={{ minHeight: 48, maxHeight: 120 }}
-      returnKeyType="next"
-      submitBehavior="submit"
-      onSelectionChange={({ nativeEvent }) => (selected.current = nativeEvent.selection)}
-      onChangeText={(text) => change(text, selected.current)}
-      onSubmitEditing={add}
-      trailing={<Button variant="text" label={t('add')} className="pe-1" onPress={add} />}
-    />
-    {reading && (
-      <Callout kind="quiet" message={reading.message}>
-        {reading.keepWhole && <Chip label={t('keepWhole')} onPress={reading.keepWhole} />}
-        <Chip icon={Undo2} label={t('undoAdding')} onPress={reading.undo} />
-      </Callout>
-    )}
+      <Field
+        ref={input}
+        label={t('typeOptions')}
+        placeholder={t('typeExample')}
+        hint={t('typeHint')}
+        error={error}
+        value={draft}
+        autoFocus
+        // A one-line field would flatten a pasted list.
+        multiline
+        scrollEnabled
+        {...(Platform.OS === 'web' && { rows: error && draft ? 3 : 1, onKeyPress: addOnEnter })}
+        style={{ minHeight: 48, maxHeight: 120 }}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSelectionChange={({ nativeEvent }) => (selected.current = nativeEvent.selection)}
+        onChangeText={(text) => change(text, selected.current)}
+        onSubmitEditing={add}
+        trailing={<Button variant="text" label={t('add')} className="pe-1" onPress={add} />}
+      />
+      {reading && (
+        <Callout kind="quiet" message={reading.message}>
+          {reading.keepWhole && <Chip label={t('keepWhole')} onPress={reading.keepWhole} />}
+          <Chip icon={Undo2} label={t('undoAdding')} onPress={reading.undo} />
+        </Callout>
+      )}
     </>
   );
 }

@@ -44,16 +44,24 @@ function PlanAction({ choice, isMain }: ActionProps & { isMain: boolean }): Reac
   );
 }
 
-function ForPlace({ choice, snapshot, onOuting }: ActionProps & { snapshot: PlaceSnapshot; onOuting: OnOuting }): ReactElement {
+function ForPlace({
+  choice,
+  snapshot,
+  onOuting,
+}: ActionProps & { snapshot: PlaceSnapshot; onOuting: OnOuting }): ReactElement {
   const { t } = useTranslation('wheel');
   const place = useLivePlace(snapshot);
   return (
     <>
       {place && (
-        <Button icon={Navigation} label={t('directions')} onPress={() => {
-openDirections(place);
-return onOuting('dining_out');
-}} />
+        <Button
+          icon={Navigation}
+          label={t('directions')}
+          onPress={() => {
+            openDirections(place);
+            return onOuting('dining_out');
+          }}
+        />
       )}
       <PlanAction choice={place ? choice : asPlainText(choice)} isMain={!place} />
     </>
@@ -91,7 +99,10 @@ function OwnLeads({ choice, onOuting }: ActionProps & { onOuting: OnOuting }): R
 }
 
 /** The ways from a result to a meal. */
-export function ResultLeads({ choice, resultId }: ActionProps & { resultId?: string }): ReactElement {
+export function ResultLeads({
+  choice,
+  resultId,
+}: ActionProps & { resultId?: string }): ReactElement {
   const onOuting: OnOuting = (category) => (resultId ? noteOuting(resultId, category) : undefined);
   return <OwnLeads choice={choice} onOuting={onOuting} />;
 }

@@ -16,7 +16,9 @@ interface ResultSheetProps {
 
 export function ResultSheet({
   choice,
-  resultId, caption, onClose
+  resultId,
+  caption,
+  onClose,
 }: ResultSheetProps): ReactElement {
   return (
     <Sheet bare title={`${caption}: ${choice.label}`} onClose={onClose}>

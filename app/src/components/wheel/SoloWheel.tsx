@@ -75,7 +75,10 @@ export function SoloWheel({
     spin.start(slices, speed);
   }
   const fillWithFirstFoods = (): Promise<unknown> =>
-    addOptions(wheel.id, FIRST_FOODS.map((label) => ({ kind: 'text', label })));
+    addOptions(
+      wheel.id,
+      FIRST_FOODS.map((label) => ({ kind: 'text', label }))
+    );
 
   return (
     <View className="gap-3">

@@ -29,7 +29,9 @@ export function useFreshSuggestions(): void {
     if (diets.length === 0 || slices.length === 0) return;
     let isCurrent = true;
     recipeIdeas(diets)
-      .then((ideas) => (isCurrent ? replaceUnsuitable(BUILT_IN_WHEELS.quickIdea, ideas) : undefined))
+      .then((ideas) =>
+        isCurrent ? replaceUnsuitable(BUILT_IN_WHEELS.quickIdea, ideas) : undefined
+      )
       .catch(logged('replace unsuitable suggestions'));
     return () => {
       isCurrent = false;

@@ -21,7 +21,10 @@ export async function noteOuting(resultId: string, category: OutingKind): Promis
 }
 
 /** The expense that a result led to, for as long as the budget lacks it. */
-export function useMissingCost(resultId: string, { label, place }: Choice): ExpenseDraft | undefined {
+export function useMissingCost(
+  resultId: string,
+  { label, place }: Choice
+): ExpenseDraft | undefined {
   const outing = useStored(outings).value?.find((other) => other.resultId === resultId);
   const spent = useRecords(expenses, outing ? [monthOf(outing.date)] : []);
   if (!outing || spent.loading) return undefined;

@@ -65,7 +65,9 @@ export function usePassThePhone(): PassThePhone {
       id: (round ?? won).id,
       spin: round,
       choice: won.choice,
-      winners: picks.flatMap(({ choice, owners }) => (sameChoice(choice, won.choice) ? owners : [])),
+      winners: picks.flatMap(({ choice, owners }) =>
+        sameChoice(choice, won.choice) ? owners : []
+      ),
     },
     pick,
     spinAgain: () => start(picks),

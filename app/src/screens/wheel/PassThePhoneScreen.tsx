@@ -49,8 +49,9 @@ export function PassThePhoneScreen(): ReactElement | null {
   function captionOf({ spin, winners }: Decision): string {
     if (!spin) return t('passThePhone.agree');
     const others = winners.map(({ name }) => name);
-    const last = others.pop();
-    const names = others.length > 0 ? t('passThePhone.pair', { others: others.join(', '), last }) : last;
+    const last = others.pop() ?? '';
+    const names =
+      others.length > 0 ? t('passThePhone.pair', { others: others.join(', '), last }) : last;
     return t('passThePhone.wins', { count: winners.length, names });
   }
 

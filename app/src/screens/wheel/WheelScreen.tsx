@@ -21,8 +21,14 @@ import { useFreshSuggestions } from '~/hooks/wheel/useFreshSuggestions';
 import { useWheelOptions } from '~/hooks/wheel/useWheelOptions';
 import { TabFrame } from '~/layouts/TabFrame';
 
-const HistorySheet = deferred(async () => (await import('~/components/wheel/HistorySheet')).HistorySheet, null);
-const NoPlacesSheet = deferred(async () => (await import('~/components/wheel/NoPlacesSheet')).NoPlacesSheet, null);
+const HistorySheet = deferred(
+  async () => (await import('~/components/wheel/HistorySheet')).HistorySheet,
+  null
+);
+const NoPlacesSheet = deferred(
+  async () => (await import('~/components/wheel/NoPlacesSheet')).NoPlacesSheet,
+  null
+);
 
 export function WheelScreen(): ReactElement {
   const { t } = useTranslation('wheel');
@@ -106,7 +112,9 @@ export function WheelScreen(): ReactElement {
       {sheet === 'wheels' && <WheelsSheet onClose={closeSheet} />}
       {sheet === 'add' && <AddOptionsSheet wheel={active} options={options} onClose={closeSheet} />}
       {sheet === 'history' && <HistorySheet onClose={closeSheet} />}
-      {starters.foundNoPlaces && <NoPlacesSheet onSample={starters.fillWithSample} onClose={starters.cancel} />}
+      {starters.foundNoPlaces && (
+        <NoPlacesSheet onSample={starters.fillWithSample} onClose={starters.cancel} />
+      )}
       {editing && (
         <OptionSheet
           option={editing}
