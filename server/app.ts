@@ -33,7 +33,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   await refuseOverload(app, platform);
   logMisconfiguration(app, platform);
   await app.register((api: Api) => serveApi(api, platform), { prefix: '/api' });
-  await app.register((web) => serveWeb(web, platform.settings));
+  await app.register((web) => serveWeb(web, platform));
   return app;
 }
 

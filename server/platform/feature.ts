@@ -42,6 +42,8 @@ export interface Feature {
   migrations?: readonly Migration[];
   /** Each route states `config: { access }` and its `schema`. */
   routes?(api: Api, platform: Platform): void | Promise<void>;
+  /** Addresses outside /api that the web build alone does not answer. */
+  pages?(web: FastifyInstance, platform: Platform): void;
   /** One entry for each of its tables and stores. */
   data?: readonly DataDeclaration[];
   jobs?: readonly Job[];

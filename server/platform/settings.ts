@@ -51,6 +51,25 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.[\w.-]+$/,
+      'must be a team and bundle id, such as ABCDE12345.app.mealdecider'
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name, such as app.mealdecider')
+    .default('app.mealdecider'),
+  ANDROID_APP_FINGERPRINTS: z
+    .string()
+    .toUpperCase()
+    .regex(
+      /^([\dA-F]{2}(:[\dA-F]{2}){31}[, ]*)+$/,
+      'must be SHA-256 fingerprints such as 14:6D:…:E5, with commas between them'
+    )
+    .optional(),
 });
 
 export interface S3Settings {
@@ -75,6 +94,9 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom?: string;
   s3?: S3Settings;
+  /** The phone apps that may open this server's links. */
+  iosAppId?: string;
+  androidApp?: { id: string; fingerprints: string[] };
 }
 
 /** "true" means one proxy: trusting every hop would let a caller name its own address. */
@@ -110,6 +132,13 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: set.DATABASE_URL,
     smtpUrl: set.SMTP_URL,
     mailFrom: set.MAIL_FROM,
+    iosAppId: set.IOS_APP_ID,
+    androidApp: set.ANDROID_APP_FINGERPRINTS
+      ? {
+          id: set.ANDROID_APP_ID,
+          fingerprints: set.ANDROID_APP_FINGERPRINTS.match(/[^, ]+/g) ?? [],
+        }
+      : undefined,
     s3:
       set.S3_ENDPOINT && set.S3_BUCKET && set.S3_ACCESS_KEY_ID && set.S3_SECRET_ACCESS_KEY
         ? {

@@ -6,6 +6,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import type { Platform } from '../platform';
 import type { Settings } from '../settings';
 import { notFound } from './errors';
 
@@ -16,9 +17,13 @@ const NAMES_A_FILE =
   /\.(js|css|map|json|html|txt|ico|png|jpe?g|webp|svg|ttf|woff2?|wasm|webmanifest)$/;
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}[.@]/;
 
+export const webRootOf = ({ webDir }: Settings): string =>
+  webDir ?? fileURLToPath(new URL(BUILT_WEB_APP, import.meta.url));
+
 /** The web build. Any address that names no file is one of the app's own, and gets its page. */
-export async function serveWeb(web: FastifyInstance, settings: Settings): Promise<void> {
-  const root = settings.webDir ?? fileURLToPath(new URL(BUILT_WEB_APP, import.meta.url));
+export async function serveWeb(web: FastifyInstance, platform: Platform): Promise<void> {
+  const { settings, features } = platform;
+  const root = webRootOf(settings);
   const secure = settings.publicUrl?.startsWith('https:') ?? false;
 
   await web.register(helmet, {
@@ -56,6 +61,7 @@ export async function serveWeb(web: FastifyInstance, settings: Settings): Promis
       reply.header('cache-control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });
+  for (const feature of features) feature.pages?.(web, platform);
   web.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const wanted = request.params['*'];
     if (wanted.includes('\0')) throw notFound();
