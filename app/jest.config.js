@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Packages that ship untranspiled code, beyond those that the preset knows.
-const ALSO_TRANSFORM = ['@shopify/flash-list', 'nativewind', 'standard-navigation'];
+const ALSO_TRANSFORM = ['@shopify/flash-list', 'nativewind', 'standard-navigation', 'uuid'];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -39,7 +39,7 @@ export const budgets = defineCollection({
   schema: monthLimitSchema,
   idOf: ({ month }) => month,
   partitionOf: ({ month }) => month,
-  describe: ({ month, limit }) => `${limit} for ${month}`,
+  describe: ({ month, limit }, words) => `${words.money(limit)} for ${words.month(month)}`,
 });
 
 export const expenses = defineCollection({
@@ -48,7 +48,8 @@ export const expenses = defineCollection({
   part: 'budget',
   schema: expenseSchema,
   partitionOf: ({ date }) => monthOf(date),
-  describe: ({ amount, date, note }) => [`${amount} on ${date}`, note].filter(Boolean).join(', '),
+  describe: ({ amount, date, note }, { money, day }) =>
+    [`${money(amount)} on ${day(date)}`, note].filter(Boolean).join(', '),
 });
 
 export const headsUpId = ({ month, limit }: { month: string; limit: number }): string =>
@@ -62,7 +63,7 @@ export const budgetHeadsUps = defineCollection({
   schema: monthLimitSchema,
   idOf: headsUpId,
   partitionOf: ({ month }) => month,
-  describe: ({ month }) => month,
+  describe: ({ month }, words) => words.month(month),
 });
 
 export type Expense = DataOf<typeof expenses>;

@@ -1,3 +1,5 @@
+import { v4, v7 } from 'uuid';
+
 /** Fills an array from a secure source: expo-crypto in the app, node:crypto on the server. */
 export type FillRandom = (target: Uint32Array<ArrayBuffer>) => unknown;
 
@@ -35,15 +37,21 @@ export function randomHex128(fill: FillRandom): string {
   return Array.from(words, (word) => word.toString(16).padStart(8, '0')).join('');
 }
 
-/** A version 4 UUID. Browsers withhold `randomUUID` on plain-HTTP addresses, so it is built here. */
+function randomBytes16(fill: FillRandom): Uint8Array {
+  const words = new Uint32Array(4);
+  fill(words);
+  return new Uint8Array(words.buffer);
+}
+
+/** The randomness is passed in, since Hermes has no `crypto`. */
 export function randomUuid(fill: FillRandom): string {
-  const hex = randomHex128(fill);
-  const variant = '89ab'.charAt(parseInt(hex.charAt(16), 16) % 4);
-  return [
-    hex.slice(0, 8),
-    hex.slice(8, 12),
-    `4${hex.slice(13, 16)}`,
-    variant + hex.slice(17, 20),
-    hex.slice(20),
-  ].join('-');
+  return v4({ random: randomBytes16(fill) });
+}
+
+/**
+ * An id that starts with its time. Records made together then lie together in the server's index,
+ * so a batch of them rewrites a few of its pages instead of one each.
+ */
+export function recordIdAt(now: number, fill: FillRandom): string {
+  return v7({ msecs: Math.max(0, now), random: randomBytes16(fill) });
 }

@@ -10,7 +10,7 @@ export const planSlots = defineCollection({
   schema: planSlotSchema,
   idOf: (slot) => slotId(slot),
   partitionOf: ({ date }) => mondayOf(date),
-  describe: ({ label, meal, date }) => `${label}, ${meal} on ${date}`,
+  describe: ({ label, meal, date }, { day }) => `${label} for ${meal} on ${day(date)}`,
 });
 
 export const menus = defineCollection({
@@ -21,6 +21,12 @@ export const menus = defineCollection({
   describe: ({ name }) => name,
 });
 
+const GROCERY_ACTIONS = {
+  added: 'added to the list',
+  checked: 'ticked off',
+  removed: 'taken off the list',
+};
+
 export const groceryItems = defineCollection({
   name: 'groceryItems',
   noun: ['Grocery item', 'Grocery items'],
@@ -28,7 +34,7 @@ export const groceryItems = defineCollection({
   schema: groceryItemSchema,
   idOf: groceryItemId,
   partitionOf: ({ weekStart }) => weekStart,
-  describe: ({ name, action }) => `${name} (${action})`,
+  describe: ({ name, action }) => `${name}, ${GROCERY_ACTIONS[action]}`,
 });
 
 export const PLANNER_COLLECTIONS: AnyCollection[] = [planSlots, menus, groceryItems];

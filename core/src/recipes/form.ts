@@ -137,3 +137,9 @@ export function recipeOfForm({ minutes, ...form }: CheckedRecipeForm): OwnRecipe
       .map((step, index) => ({ order: index + 1, ...step })),
   };
 }
+
+/** The recipe as an untouched form would save it, against which the person's changes show. */
+export function asFormSavesIt(recipe: OwnRecipe): OwnRecipe {
+  const { data: checked } = recipeFormSchema.safeParse(formOfRecipe(recipe));
+  return checked ? recipeOfForm(checked) : recipe;
+}

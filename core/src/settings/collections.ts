@@ -1,5 +1,5 @@
 import { dietListSchema } from '../food/diets';
-import { defineCollection, type AnyCollection } from '../sync/collection';
+import { defineCollection, type AnyCollection, type RecordWords } from '../sync/collection';
 import * as z from '../z';
 
 const currencySchema = z
@@ -35,13 +35,27 @@ export function settledBy(records: Setting[]): Partial<Settings> {
   return typeof amountsIn === 'string' ? { currency: amountsIn, ...chosen } : chosen;
 }
 
+function describeSetting({ key, value }: Setting, words: RecordWords): string {
+  switch (key) {
+    case 'diets':
+      return value.length > 0 ? `You eat ${value.map(words.diet).join(', ')}` : 'No diet';
+    case 'currency':
+    case 'amountsIn':
+      return `Amounts are in ${value}`;
+    case 'units':
+      return `Measures are ${value}`;
+    case 'notifications':
+      return value ? 'Notifications are on' : 'Notifications are off';
+  }
+}
+
 export const settings = defineCollection({
   name: 'settings',
   noun: ['Setting', 'Settings'],
   part: 'account',
   schema: settingSchema,
   idOf: ({ key }) => key,
-  describe: ({ key, value }) => `${key}: ${[value].flat().join(', ') || 'none'}`,
+  describe: describeSetting,
 });
 
 export const SETTINGS_COLLECTIONS: AnyCollection[] = [settings];

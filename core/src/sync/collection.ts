@@ -1,7 +1,16 @@
 import { Refusal } from '../common/refusal';
 import type { PartOrAccount } from '../deletion/parts';
+import type { Diet } from '../food/diets';
 import * as z from '../z';
 import { byteLength, SYNC_LIMITS } from './protocol';
+
+/** How the reader writes the values that records store in machine form. */
+export interface RecordWords {
+  day(day: string): string;
+  month(month: string): string;
+  money(amount: number): string;
+  diet(diet: Diet): string;
+}
 
 /** One kind of personal record. Declaring it is all that storing and syncing it takes. */
 export interface Collection<Data> {
@@ -26,7 +35,7 @@ export interface Collection<Data> {
   /** The tier rule that the server applies to one more record. */
   tierLimit?: 'addFavourite' | 'saveRecipe';
   /** A few words that tell this record from the others, for the list of refused edits. */
-  describe(data: Data): string;
+  describe(data: Data, words: RecordWords): string;
 }
 
 export type AnyCollection = Collection<unknown>;

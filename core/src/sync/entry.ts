@@ -138,3 +138,9 @@ export function withJoined(entry: Entry, joining: Entry): Entry {
   }
   return entry.saved ? withSaved({ edit, refused }, entry.saved) : { edit, refused };
 }
+
+/** Nothing of the server's version stays but that there was one, so that its deletion is noticed. */
+export function onlyUnsent({ saved, edit, refused }: Entry): Entry {
+  const trace = saved?.data && edit ? { ...saved, data: edit.data, unconfirmed: true } : undefined;
+  return { saved: trace, edit, refused };
+}

@@ -2,7 +2,7 @@
 // nobody, for what is made while signed out. No screen can read another share than its own.
 import { DEVICE_STORES, prefixOf } from '../deletion/device-stores';
 import { RECORDS_PREFIX } from './documents';
-import { shownData, withEdit, withJoined } from './entry';
+import { onlyUnsent, shownData, withEdit, withJoined } from './entry';
 import { unsentPhotosIn } from './queue';
 import { Replica } from './replica';
 import { NEW_STATE } from './state';
@@ -105,7 +105,7 @@ export function keepOnlyUnsent(device: DeviceStorage, accountId: string): Promis
     await removeKeys(inner, (key) => ownerOf(key) === accountId && !photos.has(key));
     if (held.length === 0) return;
     await replica.transact(async ({ store, setState }) => {
-      await store.update(held, (_, { entry: { edit, refused } }) => ({ edit, refused }));
+      await store.update(held, (_, { entry }) => onlyUnsent(entry));
       setState({ ...NEW_STATE, signedId });
     });
   });

@@ -12,8 +12,8 @@ export interface QueueSummary {
 }
 
 export interface RefusedEdit extends Address {
-  /** Tells the record from others; empty for the deletion of a record that is not held. */
-  description: string;
+  /** The record that it is about; null for the deletion of one that is not held. */
+  data: unknown;
   isDeletion: boolean;
   message: string;
 }
@@ -29,9 +29,8 @@ export async function listRefused(replica: Replica): Promise<RefusedEdit[]> {
   const held = await replica.transact(({ store }) => store.queued('refused'));
   return held.flatMap(({ collection, id, entry: { refused, saved } }) => {
     if (!refused) return [];
-    const data = refused.data ?? saved?.data;
-    const description = data ? collection.describe(data) : '';
-    return [{ collection, id, description, isDeletion: !refused.data, message: refused.message }];
+    const data = refused.data ?? saved?.data ?? null;
+    return [{ collection, id, data, isDeletion: !refused.data, message: refused.message }];
   });
 }
 

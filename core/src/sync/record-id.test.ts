@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { getRandomValues } from 'node:crypto';
 import { expect, it } from 'vitest';
 
+import { recordIdAt } from '../common/random';
 import { wheels } from '../wheel/collections';
 import { checkId } from './collection';
-import { recordIdAt } from './record-id';
 
 it('makes distinct ids that the server accepts, in the order of their times', () => {
   const times = fc.integer({ min: 0, max: 1e13 });

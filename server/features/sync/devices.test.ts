@@ -63,7 +63,7 @@ describe('signing in', () => {
     ]);
     expect(await phone.replica.get(wheels, shared)).toEqual({ name: 'Account’s' });
     const refused = await phone.refused();
-    expect(refused).toMatchObject([{ id: shared, description: 'Phone’s' }]);
+    expect(refused).toMatchObject([{ id: shared, data: { name: 'Phone’s' } }]);
 
     await retryRefused(phone.replica, refused);
     await phone.sync(ana);
@@ -227,7 +227,9 @@ describe('sending', () => {
           : real.push(sent),
     }));
     expect(await wheelNames(ana)).toEqual(['A', 'B', 'C']);
-    expect(await phone.refused()).toMatchObject([{ description: 'Huge', message: 'Too large.' }]);
+    expect(await phone.refused()).toMatchObject([
+      { data: { name: 'Huge' }, message: 'Too large.' },
+    ]);
   });
 
   it('uploads a photo that was picked offline, without holding up other edits', async () => {

@@ -2,6 +2,7 @@
 
 import { displayNameSchema, handleSchema } from '@meal-decider/core/accounts/fields';
 import type { User } from '@meal-decider/core/accounts/user';
+import { changedFields } from '@meal-decider/core/sync/changed-fields';
 import * as z from '@meal-decider/core/z';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useEffect, type ReactElement } from 'react';
@@ -24,7 +25,7 @@ export function ProfileForm({ user: { displayName, handle } }: { user: User }): 
     schema,
     defaults: { displayName, handle },
     async send(profile) {
-      await saveProfile(profile);
+      await saveProfile(changedFields({ displayName, handle }, profile));
       form.reset(profile);
       showNotice(t('profileSaved'));
     },

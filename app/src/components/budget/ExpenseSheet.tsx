@@ -60,7 +60,7 @@ export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetPr
   });
 
   const save = handleSubmit((typed) =>
-    onSave({ ...typed, createdAt: expense?.createdAt ?? new Date().toISOString() }).then(
+    onSave({ ...typed, createdAt: expense ? expense.createdAt : new Date().toISOString() }).then(
       (isSaved) => isSaved && onClose(),
       setFailure
     )

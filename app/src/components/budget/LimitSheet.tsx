@@ -24,12 +24,15 @@ interface LimitSheetProps {
 export function LimitSheet({ spending, onSave, onClose }: LimitSheetProps): ReactElement {
   const { t } = useTranslation('budget');
   const style = useMoneyStyle();
+  const [opened] = useState(spending.limit);
   const [failure, setFailure] = useState<unknown>();
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(limitFormSchema(style)),
-    defaultValues: { limit: spending.limit === null ? '' : amountText(spending.limit, style) },
+    defaultValues: { limit: opened === null ? '' : amountText(opened, style) },
   });
-  const save = handleSubmit(({ limit }) => onSave(limit).then(onClose, setFailure));
+  const save = handleSubmit(({ limit }) =>
+    limit === opened ? onClose() : onSave(limit).then(onClose, setFailure)
+  );
   const state = { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting };
   return (
     <FormSheet opensKeyboard title={t('limitTitle')} {...{ state, failure, onClose }} onSave={save}>

@@ -5,7 +5,7 @@ import { PRICE_LEVELS } from '@meal-decider/core/places/place';
 import { tipDraftSchema, type Tip, type TipDraft } from '@meal-decider/core/places/tips';
 import type * as z from '@meal-decider/core/z';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ import { Photo } from '~/components/kit/Photo';
 import { showNotice } from '~/hooks/kit/notices';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { usePriceSigns } from '~/hooks/places/usePriceSigns';
-import { useTipChange } from '~/hooks/places/useTips';
+import { draftOfTip, useTipChange } from '~/hooks/places/useTips';
 import { radii } from '~/theme/tokens';
 
 const RATINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -63,7 +63,7 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
   const priceSigns = usePriceSigns();
   const change = useTipChange(placeId);
   const { pick, isPicking } = usePhotoPicker();
-  const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
+  const [opened] = useState(tip ? draftOfTip(tip) : undefined);
   const {
     control,
     handleSubmit,
@@ -72,7 +72,7 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     formState: { isDirty },
   } = useForm<z.input<typeof tipDraftSchema>, unknown, TipDraft>({
     resolver: standardSchemaResolver(tipDraftSchema),
-    defaultValues: { text, rating, price, photoUrl },
+    defaultValues: draftOfTip(tip),
   });
   const draft = useWatch({ control });
 
@@ -84,13 +84,17 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     clearErrors();
   }
 
-  const save = handleSubmit((values) =>
-    change.mutate(values, {
-      onSuccess() {
-        onClose();
-        showNotice(t('tips.saved'));
-      },
-    })
+  const save = handleSubmit((edited) =>
+    change.mutate(
+      { opened, edited },
+      {
+        onSuccess(saved) {
+          if (!saved) return;
+          onClose();
+          showNotice(t('tips.saved'));
+        },
+      }
+    )
   );
 
   return (

@@ -29,12 +29,13 @@ export function SlotSheet({ slot, onChange, onClose }: SlotSheetProps): ReactEle
   const navigation = useNavigation();
   const { place } = slot;
   // Ahead of the stored value, so that each of several quick taps counts.
-  const [servings, setServings] = useState(slot.servings);
+  const [stepped, setStepped] = useState<Pick<PlanSlot, 'refId' | 'servings'>>();
+  const { servings } = stepped && stepped.refId === slot.refId ? stepped : slot;
   const id = recipeIdOf(slot);
   const isGone = useRecipe(id).status === 'gone';
 
   function step(next: number): void {
-    setServings(next);
+    setStepped({ refId: slot.refId, servings: next });
     void changeServings(slot, next);
   }
 

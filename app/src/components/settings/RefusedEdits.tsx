@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
 import { Text } from '~/components/kit/Text';
-import { showFailure } from '~/hooks/kit/notices';
 import { ask } from '~/hooks/kit/questions';
+import { useRecordWords } from '~/hooks/sync/useRecordWords';
 import { discardEdits, retryEdits } from '~/hooks/sync/useSyncStatus';
 import { dotted } from '~/utils/dotted';
 
@@ -15,6 +15,7 @@ const SHOWN = 20;
 
 export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement | null {
   const { t } = useTranslation(['sync', 'kit']);
+  const words = useRecordWords();
   if (edits.length === 0) return null;
 
   const discard = async (chosen: RefusedEdit[]): Promise<void> => {
@@ -29,14 +30,14 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
         variant="secondary"
         label={t(what ? 'kit:retry' : 'retryAll')}
         spokenLabel={what && t('retryOne', { what })}
-        onPress={() => void retryEdits(chosen).catch(showFailure)}
+        onPress={() => retryEdits(chosen)}
       />
       <Button
         compact
         variant="outline"
         label={t(what ? 'kit:discard' : 'discardAll')}
         spokenLabel={what && t('discardOne', { what })}
-        onPress={() => void discard(chosen).catch(showFailure)}
+        onPress={() => discard(chosen)}
       />
     </View>
   );
@@ -44,7 +45,10 @@ export function RefusedEdits({ edits }: { edits: RefusedEdit[] }): ReactElement 
   return (
     <Card title={t('refused', { count: edits.length })} className="gap-3">
       {edits.slice(0, SHOWN).map((edit) => {
-        const name = dotted(edit.collection.noun[0], edit.description);
+        const name = dotted(
+          edit.collection.noun[0],
+          edit.data !== null && edit.collection.describe(edit.data, words)
+        );
         const what = edit.isDeletion ? t('deletionOf', { name }) : name;
         return (
           <View key={`${edit.collection.name}/${edit.id}`}>

@@ -17,6 +17,7 @@ import { LineForm } from '~/components/forms/LineForm';
 
 interface OptionSheetProps {
   option: ListedOption;
+  /** −1 once another device has deleted the option. */
   index: number;
   count: number;
   onClose: () => void;
@@ -25,13 +26,13 @@ interface OptionSheetProps {
 /** Rewords, moves or deletes one option. */
 export function OptionSheet({ option, index, count, onClose }: OptionSheetProps): ReactElement {
   const { t } = useTranslation(['wheel', 'kit']);
-  const { label } = option.choice;
+  const [opened] = useState(option);
+  const { label } = opened.choice;
   const [draft, setDraft] = useState(label);
   const describePlace = (at: number): string => t('position', { number: at + 1, count });
 
   async function save(newLabel: string): Promise<void> {
-    if (newLabel !== label) await relabelOption(option, newLabel);
-    onClose();
+    if (newLabel === label || (await relabelOption(opened, newLabel))) onClose();
   }
 
   async function move(toIndex: number): Promise<void> {
@@ -54,27 +55,29 @@ export function OptionSheet({ option, index, count, onClose }: OptionSheetProps)
         action={t('kit:save')}
         onSubmit={save}
       />
-      <View className="flex-row items-center gap-2">
-        <Text role="status" tone="mutedOnTint" className="flex-1">
-          {describePlace(index)}
-        </Text>
-        <IconButton
-          icon={ArrowUp}
-          label={t('moveUp')}
-          tone="ink"
-          className="bg-surfaceDim"
-          disabled={index === 0}
-          onPress={() => attempt(move(index - 1))}
-        />
-        <IconButton
-          icon={ArrowDown}
-          label={t('moveDown')}
-          tone="ink"
-          className="bg-surfaceDim"
-          disabled={index === count - 1}
-          onPress={() => attempt(move(index + 1))}
-        />
-      </View>
+      {index >= 0 && (
+        <View className="flex-row items-center gap-2">
+          <Text role="status" tone="mutedOnTint" className="flex-1">
+            {describePlace(index)}
+          </Text>
+          <IconButton
+            icon={ArrowUp}
+            label={t('moveUp')}
+            tone="ink"
+            className="bg-surfaceDim"
+            disabled={index === 0}
+            onPress={() => attempt(move(index - 1))}
+          />
+          <IconButton
+            icon={ArrowDown}
+            label={t('moveDown')}
+            tone="ink"
+            className="bg-surfaceDim"
+            disabled={index === count - 1}
+            onPress={() => attempt(move(index + 1))}
+          />
+        </View>
+      )}
       <Button variant="outline" icon={Trash} label={t('kit:delete')} onPress={remove} />
     </Sheet>
   );

@@ -22,7 +22,8 @@ export function WheelNameSheet({
   const [draft, setDraft] = useState(current);
 
   async function save(name: string): Promise<void> {
-    if (name !== current) await (wheel ? renameWheel(wheel, name) : createWheel(name));
+    if (!wheel) await createWheel(name);
+    else if (name !== current && !(await renameWheel(wheel, name))) return;
     onClose();
   }
 

@@ -16,11 +16,13 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '~/hooks/kit/questions';
 import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, saveRecord } from '~/hooks/records/edits';
+import { mergeRecordForm, type FormEdit } from '~/hooks/records/forms';
 import { noteAmountsIn, useSettings } from '~/hooks/settings/useSettings';
 import { pushService } from '~/services/push/pushService';
 import type { PushNotice } from '~/services/push/types';
 import { replica } from '~/services/records/replica';
 import { monthName } from '~/utils/budgetDates';
+import { logged } from '~/utils/log';
 
 import { useMoneyStyle } from './useMoneyStyle';
 
@@ -29,13 +31,10 @@ export interface BudgetActions {
   headsUpFor(standing: Standing): PushNotice | null;
   dismissHeadsUp(): void;
   setLimit(month: Month, limit: number): Promise<void>;
-  /** False if the person chose not to go over the limit. */
-  saveEntry(entry: StoredRecord<Expense>): Promise<boolean>;
+  /** False if the person chose not to go over the limit, or not to bring a deleted entry back. */
+  saveEntry(id: string, edit: FormEdit<Expense>): Promise<boolean>;
   deleteEntry(entry: StoredRecord<Expense>): Promise<void>;
 }
-
-// A refused notice breaks nothing.
-const ignore = (): void => undefined;
 
 /** A device that got its limit by sync has not been asked for permission yet. */
 async function notify(notice: PushNotice): Promise<void> {
@@ -68,11 +67,11 @@ export function useBudgetActions(): BudgetActions {
     async setLimit(month, limit) {
       await noteAmountsIn(style.currency);
       await saveRecord(budgets, { month, limit });
-      if (notifications) pushService.requestPermission().catch(ignore);
+      if (notifications) pushService.requestPermission().catch(logged('ask to notify'));
     },
 
-    async saveEntry(entry) {
-      const over = await overspendBy(replica, entry);
+    async saveEntry(id, edit) {
+      const over = await overspendBy(replica, { id, data: edit.edited });
       const goesAhead =
         !over ||
         (await ask({
@@ -80,11 +79,12 @@ export function useBudgetActions(): BudgetActions {
           message: t('overspend.message', words(over)),
           yes: t('overspend.yes'),
         }));
-      if (!goesAhead) return false;
+      const data = goesAhead && (await mergeRecordForm(expenses, id, edit));
+      if (!data) return false;
       await noteAmountsIn(style.currency);
-      const reached = await saveExpense(replica, entry);
+      const reached = await saveExpense(replica, { id, data });
       if (reached) setWarnedOf(reached.month);
-      if (reached && notifications) notify(noticeOf(reached)).catch(ignore);
+      if (reached && notifications) notify(noticeOf(reached)).catch(logged('notify'));
       return true;
     },
 

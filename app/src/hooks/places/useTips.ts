@@ -1,4 +1,4 @@
-import type { OwnTip, TipDraft, TipPage } from '@meal-decider/core/places/tips';
+import type { OwnTip, Tip, TipDraft, TipPage } from '@meal-decider/core/places/tips';
 import {
   useInfiniteQuery,
   useMutation,
@@ -10,8 +10,19 @@ import {
 
 import { deleteTip, fetchTips, putTip } from '~/api/places';
 import { uploadPhoto } from '~/hooks/photos/usePhotoPicker';
+import { mergeForm, type FormEdit } from '~/hooks/records/forms';
 
-async function sendTip(placeId: string, draft: TipDraft): Promise<OwnTip> {
+export function draftOfTip(tip: Tip | null): TipDraft {
+  const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
+  return { text, rating, price, photoUrl };
+}
+
+async function sendTip(placeId: string, edit: FormEdit<TipDraft>): Promise<OwnTip | null> {
+  const draft = await mergeForm(edit, async () => {
+    const { mine } = await fetchTips(placeId, undefined);
+    return mine && draftOfTip(mine);
+  });
+  if (!draft) return null;
   return putTip(placeId, {
     ...draft,
     photoUrl: draft.photoUrl && (await uploadPhoto(draft.photoUrl)),
@@ -30,10 +41,10 @@ export function useTips(placeId: string): UseInfiniteQueryResult<InfiniteData<Ti
 /** Saves the person's tip, or with null deletes it. The place's rating follows wherever it shows. */
 export function useTipChange(
   placeId: string
-): UseMutationResult<OwnTip | null, Error, TipDraft | null> {
+): UseMutationResult<OwnTip | null, Error, FormEdit<TipDraft> | null> {
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (draft) => (draft ? sendTip(placeId, draft) : deleteTip(placeId).then(() => null)),
+    mutationFn: (edit) => (edit ? sendTip(placeId, edit) : deleteTip(placeId).then(() => null)),
     onSuccess: () => cache.invalidateQueries({ queryKey: ['places'] }),
   });
 }

@@ -26,7 +26,10 @@ export async function fillSlot(slot: PlanSlot): Promise<boolean> {
 
 export function changeServings(slot: PlanSlot, servings: number): Promise<boolean> {
   return saveOrExplain([
-    updating(planSlots, slotId(slot), (held) => (held ? { ...held, servings } : undefined)),
+    updating(planSlots, slotId(slot), (held) =>
+      // Another device may have planned something else there meanwhile.
+      held && held.refId === slot.refId ? { ...held, servings } : undefined
+    ),
   ]);
 }
 

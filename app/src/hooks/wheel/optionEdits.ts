@@ -19,6 +19,7 @@ import { t } from 'i18next';
 import { showFailure } from '~/hooks/kit/notices';
 import { editWithUndo, removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, saving, updating } from '~/hooks/records/edits';
+import { saveForm } from '~/hooks/records/forms';
 import { replica } from '~/services/records/replica';
 import { perScope } from '~/store/scope';
 
@@ -151,8 +152,8 @@ export function moveOption({ id, stored }: ListedOption, toIndex: number): Promi
   );
 }
 
-export function relabelOption({ id }: ListedOption, label: string): Promise<void> {
-  return editRecords([changing(id, (option) => reworded(option, label))]);
+export function relabelOption({ id, stored }: ListedOption, label: string): Promise<boolean> {
+  return saveForm(wheelOptions, id, { opened: stored, edited: reworded(stored, label) });
 }
 
 /** Edits that put an option and its equals on every wheel aside, or back, as of a day. */

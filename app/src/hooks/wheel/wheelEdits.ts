@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import { showNotice } from '~/hooks/kit/notices';
 import { removeWithUndo } from '~/hooks/kit/undo';
 import { deleting, editRecords, newRecordId, saveRecord, saving } from '~/hooks/records/edits';
+import { saveForm } from '~/hooks/records/forms';
 import { replica } from '~/services/records/replica';
 
 import { closeWheel, openWheel, wheelName } from './useWheels';
@@ -13,8 +14,10 @@ export async function createWheel(name: string): Promise<void> {
   await openWheel(await saveRecord(wheels, { name }));
 }
 
-export async function renameWheel({ id }: ListedWheel, name: string): Promise<void> {
-  await saveRecord(wheels, { name }, id);
+/** Resolves to whether it was renamed. A wheel that the app named has no record yet. */
+export function renameWheel(wheel: ListedWheel, name: string): Promise<boolean> {
+  const opened = wheel.name === undefined ? undefined : { name: wheel.name };
+  return saveForm(wheels, wheel.id, { opened, edited: { name } });
 }
 
 export async function duplicateWheel(wheel: ListedWheel): Promise<void> {

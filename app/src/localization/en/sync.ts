@@ -26,6 +26,12 @@ export const sync = {
     message:
       'It was restored from a backup made before you joined. Your wheels, plans and other records are still on this device, and will join the next account that you create or sign in to.',
   },
+  gone: {
+    title: 'This was deleted on another device',
+    message: 'Saving brings it back, as this form shows it.',
+    saveAgain: 'Bring it back',
+    leave: 'Don’t save',
+  },
   storage: {
     full: 'This device is out of space, so that was not saved. Free some space and try again.',
     broken: 'This device’s storage could not be used, so nothing was changed. Try again.',

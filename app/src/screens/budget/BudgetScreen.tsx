@@ -45,7 +45,7 @@ function MonthlyBudget({ draft }: { draft?: ExpenseDraft }): ReactElement {
   const setLimit = (): void => setSettingLimit(true);
 
   async function save(id: string, data: Expense): Promise<boolean> {
-    const isSaved = await actions.saveEntry({ id, data });
+    const isSaved = await actions.saveEntry(id, { opened: editing?.data, edited: data });
     if (isSaved) setMonth(monthOf(data.date));
     return isSaved;
   }

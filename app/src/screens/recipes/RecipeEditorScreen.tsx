@@ -3,6 +3,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ownRecipes, type OwnRecipe } from '@meal-decider/core/recipes/collections';
 import {
+  asFormSavesIt,
   formOfRecipe,
   recipeFormSchema,
   recipeOfForm,
@@ -28,7 +29,8 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
-import { newRecordId, saveRecord } from '~/hooks/records/edits';
+import { newRecordId } from '~/hooks/records/edits';
+import { saveForm } from '~/hooks/records/forms';
 import { useRecords } from '~/hooks/records/useRecords';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
@@ -44,6 +46,7 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
     id: record?.id ?? newRecordId(),
     isNew: !record,
     defaultValues: formOfRecipe(record?.data ?? null),
+    recipe: record && asFormSavesIt(record.data),
   }));
   const [failure, setFailure] = useState<unknown>();
   const form = useForm({
@@ -55,9 +58,9 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
 
   async function save(checked: CheckedRecipeForm): Promise<void> {
     const { id, isNew } = opened;
-    const recipe = recipeOfForm(checked);
+    const edit = { opened: opened.recipe, edited: recipeOfForm(checked) };
     try {
-      await saveRecord(ownRecipes, recipe, id);
+      if (!(await saveForm(ownRecipes, id, edit))) return;
     } catch (error) {
       setFailure(error);
       return;

@@ -1,5 +1,5 @@
 import { checkData, type Collection } from '@meal-decider/core/sync/collection';
-import { recordIdAt } from '@meal-decider/core/sync/record-id';
+import { recordIdAt } from '@meal-decider/core/common/random';
 import { Replica, updating, type RecordEdit } from '@meal-decider/core/sync/replica';
 import { getRandomValues } from 'expo-crypto';
 

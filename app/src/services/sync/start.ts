@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import { pullPage, pushChanges } from '~/api/sync';
 import { showNotice, type Notice } from '~/hooks/kit/notices';
 import { navigationRef } from '~/navigation/navigationRef';
-import { isInFront, onLeaving, onReturn } from '~/services/connectivity';
+import { isInFront, isOnline, onLeaving, onReturn } from '~/services/connectivity';
 import { uploadLocalPhotos } from '~/services/photos/uploadLocalPhotos';
 import { replica } from '~/services/records/replica';
 import { onStorageChange } from '~/services/storage';
@@ -20,6 +20,7 @@ const LONGEST_WAIT_MS = 30_000;
 const AFTER_EDIT_MS = 400;
 /** A poor connection must not keep someone from signing out. */
 const PATIENCE_MS = 4000;
+const CATCH_UP_MS = 1000;
 
 interface SyncState {
   /** Why this tab's last attempt failed, and how many have in a row. */
@@ -77,6 +78,12 @@ export async function syncNow(): Promise<void> {
     const waitMs = Math.min(POLL_MS * 2 ** useSyncState.getState().failures, LONGEST_WAIT_MS);
     if (isInFront()) own.timer.start(waitMs, syncNow);
   }));
+}
+
+/** Fetches what other devices have just changed, if that can be done without a noticeable wait. */
+export async function catchUp(): Promise<void> {
+  if (!isOnline() || useSyncState.getState().failures > 0) return;
+  await Promise.race([syncNow(), currentScope().sleep(CATCH_UP_MS)]);
 }
 
 async function countUnsent(): Promise<number> {
