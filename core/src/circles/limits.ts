@@ -1,6 +1,6 @@
 const HOUR_MS = 3_600_000;
 
-export const MAX_CIRCLES = 50;
+export const MAX_CIRCLES = 100;
 export const MAX_USUALS = 8;
 export const MAX_SUGGESTIONS = 60;
 /** Usuals are learnt from this many of the latest spins. */

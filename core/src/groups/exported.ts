@@ -16,9 +16,10 @@ export function exportedGroup(group: Group, userId: string): Record<string, unkn
     ),
     picksYouEntered: group.picks
       .filter(({ authorId }) => authorId === userId)
-      .map(({ id, choice, struck }) => ({
+      .map(({ id, choice, struck, standIn }) => ({
         ...choice,
         vetoed: struck,
+        stoodIn: standIn,
         won: id === group.resultPickId,
       })),
   };

@@ -1,17 +1,37 @@
-import { statusOf, withdrawPick, type Group } from './group';
-import { dropMembers, replaceHost } from './membership';
+import { accountOf, statusOf, withdrawPick, type Group, type SharedDocument } from './group';
+import { isRemoved } from './guards';
+import { replaceHost } from './hosting';
+import { dropMembers } from './membership';
 
 const NEUTRAL_TITLE = 'Group spin';
 export const FORMER_MEMBER_PICK = 'Pick of a former member';
 
+/** An account that is deleted, or that lives on and has erased its groups and circles. */
+export interface Departure {
+  userId: string;
+  now: number;
+  accountStays?: boolean;
+}
+
+/** A removal belongs to the account, so only deleting the account lifts it. */
+export function forgetName(
+  document: SharedDocument,
+  { userId, accountStays }: Departure,
+  wasRemoved: boolean
+): void {
+  delete document.namedSince[userId];
+  document.barredIds = document.barredIds.filter((id) => id !== userId);
+  if (accountStays && wasRemoved) document.barredIds.push(userId);
+}
+
 /**
- * Takes a deleted account out of a group: the member, the people they seated, and all they typed.
+ * Takes an account out of a group: the member, the people they seated, and all they typed.
  * A wheel that has spun keeps their slices, blank, so that its result and odds stay true.
  */
-export function forgetAccount(group: Group, userId: string, now: number): void {
-  const theirs = group.members.filter(
-    (member) => (member.userId ?? member.seat?.addedBy) === userId
-  );
+export function forgetAccount(group: Group, departure: Departure): void {
+  const { userId, now } = departure;
+  forgetName(group, departure, isRemoved(group, userId));
+  const theirs = group.members.filter((member) => accountOf(member) === userId);
   const spun = group.resultPickId !== null;
   if (!spun) for (const member of theirs) withdrawPick(group, member);
   dropMembers(group, theirs);
@@ -23,7 +43,15 @@ export function forgetAccount(group: Group, userId: string, now: number): void {
     pick.choice = { kind: 'text', label: FORMER_MEMBER_PICK, refId: null };
     pick.lacksDiets = [];
   }
+  for (const member of group.members) {
+    if (member.enteredBy !== userId) continue;
+    // Someone who was only invited keeps the row that their slice belongs to.
+    if (spun) member.standing = 'joined';
+    else member.passed = false;
+    member.enteredBy = null;
+  }
 
+  if (group.scheduledBy === userId) Object.assign(group, { scheduledBy: null, spinAt: null });
   if (group.titleAuthorId === userId) {
     group.title = NEUTRAL_TITLE;
     group.titleAuthorId = null;

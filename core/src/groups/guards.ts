@@ -1,15 +1,25 @@
 import { memberFor, statusOf, type Act, type Group, type Member } from './group';
 import { groupRefusal } from './refusals';
 
-/** Only those who have joined may see a group or act in it. */
-export function requireMember(group: Group, userId: string): Member {
+export function isRemoved(group: Group, userId: string): boolean {
+  return memberFor(group, userId)?.standing === 'removed' || group.barredIds.includes(userId);
+}
+
+/** Those who have joined may see a group, and so may the invited, who join by answering. */
+export function requireViewer(group: Group, userId: string): Member {
   const member = memberFor(group, userId);
-  if (member?.standing === 'joined') return member;
-  throw groupRefusal(member?.standing === 'removed' ? 'removed' : 'not_a_member');
+  if (member?.standing === 'joined' || member?.standing === 'invited') return member;
+  throw groupRefusal(isRemoved(group, userId) ? 'removed' : 'not_a_member');
+}
+
+export function requireMember(group: Group, userId: string): Member {
+  const member = requireViewer(group, userId);
+  if (member.standing === 'invited') throw groupRefusal('only_invited');
+  return member;
 }
 
 export function requireHost(group: Group, userId: string): Member {
-  const member = requireMember(group, userId);
+  const member = requireViewer(group, userId);
   if (group.hostId !== userId) throw groupRefusal('host_only');
   return member;
 }
@@ -17,8 +27,9 @@ export function requireHost(group: Group, userId: string): Member {
 export function requireOpen(group: Group, now: number): void {
   const status = statusOf(group, now);
   if (status === 'spun') throw groupRefusal('already_spun');
-  if (status === 'closed')
-    throw groupRefusal(group.cancelled ? 'group_cancelled' : 'group_expired');
+  if (status !== 'closed') return;
+  if (group.unanswered) throw groupRefusal('group_unanswered');
+  throw groupRefusal(group.cancelled ? 'group_cancelled' : 'group_expired');
 }
 
 export function memberInLobby(group: Group, { userId, now }: Act): Member {
@@ -33,8 +44,9 @@ export function hostInLobby(group: Group, { userId, now }: Act): Member {
   return host;
 }
 
-export function joinedMember(group: Group, memberId: string): Member {
+/** Someone who has joined or is invited. */
+export function namedMember(group: Group, memberId: string): Member {
   const member = group.members.find(({ id }) => id === memberId);
-  if (member?.standing !== 'joined') throw groupRefusal('member_gone');
-  return member;
+  if (member?.standing === 'joined' || member?.standing === 'invited') return member;
+  throw groupRefusal('member_gone');
 }

@@ -1,16 +1,11 @@
-import { randomUuid, type FillRandom } from '../common/random';
+import { randomHex128, randomUuid, type FillRandom } from '../common/random';
 import { foldText } from '../common/text';
 import { drawCode } from './code';
-import {
-  memberFor,
-  membersWho,
-  sitsOut,
-  withdrawPick,
-  type Act,
-  type Group,
-  type Member,
-} from './group';
-import { hostInLobby, joinedMember, memberInLobby, requireHost, requireOpen } from './guards';
+import { close, memberFor, membersWho, sitsOut, withdrawPick } from './group';
+import type { Act, Group, Member, Seat } from './group';
+import { hostInLobby, isRemoved, namedMember } from './guards';
+import { requireHost, requireOpen, requireViewer } from './guards';
+import { replaceHost } from './hosting';
 import { MAX_MEMBERS, MAX_VISITORS, OPEN_FOR_MS } from './limits';
 import { groupRefusal } from './refusals';
 import type { NewGroup } from './requests';
@@ -18,36 +13,54 @@ import type { NewGroup } from './requests';
 const nextPosition = (group: Group): number =>
   Math.max(0, ...group.members.map(({ position }) => position)) + 1;
 
-export function addMember(group: Group, who: Partial<Member>, fill: FillRandom): void {
+function addMember(group: Group, who: Partial<Member>, fill: FillRandom): void {
   group.members.push({
     id: randomUuid(fill),
     userId: null,
     seat: null,
     standing: 'joined',
     position: nextPosition(group),
+    guest: group.circleId !== null,
     passed: false,
+    enteredBy: null,
     vetoSpent: false,
     wonLast: false,
+    earlierWins: 0,
     diets: [],
+    standIns: [],
     ...who,
   });
 }
 
 export function startGroup(request: NewGroup, { userId, now, fill }: Act): Group {
   const group: Group = {
-    id: randomUuid(fill),
+    id: request.requestId ?? randomUuid(fill),
+    version: 0,
+    namedSince: {},
+    barredIds: [],
     code: drawCode(fill),
-    circleId: randomUuid(fill),
-    version: 1,
+    key: randomHex128(fill),
+    circleId: null,
+    earlierSpins: 0,
+    recentResults: [],
     title: request.title,
     titleAuthorId: userId,
     hostId: userId,
+    hostSeenAt: now,
+    takenOverFrom: null,
     oneVetoEach: request.oneVetoEach ?? false,
     lastWinnerSitsOut: false,
     locked: false,
     cancelled: false,
+    unanswered: false,
     utcOffset: request.utcOffset ?? 0,
+    spinAt: null,
+    scheduledBy: null,
+    whenAllPicked: false,
+    countdown: null,
     resultPickId: null,
+    withoutWheel: false,
+    winnerIds: [],
     revealAt: null,
     createdAt: now,
     closesAt: now + OPEN_FOR_MS,
@@ -58,12 +71,21 @@ export function startGroup(request: NewGroup, { userId, now, fill }: Act): Group
   return group;
 }
 
-function admit(group: Group, known: Member | undefined, who: Partial<Member>, act: Act): void {
-  const crowded = !known && group.members.length >= MAX_VISITORS;
-  if (crowded || membersWho(group, 'joined').length >= MAX_MEMBERS)
-    throw groupRefusal('group_full');
-  if (known) Object.assign(known, { standing: 'joined', position: nextPosition(group) });
-  else addMember(group, who, act.fill);
+/** An invitation holds a place. */
+export function hasPlaceFor(group: Group, known: Member | undefined): boolean {
+  if (!known && group.members.length >= MAX_VISITORS) return false;
+  return membersWho(group, 'joined', 'invited').filter((one) => one !== known).length < MAX_MEMBERS;
+}
+
+export function admit(
+  group: Group,
+  known: Member | undefined,
+  who: Partial<Member>,
+  fill: FillRandom
+): void {
+  if (!hasPlaceFor(group, known)) throw groupRefusal('group_full');
+  if (known) Object.assign(known, { standing: 'joined', position: nextPosition(group), ...who });
+  else addMember(group, who, fill);
   // One more person can bring "last winner sits out" back into force.
   for (const member of group.members) if (sitsOut(group, member)) withdrawPick(group, member);
 }
@@ -72,43 +94,53 @@ function admit(group: Group, known: Member | undefined, who: Partial<Member>, ac
 export function join(group: Group, act: Act): void {
   const known = memberFor(group, act.userId);
   if (known?.standing === 'joined') return;
-  if (known?.standing === 'removed') throw groupRefusal('removed');
+  if (isRemoved(group, act.userId)) throw groupRefusal('removed');
   requireOpen(group, act.now);
-  if (group.locked) throw groupRefusal('group_locked');
-  admit(group, known, { userId: act.userId }, act);
+  if (group.locked && known?.standing !== 'invited') throw groupRefusal('group_locked');
+  admit(group, known, { userId: act.userId }, act.fill);
 }
 
-export function addSeat(group: Group, act: Act, name: string): void {
+export const hasName = (seat: Seat | null, name: string): boolean =>
+  !!seat && foldText(seat.name) === foldText(name);
+
+/** A seat under an account's name would be one person twice, with two tallies. */
+export function newSeat(name: string, accountNames: readonly string[], act: Act): Seat {
+  if (accountNames.some((taken) => foldText(taken) === foldText(name))) {
+    throw groupRefusal('seat_is_member');
+  }
+  return { key: randomUuid(act.fill), name, addedBy: act.userId };
+}
+
+export function addSeat(
+  group: Group,
+  act: Act,
+  name: string,
+  accountNames: readonly string[] = []
+): void {
   hostInLobby(group, act);
-  const taken = membersWho(group, 'joined').some(
-    ({ seat }) => seat && foldText(seat.name) === foldText(name)
-  );
-  if (taken) throw groupRefusal('seat_name_taken');
-  const seat = { key: `${act.userId} ${foldText(name)}`, name, addedBy: act.userId };
-  admit(group, undefined, { seat }, act);
+  if (membersWho(group, 'joined').some(({ seat }) => hasName(seat, name))) {
+    throw groupRefusal('seat_name_taken');
+  }
+  admit(group, undefined, { seat: newSeat(name, accountNames, act) }, act.fill);
 }
 
-function close(group: Group, now: number): void {
-  group.cancelled = true;
-  group.closesAt = now;
-  for (const member of group.members) member.diets = [];
-}
-
-/** The longest-standing member with an account hosts. With nobody left, the group closes. */
-export function replaceHost(group: Group, now: number): void {
-  group.hostId = membersWho(group, 'joined').find(({ userId }) => userId)?.userId ?? null;
-  if (group.hostId === null) close(group, now);
-}
-
-function sendOff(group: Group, member: Member, standing: 'left' | 'removed'): void {
+export function sendOff(
+  group: Group,
+  member: Member,
+  standing: 'left' | 'removed',
+  now: number
+): void {
   withdrawPick(group, member);
-  Object.assign(member, { standing, passed: false, diets: [] });
+  Object.assign(member, { standing, passed: false, enteredBy: null, diets: [], standIns: [] });
+  if (member.userId && member.userId === group.hostId) replaceHost(group, now);
 }
 
 /** Takes members out with no trace. What they struck, or had struck, stays struck. */
 export function dropMembers(group: Group, dropped: Member[]): void {
   const ids = new Set<string | null>(dropped.map(({ id }) => id));
   group.members = group.members.filter(({ id }) => !ids.has(id));
+  group.winnerIds = group.winnerIds.filter((id) => !ids.has(id));
+  if (ids.has(group.takenOverFrom)) group.takenOverFrom = null;
   for (const pick of group.picks) {
     if (ids.has(pick.memberId)) pick.memberId = null;
     if (ids.has(pick.struckBy)) pick.struckBy = null;
@@ -117,27 +149,20 @@ export function dropMembers(group: Group, dropped: Member[]): void {
 
 /** Leaves the group, or declines an invitation to it. */
 export function leave(group: Group, act: Act): void {
-  const known = memberFor(group, act.userId);
-  if (known?.standing === 'left') return;
-  sendOff(group, known?.standing === 'invited' ? known : memberInLobby(group, act), 'left');
-  if (group.hostId === act.userId) replaceHost(group, act.now);
+  if (memberFor(group, act.userId)?.standing === 'left') return;
+  const member = requireViewer(group, act.userId);
+  requireOpen(group, act.now);
+  sendOff(group, member, 'left', act.now);
 }
 
 /** Removes a member for good, clears a seat, or takes back an invitation. */
 export function removeMember(group: Group, act: Act, memberId: string): void {
   const host = hostInLobby(group, act);
-  const invited = membersWho(group, 'invited').find(({ id }) => id === memberId);
-  const member = invited ?? joinedMember(group, memberId);
+  const member = namedMember(group, memberId);
   if (member === host) throw groupRefusal('cannot_remove_self');
-  sendOff(group, member, invited ? 'left' : 'removed');
-  if (member.seat) dropMembers(group, [member]);
-}
-
-export function handOver(group: Group, act: Act, memberId: string): void {
-  hostInLobby(group, act);
-  const { userId } = joinedMember(group, memberId);
-  if (userId === null) throw groupRefusal('seat_cannot_host');
-  group.hostId = userId;
+  sendOff(group, member, 'removed', act.now);
+  // A circle's seat is remembered, or the circle would bring it straight back.
+  if (member.seat && (member.guest || !group.circleId)) dropMembers(group, [member]);
 }
 
 export function setLocked(group: Group, act: Act, locked: boolean): void {

@@ -1,5 +1,5 @@
 import { Refusal } from '../common/refusal';
-import { MAX_MEMBERS, MIN_PEOPLE_TO_SIT_OUT, MIN_PICKS } from './limits';
+import { HOST_AWAY_MS, MAX_MEMBERS, MIN_PEOPLE_TO_SIT_OUT, MIN_PICKS } from './limits';
 
 const REFUSALS = {
   wrong_code: [404, 'No group has that code. Check it with whoever invited you.'],
@@ -8,6 +8,7 @@ const REFUSALS = {
   removed: [403, 'The host removed you from this group.'],
   group_expired: [410, 'This group has expired. A code works for 24 hours.'],
   group_cancelled: [410, 'This group was cancelled.'],
+  group_unanswered: [410, 'This group closed, since nobody had picked by its time.'],
   already_spun: [409, 'This group has already spun, and a spin is final.'],
   group_locked: [403, 'This group is locked. Ask the host to unlock it.'],
   group_full: [409, `This group is full. It holds ${MAX_MEMBERS} people.`],
@@ -26,11 +27,24 @@ const REFUSALS = {
   pick_struck: [409, 'That was vetoed, so it cannot come back. Pick something else.'],
   still_open: [409, 'This group has not spun yet.'],
   too_few_to_sit_out: [409, `Sitting out takes ${MIN_PEOPLE_TO_SIT_OUT} or more people.`],
+  only_invited: [403, 'Add your pick first, to join.'],
+  seat_is_member: [409, 'Someone of that name is already here. Tap “They’re here” on their row, or use another name.'],
+  own_answer: [409, 'They have answered on their own phone, and only they can change it.'],
+  no_surprise: [409, 'No other recipe suits all the shared diets.'],
+  not_the_only_pick: [409, 'The picks have changed. Have another look.'],
+  time_has_passed: [400, 'That time has passed. Choose a later one.'],
+  time_after_closing: [400, 'The group closes before then. It stays open for 24 hours.'],
+  only_in_circles: [403, 'Only a member of the circle can take over.'],
+  host_is_here: [409, `The host was here in the last ${HOST_AWAY_MS / 60_000} minutes.`],
+  spin_is_near: [409, 'The wheel spins by itself within the hour.'],
 } as const;
 
 export type GroupRefusalCode = keyof typeof REFUSALS;
 
-export function groupRefusal(code: GroupRefusalCode): Refusal {
-  const [status, message] = REFUSALS[code];
-  return new Refusal(status, code, message);
+export function refusalsFrom<Code extends string>(
+  table: Record<Code, readonly [status: number, message: string]>
+): (code: Code) => Refusal {
+  return (code) => new Refusal(table[code][0], code, table[code][1]);
 }
+
+export const groupRefusal = refusalsFrom(REFUSALS);

@@ -4,8 +4,7 @@ import type { Diet } from '../../food/diets';
 import { memberFor, pickOf, type Act, type Group } from '../group';
 import { join, startGroup } from '../membership';
 import { pick } from '../picking';
-import type { CircleSpin } from '../repeat';
-import type { NewGroup } from '../requests';
+import type { NewGroup, OnBehalf } from '../requests';
 import { stateOf } from '../view';
 
 export const NOON = Date.parse('2027-01-08T12:00:00Z');
@@ -31,9 +30,9 @@ export function choose(
   group: Group,
   userId: string,
   label: string,
-  { seatId, lacksDiets = [] }: { seatId?: string; lacksDiets?: Diet[] } = {}
+  { seatId, forMemberId, lacksDiets = [] }: OnBehalf & { lacksDiets?: Diet[] } = {}
 ) {
-  pick(group, by(userId), { choice: { kind: 'text', label, refId: null }, lacksDiets }, seatId);
+  pick(group, by(userId), { choice: { kind: 'text', label, refId: null }, lacksDiets }, { seatId, forMemberId });
 }
 
 export const idOf = (group: Group, userId: string) => memberFor(group, userId)!.id;
@@ -42,8 +41,8 @@ export const pickIdOf = (group: Group, userId: string) =>
 export const seatIdOf = (group: Group, name: string) =>
   group.members.find(({ seat }) => seat?.name === name)!.id;
 
-export const seen = (group: Group, now = NOON, circle: CircleSpin[] = []) =>
-  stateOf(group, { people, circle, now }, 'https://meals.example');
+export const seen = (group: Group, now = NOON) =>
+  stateOf(group, { people, circle: group.circleId ? { id: group.circleId, hasOpenSpin: false } : undefined, now }, 'https://meals.example');
 export const labelsOf = (group: Group) => seen(group).picks.map(({ label }) => label);
 
 export function refusalOf(action: () => unknown) {

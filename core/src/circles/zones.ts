@@ -1,0 +1,41 @@
+// For the server only: Hermes lacks the parts of Intl that Luxon needs.
+import { DateTime, FixedOffsetZone } from 'luxon';
+
+import { UPCOMING_SPINS } from './limits';
+import { circleRefusal } from './refusals';
+import type { ScheduleRequest } from './requests';
+
+/** The zone as it was given, but in the case that calendars know it by. */
+export function knownZone(timeZone: string): string {
+  try {
+    const resolved = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    return resolved.toLowerCase() === timeZone.toLowerCase() ? resolved : timeZone;
+  } catch {
+    throw circleRefusal('unknown_time_zone');
+  }
+}
+
+/** Minutes ahead of UTC. */
+export const offsetIn = (zone: string, time: number): number =>
+  DateTime.fromMillis(time, { zone }).offset;
+
+export const zoneOfOffset = (minutes: number): string => FixedOffsetZone.instance(minutes).name;
+
+/**
+ * The next times of a schedule. One that the clocks skip comes that much later, and one that they
+ * repeat comes the first time round.
+ */
+export function timesAfter(after: number, { weekdays, time }: ScheduleRequest, zone: string): number[] {
+  const [hour, minute] = time.split(':').map(Number);
+  const times: number[] = [];
+  // Days are counted in UTC, where each has 24 hours.
+  let date = DateTime.fromMillis(after, { zone }).setZone('utc', { keepLocalTime: true });
+  for (; times.length < UPCOMING_SPINS; date = date.plus({ days: 1 })) {
+    if (!weekdays.includes(date.weekday)) continue;
+    const { year, month, day } = date;
+    const local = DateTime.fromObject({ year, month, day, hour, minute }, { zone });
+    const first = Math.min(...local.getPossibleOffsets().map((moment) => moment.toMillis()));
+    if (first > after) times.push(first);
+  }
+  return times;
+}
