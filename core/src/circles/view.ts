@@ -15,14 +15,14 @@ interface Viewing {
 }
 
 /** The schedule's next times, with that of a spin which it has already opened. */
-export function upcomingOf(circle: Circle, now: number): number[] {
+function upcomingOf(circle: Circle, now: number): number[] {
   if (!circle.schedule) return [];
   const open = openSpinOf(circle, now);
   const opened = open?.isScheduled && open.spinAt ? [open.spinAt] : [];
   return [...opened, ...circle.schedule.upcoming].filter((time) => time > now).slice(0, UPCOMING_SPINS);
 }
 
-export function nextSpinOf(circle: Circle, now: number): number | undefined {
+function nextSpinOf(circle: Circle, now: number): number | undefined {
   const times = [openSpinOf(circle, now)?.spinAt ?? [], upcomingOf(circle, now)].flat();
   return times.sort((a, b) => a - b)[0];
 }

@@ -1,99 +1,82 @@
-import { drawCode } from '@meal-decider/core/groups/code';
-import { memberFor, statusOf, type Act, type Group } from '@meal-decider/core/groups/group';
+import { joinSpin } from '@meal-decider/core/circles/spins';
+import type { Act, Group } from '@meal-decider/core/groups/group';
+import { isHostReturning } from '@meal-decider/core/groups/hosting';
+import { OPEN_FOR_MS } from '@meal-decider/core/groups/limits';
 import { join, startGroup } from '@meal-decider/core/groups/membership';
 import { groupRefusal, type GroupRefusalCode } from '@meal-decider/core/groups/refusals';
-import { repeatGroup, requireFinished } from '@meal-decider/core/groups/repeat';
-import type { NewGroup, RepeatRequest } from '@meal-decider/core/groups/requests';
+import type { NewGroup } from '@meal-decider/core/groups/requests';
+import { setTimer } from '@meal-decider/core/groups/timer';
 import { randomFillSync } from 'node:crypto';
 
-import type { Trx } from '../../platform/database/tables';
+import { DAY } from '../../platform/durations';
 import type { Platform } from '../../platform/platform';
-import { blockedAmong } from '../social/blocks';
-import { companyOf, recogniseSamePeople } from './same-people';
-import { insertGroup, lockGroup, saveGroup, withPeople } from './store';
+import type { RateLimit } from '../../platform/rate-limits';
+import { groupsOf } from './store';
+import { UnitOfWork } from './unit-of-work';
 
-export type Rule = (group: Group, act: Act, trx: Trx) => unknown;
+export const NEW_GROUPS: RateLimit = {
+  name: 'new-group',
+  max: 1000,
+  windowMs: DAY,
+  message: 'You have made too many groups.',
+};
 
-const actOf = (userId: string): Act => ({ userId, now: Date.now(), fill: randomFillSync });
+export const actOf = (userId: string): Act => ({ userId, now: Date.now(), fill: randomFillSync });
 
-/** Runs a rule on a locked group, and stores the group if the rule changed it. */
-export function changeGroup(
+export function workAs<T>(
+  platform: Platform,
+  userId: string,
+  change: (work: UnitOfWork) => Promise<T>
+): Promise<T> {
+  return platform.writeAs(userId, (trx) => UnitOfWork.run(platform, trx, change));
+}
+
+export function noteHost(group: Group, { userId, now }: Act): void {
+  if (isHostReturning(group, userId, now)) group.hostSeenAt = now;
+}
+
+/** Runs a rule on a locked group, and stores whatever the rule changed. */
+export function changeGroup<T>(
   platform: Platform,
   userId: string,
   code: string,
-  rule: Rule,
+  rule: (group: Group, act: Act, work: UnitOfWork) => T | Promise<T>,
   whenMissing: GroupRefusalCode = 'not_a_member'
-): Promise<void> {
-  return platform.writeAs(userId, async (trx) => {
-    const stored = await lockGroup(trx, code);
+): Promise<T> {
+  return workAs(platform, userId, async (work) => {
+    const [group] = await work.lockGroups([code]);
+    if (!group) throw groupRefusal(whenMissing);
     // Timed after the lock, so that waiting for it takes nothing from the wheels' 2.5 seconds.
     const act = actOf(userId);
-    const [group] = stored ? (await withPeople(trx, [stored], act.now)).groups : [];
-    if (!stored || !group) throw groupRefusal(whenMissing);
-    const company = companyOf(group);
-    await rule(group, act, trx);
-    if (companyOf(group) !== company) await recogniseSamePeople(trx, group);
-    if (JSON.stringify(group) !== stored.document) {
-      await saveGroup(trx, platform.events, group, stored);
-    }
+    noteHost(group, act);
+    return rule(group, act, work);
   });
 }
 
-async function insertWithFreeCode(trx: Trx, group: Group): Promise<string> {
-  while (!(await insertGroup(trx, group))) group.code = drawCode(randomFillSync);
-  return group.code;
+export async function enter(group: Group, act: Act, work: UnitOfWork): Promise<void> {
+  const circle = work.circleOf(group);
+  if (!circle) return join(group, act);
+  const block = await work.trx
+    .selectFrom('blocks')
+    .select('blocker_id')
+    .where('blocker_id', '=', group.hostId ?? '')
+    .where('blocked_id', '=', act.userId)
+    .executeTakeFirst();
+  joinSpin(group, circle, act, block !== undefined);
 }
 
-/** Gives the new group's code. */
-export function createGroup(
-  platform: Platform,
-  userId: string,
-  request: NewGroup
-): Promise<string> {
-  return platform.writeAs(userId, (trx) =>
-    insertWithFreeCode(trx, startGroup(request, actOf(userId)))
-  );
-}
+/** Gives the new group's code. An account's writes take turns, so a repeat finds the first. */
+export function createGroup(platform: Platform, userId: string, request: NewGroup): Promise<string> {
+  return workAs(platform, userId, async (work) => {
+    const act = actOf(userId);
+    const recent = groupsOf(work.trx, userId, 'joined').where('listed.created_at', '>', act.now - OPEN_FOR_MS);
+    const { requestId } = request;
+    const made = requestId && (await recent.where('group_sessions.id', '=', requestId).executeTakeFirst());
+    if (made) return made.code;
 
-/** The circle's open group, if this person has been asked into it. */
-async function openFollowUp(trx: Trx, { circleId }: Group, act: Act): Promise<Group | undefined> {
-  const rows = await trx
-    .selectFrom('group_sessions')
-    .select('document')
-    .where('circle_id', '=', circleId)
-    .where('reveal_at', 'is', null)
-    .where('closes_at', '>', act.now)
-    .orderBy('created_at')
-    .execute();
-  const { groups } = await withPeople(trx, rows, act.now);
-  return groups.find((group) => {
-    const standing = memberFor(group, act.userId)?.standing ?? 'removed';
-    return standing !== 'removed' && statusOf(group, act.now) === 'open';
+    const group = startGroup(request, act);
+    setTimer(group, act, request);
+    await work.addGroup(group);
+    return group.code;
   });
-}
-
-/**
- * "Same people again". The first to ask makes the next group, and whoever asks after that joins
- * it, so that a whole table tapping at once ends up in one lobby. Gives that lobby's code.
- */
-export async function spinAgain(
-  platform: Platform,
-  userId: string,
-  code: string,
-  request: RepeatRequest
-): Promise<string> {
-  let nextCode = '';
-  await changeGroup(platform, userId, code, async (previous, act, trx) => {
-    requireFinished(previous, act);
-    nextCode = (await openFollowUp(trx, previous, act))?.code ?? '';
-    if (nextCode) return;
-    const others = previous.members.flatMap((member) => member.userId ?? []);
-    const next = repeatGroup(previous, act, request, await blockedAmong(trx, userId, others));
-    await recogniseSamePeople(trx, next);
-    nextCode = await insertWithFreeCode(trx, next);
-    // Those still looking at the last result learn of the next group at once.
-    previous.version += 1;
-  });
-  await changeGroup(platform, userId, nextCode, join);
-  return nextCode;
 }

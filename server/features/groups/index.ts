@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
+import { keepTime } from './clockwork';
 import { eraseOldGroups } from './expiry';
-import { LiveGroups } from './live';
 import { lobbyRoutes } from './lobby-routes';
 import { data } from './personal-data';
 import { entryRoutes } from './routes';
@@ -12,8 +12,11 @@ export const groups: Feature = {
   data,
   jobs: [eraseOldGroups],
   routes(api, platform) {
-    const live = new LiveGroups(platform);
-    entryRoutes(api, platform, live);
-    lobbyRoutes(api, platform, live);
+    entryRoutes(api, platform);
+    lobbyRoutes(api, platform);
+
+    let clockwork: Promise<void> | undefined;
+    api.addHook('onListen', () => void (clockwork = keepTime(platform)));
+    api.addHook('onClose', async () => clockwork);
   },
 };

@@ -1,5 +1,5 @@
 import type { Group } from '@meal-decider/core/groups/group';
-import { requireMember } from '@meal-decider/core/groups/guards';
+import { requireViewer } from '@meal-decider/core/groups/guards';
 import { HOLD_MS } from '@meal-decider/core/groups/limits';
 import { groupRefusal } from '@meal-decider/core/groups/refusals';
 import { stateOf } from '@meal-decider/core/groups/view';
@@ -10,7 +10,7 @@ import { SECOND } from '../../platform/durations';
 import type { Platform } from '../../platform/platform';
 import { loadGroups, topicOf } from './store';
 
-/** Published when a deletion starts, which changes what groups show but not what they store. */
+/** Published when an erasure starts, which changes what groups show but not what they store. */
 export const ACCOUNT_HIDDEN_TOPIC = 'groups:account-hidden';
 
 const KEPT_RENDERINGS = 2000;
@@ -29,7 +29,7 @@ export interface Rendering {
  * Reads and held polls. All members see the same state, so it is rendered once for each version.
  * Every read still asks the database for the version, and so is current on any server.
  */
-export class LiveGroups {
+class LiveGroups {
   private renderings = new LRUCache<string, Rendering>({ max: KEPT_RENDERINGS });
   private readonly holds = new Set<() => void>();
   private readonly current = batchReads((codes) => this.render(codes));
@@ -45,7 +45,7 @@ export class LiveGroups {
   async read(code: string, userId: string): Promise<Rendering> {
     const rendering = await this.current(code);
     if (!rendering) throw groupRefusal('not_a_member');
-    requireMember(rendering.group, userId);
+    requireViewer(rendering.group, userId);
     return rendering;
   }
 
@@ -97,4 +97,13 @@ export class LiveGroups {
     }
     return found;
   }
+}
+
+const shared = new WeakMap<Platform, LiveGroups>();
+
+/** One for each server, whichever feature's route asks. */
+export function liveGroupsOf(platform: Platform): LiveGroups {
+  const live = shared.get(platform) ?? new LiveGroups(platform);
+  shared.set(platform, live);
+  return live;
 }

@@ -1,58 +1,72 @@
 import { exportedGroup } from '@meal-decider/core/groups/exported';
 import { forgetAccount } from '@meal-decider/core/groups/forget';
+import type { Group } from '@meal-decider/core/groups/group';
 import { KEPT_FOR_DAYS } from '@meal-decider/core/groups/limits';
+import { sql, type RawBuilder } from 'kysely';
 
-import { countOwned, type DataDeclaration, type Subject } from '../../platform/personal-data';
+import type { DataDeclaration, Subject } from '../../platform/personal-data';
 import { ACCOUNT_HIDDEN_TOPIC } from './live';
-import { lockGroup, parseGroup, saveGroup, withPeople } from './store';
+import { UnitOfWork } from './unit-of-work';
 
 const EXPORT_PAGE = 200;
-/** A group costs several queries to rewrite, so it counts as this many rows of a batch. */
-const ROWS_PER_GROUP = 10;
-const keptFor = `Until ${KEPT_FOR_DAYS} days after the group closes, or until you delete your account`;
+/** A group or circle costs several queries to rewrite, so it counts as this many rows of a batch. */
+export const ROWS_PER_DOCUMENT = 10;
+const keptFor = `Until ${KEPT_FOR_DAYS} days after the group closes, or until you erase it`;
+
+/** The rows that name the account, apart from a bare removal and from what it has just erased. */
+export const stillHeld = (userId: string): RawBuilder<boolean> => sql`
+  user_id = ${userId} and named_since > coalesce(
+    (select erased_at from erased_parts where user_id = ${userId} and part = 'groups'), 0)`;
+
+/** The rows that an erasure must reach. A part spares a bare removal, which has no time. */
+export const toErase = ({ userId, only }: Subject): RawBuilder<boolean> =>
+  only ? sql`user_id = ${userId} and named_since <= ${only.at}` : sql`user_id = ${userId}`;
+
+export async function countHeld(table: 'group_accounts' | 'circle_accounts', { db, userId }: Subject): Promise<number> {
+  const { total } = await db
+    .selectFrom(table)
+    .select((row) => row.fn.countAll().as('total'))
+    .where(stillHeld(userId))
+    .executeTakeFirstOrThrow();
+  return Number(total);
+}
 
 async function* exportGroups({ db, userId }: Subject): AsyncIterable<unknown> {
   for (let after = ''; ;) {
     const rows = await db
       .selectFrom('group_accounts as mine')
       .innerJoin('group_sessions as session', 'session.code', 'mine.code')
-      .select('document')
-      .where('user_id', '=', userId)
+      .select(['mine.code', 'document'])
+      .where(stillHeld(userId))
       .where('mine.code', '>', after)
       .orderBy('mine.code')
       .limit(EXPORT_PAGE)
       .execute();
-    for (const group of rows.map(parseGroup)) {
-      yield exportedGroup(group, userId);
-      after = group.code;
+    for (const { code, document } of rows) {
+      yield exportedGroup(JSON.parse(document) as Group, userId);
+      after = code;
     }
     if (rows.length < EXPORT_PAGE) return;
   }
 }
 
 /** Newest first, so that open lobbies are told of their new host before history is rewritten. */
-async function forgetInGroups(
-  { db, userId, platform, only }: Subject,
-  limit: number
-): Promise<number> {
+async function forgetInGroups(subject: Subject, limit: number): Promise<number> {
+  const { db, userId, platform, only } = subject;
   const named = await db
     .selectFrom('group_accounts')
     .select('code')
-    .where('user_id', '=', userId)
-    .where('created_at', '<=', only?.at ?? Number.MAX_SAFE_INTEGER)
+    .where(toErase(subject))
     .orderBy('created_at', 'desc')
     .orderBy('code', 'desc')
-    .limit(Math.ceil(limit / ROWS_PER_GROUP))
+    .limit(Math.ceil(limit / ROWS_PER_DOCUMENT))
     .execute();
-  for (const { code } of named) {
-    const stored = await lockGroup(db, code);
-    if (!stored) continue;
-    const now = Date.now();
-    for (const group of (await withPeople(db, [stored], now)).groups) {
-      forgetAccount(group, userId, now);
-      await saveGroup(db, platform.events, group, stored);
+  if (named.length === 0) return 0;
+  await UnitOfWork.run(platform, db, async (work) => {
+    for (const group of await work.lockGroups(named.map(({ code }) => code))) {
+      forgetAccount(group, { userId, now: Date.now(), accountStays: only !== undefined });
     }
-  }
+  });
   return named.length;
 }
 
@@ -72,7 +86,7 @@ export const data: DataDeclaration[] = [
         label: 'Group spins',
         noun: ['spin', 'spins'],
         seenBy: 'Seen by the people in each group',
-        count: (subject) => countOwned({ name: 'group_accounts', owner: 'user_id' }, subject),
+        count: (subject) => countHeld('group_accounts', subject),
         export: exportGroups,
       },
     ],
@@ -83,7 +97,7 @@ export const data: DataDeclaration[] = [
     name: 'group_accounts',
     personal: true,
     part: 'groups',
-    what: 'Which group spins you are in or invited to',
+    what: 'Which group spins you are in, invited to or removed from',
     why: 'To list your group spins',
     keptFor,
     holdings: [],

@@ -1,4 +1,5 @@
 import type { Member } from '@meal-decider/core/groups/group';
+import { sql } from 'kysely';
 
 import type { Migration } from '../../platform/database/migrate';
 import { primaryKey, required } from '../../platform/database/migrations';
@@ -11,12 +12,14 @@ import type { Db } from '../../platform/database/tables';
 export interface GroupSessionsTable {
   code: string;
   id: string;
-  circle_id: string;
+  /** Stays when the circle is deleted, and then names none. */
+  circle_id: string | null;
   version: number;
   created_at: number;
   closes_at: number;
   reveal_at: number | null;
-  winner_key: string | null;
+  /** When the server draws, if a timer is set. */
+  due_at: number | null;
   document: string;
 }
 
@@ -27,6 +30,8 @@ export interface GroupAccountsTable {
   /** Null for someone who is only named, as the author of a title or a seat that was carried over. */
   standing: Member['standing'] | null;
   created_at: number;
+  /** Null for an account of which the group holds only that it was removed. */
+  named_since: number | null;
 }
 
 declare module '../../platform/database/tables' {
@@ -77,6 +82,25 @@ export const migrations: Migration[] = [
         .on('group_accounts')
         .columns(['user_id', 'created_at', 'code'])
         .execute();
+    },
+  },
+  {
+    // The circles' own migration then turns the chains into circles, and drops `chain_id`.
+    name: 'circles-and-timers',
+    async up(db: Db): Promise<void> {
+      const groups = db.schema.alterTable('group_sessions');
+      await groups.renameColumn('circle_id', 'chain_id').execute();
+      await groups.dropColumn('winner_key').execute();
+      await groups.addColumn('circle_id', 'text').execute();
+      await groups.addColumn('due_at', 'bigint').execute();
+      await db.schema
+        .createIndex('spins_of_circle')
+        .on('group_sessions')
+        .columns(['circle_id', 'created_at', 'code'])
+        .execute();
+      await db.schema.createIndex('groups_by_due').on('group_sessions').column('due_at').execute();
+      await db.schema.alterTable('group_accounts').addColumn('named_since', 'bigint').execute();
+      await sql`update group_accounts set named_since = created_at`.execute(db);
     },
   },
 ];

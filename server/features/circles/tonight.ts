@@ -1,0 +1,70 @@
+import type { CircleState, Tonight } from '@meal-decider/core/circles/state';
+import { circleStateOf } from '@meal-decider/core/circles/view';
+import { memberFor, statusOf } from '@meal-decider/core/groups/group';
+import { ANSWER_SHOWN_MS, OPEN_FOR_MS } from '@meal-decider/core/groups/limits';
+import { concernOf } from '@meal-decider/core/groups/tonight';
+import { instant, instantOrNull, stateOf } from '@meal-decider/core/groups/view';
+import { sql } from 'kysely';
+
+import type { Db } from '../../platform/database/tables';
+import type { Platform } from '../../platform/platform';
+import { openGroupsOf } from '../groups/list';
+import { groupsOf, loadGroups } from '../groups/store';
+import { circlesOf, type LoadedCircle } from './store';
+import { usualsFor } from './usuals';
+
+/** No group that was made before this can still be open, or be tonight's answer. */
+const RECENT_MS = OPEN_FOR_MS + ANSWER_SHOWN_MS;
+const RESULTS_CONSIDERED = 10;
+
+export function showCircle({ publicUrl }: Platform, viewerId: string, { circle, people }: LoadedCircle): CircleState {
+  return circleStateOf(circle, { viewerId, people, publicUrl, now: Date.now() });
+}
+
+/** A short text that changes with any of someone's recent groups and circles. One query. */
+export async function tonightHint(db: Db, userId: string): Promise<string> {
+  const { rows } = await sql<Record<string, number | null>>`
+    select count(*) as total, sum(version) as versions, max(named_since) as latest from (
+      select version, named_since
+      from group_accounts join group_sessions on group_sessions.code = group_accounts.code
+      where user_id = ${userId} and standing in ('joined', 'invited')
+        and group_accounts.created_at > ${Date.now() - RECENT_MS}
+      union all
+      select version, named_since from circle_accounts join circles on id = circle_id
+      where user_id = ${userId} and standing = 'joined'
+    ) as mine
+  `.execute(db);
+  return Object.values(rows[0] ?? {})
+    .map((value) => Number(value).toString(36))
+    .join('.');
+}
+
+export async function tonightFor(platform: Platform, userId: string): Promise<Tonight> {
+  const { db, publicUrl } = platform;
+  const now = Date.now();
+  // Taken first, so that a change during the reads below makes the device ask again.
+  const hint = await tonightHint(db, userId);
+  const circles = await circlesOf(db, userId);
+  const open = await openGroupsOf(db, userId);
+  const decided = await groupsOf(db, userId, 'joined')
+    .where('listed.created_at', '>', now - RECENT_MS)
+    .where('reveal_at', '>', now - ANSWER_SHOWN_MS)
+    .limit(RESULTS_CONSIDERED)
+    .execute();
+  const recent = [...open, ...(await loadGroups(db, decided))];
+
+  const groups = recent.map(({ group }) => group).filter((group) => memberFor(group, userId));
+  const concern = concernOf(groups, userId, now);
+  const shown = recent.find(({ group }) => group === concern?.group);
+  const lobby = shown && statusOf(shown.group, now) === 'open' ? shown.group : undefined;
+  const home = circles.find(({ circle }) => !lobby || circle.id === lobby.circleId)?.circle;
+  const usuals = lobby || home ? await usualsFor(db, userId, home, lobby) : [];
+  const times = { askedAt: instant(now), serverTime: instant(Date.now()) };
+  return {
+    hint,
+    staleAt: instantOrNull(concern?.until),
+    spin: shown ? { ...stateOf(shown.group, shown, publicUrl), ...times } : null,
+    usuals,
+    circles: circles.map((loaded) => showCircle(platform, userId, loaded)),
+  };
+}
