@@ -38,7 +38,9 @@ async function aimAtOwner({ method, path, bodyFields }) {
   const photoUrl = await uploadPhoto(owner);
   const post = (await owner.post('/posts', { photoUrl, caption: SECRET })).body;
 
-  const ids = { posts: post.id, places: SAMPLE_PLACES[0].id };
+  const circle = (await owner.post('/circles', { name: SECRET, timeZone: 'UTC' })).body;
+
+  const ids = { circles: circle.id, posts: post.id, places: SAMPLE_PLACES[0].id };
   const params = {
     code: state.code,
     handle: owner.user.handle,
@@ -50,6 +52,8 @@ async function aimAtOwner({ method, path, bodyFields }) {
     name: 'Gran',
     diets: [],
     locked: true,
+    weekdays: [1],
+    time: '18:00',
     pickId: state.picks[0].id,
     memberId: state.members[1].id,
   };
@@ -63,6 +67,7 @@ async function aimAtOwner({ method, path, bodyFields }) {
     (await owner.get('/sync')).body.changes,
     (await owner.get('/feed')).body.posts,
     (await owner.get(at)).body.version,
+    (await owner.get(`/circles/${circle.id}`)).body,
   ];
   return { owner, holdings, callAs: (client) => client.call(method, address, body) };
 }

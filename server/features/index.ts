@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { billing } from './billing';
+import { circles } from './circles';
 import { deletion } from './deletion';
 import { groups } from './groups';
 import { media } from './media';
@@ -21,5 +22,6 @@ export const FEATURES: readonly Feature[] = [
   moderation,
   social,
   groups,
+  circles,
   deletion,
 ];

@@ -13,7 +13,11 @@ const NEUTRAL_NAME = 'Our circle';
 
 export function addToCircle(
   circle: Circle,
-  { userId = null, seat = null, standing = 'joined' }: Partial<Someone & Pick<CircleMember, 'standing'>>,
+  {
+    userId = null,
+    seat = null,
+    standing = 'joined',
+  }: Partial<Someone & Pick<CircleMember, 'standing'>>,
   fill: FillRandom
 ): CircleMember {
   if (circle.members.length >= MAX_MEMBERS) throw circleRefusal('circle_full');

@@ -47,7 +47,8 @@ export function editCircle(circle: Circle, act: Act, change: CircleChange, open?
     if (circle.timeZone !== before) replan(circle, open, act.now);
   }
   if (name !== circle.name) {
-    if (open?.title === circle.name) Object.assign(open, { title: name, titleAuthorId: act.userId });
+    if (open?.title === circle.name)
+      Object.assign(open, { title: name, titleAuthorId: act.userId });
     Object.assign(circle, { name, nameAuthorId: act.userId });
   }
   Object.assign(circle.rules, rules);

@@ -39,7 +39,8 @@ export function followCircle(
   { now, fill }: Moment
 ): void {
   if (circle.ownerId === null) return close(spin, now);
-  if (spin.scheduledBy && !circle.schedule) Object.assign(spin, { spinAt: null, scheduledBy: null });
+  if (spin.scheduledBy && !circle.schedule)
+    Object.assign(spin, { spinAt: null, scheduledBy: null });
 
   for (const row of spin.members.filter((row) => !row.guest && !counterpartIn(circle, row))) {
     const isOut = row.standing === 'removed' || circle.barredIds.includes(row.userId ?? '');

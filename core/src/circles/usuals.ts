@@ -24,7 +24,9 @@ function ownPicks(who: Someone, past: Group[]): KnownChoice[] {
   return past.flatMap((group) => {
     const member = counterpartIn(group, who);
     const pick = member && pickOf(group, member);
-    return pick?.authorId && !pick.standIn && (who.seat || pick.authorId === who.userId) ? pick : [];
+    return pick?.authorId && !pick.standIn && (who.seat || pick.authorId === who.userId)
+      ? pick
+      : [];
   });
 }
 

@@ -19,7 +19,9 @@ function upcomingOf(circle: Circle, now: number): number[] {
   if (!circle.schedule) return [];
   const open = openSpinOf(circle, now);
   const opened = open?.isScheduled && open.spinAt ? [open.spinAt] : [];
-  return [...opened, ...circle.schedule.upcoming].filter((time) => time > now).slice(0, UPCOMING_SPINS);
+  return [...opened, ...circle.schedule.upcoming]
+    .filter((time) => time > now)
+    .slice(0, UPCOMING_SPINS);
 }
 
 function nextSpinOf(circle: Circle, now: number): number | undefined {
@@ -50,7 +52,8 @@ export function circleStateOf(circle: Circle, viewing: Viewing): CircleState {
     rules,
     members: those('joined'),
     invited: those('invited'),
-    removed: circle.ownerId === viewerId ? circle.barredIds.map((id) => namedAccount(id, people)) : [],
+    removed:
+      circle.ownerId === viewerId ? circle.barredIds.map((id) => namedAccount(id, people)) : [],
     spins: circle.spins,
     openCode: openSpinOf(circle, now)?.code ?? null,
     schedule: schedule && {
@@ -80,7 +83,9 @@ export function exportedCircle(circle: Circle, userId: string): Record<string, u
     letsUsualStandIn: member?.standIn ?? false,
     sharedDiets: member?.diets ?? [],
     scheduleYouSet:
-      schedule?.hostId === userId ? { weekdays: schedule.weekdays, time: schedule.time, timeZone } : null,
+      schedule?.hostId === userId
+        ? { weekdays: schedule.weekdays, time: schedule.time, timeZone }
+        : null,
     peopleYouAdded: seats.flatMap(({ seat, diets, wins }) =>
       seat?.addedBy === userId ? { name: seat.name, diets, wins } : []
     ),

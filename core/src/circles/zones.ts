@@ -25,7 +25,11 @@ export const zoneOfOffset = (minutes: number): string => FixedOffsetZone.instanc
  * The next times of a schedule. One that the clocks skip comes that much later, and one that they
  * repeat comes the first time round.
  */
-export function timesAfter(after: number, { weekdays, time }: ScheduleRequest, zone: string): number[] {
+export function timesAfter(
+  after: number,
+  { weekdays, time }: ScheduleRequest,
+  zone: string
+): number[] {
   const [hour, minute] = time.split(':').map(Number);
   const times: number[] = [];
   // Days are counted in UTC, where each has 24 hours.

@@ -4,8 +4,9 @@ import { expect, it } from 'vitest';
 import { Refusal } from '../common/refusal';
 import { forgetAccount, FORMER_MEMBER_PICK } from './forget';
 import type { Group } from './group';
+import { handOver } from './hosting';
 import { outcomeOf, powersOver } from './lobby';
-import { addSeat, handOver, join, leave, removeMember } from './membership';
+import { addSeat, join, leave, removeMember } from './membership';
 import { pass, shareDiets, spin, veto } from './picking';
 import { sameChoice } from './sameness';
 import { groupStateSchema } from './state';
@@ -22,6 +23,7 @@ const MOVES: ((group: Group, user: string, n: number) => void)[] = [
   (group, user, n) => choose(group, user, wordsOf(user, n)),
   (group, user, n) => choose(group, user, `Shared ${n % 2}`),
   (group, user, n) => choose(group, user, wordsOf(user, n), { seatId: any(group.members, n) }),
+  (group, user, n) => choose(group, user, wordsOf(user, n), { forMemberId: any(group.members, n) }),
   (group, user, n) => addSeat(group, by(user), wordsOf(user, n)),
   (group, user, n) => veto(group, by(user), any(group.picks, n)),
   (group, user, n) => handOver(group, by(user), any(group.members, n)),
@@ -91,7 +93,7 @@ it('forgets an account, its words and its seats, whatever happened before', () =
   fc.assert(
     fc.property(evenings, fc.constantFrom(...accounts), (group, user) => {
       const slices = seen(group).picks.length;
-      forgetAccount(group, user, NOON);
+      forgetAccount(group, { userId: user, now: NOON });
       expect(JSON.stringify(group)).not.toContain(user);
       expect(JSON.stringify(group)).not.toContain(`words${accounts.indexOf(user)}`);
       if (group.resultPickId) expect(seen(group).picks).toHaveLength(slices);
@@ -108,9 +110,13 @@ it('turns a deleted winner into a former member, at the same odds', () => {
   choose(group, sam, 'Stew', { seatId: seatIdOf(group, 'Nana') });
   choose(group, alex, 'Sushi');
   Object.assign(group, { resultPickId: pickIdOf(group, sam), revealAt: NOON });
-  forgetAccount(group, sam, NOON);
+  forgetAccount(group, { userId: sam, now: NOON });
 
   expect(labelsOf(group)).toEqual(['Sushi', FORMER_MEMBER_PICK, FORMER_MEMBER_PICK]);
   expect(seen(group)).toMatchObject({ title: 'Group spin', members: [{ displayName: 'Alex' }] });
-  expect(outcomeOf(seen(group))).toMatchObject({ owner: undefined, odds: { slices: 1, of: 3 } });
+  expect(outcomeOf(seen(group))).toMatchObject({
+    pick: { erased: true },
+    owner: undefined,
+    odds: { slices: 1, of: 3 },
+  });
 });

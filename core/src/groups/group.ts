@@ -202,7 +202,11 @@ export function accountsIn(group: Group): string[] {
   ]);
 }
 
-export function close(group: Group, now: number, why: 'cancelled' | 'unanswered' = 'cancelled'): void {
+export function close(
+  group: Group,
+  now: number,
+  why: 'cancelled' | 'unanswered' = 'cancelled'
+): void {
   group[why] = true;
   group.closesAt = now;
   endLobby(group);

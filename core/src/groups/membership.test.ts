@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
+import { handOver } from './hosting';
 import { MAX_VISITORS, OPEN_FOR_MS } from './limits';
 import { powersOver } from './lobby';
-import { addSeat, cancel, handOver, join, leave, removeMember, setLocked } from './membership';
+import { addSeat, cancel, join, leave, removeMember, setLocked } from './membership';
 import { spin } from './picking';
 import { alex, by, choose, groupOf, idOf, jo, labelsOf, max, NOON } from './testing/table';
 import { refusalOf, sam, seatIdOf, seen } from './testing/table';

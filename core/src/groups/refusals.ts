@@ -28,7 +28,10 @@ const REFUSALS = {
   still_open: [409, 'This group has not spun yet.'],
   too_few_to_sit_out: [409, `Sitting out takes ${MIN_PEOPLE_TO_SIT_OUT} or more people.`],
   only_invited: [403, 'Add your pick first, to join.'],
-  seat_is_member: [409, 'Someone of that name is already here. Tap “They’re here” on their row, or use another name.'],
+  seat_is_member: [
+    409,
+    'Someone of that name is already here. Tap “They’re here” on their row, or use another name.',
+  ],
   own_answer: [409, 'They have answered on their own phone, and only they can change it.'],
   no_surprise: [409, 'No other recipe suits all the shared diets.'],
   not_the_only_pick: [409, 'The picks have changed. Have another look.'],

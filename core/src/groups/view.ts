@@ -1,5 +1,13 @@
 import type { Person } from '../accounts/user';
-import { memberFor, membersWho, presentIn, sitOutApplies, slicesIn, statusOf, turnOf } from './group';
+import {
+  memberFor,
+  membersWho,
+  presentIn,
+  sitOutApplies,
+  slicesIn,
+  statusOf,
+  turnOf,
+} from './group';
 import type { Group, GroupPick, Member, Someone } from './group';
 import { HOST_AWAY_MS, SAME_MEAL_MS } from './limits';
 import { inviteLink } from './links';
@@ -31,7 +39,10 @@ export function faceOf(
   return { id, userId, displayName, avatarUrl: account?.avatarUrl ?? null };
 }
 
-export function namedAccount(userId: string, people: People): { userId: string; displayName: string } {
+export function namedAccount(
+  userId: string,
+  people: People
+): { userId: string; displayName: string } {
   return { userId, displayName: people.get(userId)?.displayName ?? '' };
 }
 

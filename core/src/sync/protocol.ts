@@ -81,6 +81,8 @@ export const pageSchema = z.object({
   markersSince: z.optional(instantSchema),
   /** When each part was last erased. Its records from before then are gone, without markers. */
   erased: z.optional(z.record(z.string(), instantSchema)),
+  /** Changes with your circles and recent group spins, so that no second poll is needed. */
+  tonight: z.optional(z.string()),
   serverTime: instantSchema,
 });
 

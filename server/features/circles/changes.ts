@@ -4,7 +4,12 @@ import { joinCircle, startCircle } from '@meal-decider/core/circles/membership';
 import { circleRefusal } from '@meal-decider/core/circles/refusals';
 import type { NewCircle } from '@meal-decider/core/circles/requests';
 import { adopt, claimNextTime } from '@meal-decider/core/circles/schedule';
-import { chooseSitOut, circleOfSamePeople, followCircle, openSpin } from '@meal-decider/core/circles/spins';
+import {
+  chooseSitOut,
+  circleOfSamePeople,
+  followCircle,
+  openSpin,
+} from '@meal-decider/core/circles/spins';
 import type { SpinContext } from '@meal-decider/core/circles/spins';
 import { makeLatest } from '@meal-decider/core/circles/tally';
 import { knownZone } from '@meal-decider/core/circles/zones';
@@ -22,7 +27,12 @@ import { finishedAmong, spinsOfCircle } from '../groups/store';
 import type { UnitOfWork } from '../groups/unit-of-work';
 import { blockedAmong } from '../social/blocks';
 
-export type CircleRule = (circle: Circle, act: Act, open: Group | undefined, work: UnitOfWork) => unknown;
+export type CircleRule = (
+  circle: Circle,
+  act: Act,
+  open: Group | undefined,
+  work: UnitOfWork
+) => unknown;
 
 function blockedIn(db: Db, circle: Circle, userId: string): Promise<Set<string>> {
   return blockedAmong(db, userId, distinctIds(circle.members.map((member) => member.userId)));
@@ -46,7 +56,12 @@ async function requireRoomForCircle(db: Db, userId: string): Promise<void> {
   if (Number(total) >= MAX_CIRCLES) throw circleRefusal('too_many_circles');
 }
 
-async function openNextSpin(work: UnitOfWork, circle: Circle, act: Act, title?: string): Promise<Group> {
+async function openNextSpin(
+  work: UnitOfWork,
+  circle: Circle,
+  act: Act,
+  title?: string
+): Promise<Group> {
   // Those still looking at the last result learn of the next spin at once.
   const previous = await work.latestSpinOf(circle);
   if (previous) previous.version += 1;
@@ -71,7 +86,12 @@ async function lockCircle(work: UnitOfWork, id: string): Promise<Circle> {
   return circle;
 }
 
-async function applyRule(work: UnitOfWork, circle: Circle, userId: string, rule: CircleRule): Promise<void> {
+async function applyRule(
+  work: UnitOfWork,
+  circle: Circle,
+  userId: string,
+  rule: CircleRule
+): Promise<void> {
   const open = await work.openSpinOf(circle);
   const act = actOf(userId);
   await rule(circle, act, open, work);
@@ -81,12 +101,23 @@ async function applyRule(work: UnitOfWork, circle: Circle, userId: string, rule:
 }
 
 /** Runs a rule on a locked circle, and brings its open spin into step. */
-export function changeCircle(platform: Platform, userId: string, id: string, rule: CircleRule): Promise<void> {
-  return workAs(platform, userId, async (work) => applyRule(work, await lockCircle(work, id), userId, rule));
+export function changeCircle(
+  platform: Platform,
+  userId: string,
+  id: string,
+  rule: CircleRule
+): Promise<void> {
+  return workAs(platform, userId, async (work) =>
+    applyRule(work, await lockCircle(work, id), userId, rule)
+  );
 }
 
 /** Gives the new circle's id. */
-export function createCircle(platform: Platform, userId: string, request: NewCircle): Promise<string> {
+export function createCircle(
+  platform: Platform,
+  userId: string,
+  request: NewCircle
+): Promise<string> {
   const timeZone = knownZone(request.timeZone);
   return workAs(platform, userId, async (work) => {
     const [made] = request.requestId ? await work.lockCircles([request.requestId]) : [];
@@ -143,7 +174,12 @@ export function startSpin(platform: Platform, userId: string, id: string): Promi
 }
 
 /** "Same people again", which makes a one-off's people a circle. Gives the next spin's code. */
-export async function spinAgain(previous: Group, act: Act, work: UnitOfWork, request: RepeatRequest): Promise<string> {
+export async function spinAgain(
+  previous: Group,
+  act: Act,
+  work: UnitOfWork,
+  request: RepeatRequest
+): Promise<string> {
   const { userId } = act;
   let circle = work.circleOf(previous);
   if (circle?.barredIds.includes(userId)) throw circleRefusal('removed_from_circle');

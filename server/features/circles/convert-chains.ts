@@ -23,7 +23,9 @@ const since = (accounts: string[], time: number): Record<string, number> =>
 
 /** `seatKeys` gives one key to each name in a chain, so a person whom two hosts seated is one. */
 function upgraded(document: string, seatKeys: Map<string, string>): Group {
-  const { recognisedCircleId: _guess, ...old } = JSON.parse(document) as Group & { recognisedCircleId?: string };
+  const { recognisedCircleId: _guess, ...old } = JSON.parse(document) as Group & {
+    recognisedCircleId?: string;
+  };
   const winnerId = resultOf(old)?.memberId;
   const group: Group = {
     ...old,
@@ -41,7 +43,13 @@ function upgraded(document: string, seatKeys: Map<string, string>): Group {
     countdown: null,
     withoutWheel: false,
     winnerIds: winnerId ? [winnerId] : [],
-    members: old.members.map((member) => ({ ...member, guest: false, enteredBy: null, earlierWins: 0, standIns: [] })),
+    members: old.members.map((member) => ({
+      ...member,
+      guest: false,
+      enteredBy: null,
+      earlierWins: 0,
+      standIns: [],
+    })),
     picks: old.picks.map((pick) => ({ ...pick, standIn: false })),
   };
   for (const { seat } of group.members) {
@@ -57,23 +65,37 @@ function circleOf(chain: Group[], now: number): Circle | undefined {
   const latest = chain.at(-1);
   if (!latest || chain.length < 2) return undefined;
   const people = [...membersWho(latest, 'joined'), ...membersWho(latest, 'invited')];
-  const ownerId = latest.hostId ?? membersWho(latest, 'joined').find(({ userId }) => userId)?.userId;
+  const ownerId =
+    latest.hostId ?? membersWho(latest, 'joined').find(({ userId }) => userId)?.userId;
   if (!ownerId) return undefined;
 
   const { title: name, oneVetoEach, lastWinnerSitsOut, createdAt } = latest;
-  const settings = { name, timeZone: zoneOfOffset(latest.utcOffset), oneVetoEach, lastWinnerSitsOut };
+  const settings = {
+    name,
+    timeZone: zoneOfOffset(latest.utcOffset),
+    oneVetoEach,
+    lastWinnerSitsOut,
+  };
   const circle = startCircle(settings, { userId: ownerId, now: createdAt, fill });
   Object.assign(circle, { nameAuthorId: latest.titleAuthorId, timeZoneGuessed: true });
   for (const { userId, seat, standing } of people) {
     if (userId === ownerId || circle.members.length === MAX_MEMBERS) continue;
-    addToCircle(circle, { userId, seat, standing: standing === 'joined' ? 'joined' : 'invited' }, fill);
+    addToCircle(
+      circle,
+      { userId, seat, standing: standing === 'joined' ? 'joined' : 'invited' },
+      fill
+    );
   }
 
   // A circle has one open spin, so an earlier one that is still open goes on as a one-off.
   const spins = chain.filter((group) => group === latest || statusOf(group, now) !== 'open');
   const endOf = (group: Group): number => group.revealAt ?? group.closesAt;
   for (const spin of spins.sort((a, b) => endOf(a) - endOf(b))) {
-    Object.assign(spin, { circleId: circle.id, earlierSpins: circle.spins, recentResults: circle.recentResults });
+    Object.assign(spin, {
+      circleId: circle.id,
+      earlierSpins: circle.spins,
+      recentResults: circle.recentResults,
+    });
     for (const row of spin.members) row.earlierWins = counterpartIn(circle, row)?.wins ?? 0;
     countResult(circle, spin);
   }
@@ -93,12 +115,16 @@ async function convertChain(db: Db, chainId: string): Promise<void> {
     await db.insertInto('circle_accounts').values(circleAccountRowsOf(circle)).execute();
   }
   for (const { code, circle_id, document } of chain.map(groupRowOf)) {
-    await db.updateTable('group_sessions').set({ circle_id, document }).where('code', '=', code).execute();
+    await db
+      .updateTable('group_sessions')
+      .set({ circle_id, document })
+      .where('code', '=', code)
+      .execute();
   }
 }
 
 export async function convertChains(db: Db): Promise<void> {
-  for (let after: string | undefined = ''; after !== undefined; ) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const { rows }: { rows: { chain_id: string }[] } = await sql<{ chain_id: string }>`
       select distinct chain_id from group_sessions where chain_id > ${after}
       order by chain_id limit ${CHAINS_AT_ONCE}

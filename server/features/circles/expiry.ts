@@ -10,8 +10,15 @@ export const eraseUnusedCircles: Job = {
   everyMs: HOUR,
   async run({ db, stopping }) {
     const lastUse = Date.now() - UNUSED_FOR_DAYS * DAY;
-    const unused = db.selectFrom('circles').select('id').where('used_at', '<=', lastUse).limit(BATCH);
-    const batch = db.deleteFrom('circles').where('id', 'in', unused).where('used_at', '<=', lastUse);
+    const unused = db
+      .selectFrom('circles')
+      .select('id')
+      .where('used_at', '<=', lastUse)
+      .limit(BATCH);
+    const batch = db
+      .deleteFrom('circles')
+      .where('id', 'in', unused)
+      .where('used_at', '<=', lastUse);
     while ((await batch.executeTakeFirstOrThrow()).numDeletedRows > 0) stopping.throwIfAborted();
   },
 };

@@ -1,6 +1,10 @@
 import { requireInCircle } from '@meal-decider/core/circles/circle';
 import { usualsSchema } from '@meal-decider/core/circles/requests';
-import { circleUsualsSchema, tonightSchema, type CircleUsuals } from '@meal-decider/core/circles/state';
+import {
+  circleUsualsSchema,
+  tonightSchema,
+  type CircleUsuals,
+} from '@meal-decider/core/circles/state';
 import { setUsuals } from '@meal-decider/core/circles/usuals';
 import { counterpartIn } from '@meal-decider/core/groups/group';
 import { groupListQuerySchema } from '@meal-decider/core/groups/requests';
@@ -36,7 +40,8 @@ export function nightlyRoutes(api: Api, platform: Platform): void {
       config: { access: 'self' },
       schema: {
         summary: 'The spin that concerns you now, your usuals and your circles',
-        description: 'Ask again when `GET /sync` gives a `tonight` other than `hint`, or at `staleAt`.',
+        description:
+          'Ask again when `GET /sync` gives a `tonight` other than `hint`, or at `staleAt`.',
         response: { 200: tonightSchema },
       },
     },
@@ -47,7 +52,11 @@ export function nightlyRoutes(api: Api, platform: Platform): void {
     '/circles/:id/spins',
     {
       config: forMembers,
-      schema: { summary: 'A circle’s open spin, which you host if there was none', params, response: groupState },
+      schema: {
+        summary: 'A circle’s open spin, which you host if there was none',
+        params,
+        response: groupState,
+      },
     },
     ({ userId, params: { id } }, reply) =>
       sendState(reply, async () => {
@@ -77,7 +86,11 @@ export function nightlyRoutes(api: Api, platform: Platform): void {
     '/circles/:id/usuals',
     {
       config: forMembers,
-      schema: { summary: 'Your usuals in a circle, and its seats’', params, response: { 200: circleUsualsSchema } },
+      schema: {
+        summary: 'Your usuals in a circle, and its seats’',
+        params,
+        response: { 200: circleUsualsSchema },
+      },
     },
     ({ userId, params: { id } }) => usualsOf(userId, id)
   );
@@ -96,7 +109,8 @@ export function nightlyRoutes(api: Api, platform: Platform): void {
     async ({ userId, params: { id }, body }) => {
       await changeCircle(platform, userId, id, async (circle, act, open, { trx }) => {
         requireInCircle(circle, userId);
-        const pinned = body.usuals && (await Promise.all(body.usuals.map((usual) => knownChoice(trx, usual))));
+        const pinned =
+          body.usuals && (await Promise.all(body.usuals.map((usual) => knownChoice(trx, usual))));
         const member = setUsuals(circle, act, body, pinned);
         const row = open && counterpartIn(open, member);
         if (body.diets && row?.standing === 'joined') row.diets = member.diets;

@@ -13,7 +13,9 @@ import { circlesOf, readOwnCircle } from './store';
 import { showCircle } from './tonight';
 
 /** What is not an id names no circle, and is refused like any id that names none. */
-export const params = z.object({ id: z.string().transform((id) => (z.uuid().safeParse(id).success ? id : '')) });
+export const params = z.object({
+  id: z.string().transform((id) => (z.uuid().safeParse(id).success ? id : '')),
+});
 const response = { 200: circleStateSchema };
 
 interface Change<Body> {
@@ -32,13 +34,22 @@ export function circleRoutes(api: Api, platform: Platform): void {
   const show = async (userId: string, id: string): Promise<CircleState> =>
     showCircle(platform, userId, await readOwnCircle(db, userId, id));
 
-  function change<Body>(method: 'POST' | 'PUT' | 'PATCH' | 'DELETE', path: string, definition: Change<Body>): void {
+  function change<Body>(
+    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+    path: string,
+    definition: Change<Body>
+  ): void {
     const { summary, access, body, parts, rule } = definition;
     api.route({
       method,
       url: `/circles/:id${path}`,
       config: { access },
-      schema: { summary, params, response: parts ? { 204: z.undefined() } : response, ...(body && { body }) },
+      schema: {
+        summary,
+        params,
+        response: parts ? { 204: z.undefined() } : response,
+        ...(body && { body }),
+      },
       async handler({ userId, params: { id }, body: sent }, reply) {
         await changeCircle(platform, userId, id, rule(sent as Body));
         return parts ? reply.code(204).send() : show(userId, id);
@@ -50,7 +61,10 @@ export function circleRoutes(api: Api, platform: Platform): void {
     '/circles',
     {
       config: { access: 'self' },
-      schema: { summary: 'Your circles, the latest used first', response: { 200: circleListSchema } },
+      schema: {
+        summary: 'Your circles, the latest used first',
+        response: { 200: circleListSchema },
+      },
     },
     async ({ userId }) => ({
       circles: (await circlesOf(db, userId)).map((loaded) => showCircle(platform, userId, loaded)),
@@ -99,14 +113,19 @@ export function circleRoutes(api: Api, platform: Platform): void {
     summary: 'Add someone who has no phone to a circle',
     access: 'member',
     body: seatSchema,
-    rule: ({ name }) => (circle, act, _open, work) =>
-      membership.seatInCircle(circle, act, name, work.accountNames(circle.members)),
+    rule:
+      ({ name }) =>
+      (circle, act, _open, work) =>
+        membership.seatInCircle(circle, act, name, work.accountNames(circle.members)),
   });
   change('POST', '/remove', {
     summary: 'Remove someone from a circle. Removing an account also resets the link',
     access: 'owner',
     body: namedMemberSchema,
-    rule: ({ memberId }) => (circle, act) => membership.removeFromCircle(circle, act, memberId),
+    rule:
+      ({ memberId }) =>
+      (circle, act) =>
+        membership.removeFromCircle(circle, act, memberId),
   });
   change('POST', '/reset-link', {
     summary: 'Replace a circle’s link',
@@ -117,7 +136,10 @@ export function circleRoutes(api: Api, platform: Platform): void {
     summary: 'Hand a circle over',
     access: 'owner',
     body: namedMemberSchema,
-    rule: ({ memberId }) => (circle, act) => membership.handCircleOver(circle, act, memberId),
+    rule:
+      ({ memberId }) =>
+      (circle, act) =>
+        membership.handCircleOver(circle, act, memberId),
   });
   change('POST', '/leave', {
     summary: 'Leave a circle',
@@ -143,7 +165,9 @@ export function circleRoutes(api: Api, platform: Platform): void {
       },
     },
     async ({ userId, params: path }) => {
-      await changeCircle(platform, userId, path.id, (circle, act) => membership.letBack(circle, act, path.userId));
+      await changeCircle(platform, userId, path.id, (circle, act) =>
+        membership.letBack(circle, act, path.userId)
+      );
       return show(userId, path.id);
     }
   );

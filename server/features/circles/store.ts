@@ -47,7 +47,11 @@ export async function findCircle(
   column: 'id' | 'invite_key',
   value: string
 ): Promise<LoadedCircle | undefined> {
-  const rows = await db.selectFrom('circles').select('document').where(column, '=', value).execute();
+  const rows = await db
+    .selectFrom('circles')
+    .select('document')
+    .where(column, '=', value)
+    .execute();
   const { documents, people } = await withoutDeparted(db, CIRCLES, rows);
   const [circle] = documents;
   return circle?.ownerId ? { circle, people } : undefined;
@@ -72,5 +76,7 @@ export async function circlesOf(db: Db, userId: string): Promise<LoadedCircle[]>
     .limit(MAX_CIRCLES)
     .execute();
   const { documents, people } = await withoutDeparted(db, CIRCLES, rows);
-  return documents.filter((circle) => isInCircle(circle, userId)).map((circle) => ({ circle, people }));
+  return documents
+    .filter((circle) => isInCircle(circle, userId))
+    .map((circle) => ({ circle, people }));
 }

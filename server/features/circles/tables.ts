@@ -59,7 +59,11 @@ export const migrations: Migration[] = [
         .addColumn('named_since', 'bigint')
         .addPrimaryKeyConstraint('circle_accounts_key', ['circle_id', 'user_id'])
         .execute();
-      await schema.createIndex('circle_accounts_by_user').on('circle_accounts').column('user_id').execute();
+      await schema
+        .createIndex('circle_accounts_by_user')
+        .on('circle_accounts')
+        .column('user_id')
+        .execute();
     },
   },
   { name: 'chains-become-circles', up: convertChains },

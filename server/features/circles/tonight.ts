@@ -1,42 +1,25 @@
 import type { CircleState, Tonight } from '@meal-decider/core/circles/state';
 import { circleStateOf } from '@meal-decider/core/circles/view';
 import { memberFor, statusOf } from '@meal-decider/core/groups/group';
-import { ANSWER_SHOWN_MS, OPEN_FOR_MS } from '@meal-decider/core/groups/limits';
+import { ANSWER_SHOWN_MS } from '@meal-decider/core/groups/limits';
 import { concernOf } from '@meal-decider/core/groups/tonight';
 import { instant, instantOrNull, stateOf } from '@meal-decider/core/groups/view';
-import { sql } from 'kysely';
 
-import type { Db } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { openGroupsOf } from '../groups/list';
 import { groupsOf, loadGroups } from '../groups/store';
+import { RECENT_MS, tonightHint } from './hint';
 import { circlesOf, type LoadedCircle } from './store';
 import { usualsFor } from './usuals';
 
-/** No group that was made before this can still be open, or be tonight's answer. */
-const RECENT_MS = OPEN_FOR_MS + ANSWER_SHOWN_MS;
 const RESULTS_CONSIDERED = 10;
 
-export function showCircle({ publicUrl }: Platform, viewerId: string, { circle, people }: LoadedCircle): CircleState {
+export function showCircle(
+  { publicUrl }: Platform,
+  viewerId: string,
+  { circle, people }: LoadedCircle
+): CircleState {
   return circleStateOf(circle, { viewerId, people, publicUrl, now: Date.now() });
-}
-
-/** A short text that changes with any of someone's recent groups and circles. One query. */
-export async function tonightHint(db: Db, userId: string): Promise<string> {
-  const { rows } = await sql<Record<string, number | null>>`
-    select count(*) as total, sum(version) as versions, max(named_since) as latest from (
-      select version, named_since
-      from group_accounts join group_sessions on group_sessions.code = group_accounts.code
-      where user_id = ${userId} and standing in ('joined', 'invited')
-        and group_accounts.created_at > ${Date.now() - RECENT_MS}
-      union all
-      select version, named_since from circle_accounts join circles on id = circle_id
-      where user_id = ${userId} and standing = 'joined'
-    ) as mine
-  `.execute(db);
-  return Object.values(rows[0] ?? {})
-    .map((value) => Number(value).toString(36))
-    .join('.');
 }
 
 export async function tonightFor(platform: Platform, userId: string): Promise<Tonight> {

@@ -1,4 +1,9 @@
-import { isInCircle, requireInCircle, type Circle, type CircleMember } from '@meal-decider/core/circles/circle';
+import {
+  isInCircle,
+  requireInCircle,
+  type Circle,
+  type CircleMember,
+} from '@meal-decider/core/circles/circle';
 import type { CircleUsuals, Picker } from '@meal-decider/core/circles/state';
 import { offered, suggestionsFrom, usualsOf } from '@meal-decider/core/circles/usuals';
 import type { Choice } from '@meal-decider/core/food/choice';
@@ -28,7 +33,12 @@ function ownUsuals(userId: string, { circle, inCircle, own }: Memory, spin?: Gro
   return offered(usualsOf(self, inCircle, own), spin);
 }
 
-export async function usualsFor(db: Db, userId: string, circle?: Circle, spin?: Group): Promise<Choice[]> {
+export async function usualsFor(
+  db: Db,
+  userId: string,
+  circle?: Circle,
+  spin?: Group
+): Promise<Choice[]> {
   return ownUsuals(userId, await memoryOf(db, userId, circle), spin);
 }
 
@@ -48,9 +58,17 @@ export async function pickerFor(db: Db, userId: string, spin: Group): Promise<Pi
   };
 }
 
-export async function usualsInCircle(db: Db, userId: string, circle: Circle): Promise<CircleUsuals> {
+export async function usualsInCircle(
+  db: Db,
+  userId: string,
+  circle: Circle
+): Promise<CircleUsuals> {
   const memory = await memoryOf(db, userId, circle);
-  const settingsOf = ({ pinned, standIn, diets }: CircleMember): Pick<CircleUsuals, 'pinned' | 'standIn' | 'diets'> => ({
+  const settingsOf = ({
+    pinned,
+    standIn,
+    diets,
+  }: CircleMember): Pick<CircleUsuals, 'pinned' | 'standIn' | 'diets'> => ({
     pinned: offered(pinned),
     standIn,
     diets,

@@ -30,7 +30,7 @@ const FEWER_ROWS = {
   erased_parts: 0,
 };
 /** The files of an export that refer to other people. */
-const SHARED_FILES = /^(groupSpins|reports|following|followers|blocks)\.json$/;
+const SHARED_FILES = /^(groupSpins|circles|reports|following|followers|blocks)\.json$/;
 
 const textsWith = (marker: string, value: unknown) =>
   new Set(JSON.stringify(value).match(new RegExp(`"[^"]*${marker}[^"]*"`, 'g')));

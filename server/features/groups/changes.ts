@@ -66,12 +66,21 @@ export async function enter(group: Group, act: Act, work: UnitOfWork): Promise<v
 }
 
 /** Gives the new group's code. An account's writes take turns, so a repeat finds the first. */
-export function createGroup(platform: Platform, userId: string, request: NewGroup): Promise<string> {
+export function createGroup(
+  platform: Platform,
+  userId: string,
+  request: NewGroup
+): Promise<string> {
   return workAs(platform, userId, async (work) => {
     const act = actOf(userId);
-    const recent = groupsOf(work.trx, userId, 'joined').where('listed.created_at', '>', act.now - OPEN_FOR_MS);
+    const recent = groupsOf(work.trx, userId, 'joined').where(
+      'listed.created_at',
+      '>',
+      act.now - OPEN_FOR_MS
+    );
     const { requestId } = request;
-    const made = requestId && (await recent.where('group_sessions.id', '=', requestId).executeTakeFirst());
+    const made =
+      requestId && (await recent.where('group_sessions.id', '=', requestId).executeTakeFirst());
     if (made) return made.code;
 
     const group = startGroup(request, act);

@@ -47,7 +47,10 @@ async function openDue(platform: Platform): Promise<number> {
   return due.length;
 }
 
-function inTransaction(platform: Platform, change: (work: UnitOfWork) => Promise<void>): Promise<void> {
+function inTransaction(
+  platform: Platform,
+  change: (work: UnitOfWork) => Promise<void>
+): Promise<void> {
   return platform.transact((trx) => UnitOfWork.run(platform, trx, change));
 }
 
@@ -60,7 +63,12 @@ export async function catchUp(platform: Platform): Promise<void> {
 
 async function earliestDue(db: Db): Promise<number> {
   const earliestIn = (table: 'group_sessions' | 'circles') =>
-    db.selectFrom(table).select('due_at').where('due_at', 'is not', null).orderBy('due_at').limit(1);
+    db
+      .selectFrom(table)
+      .select('due_at')
+      .where('due_at', 'is not', null)
+      .orderBy('due_at')
+      .limit(1);
   const { spin, opening } = await db
     .selectNoFrom([earliestIn('group_sessions').as('spin'), earliestIn('circles').as('opening')])
     .executeTakeFirstOrThrow();

@@ -25,9 +25,17 @@ const nameOf = (people: People, userId: string | null): string | null =>
   people.get(userId ?? '')?.displayName ?? null;
 
 /** Nothing for a wrong key, a locked or closed group, or a result that is over a day old. */
-export async function spinInvitation(db: Db, code: string, key: string): Promise<PublicInvitation | undefined> {
+export async function spinInvitation(
+  db: Db,
+  code: string,
+  key: string
+): Promise<PublicInvitation | undefined> {
   if (!KEY.test(key)) return undefined;
-  const rows = await db.selectFrom('group_sessions').select('document').where('code', '=', code).execute();
+  const rows = await db
+    .selectFrom('group_sessions')
+    .select('document')
+    .where('code', '=', code)
+    .execute();
   const { documents, people } = await withoutDeparted(db, GROUPS, rows);
   const [group] = documents;
   // Compared as digests, so that the time it takes tells nothing of the key.
@@ -35,14 +43,16 @@ export async function spinInvitation(db: Db, code: string, key: string): Promise
 
   const { revealAt } = group;
   const now = Date.now();
-  if (revealAt === null ? statusOf(group, now) !== 'open' : now >= revealAt + OPEN_FOR_MS) return undefined;
+  if (revealAt === null ? statusOf(group, now) !== 'open' : now >= revealAt + OPEN_FOR_MS)
+    return undefined;
   const pick = resultOf(group);
   return {
     title: group.title,
     inviter: nameOf(people, group.hostId),
     people: presentIn(group).length,
     spinAt: group.spinAt,
-    result: pick && revealAt ? { choice: pick.choice, erased: pick.authorId === null, revealAt } : null,
+    result:
+      pick && revealAt ? { choice: pick.choice, erased: pick.authorId === null, revealAt } : null,
   };
 }
 

@@ -12,12 +12,15 @@ import { findPlaceSnapshot } from '../places/queries';
 import { findPublicRecipe } from '../recipes/queries';
 
 function dietsLackedBy({ ingredients, dietTags }: Recipe): Diet[] {
-  return clashesWithDiets(ingredients, DIETS.filter((diet) => !dietTags.includes(diet)));
+  return clashesWithDiets(
+    ingredients,
+    DIETS.filter((diet) => !dietTags.includes(diet))
+  );
 }
 
-/** What "Surprise me" draws from: the built-in recipes that make a meal. */
+/** What "Surprise me" draws from: the built-in recipes that are main dishes. */
 export const surpriseDishes = (): (KnownChoice & { suits: Diet[] })[] =>
-  SEED_RECIPES.map((recipe) => ({
+  SEED_RECIPES.filter(({ course }) => course === 'main').map((recipe) => ({
     choice: recipeChoice(recipe),
     get lacksDiets() {
       return dietsLackedBy(recipe);

@@ -15,7 +15,12 @@ const MAX_OPEN = 50;
 const summaries = (loaded: LoadedGroup[], userId: string): GroupSummary[] =>
   loaded.map(({ group, ...around }) => summaryOf(group, around, userId));
 
-async function pageOf(db: Db, groups: GroupQuery, userId: string, cursor?: string): Promise<ResultList> {
+async function pageOf(
+  db: Db,
+  groups: GroupQuery,
+  userId: string,
+  cursor?: string
+): Promise<ResultList> {
   const [createdAt, code] = cursor?.split('-') ?? [];
   const older = sql<boolean>`(listed.created_at, listed.code) < (${Number(createdAt)}, ${code})`;
   const rows = await (cursor ? groups.where(older) : groups).limit(PAGE + 1).execute();
@@ -27,7 +32,12 @@ async function pageOf(db: Db, groups: GroupQuery, userId: string, cursor?: strin
 }
 
 /** Someone's own past groups. Those that they have just erased wait for their rows to go. */
-async function ownPageOf(db: Db, groups: GroupQuery, userId: string, cursor?: string): Promise<ResultList> {
+async function ownPageOf(
+  db: Db,
+  groups: GroupQuery,
+  userId: string,
+  cursor?: string
+): Promise<ResultList> {
   const page = await pageOf(db, groups, userId, cursor);
   return { ...page, results: page.results.filter(({ attended }) => attended) };
 }
@@ -46,7 +56,9 @@ export async function openGroupsOf(db: Db, userId: string): Promise<LoadedGroup[
   const invitations = open.filter((loaded) => isInvitation(loaded, userId));
   const hosts = invitations.flatMap(({ group }) => group.hostId ?? []);
   const blocked = await blockedAmong(db, userId, hosts);
-  return open.filter((loaded) => !invitations.includes(loaded) || !blocked.has(loaded.group.hostId ?? ''));
+  return open.filter(
+    (loaded) => !invitations.includes(loaded) || !blocked.has(loaded.group.hostId ?? '')
+  );
 }
 
 const isInvitation = ({ group }: LoadedGroup, userId: string): boolean =>
@@ -58,8 +70,14 @@ export async function listGroups(db: Db, userId: string, cursor?: string): Promi
   const over = groupsOf(db, userId, 'joined').where(sql<boolean>`not ${isOpenAt(Date.now())}`);
   const page = await ownPageOf(db, over, userId, cursor);
   return {
-    invitations: summaries(open.filter((loaded) => isInvitation(loaded, userId)), userId),
-    open: summaries(open.filter((loaded) => !isInvitation(loaded, userId)), userId),
+    invitations: summaries(
+      open.filter((loaded) => isInvitation(loaded, userId)),
+      userId
+    ),
+    open: summaries(
+      open.filter((loaded) => !isInvitation(loaded, userId)),
+      userId
+    ),
     past: page.results,
     cursor: page.cursor,
   };
@@ -71,6 +89,11 @@ export function listOwnResults(db: Db, userId: string, cursor?: string): Promise
   return ownPageOf(db, revealed(groupsOf(db, userId, 'joined')), userId, cursor);
 }
 
-export function listCircleResults(db: Db, circleId: string, userId: string, cursor?: string): Promise<ResultList> {
+export function listCircleResults(
+  db: Db,
+  circleId: string,
+  userId: string,
+  cursor?: string
+): Promise<ResultList> {
   return pageOf(db, revealed(spinsOfCircle(db, circleId)), userId, cursor);
 }

@@ -100,7 +100,10 @@ export function lobbyRoutes(api: Api, platform: Platform): void {
     body: requests.seatSchema,
     rule(group, act, request, work) {
       const circle = work.circleOf(group);
-      const names = work.accountNames([...membersWho(group, 'joined', 'invited'), ...(circle?.members ?? [])]);
+      const names = work.accountNames([
+        ...membersWho(group, 'joined', 'invited'),
+        ...(circle?.members ?? []),
+      ]);
       if (circle) seatInSpin(group, circle, act, request, names);
       else membership.addSeat(group, act, request.name, names);
     },

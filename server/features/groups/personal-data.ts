@@ -22,7 +22,10 @@ export const stillHeld = (userId: string): RawBuilder<boolean> => sql`
 export const toErase = ({ userId, only }: Subject): RawBuilder<boolean> =>
   only ? sql`user_id = ${userId} and named_since <= ${only.at}` : sql`user_id = ${userId}`;
 
-export async function countHeld(table: 'group_accounts' | 'circle_accounts', { db, userId }: Subject): Promise<number> {
+export async function countHeld(
+  table: 'group_accounts' | 'circle_accounts',
+  { db, userId }: Subject
+): Promise<number> {
   const { total } = await db
     .selectFrom(table)
     .select((row) => row.fn.countAll().as('total'))
@@ -79,7 +82,7 @@ export const data: DataDeclaration[] = [
     why: 'To show everyone in a group the same wheel and result',
     keptFor,
     stays:
-      'The others keep your past group spins, with you as “a former member”. Your name, picks and titles, and the people you added, are gone from them. A group that you host gets a new host.',
+      'The others keep your past group spins, with you as “a former member”. Your name, picks and titles, and the people you added, are gone from them. A group that you host gets a new host. A pick of yours that someone copied to their planner or wheel stays there as plain text.',
     holdings: [
       {
         key: 'groupSpins',

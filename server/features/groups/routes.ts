@@ -71,7 +71,8 @@ export function entryRoutes(api: Api, platform: Platform): void {
         response: { 200: pickerSchema },
       },
     },
-    async ({ userId, params: path }) => pickerFor(db, userId, (await live.read(codeIn(path), userId)).group)
+    async ({ userId, params: path }) =>
+      pickerFor(db, userId, (await live.read(codeIn(path), userId)).group)
   );
 
   api.get(
@@ -91,7 +92,10 @@ export function entryRoutes(api: Api, platform: Platform): void {
     ({ userId, params: path, query: { after } }, reply) =>
       sendState(reply, async () => {
         const code = codeIn(path);
-        const seen = after === undefined ? live.read(code, userId) : live.readAfter(code, userId, Number(after));
+        const seen =
+          after === undefined
+            ? live.read(code, userId)
+            : live.readAfter(code, userId, Number(after));
         return noticingHost(userId, await seen);
       })
   );
@@ -118,7 +122,8 @@ export function entryRoutes(api: Api, platform: Platform): void {
         const code = codeIn(request.params);
         // A member who opens the invitation again is not guessing, and is never held up.
         const known = await live.read(code, userId).catch(() => undefined);
-        if (known && memberFor(known.group, userId)?.standing === 'joined') return noticingHost(userId, known);
+        if (known && memberFor(known.group, userId)?.standing === 'joined')
+          return noticingHost(userId, known);
         const allowances: [RateLimit, string][] = [
           [GUESSES_BY_ACCOUNT, userId],
           [GUESSES_BY_NETWORK, networkOf(request)],

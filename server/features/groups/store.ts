@@ -51,7 +51,11 @@ export type GroupQuery = SelectQueryBuilder<
   Stored & { code: string; created_at: number }
 >;
 
-export function groupsOf(db: Db, userId: string, ...standings: ('joined' | 'invited')[]): GroupQuery {
+export function groupsOf(
+  db: Db,
+  userId: string,
+  ...standings: ('joined' | 'invited')[]
+): GroupQuery {
   return db
     .selectFrom('group_accounts as listed')
     .innerJoin('group_sessions', 'group_sessions.code', 'listed.code')

@@ -94,7 +94,11 @@ export class UnitOfWork {
       .orderBy('id');
     const rows = await (this.locksRows ? query.forUpdate() : query).execute();
     const held = new Set([...this.circles.keys()].map(({ id }) => id));
-    return this.hold(this.circles, CIRCLES, rows.filter(({ id }) => !held.has(id)));
+    return this.hold(
+      this.circles,
+      CIRCLES,
+      rows.filter(({ id }) => !held.has(id))
+    );
   }
 
   circleOf({ circleId }: Group): Circle | undefined {
@@ -122,7 +126,7 @@ export class UnitOfWork {
 
   /** Gives it a code that is free. */
   async addGroup(group: Group): Promise<void> {
-    for (let inserted; !inserted; ) {
+    for (let inserted; !inserted;) {
       group.code = drawDecentCode();
       inserted = await this.trx
         .insertInto('group_sessions')

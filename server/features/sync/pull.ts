@@ -3,6 +3,7 @@ import { collectionNamed } from '@meal-decider/core/sync/registry';
 import { sql } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
+import { tonightHint } from '../circles/hint';
 import { erasedAtOf, erasureTimes, type ErasureTimes } from './erasure';
 
 /** Where a page that starts after `from` ends, by count or by size. */
@@ -75,8 +76,9 @@ export async function pageSince(db: Db, userId: string, cursor = ''): Promise<st
   const erased = Object.fromEntries([...erasedAt].map(([part, at]) => [part, new Date(at)]));
   const changes = to > from ? await changesBetween(db, userId, from, to, erasedAt) : [];
   const more = to > from && to < latest;
+  const tonight = await tonightHint(db, userId);
   return withJson(
-    { cursor: `${epoch}.${to}`, more, fromStart, erased, serverTime: new Date() },
+    { cursor: `${epoch}.${to}`, more, fromStart, erased, tonight, serverTime: new Date() },
     'changes',
     `[${changes.join(',')}]`
   );

@@ -32,7 +32,12 @@ export function choose(
   label: string,
   { seatId, forMemberId, lacksDiets = [] }: OnBehalf & { lacksDiets?: Diet[] } = {}
 ) {
-  pick(group, by(userId), { choice: { kind: 'text', label, refId: null }, lacksDiets }, { seatId, forMemberId });
+  pick(
+    group,
+    by(userId),
+    { choice: { kind: 'text', label, refId: null }, lacksDiets },
+    { seatId, forMemberId }
+  );
 }
 
 export const idOf = (group: Group, userId: string) => memberFor(group, userId)!.id;
@@ -42,7 +47,15 @@ export const seatIdOf = (group: Group, name: string) =>
   group.members.find(({ seat }) => seat?.name === name)!.id;
 
 export const seen = (group: Group, now = NOON) =>
-  stateOf(group, { people, circle: group.circleId ? { id: group.circleId, hasOpenSpin: false } : undefined, now }, 'https://meals.example');
+  stateOf(
+    group,
+    {
+      people,
+      circle: group.circleId ? { id: group.circleId, hasOpenSpin: false } : undefined,
+      now,
+    },
+    'https://meals.example'
+  );
 export const labelsOf = (group: Group) => seen(group).picks.map(({ label }) => label);
 
 export function refusalOf(action: () => unknown) {

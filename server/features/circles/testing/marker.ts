@@ -4,7 +4,10 @@ import type { FillMarker } from '../../deletion/testing/marker-shape';
 export const fill: FillMarker = async ({ person, others: [friend, guest], call }) => {
   const { marker } = person;
   const name = `${marker} home`;
-  const { id, inviteUrl } = await call(person, 'POST', '/circles', { name, timeZone: 'Asia/Tokyo' });
+  const { id, inviteUrl } = await call(person, 'POST', '/circles', {
+    name,
+    timeZone: 'Asia/Tokyo',
+  });
   const at = `/circles/${id}`;
   for (const other of [friend, guest]) await call(other, 'POST', '/circles/join', { inviteUrl });
   await call(person, 'POST', `${at}/remove`, { memberId: guest.id });
