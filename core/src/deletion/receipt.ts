@@ -28,13 +28,23 @@ export const receiptSchema = z.object({
   wipes: z.boolean(),
   wipeBy: z.nullable(instantSchema),
   wipedAt: z.nullable(instantSchema),
+  /** Unset where the server makes no backups itself. */
+  backups: z.optional(
+    z.object({
+      erased: z.int(),
+      /** These still hold a copy, and are erased from when they can be reached again. */
+      outOfReach: z.int(),
+      /** When the last one within reach was done. They are due with the wipe. */
+      doneAt: z.nullable(instantSchema),
+    })
+  ),
   expiresAt: z.nullable(instantSchema),
 });
 
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export interface ReceiptStep {
-  name: 'hidden' | 'signedOut' | 'photos' | 'records' | 'wiped';
+  name: 'hidden' | 'signedOut' | 'photos' | 'records' | 'wiped' | 'backups';
   doneAt: string | null;
   /** The latest time promised for a step that is not done. */
   dueBy: string | null;
@@ -48,6 +58,10 @@ export function stepsOf(receipt: Receipt): ReceiptStep[] {
     { name: 'records', doneAt: receipt.erasedAt, dueBy: receipt.eraseBy },
   ];
   if (receipt.wipes) steps.push({ name: 'wiped', doneAt: receipt.wipedAt, dueBy: receipt.wipeBy });
+  if (receipt.backups) {
+    const { doneAt, outOfReach } = receipt.backups;
+    steps.push({ name: 'backups', doneAt: outOfReach > 0 ? null : doneAt, dueBy: receipt.wipeBy });
+  }
   return steps;
 }
 

@@ -1,15 +1,16 @@
 import { emailSchema } from '@meal-decider/core/accounts/fields';
-import { BACKUP_DAYS, receiptPath } from '@meal-decider/core/deletion/receipt';
+import { receiptPath } from '@meal-decider/core/deletion/receipt';
 import type { Command } from 'commander';
-import path from 'node:path';
 
 import type { CommandContext } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
 import { OperatorError } from '../../platform/settings';
-import { makeBackup, removeOldBackups, requireEmbeddedDatabase } from './backups/backup';
-import { restoreBackup } from './backups/restore';
+import { backupCommands } from './backups/commands';
+import { listCopiesOutOfReach } from './backups/report';
+import { tendCopies } from './backups/tend';
 import { deleteAccount, newReceiptId } from './hide';
 import { listUnfinished, retryUnfinished } from './unfinished';
+import { wipePostgres } from './wipe-postgres';
 
 async function deleteByAddress(platform: Platform, typed: string): Promise<void> {
   const user = await platform.db
@@ -28,7 +29,8 @@ async function deleteByAddress(platform: Platform, typed: string): Promise<void>
 
 async function report(platform: Platform): Promise<void> {
   const unfinished = await listUnfinished(platform);
-  if (unfinished.length === 0) console.log('No deletion is unfinished.');
+  const copies = await listCopiesOutOfReach(platform.db);
+  if (unfinished.length + copies.length === 0) console.log('No deletion is unfinished.');
   for (const { receiptId, askedAt, waitsFor, overdue, job, jobKey } of unfinished) {
     const tried = await platform.db
       .selectFrom('jobs')
@@ -44,14 +46,17 @@ async function report(platform: Platform): Promise<void> {
     ];
     console.log(columns.filter(Boolean).join('  '));
   }
-  const late = unfinished.filter(({ overdue }) => overdue).length;
+  for (const { line } of copies) console.log(line);
+  const late = [...unfinished, ...copies].filter(({ overdue }) => overdue).length;
   if (late > 0) throw new OperatorError(`Overdue deletions: ${late}.`);
 }
 
 export function commands(program: Command, context: CommandContext): void {
   program
     .command('deletions')
-    .description('list unfinished deletions, and exit with 1 if one is overdue')
+    .description(
+      'list unfinished deletions and backups out of reach; exit with 1 if one is overdue'
+    )
     .option('--retry', 'run their next steps now')
     .option('--delete <email>', 'delete the account of someone who wrote in; there is no undo')
     .action((options: { retry?: boolean; delete?: string }) =>
@@ -59,29 +64,20 @@ export function commands(program: Command, context: CommandContext): void {
         if (options.delete !== undefined) await deleteByAddress(platform, options.delete);
         if (options.retry) await retryUnfinished(platform);
         if (options.retry || options.delete) await platform.jobs.runDue();
+        if (options.retry) await tendCopies(platform, { hurry: true });
         await report(platform);
       })
     );
 
   program
-    .command('backup')
-    .description(`copy the database and photos, and remove copies older than ${BACKUP_DAYS} days`)
-    .argument('[folder]', 'where the copies are kept', 'backups')
-    .action(async (folder: string) => {
-      requireEmbeddedDatabase(context.settings());
-      // First, so that a copy does not outlive its days when the new one fails.
-      for (const name of await removeOldBackups(folder)) console.log(`Removed ${name}`);
-      const made = await context.withPlatform((platform) => makeBackup(platform, folder));
-      console.log(`Backed up to ${made}`);
+    .command('wipe')
+    .description('clear erased bytes from PostgreSQL’s files; it locks each table in turn')
+    .action(async () => {
+      if (!context.settings().databaseUrl) {
+        throw new OperatorError('The server wipes SQLite itself. `deletions --retry` does so now.');
+      }
+      console.log(`Wiped. Receipts that now say so: ${await context.withPlatform(wipePostgres)}.`);
     });
 
-  program
-    .command('restore')
-    .description('replace the database with a backup; deleted accounts stay deleted')
-    .argument('<backup>', 'a folder that `backup` made')
-    .action(async (backup: string) => {
-      requireEmbeddedDatabase(context.settings());
-      await restoreBackup(context, path.resolve(backup));
-      console.log('Restored. Accounts that were deleted since the backup stay deleted.');
-    });
+  backupCommands(program, context);
 }

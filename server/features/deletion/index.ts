@@ -1,5 +1,8 @@
+import { removeDatabase } from '../../platform/database/sqlite-thread';
 import type { Feature } from '../../platform/feature';
-import { refuseHalfRestored } from './backups/restore';
+import { stagedPathIn } from './backups/restore';
+import { backupMigrations, backupTables } from './backups/tables';
+import { tendBackups } from './backups/tend';
 import { commands } from './commands';
 import { confirmErasure } from './confirm';
 import { runErasure } from './erase';
@@ -12,14 +15,15 @@ import { wipeStorage } from './wipe';
 
 export const deletion: Feature = {
   name: 'deletion',
-  migrations,
-  data: personalData,
+  migrations: [...migrations, ...backupMigrations],
+  data: [...personalData, ...backupTables],
   routes,
-  jobs: [runErasure, confirmErasure, wipeStorage, expireReceipts],
+  jobs: [runErasure, confirmErasure, wipeStorage, tendBackups, expireReceipts],
   commands,
   wasDeleted: async (platform, userId) => (await fateOf(platform, userId)).deleted,
   async beforeServing(platform) {
-    refuseHalfRestored(platform);
+    // A restore that crashed leaves this behind, where no erasure would reach it.
+    await removeDatabase(stagedPathIn(platform.settings.dataDir));
     await applyLedger(platform);
   },
 };

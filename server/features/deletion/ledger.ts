@@ -48,3 +48,26 @@ export async function dropSuperseded(files: FileStore, { userId, only }: Erasure
     }
   }
 }
+
+/** Those of the erasures that a ledger lists neither themselves nor as part of a larger one. */
+export async function missingFrom(files: FileStore, erasures: Erasure[]): Promise<Erasure[]> {
+  const latest = new Map<string, number>();
+  for (const { userId, only } of await readLedger(files)) {
+    const key = `${userId}${only?.part ?? ''}`;
+    latest.set(key, Math.max(latest.get(key) ?? 0, only?.at ?? 0));
+  }
+  return erasures.filter(
+    ({ userId, only }) =>
+      !latest.has(userId) && (!only || (latest.get(userId + only.part) ?? 0) < only.at)
+  );
+}
+
+export async function addAllToLedger(files: FileStore, erasures: Erasure[]): Promise<void> {
+  if (erasures.length === 0) return;
+  for (const erasure of erasures) await addToLedger(files, erasure);
+  const parts = (await readLedger(files)).filter(({ only }) => only);
+  const withParts = new Set(parts.map(({ userId }) => userId));
+  for (const erasure of erasures) {
+    if (withParts.has(erasure.userId)) await dropSuperseded(files, erasure);
+  }
+}

@@ -35,7 +35,8 @@ export const personalData: DataDeclaration[] = [
     outsideDatabase: true,
     what: 'Backups of the server’s data, if whoever runs it makes them',
     why: 'To recover from a failure',
-    keptFor: `${BACKUP_DAYS} days`,
-    stays: `Earlier backups hold a copy until they are removed, after ${BACKUP_DAYS} days.`,
+    keptFor: `${BACKUP_DAYS} days. What you erase goes from them within a day`,
+    stays:
+      'A backup that the server cannot reach holds a copy until it can. Your receipt says if there is one.',
   },
 ];

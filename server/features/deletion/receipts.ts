@@ -30,15 +30,33 @@ const iso = (time: number): string => new Date(time).toISOString();
 const isoAfter = (time: number | null, laterMs = 0): string | null =>
   time === null ? null : iso(time + laterMs);
 
+/** Copies are owed the erasure from the moment that the wipe is. */
+async function backupsOf(db: Db, row: DeletionRow): Promise<NonNullable<Receipt['backups']>> {
+  const copies = await db
+    .selectFrom('backup_erasures')
+    .select(['state', 'at'])
+    .where('receipt_id', '=', row.receipt_id)
+    .execute();
+  const erased = copies.filter(({ state }) => state === 'erased');
+  const isDone = row.wipe_by !== null && copies.every(({ state }) => state !== 'owed');
+  return {
+    erased: erased.length,
+    outOfReach: copies.filter(({ state }) => state === 'out-of-reach').length,
+    doneAt: isDone ? iso(Math.max(row.erased_at ?? 0, ...erased.map(({ at }) => at))) : null,
+  };
+}
+
 export async function findReceipt(
   { db, engine }: Platform,
   receiptId: string
 ): Promise<Receipt | undefined> {
   const row = await findDeletion(db, receiptId);
   if (!row || (row.erased_at !== null && row.erased_at + RECEIPT_MS <= Date.now())) return;
-  const wipes = engine === 'sqlite';
+  const wipes = engine === 'sqlite' || row.wiped_at !== null;
+  const backups = engine === 'sqlite' ? await backupsOf(db, row) : undefined;
+  const isWiped = row.wiped_at !== null && backups?.doneAt !== null;
   return {
-    status: row.wiped_at ? 'wiped' : row.erased_at ? 'erased' : 'hidden',
+    status: isWiped ? 'wiped' : row.erased_at ? 'erased' : 'hidden',
     part: row.part ?? undefined,
     hiddenAt: iso(row.hidden_at),
     photos: row.photos,
@@ -49,6 +67,7 @@ export async function findReceipt(
     wipes,
     wipeBy: wipes ? (isoAfter(row.wipe_by) ?? isoAfter(row.erased_at, WIPE_AFTER_MAIL_MS)) : null,
     wipedAt: isoAfter(row.wiped_at),
+    backups,
     expiresAt: isoAfter(row.erased_at, RECEIPT_MS),
   };
 }

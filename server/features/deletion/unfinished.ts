@@ -1,6 +1,7 @@
 import { DAY } from '../../platform/durations';
 import type { Job } from '../../platform/jobs/job';
 import type { Platform } from '../../platform/platform';
+import { tendBackups } from './backups/tend';
 import { confirmErasure } from './confirm';
 import { runErasure } from './erase';
 import type { DeletionRow } from './tables';
@@ -9,7 +10,7 @@ import { wipeStorage } from './wipe';
 export interface UnfinishedDeletion {
   receiptId: string;
   askedAt: number;
-  waitsFor: 'erasure' | 'mail' | 'wipe';
+  waitsFor: 'erasure' | 'mail' | 'wipe' | 'backups';
   /** Each step gets a day, which leaves the operator most of the 30 that were promised. */
   overdue: boolean;
   job: Job<string>;
@@ -28,10 +29,15 @@ function describe(row: DeletionRow): UnfinishedDeletion {
   });
   if (row.erased_at === null) return step('erasure', row.hidden_at + DAY, runErasure);
   if (row.wipe_by === null) return step('mail', row.erased_at + DAY, confirmErasure);
-  return step('wipe', row.wipe_by, wipeStorage, 'next');
+  if (row.wiped_at === null) return step('wipe', row.wipe_by, wipeStorage, 'next');
+  return step('backups', row.wipe_by, tendBackups, 'recurring');
 }
 
 export async function listUnfinished({ db }: Platform): Promise<UnfinishedDeletion[]> {
+  const owedToBackups = db
+    .selectFrom('backup_erasures')
+    .select('receipt_id')
+    .where('state', '=', 'owed');
   const rows = await db
     .selectFrom('deletions')
     .selectAll()
@@ -40,6 +46,7 @@ export async function listUnfinished({ db }: Platform): Promise<UnfinishedDeleti
         eb('erased_at', 'is', null),
         eb('email', 'is not', null),
         and([eb('wipe_by', 'is not', null), eb('wiped_at', 'is', null)]),
+        eb('receipt_id', 'in', owedToBackups),
       ])
     )
     .orderBy('hidden_at')

@@ -63,19 +63,29 @@ export const sweepPhotos: Job = {
  * After a restore, files may be newer than the database. Their owners' devices will send back the
  * records that use them, so they get their rows again. Those of unknown accounts are removed.
  */
-export async function adoptStrayPhotos({ db, files }: Platform): Promise<void> {
-  for await (const key of files.keys('photos')) {
-    const photo = photoNamedBy(key);
-    if (!photo) continue;
-    const owner = db.selectFrom('users').select('id').where('id', '=', photo.owner_id);
-    if (photo.owner_id && !(await owner.executeTakeFirst())) {
-      await files.delete(key);
-      continue;
+export const adoptStrayPhotos: Job = {
+  kind: 'adopt-stray-photos',
+  async run({ db, files }) {
+    for await (const key of files.keys('photos')) {
+      const photo = photoNamedBy(key);
+      if (!photo) continue;
+      const owner = db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', photo.owner_id)
+        .where('deleting_at', 'is', null);
+      if (photo.owner_id && !(await owner.executeTakeFirst())) {
+        await files.delete(key);
+        continue;
+      }
+      const row = db.selectFrom('photos').select('id').where('id', '=', photo.id);
+      // The file may have gone with its row since it was listed.
+      if ((await row.executeTakeFirst()) || !(await files.get(key))) continue;
+      await db
+        .insertInto('photos')
+        .values({ ...photo, state: 'ready', created_at: Date.now() })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     }
-    await db
-      .insertInto('photos')
-      .values({ ...photo, state: 'ready', created_at: Date.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
+  },
+};

@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { impersonalTable } from '../../platform/personal-data';
-import { sweepPhotos } from './files';
+import { adoptStrayPhotos, sweepPhotos } from './files';
 import { personalData } from './personal-data';
 import { routes } from './routes';
 import { migrations } from './tables';
@@ -9,6 +9,6 @@ export const media: Feature = {
   name: 'media',
   migrations,
   routes,
-  jobs: [sweepPhotos],
+  jobs: [sweepPhotos, adoptStrayPhotos],
   data: [...personalData, impersonalTable('file_store', 'Which file store holds the photos')],
 };

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import {
   SqliteAdapter,
@@ -11,9 +12,11 @@ import {
   type QueryResult,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { close, closeSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { MINUTE } from '../durations';
+import { MINUTE, SECOND } from '../durations';
+import { replaceFile } from '../files/replace';
 import { codeOf } from '../log';
 
 const CACHED_STATEMENTS = 500;
@@ -21,6 +24,8 @@ const CACHED_STATEMENTS = 500;
 const CHECKPOINTS = 'wal_autocheckpoint = 8000';
 const BUSY_PAUSE_MS = 5;
 const BUSY_PATIENCE_MS = 2 * MINUTE;
+/** Longer than the 5 s for which a process that is opening the file waits for its lock. */
+const REPLACED_FILE_LOCKED_MS = 6 * SECOND;
 
 /** Waits for another process's lock without blocking the event loop, as `busy_timeout` would. */
 async function whenFree<T>(attempt: () => T): Promise<T> {
@@ -34,14 +39,35 @@ async function whenFree<T>(attempt: () => T): Promise<T> {
   }
 }
 
+/**
+ * A process that opened the old file just before a swap must never get to use it, so its lock is
+ * kept for a while. The last descriptor frees its blocks, which is slow and so left to the pool.
+ */
+function retire(old: Sqlite.Database, descriptor: number): void {
+  setTimeout(() => {
+    old.close();
+    close(descriptor);
+  }, REPLACED_FILE_LOCKED_MS).unref();
+}
+
 /** One open handle on the file, with its prepared statements. */
 class Handle {
-  readonly sqlite: Sqlite.Database;
+  sqlite: Sqlite.Database;
   private readonly statements = new LRUCache<string, Sqlite.Statement>({ max: CACHED_STATEMENTS });
 
-  constructor(file: string, pragmas: string[]) {
-    this.sqlite = new Sqlite(file);
-    for (const pragma of [...pragmas, 'busy_timeout = 0']) this.sqlite.pragma(pragma);
+  constructor(
+    private readonly file: string,
+    private readonly pragmas: string[]
+  ) {
+    this.sqlite = this.open();
+  }
+
+  /** The caller closes the handle that this replaces. */
+  open(): Sqlite.Database {
+    this.statements.clear();
+    this.sqlite = new Sqlite(this.file);
+    for (const pragma of [...this.pragmas, 'busy_timeout = 0']) this.sqlite.pragma(pragma);
+    return this.sqlite;
   }
 
   run<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
@@ -61,7 +87,7 @@ class Handle {
 export class SqliteFile implements Dialect {
   private readonly writer: Handle;
   private readonly reader: Handle;
-  private lastTurn: Promise<void> = Promise.resolve();
+  private readonly writeLock = new Mutex();
 
   constructor(readonly path: string) {
     this.writer = new Handle(path, [
@@ -76,13 +102,13 @@ export class SqliteFile implements Dialect {
   }
 
   /** Runs `work` with no write of this process under way. Reads go on, and writes queue up. */
-  async withWritesPaused<T>(work: () => Promise<T>): Promise<T> {
-    const endTurn = await this.takeTurn();
-    try {
-      return await work();
-    } finally {
-      endTurn();
-    }
+  withWritesPaused<T>(work: () => Promise<T>): Promise<T> {
+    return this.writeLock.runExclusive(work);
+  }
+
+  /** Lends out the handle that writes, between two transactions. */
+  withWriter<T>(work: (writer: Sqlite.Database) => T): Promise<T> {
+    return this.writeLock.runExclusive(() => work(this.writer.sqlite));
   }
 
   /** Runs `work`, which copies the write-ahead log back itself, so that this thread does not. */
@@ -95,12 +121,40 @@ export class SqliteFile implements Dialect {
     }
   }
 
-  private async takeTurn(): Promise<() => void> {
-    const earlier = this.lastTurn;
-    let endTurn = (): void => undefined;
-    this.lastTurn = new Promise((resolve) => (endTurn = resolve));
-    await earlier;
-    return endTurn;
+  /** Call it within `withWriter`. */
+  reopen(): void {
+    for (const { sqlite } of [this.reader, this.writer]) sqlite.close();
+    for (const handle of [this.writer, this.reader]) handle.open();
+  }
+
+  /**
+   * Makes another file the database, unless some other process has this one open or `isCurrent`
+   * then says no. Call it within `withWriter`.
+   */
+  swapIn(file: string, isCurrent: () => boolean): boolean {
+    const old = this.writer.sqlite;
+    let descriptor: number | undefined;
+    this.reader.sqlite.close();
+    try {
+      old.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+      // Leaving WAL mode removes the log, which must not be applied to the new file.
+      if (isCurrent() && old.pragma('journal_mode = memory', { simple: true }) === 'memory') {
+        descriptor = openSync(this.path, 'r');
+        replaceFile(file, this.path);
+      }
+    } catch (error) {
+      if (descriptor !== undefined) closeSync(descriptor);
+      this.reopen();
+      if (codeOf(error)?.startsWith('SQLITE_BUSY')) return false;
+      throw error;
+    }
+    if (descriptor === undefined) {
+      this.reopen();
+      return false;
+    }
+    for (const handle of [this.writer, this.reader]) handle.open();
+    retire(old, descriptor);
+    return true;
   }
 
   createDriver(): Driver {
@@ -125,7 +179,7 @@ export class SqliteFile implements Dialect {
       init: async () => undefined,
       acquireConnection: async () => connect(),
       beginTransaction: async (connection) => {
-        transactions.set(connection, await this.takeTurn());
+        transactions.set(connection, await this.writeLock.acquire());
         await whenFree(() => writer.sqlite.exec('begin immediate'));
       },
       commitTransaction: async () => void writer.sqlite.exec('commit'),

@@ -11,6 +11,13 @@ async function flushFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+function unlessMissing<T>(reading: Promise<T>): Promise<T | undefined> {
+  return reading.catch((error: unknown) => {
+    if (codeOf(error) === 'ENOENT') return undefined;
+    throw error;
+  });
+}
+
 export function diskStore(folder: string): FileStore {
   const pathOf = (key: string): string => path.join(folder, checkedKey(key));
   return {
@@ -19,19 +26,12 @@ export function diskStore(folder: string): FileStore {
       await writeFile(pathOf(key), bytes, { flush: true });
       await flushFolder(path.dirname(pathOf(key)));
     },
-    async get(key) {
-      try {
-        return await readFile(pathOf(key));
-      } catch (error) {
-        if (codeOf(error) === 'ENOENT') return undefined;
-        throw error;
-      }
-    },
+    get: async (key) => unlessMissing(readFile(pathOf(key))),
     delete: async (key) => rm(pathOf(key), { force: true }),
     async *keys(within) {
       const start = within ? pathOf(within) : folder;
-      await mkdir(start, { recursive: true });
-      for (const entry of await readdir(start, { recursive: true, withFileTypes: true })) {
+      const listing = readdir(start, { recursive: true, withFileTypes: true });
+      for (const entry of (await unlessMissing(listing)) ?? []) {
         if (!entry.isFile()) continue;
         const file = path.relative(folder, path.join(entry.parentPath, entry.name));
         yield file.replaceAll(path.sep, '/');

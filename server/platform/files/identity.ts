@@ -48,9 +48,16 @@ export function adoptFileStore(
   });
 }
 
+async function boundId(db: Db): Promise<string | null> {
+  return (await db.selectFrom('file_store').select('id').executeTakeFirstOrThrow()).id;
+}
+
+export async function isOwnFileStore(db: Db, files: FileStore): Promise<boolean> {
+  return (await boundId(db)) === (await idIn(files));
+}
+
 export async function refuseOtherFileStore(db: Db, files: FileStore): Promise<void> {
-  const { id } = await db.selectFrom('file_store').select('id').executeTakeFirstOrThrow();
-  if (!id || id === (await idIn(files))) return;
+  if (!(await boundId(db)) || (await isOwnFileStore(db, files))) return;
   throw new OperatorError(
     'This file store is not the one that the database belongs to. Check DATA_DIR and the S3_* ' +
       'settings: servers that share a database must share its files. If the old store is lost, ' +

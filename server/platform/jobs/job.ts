@@ -28,7 +28,7 @@ export interface QueueOptions {
 export async function queueJob<Payload>(
   platform: Platform,
   db: Db,
-  { kind }: Job<Payload>,
+  { kind }: Pick<Job, 'kind'>,
   payload: Payload,
   { key = randomUUID(), runAt = Date.now(), userId }: QueueOptions = {}
 ): Promise<void> {

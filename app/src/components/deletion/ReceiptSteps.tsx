@@ -14,10 +14,15 @@ import { TallyRow } from './TallyRow';
 export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('deletion');
   const steps = stepsOf(receipt);
+  const { erased = 0, outOfReach = 0 } = receipt.backups ?? {};
 
   function titleOf({ name, doneAt }: ReceiptStep): string {
     if (name === 'hidden' || name === 'signedOut') return t(`steps.${name}`);
     if (name === 'wiped') return t(doneAt ? 'steps.wiped' : 'steps.wiping');
+    if (name === 'backups') {
+      if (outOfReach > 0) return t('steps.outOfReach', { count: outOfReach });
+      return doneAt ? t('steps.backups', { count: erased }) : t('steps.backupsPending');
+    }
     const count = receipt[name] ?? 0;
     return t(doneAt ? `steps.${name}` : `steps.${name}Pending`, {
       count,
@@ -25,7 +30,9 @@ export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
     });
   }
 
-  function detailOf({ doneAt, dueBy }: ReceiptStep): string | undefined {
+  function detailOf({ name, doneAt, dueBy }: ReceiptStep): string | undefined {
+    if (name === 'backups' && outOfReach > 0)
+      return t('steps.outOfReachDetail', { count: outOfReach });
     if (doneAt) return isToday(doneAt) ? undefined : dayOf(doneAt);
     return dueBy ? t('steps.dueBy', { day: dayOf(dueBy) }) : t('steps.afterErasure');
   }

@@ -1,60 +1,93 @@
 import { BACKUP_DAYS } from '@meal-decider/core/deletion/receipt';
-import { sql } from 'kysely';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { copyDatabase, isSound } from '../../../platform/database/sqlite-thread';
 import { DAY } from '../../../platform/durations';
-import { diskStore } from '../../../platform/files/disk';
-import type { FileStore } from '../../../platform/files/file-store';
-import { filesPathIn, sqlitePathIn, type Platform } from '../../../platform/platform';
+import { replaceFile } from '../../../platform/files/replace';
+import { sqlitePathIn, type Platform } from '../../../platform/platform';
 import { OperatorError, type Settings } from '../../../platform/settings';
+import { copiesIn, copyFile, filesOf, nameForTime, partialOf, removeUnlistedPhotos } from './copy';
+import { forgetCopy, knownCopies } from './registry';
+import type { CopyRow } from './tables';
 
-/** A backup is laid out like DATA_DIR, under a name that says when it was made. */
-const NAME = /^meal-decider-(\d{4}-\d\d-\d\d)T(\d\d)-(\d\d)-(\d\d)-\d{3}Z(\.partial)?$/;
+export const expiryOf = ({ made_at }: CopyRow): number => made_at + BACKUP_DAYS * DAY;
 
 export function requireEmbeddedDatabase({ databaseUrl }: Settings): void {
   if (!databaseUrl) return;
   throw new OperatorError('This covers the embedded database only. On PostgreSQL, use pg_dump.');
 }
 
-export async function copyFiles(
-  from: FileStore,
-  to: FileStore,
-  wanted: (key: string) => boolean = () => true
-): Promise<void> {
-  for await (const key of from.keys()) {
-    const bytes = wanted(key) ? await from.get(key) : undefined;
-    if (bytes) await to.put(key, bytes, key.endsWith('.jpg') ? 'image/jpeg' : 'text/plain');
-  }
-}
-
-/** Removes this command's own copies once they are old, and gives their names. */
-export async function removeOldBackups(folder: string): Promise<string[]> {
-  const old = (await readdir(folder).catch(() => [])).filter((name) => {
-    const [, day, ...time] = NAME.exec(name) ?? [];
-    return Date.parse(`${day}T${time.slice(0, 3).join(':')}Z`) <= Date.now() - BACKUP_DAYS * DAY;
-  });
-  for (const name of old) await rm(path.join(folder, name), { recursive: true });
-  return old;
-}
-
 /** Copies the database, the photos and the ledger while the server runs. Gives the copy's path. */
 export async function makeBackup(platform: Platform, folder: string): Promise<string> {
-  const { dataDir } = platform.settings;
-  if ((path.resolve(folder) + path.sep).startsWith(dataDir + path.sep)) {
+  const { db, files, settings, stopping } = platform;
+  if ((path.resolve(folder) + path.sep).startsWith(settings.dataDir + path.sep)) {
     throw new OperatorError('Choose a folder outside DATA_DIR, which must hold nothing erased.');
   }
-  const name = `meal-decider-${new Date().toISOString().replace(/[:.]/g, '-')}`;
-  const whole = path.resolve(folder, name);
-  const partial = `${whole}.partial`;
+  const madeAt = Date.now();
+  const copy = path.resolve(folder, nameForTime(madeAt));
+  const partial = partialOf(copy);
   await mkdir(partial, { recursive: true, mode: 0o700 });
   try {
-    // Unlike a copy of the file, this takes only live rows, and all from one moment.
-    await sql`vacuum into ${sqlitePathIn(partial)}`.execute(platform.db);
-    await copyFiles(platform.files, diskStore(filesPathIn(partial)));
-    await rename(partial, whole);
-  } finally {
+    // Known before the snapshot, so that an erasure that ends after it is owed to it.
+    await db.insertInto('backup_copies').values({ path: copy, made_at: madeAt }).execute();
+    await copyDatabase(sqlitePathIn(settings.dataDir), sqlitePathIn(partial));
+    if (!(await isSound(sqlitePathIn(partial)))) {
+      throw new OperatorError('The database is damaged, so no backup was made or removed.');
+    }
+    for await (const key of files.keys()) {
+      stopping.throwIfAborted();
+      await copyFile(files, filesOf(partial), key);
+    }
+    await removeUnlistedPhotos(partial);
+    replaceFile(partial, copy);
+    return copy;
+  } catch (error) {
     await rm(partial, { recursive: true, force: true });
+    // A database that failed the backup may fail this too, and the first cause is the one to tell.
+    await forgetCopy(db, copy).catch(() => undefined);
+    throw error;
   }
-  return whole;
+}
+
+/** Clears away what a crashed `backup` left. Call it with the copies locked. */
+export async function removeUnfinishedCopies({ db }: Platform): Promise<void> {
+  for (const { path: copy } of await knownCopies(db)) {
+    if (!existsSync(partialOf(copy))) continue;
+    await rm(partialOf(copy), { recursive: true });
+    if (!existsSync(copy)) await forgetCopy(db, copy);
+  }
+}
+
+async function hasSound(copies: CopyRow[]): Promise<boolean> {
+  for (const copy of copies) {
+    if (await isSound(sqlitePathIn(copy.path)).catch(() => false)) return true;
+  }
+  return false;
+}
+
+/**
+ * Removes the copies that have had their days, and gives their paths. If no younger one is sound,
+ * it first makes one, and removes nothing if that fails.
+ */
+export async function removeExpiredCopies(platform: Platform): Promise<string[]> {
+  const copies = await knownCopies(platform.db);
+  const expired = [];
+  for (const copy of copies.filter((copy) => expiryOf(copy) <= Date.now())) {
+    // A folder with no copy in it may be a disk that is not mounted, and stays on the list.
+    if ((await copiesIn(path.dirname(copy.path))).length > 0) expired.push(copy.path);
+  }
+  if (!expired[0]) return [];
+
+  const younger = copies.filter((copy) => expiryOf(copy) > Date.now());
+  if (!(await hasSound(younger))) await makeBackup(platform, path.dirname(expired[0]));
+  const removed = expired.filter((copy) => existsSync(copy));
+  for (const copy of expired) {
+    // Renamed first, so that a crash leaves nothing that could pass for a whole backup.
+    if (removed.includes(copy)) replaceFile(copy, partialOf(copy));
+    await rm(partialOf(copy), { recursive: true, force: true });
+    await forgetCopy(platform.db, copy);
+  }
+  return removed;
 }
