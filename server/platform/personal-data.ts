@@ -1,6 +1,7 @@
 import type { DataPart, PartOrAccount } from '@meal-decider/core/deletion/parts';
 import { sql, type RawBuilder } from 'kysely';
 
+import type { Engine } from './database/migrate';
 import type { Db } from './database/tables';
 import type { Platform } from './platform';
 
@@ -68,6 +69,8 @@ export interface PersonalData extends Described {
   keptFor: string;
   /** What other people keep after the deletion, as a sentence addressed to the person. */
   stays?: string;
+  /** Set for a store that exists with one engine only. */
+  engine?: Engine;
   holdings: Holding[];
   /** Set for a table whose `erase` also removes files, and so runs outside any transaction. */
   usesFiles?: true;

@@ -1,6 +1,7 @@
 import { SEEN_ONLY_BY_YOU, type DataPart } from '@meal-decider/core/deletion/parts';
 import type { HoldingCount, PrivacyNotice } from '@meal-decider/core/deletion/request';
 
+import type { Engine } from '../../platform/database/migrate';
 import type { Feature } from '../../platform/feature';
 import type { Holding, PersonalData, Subject } from '../../platform/personal-data';
 
@@ -45,9 +46,14 @@ export function staysOf(features: readonly Feature[], only?: DataPart): string[]
   return [...new Set(erased.flatMap(({ stays }) => stays ?? []))];
 }
 
-export function privacyNoticeOf(features: readonly Feature[]): PrivacyNotice {
+export function privacyNoticeOf(
+  features: readonly Feature[],
+  engine: Engine = 'sqlite'
+): PrivacyNotice {
   // What a feature erases last is its main table, which a reader wants first.
-  const personal = inErasureOrder(features).toReversed();
+  const personal = inErasureOrder(features)
+    .filter((data) => (data.engine ?? engine) === engine)
+    .toReversed();
   return {
     stored: personal.map(({ name, what, why, keptFor }) => ({ name, what, why, keptFor })),
     stays: staysOf(features),

@@ -32,11 +32,23 @@ export const personalData: DataDeclaration[] = [
   {
     ...outlivesTheAccount,
     name: 'backups',
+    engine: 'sqlite',
     outsideDatabase: true,
     what: 'Backups of the server’s data, if whoever runs it makes them',
     why: 'To recover from a failure',
     keptFor: `${BACKUP_DAYS} days. What you erase goes from them within a day`,
     stays:
       'A backup that the server cannot reach holds a copy until it can. Your receipt says if there is one.',
+  },
+  {
+    ...outlivesTheAccount,
+    name: 'database_files',
+    engine: 'postgres',
+    outsideDatabase: true,
+    what: 'Erased bytes in the database’s own files, and any backups of it',
+    why: 'The database reuses that space only in time, and its backups are made outside this app',
+    keptFor: 'Until whoever runs the server wipes those files and removes those backups',
+    stays:
+      'Erased bytes stay in the database’s files, where the app cannot read them, until whoever runs the server runs its wipe command. Their backups hold a copy until they remove them.',
   },
 ];

@@ -24,7 +24,7 @@ import { findReceipt } from './receipts';
 
 export async function routes(api: Api, platform: Platform): Promise<void> {
   const { db } = platform;
-  const notice = privacyNoticeOf(platform.features);
+  const notice = privacyNoticeOf(platform.features, platform.engine);
 
   await importRoutes(api, platform);
 
