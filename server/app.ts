@@ -1,8 +1,8 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
-import { SECOND } from './platform/durations';
 import type { Api } from './platform/feature';
 import { serveApi } from './platform/http/api';
+import { cutOffSlowBodies, LARGE_UPLOAD_MS } from './platform/http/body-deadline';
 import { answerFailure, notFound } from './platform/http/errors';
 import { logMisconfiguration } from './platform/http/misconfiguration';
 import { refuseOverload } from './platform/http/overload';
@@ -21,7 +21,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
     childLoggerFactory: (logger) => logger,
     trustProxy: trustedProxies(platform.settings.trustProxy),
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: 120 * SECOND,
+    requestTimeout: LARGE_UPLOAD_MS,
     return503OnClosing: false,
     frameworkErrors: answerFailure,
   });
@@ -30,6 +30,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
+  cutOffSlowBodies(app);
   await refuseOverload(app, platform);
   logMisconfiguration(app, platform);
   await app.register((api: Api) => serveApi(api, platform), { prefix: '/api' });

@@ -6,6 +6,7 @@ import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
 import { freeBytesIn } from '../../../platform/disk-space';
+import { allowLargeUpload } from '../../../platform/http/body-deadline';
 import { tooLarge } from './refusals';
 
 /** Room for the multipart envelope around a file of the largest size. */
@@ -29,6 +30,7 @@ export async function withUpload<T>(
   work: (zip: FileHandle) => Promise<T>
 ): Promise<T> {
   await checkRoom(Number(request.headers['content-length'] ?? 0), folder);
+  allowLargeUpload(request);
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file') throw noFile();
 
