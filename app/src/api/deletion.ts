@@ -1,3 +1,5 @@
+import { importReportSchema, type ImportReport } from '@meal-decider/core/deletion/import-report';
+import type { DataPart } from '@meal-decider/core/deletion/parts';
 import { receiptPath, receiptSchema, type Receipt } from '@meal-decider/core/deletion/receipt';
 import {
   deletionPreviewSchema,
@@ -9,6 +11,7 @@ import {
   type PrivacyNotice,
 } from '@meal-decider/core/deletion/request';
 
+import type { Transfer } from '~/services/deletion/transfer';
 import { isRefusal } from '~/utils/failure';
 
 import { http } from './http';
@@ -25,6 +28,24 @@ export async function fetchPrivacyNotice(): Promise<PrivacyNotice> {
 
 export async function sendDeletionRequest(request: DeletionRequest): Promise<void> {
   await http.delete('/account', { data: request });
+}
+
+export async function sendErasureRequest(part: DataPart, request: DeletionRequest): Promise<void> {
+  await http.delete(`/account/data/${part}`, { data: request });
+}
+
+export async function sendImport(
+  zip: Blob,
+  { signal, onProgress }: Transfer,
+  params?: { preview: 1 }
+): Promise<ImportReport> {
+  const form = new FormData();
+  form.append('file', zip);
+  const { data } = await http.post('/account/import', form, {
+    ...{ params, signal, timeout: 0 },
+    onUploadProgress: ({ loaded, total }) => onProgress(loaded, total),
+  });
+  return importReportSchema.parse(data);
 }
 
 /** Null if the server knows of no such deletion. */

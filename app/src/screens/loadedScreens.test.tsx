@@ -41,7 +41,18 @@ const answers = {
     cursor: null,
   },
   'GET /account/deletion-preview': {
-    erased: [{ key: 'photos', label: 'Photos', count: 14 }],
+    erased: [
+      {
+        key: 'favourites',
+        label: 'Favourite places',
+        count: 14,
+        inWords: '14 favourite places',
+        part: 'places',
+        seenBy: 'Seen by followers',
+        keptFor: 'Until erased',
+      },
+    ],
+    staysOfPart: {},
     stays,
   },
   'GET /privacy': {
@@ -54,7 +65,9 @@ test.each([
   ['Feed', undefined, 'Soup weather'],
   ['Person', { handle: 'ben' }, 'Soup weather'],
   ['PlaceDetail', { id: place.id }, 'Ask for rye'],
-  ['EraseAccount', undefined, '0 · 14'],
+  ['EraseAccount', undefined, '14 favourites'],
+  ['YourData', undefined, '14 favourites'],
+  ['DataPart', { part: 'places' }, 'Seen by followers'],
   ['PrivacyNotice', undefined, /Your uploads/],
 ])('%s shows what the server sent', async (route, params, text) => {
   await renderApp({ route, params, user: SAM, answers });

@@ -44,19 +44,21 @@ export const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export interface ReceiptStep {
-  name: 'hidden' | 'signedOut' | 'photos' | 'records' | 'wiped' | 'backups';
+  name: 'asked' | 'hidden' | 'signedOut' | 'photos' | 'records' | 'wiped' | 'backups';
   doneAt: string | null;
   /** The latest time promised for a step that is not done. */
   dueBy: string | null;
 }
 
 export function stepsOf(receipt: Receipt): ReceiptStep[] {
-  const steps: ReceiptStep[] = [
-    { name: 'hidden', doneAt: receipt.hiddenAt, dueBy: null },
-    { name: 'signedOut', doneAt: receipt.hiddenAt, dueBy: null },
-    { name: 'photos', doneAt: receipt.photosErasedAt, dueBy: receipt.eraseBy },
-    { name: 'records', doneAt: receipt.erasedAt, dueBy: receipt.eraseBy },
-  ];
+  const steps: ReceiptStep[] = receipt.part
+    ? [{ name: 'asked', doneAt: receipt.hiddenAt, dueBy: null }]
+    : [
+        { name: 'hidden', doneAt: receipt.hiddenAt, dueBy: null },
+        { name: 'signedOut', doneAt: receipt.hiddenAt, dueBy: null },
+        { name: 'photos', doneAt: receipt.photosErasedAt, dueBy: receipt.eraseBy },
+      ];
+  steps.push({ name: 'records', doneAt: receipt.erasedAt, dueBy: receipt.eraseBy });
   if (receipt.wipes) steps.push({ name: 'wiped', doneAt: receipt.wipedAt, dueBy: receipt.wipeBy });
   if (receipt.backups) {
     const { doneAt, outOfReach } = receipt.backups;

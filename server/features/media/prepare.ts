@@ -1,7 +1,7 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
 import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE, THUMBNAIL_SIDE } from '@meal-decider/core/media/photo';
 import { Semaphore } from 'async-mutex';
-import type { Sharp } from 'sharp';
+import type { Metadata, Sharp } from 'sharp';
 
 import { MEGABYTE } from '../../platform/disk-space';
 import { unavailable } from '../../platform/http/errors';
@@ -43,8 +43,21 @@ function refuseDamaged(): never {
   throw new Refusal(422, 'photo_damaged', 'That photo is damaged or incomplete. Try another.');
 }
 
-/** Upright, resized JPEGs that carry none of the original's metadata. */
-export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
+/** Whether it is as `shrink` leaves a photo: a small, bare JPEG, with nothing after its end. */
+function isPrepared(bytes: Buffer, { width, height, exif, xmp, iptc, icc }: Metadata): boolean {
+  const ends = bytes.toString('hex', 0, 4) + bytes.toString('hex', bytes.length - 2);
+  const isSmall = Math.max(width, height) <= PHOTO_SIDE && bytes.length <= 2 * MEGABYTE;
+  return ends === 'ffd8ffdbffd9' && isSmall && !(exif ?? xmp ?? iptc ?? icc);
+}
+
+/**
+ * Upright, resized JPEGs that carry none of the original's metadata. One from an export has been
+ * through this already, and encoding it again would only blur it.
+ */
+export async function preparePhoto(
+  bytes: Buffer,
+  { fromExport = false } = {}
+): Promise<PreparedPhoto> {
   if (!SIGNATURES.test(bytes.toString('hex', 0, 12))) {
     throw new Refusal(415, 'photo_format', 'Choose a JPEG, PNG or WebP photo.');
   }
@@ -55,7 +68,8 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   sharp.concurrency(1);
   // Cameras often write JPEGs that draw warnings and yet show perfectly.
   const original = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const { width, height, format, isProgressive } = await original.metadata().catch(refuseDamaged);
+  const metadata = await original.metadata().catch(refuseDamaged);
+  const { width, height, format, isProgressive } = metadata;
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     const message = `Choose a photo of at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`;
     throw new Refusal(413, 'photo_too_large', message);
@@ -63,6 +77,12 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   // A camera's plain JPEG is shrunk while it is read, and so needs little memory at any size.
   const isLarge = width * height > LARGE_FROM_PIXELS && (format !== 'jpeg' || isProgressive);
   return inTurn(isLarge ? largeQueue : ordinaryQueue, bytes.length, async () => {
+    if (fromExport && isPrepared(bytes, metadata)) {
+      return {
+        full: bytes,
+        thumbnail: await shrink(original, THUMBNAIL_SIDE).catch(refuseDamaged),
+      };
+    }
     const full = await shrink(original.autoOrient(), PHOTO_SIDE).catch(refuseDamaged);
     return { full, thumbnail: await shrink(sharp(full), THUMBNAIL_SIDE) };
   });

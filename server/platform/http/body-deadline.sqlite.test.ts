@@ -20,7 +20,7 @@ test.each([
     void arrival.pass();
     return text(incoming.raw);
   });
-  const url = await app.listen({ host: '127.0.0.1' });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
 
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });

@@ -1,8 +1,5 @@
+import { DATA_PARTS, PART_TITLES } from '@meal-decider/core/deletion/parts';
 import type { DeletionPreview } from '@meal-decider/core/deletion/request';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
-import ImageIcon from 'lucide-react-native/icons/image';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,16 +12,10 @@ import { Text } from '~/components/kit/Text';
 import { useDeletionPreview } from '~/hooks/deletion/useDeletion';
 import { describeFailure, isNoConnection } from '~/utils/failure';
 
+import { heldIn, PART_ICONS, summaryOf } from './partWords';
 import { Sentences } from './Sentences';
 import { TallyRow } from './TallyRow';
-
-const HIGHLIGHTS = [
-  // Options, since the wheel that everyone starts with has no record of its own to count.
-  { name: 'wheels', icon: FerrisWheel, keys: ['wheelOptions', 'spinResults'] },
-  { name: 'meals', icon: CalendarDays, keys: ['planSlots'] },
-  { name: 'expenses', icon: Wallet, keys: ['expenses'] },
-  { name: 'posts', icon: ImageIcon, keys: ['posts', 'photos'] },
-] as const;
+import { UnsentEdits } from './UnsentEdits';
 
 function Everything({ erased, stays }: DeletionPreview): ReactElement {
   const { t } = useTranslation('deletion');
@@ -54,20 +45,31 @@ function Everything({ erased, stays }: DeletionPreview): ReactElement {
 function Counts({ preview }: { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation('deletion');
   const [showsAll, setShowsAll] = useState(false);
-  const countOf = (wanted: string): string =>
-    (preview.erased.find(({ key }) => key === wanted)?.count ?? 0).toLocaleString();
+  const { erased } = preview;
+  const parts = [...DATA_PARTS, 'account' as const].filter(
+    (part) => heldIn(erased, part).length > 0
+  );
+  const photos = erased.find(({ key }) => key === 'photos')?.count ?? 0;
+  const records = erased.reduce((sum, { count }) => sum + count, 0) - photos;
   return (
     <>
       <View role="list">
-        {HIGHLIGHTS.map(({ name, icon, keys }) => (
+        {parts.map((part) => (
           <TallyRow
-            key={name}
-            icon={icon}
-            title={t(`highlights.${name}`)}
-            value={keys.map(countOf).join(' · ')}
+            key={part}
+            icon={PART_ICONS[part]}
+            title={PART_TITLES[part]}
+            detail={summaryOf(erased, part)}
           />
         ))}
       </View>
+      <Text variant="small" tone="muted" className="pt-2">
+        {t('inAll', {
+          count: photos,
+          records: records.toLocaleString('en'),
+          photos: photos.toLocaleString('en'),
+        })}
+      </Text>
       <Button
         variant="text"
         label={t('seeEverything')}
@@ -88,19 +90,22 @@ export function ErasurePreview(): ReactElement {
   const { t } = useTranslation(['deletion', 'kit']);
   const { data, error, isFetching, refetch } = useDeletionPreview();
   return (
-    <Card title={t('willBeErased')}>
-      {data ? (
-        <Counts preview={data} />
-      ) : error && !isFetching ? (
-        <View className="flex-row items-center gap-2 pt-1">
-          <Text variant="small" tone="muted" className="flex-1">
-            {isNoConnection(error) ? t('previewOffline') : describeFailure(error)}
-          </Text>
-          <Button variant="text" label={t('kit:retry')} onPress={() => void refetch()} />
-        </View>
-      ) : (
-        <Skeleton />
-      )}
-    </Card>
+    <>
+      <UnsentEdits count={data?.unsent ?? 0} />
+      <Card title={t('willBeErased')}>
+        {data ? (
+          <Counts preview={data} />
+        ) : error && !isFetching ? (
+          <View className="flex-row items-center gap-2 pt-1">
+            <Text variant="small" tone="muted" className="flex-1">
+              {isNoConnection(error) ? t('previewOffline') : describeFailure(error)}
+            </Text>
+            <Button variant="text" label={t('kit:retry')} onPress={() => void refetch()} />
+          </View>
+        ) : (
+          <Skeleton />
+        )}
+      </Card>
+    </>
   );
 }

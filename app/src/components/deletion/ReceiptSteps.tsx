@@ -17,7 +17,7 @@ export function ReceiptSteps({ receipt }: { receipt: Receipt }): ReactElement {
   const { erased = 0, outOfReach = 0 } = receipt.backups ?? {};
 
   function titleOf({ name, doneAt }: ReceiptStep): string {
-    if (name === 'hidden' || name === 'signedOut') return t(`steps.${name}`);
+    if (name === 'asked' || name === 'hidden' || name === 'signedOut') return t(`steps.${name}`);
     if (name === 'wiped') return t(doneAt ? 'steps.wiped' : 'steps.wiping');
     if (name === 'backups') {
       if (outOfReach > 0) return t('steps.outOfReach', { count: outOfReach });

@@ -17,6 +17,7 @@ export const settings = {
   account: 'Account',
   details: 'Your details',
   subscription: 'Manage subscription',
+  yourData: 'Your data',
   privacy: 'Privacy',
   signOut: 'Sign out',
   signingOut: 'Signing out…',

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DownloadButton } from '~/components/deletion/DownloadButton';
 import { Sentences } from '~/components/deletion/Sentences';
 import { Button } from '~/components/kit/Button';
 import { Card } from '~/components/kit/Card';
@@ -49,7 +48,13 @@ export function PrivacyNoticeScreen(): ReactElement {
       <Card title={t('privacy.inShortTitle')}>
         <Sentences sentences={t('privacy.inShort', { returnObjects: true })} />
       </Card>
-      {user && <DownloadButton label={t('privacy.download')} />}
+      {user && (
+        <Button
+          variant="outline"
+          label={t('data.title')}
+          onPress={() => navigation.navigate('YourData')}
+        />
+      )}
       <Button
         variant="outline"
         label={t(user ? 'title' : 'privacy.toDeletion')}

@@ -1,8 +1,9 @@
+import { PART_TITLES, type DataPart } from '@meal-decider/core/deletion/parts';
 import { receiptPath, type Receipt } from '@meal-decider/core/deletion/receipt';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Outcome } from '~/components/deletion/Outcome';
@@ -14,8 +15,10 @@ import { EmptyState } from '~/components/kit/EmptyState';
 import { NoConnection } from '~/components/kit/Failure';
 import { Loaded } from '~/components/kit/Loaded';
 import { Text } from '~/components/kit/Text';
+import { refreshAfterChange } from '~/hooks/deletion/useDeletion';
 import { useReceipt } from '~/hooks/deletion/useReceipt';
 import { copyText } from '~/hooks/kit/sharing';
+import { useGoBack } from '~/hooks/kit/useGoBack';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 import { serverUrl } from '~/utils/serverUrl';
@@ -25,6 +28,22 @@ interface ProgressProps {
   isWipedHere: boolean;
 }
 
+function PartOutcome({ part, isGone }: { part: DataPart; isGone: boolean }): ReactElement {
+  const { t } = useTranslation('deletion');
+  // The counts and lists that were fetched while it was being erased are out of date.
+  useEffect(() => void (isGone && refreshAfterChange()), [isGone]);
+  return (
+    <Outcome
+      isDone={isGone}
+      title={t(isGone ? 'part.gone' : 'part.erasing', {
+        name: t(`part.names.${part}`),
+        title: PART_TITLES[part],
+      })}
+      message={t(isGone ? 'part.devicesFollow' : 'part.goesOn')}
+    />
+  );
+}
+
 function Progress({ receipt, isWipedHere }: ProgressProps): ReactElement {
   const { t } = useTranslation('deletion');
   const isGone = receipt.status !== 'hidden';
@@ -32,11 +51,15 @@ function Progress({ receipt, isWipedHere }: ProgressProps): ReactElement {
   const goneMessage = isWipedHere ? t('receipt.nothingLeft') : deletedOn;
   return (
     <>
-      <Outcome
-        isDone={isGone}
-        title={t(isGone ? 'receipt.gone' : 'receipt.erasing')}
-        message={isGone ? goneMessage : t('receipt.goesOn')}
-      />
+      {receipt.part ? (
+        <PartOutcome part={receipt.part} isGone={isGone} />
+      ) : (
+        <Outcome
+          isDone={isGone}
+          title={t(isGone ? 'receipt.gone' : 'receipt.erasing')}
+          message={isGone ? goneMessage : t('receipt.goesOn')}
+        />
+      )}
       <ReceiptSteps receipt={receipt} />
     </>
   );
@@ -48,7 +71,10 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   const navigation = useNavigation();
   const { query, isWipedHere, letGo } = useReceipt(receiptId);
   const expiresAt = query.data?.expiresAt;
-  const leave = (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });
+  const goBack = useGoBack();
+  const leave = query.data?.part
+    ? goBack
+    : (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });
 
   return (
     <InnerFrame>

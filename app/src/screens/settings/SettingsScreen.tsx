@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
+import Database from 'lucide-react-native/icons/database';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -51,6 +52,11 @@ export function SettingsScreen(): ReactElement {
           icon={Crown}
           title={t('subscription')}
           onPress={() => navigation.navigate('Paywall')}
+        />
+        <ListRow
+          icon={Database}
+          title={t('yourData')}
+          onPress={() => navigation.navigate('YourData')}
         />
         <ListRow
           icon={ShieldCheck}

@@ -60,6 +60,7 @@ test('a deleted account leaves no record, token, file, cached picture or notice'
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(await tokenVault.read()).toBeNull();
   expect([...mockDeleted].sort()).toEqual([
+    'cache/DocumentPicker',
     'cache/ImageManipulator',
     'cache/ImagePicker',
     'cache/meal-decider-data.zip',

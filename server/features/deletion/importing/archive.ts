@@ -6,7 +6,6 @@ import { JSONParser } from '@streamparser/json';
 import type { FileHandle } from 'node:fs/promises';
 import path from 'node:path/posix';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { crc32 } from 'node:zlib';
 import { fromFdPromise, type Entry, type ZipFile } from 'yauzl';
@@ -120,8 +119,8 @@ export class ExportArchive {
       await finished(Readable.from(this.chunksOf(name)).resume());
   }
 
-  bytesOf(name: string): Promise<Buffer> {
-    return buffer(this.chunksOf(name));
+  async bytesOf(name: string): Promise<Buffer> {
+    return Buffer.concat(await Readable.from(this.chunksOf(name)).toArray());
   }
 
   /** The entries of `<key>.json`, a page at a time. A file that is not there has none. */

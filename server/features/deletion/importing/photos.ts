@@ -37,11 +37,8 @@ export class ImportedPhotos {
       return url;
     }
     try {
-      const address = await storePhoto(
-        platform,
-        userId,
-        await preparePhoto(await archive.bytesOf(file))
-      );
+      const prepared = await preparePhoto(await archive.bytesOf(file), { fromExport: true });
+      const address = await storePhoto(platform, userId, prepared);
       this.stored.push(address);
       tally.take(PHOTOS_KEY);
       return address;
