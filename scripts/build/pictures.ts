@@ -5,6 +5,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { GENERATED } from '../paths';
+import { OWN_PICTURES } from './own-pictures';
 
 const PIXELS = 192;
 
@@ -12,7 +13,7 @@ export async function drawFoodPictures(): Promise<void> {
   await mkdir(path.join(GENERATED, 'food'));
   await Promise.all(
     PICTURES.map((name) => {
-      const svg = `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${PIXELS}" height="${PIXELS}" viewBox="0 0 128 128">${noto.icons[name].body}</svg>`;
+      const svg = `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${PIXELS}" height="${PIXELS}" viewBox="0 0 128 128">${name === 'fish' || name === 'skewers' ? OWN_PICTURES[name] : noto.icons[name].body}</svg>`;
       return sharp(Buffer.from(svg))
         .webp({ quality: 75, alphaQuality: 80 })
         .toFile(path.join(GENERATED, 'food', `${name}.webp`));

@@ -37,8 +37,17 @@ export function cuisineKey(name: string): string {
   return foldText(name.replace(/[_-]/g, ' ')).replace(/ /g, '-');
 }
 
-export function cuisineName(key: string): string {
-  return key
+const isOffered = (key: string): boolean => CUISINES.some((cuisine) => cuisine === key);
+
+/** An offered cuisine's key, or else the name as it was typed. */
+export function storedCuisine(typed: string): string {
+  return isOffered(cuisineKey(typed)) ? cuisineKey(typed) : typed;
+}
+
+/** A key in words. A name that was typed stays as it is. */
+export function cuisineName(stored: string): string {
+  if (stored !== cuisineKey(stored)) return stored;
+  return stored
     .split('-')
     .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
     .join(' ');

@@ -1,4 +1,4 @@
-/** The Noto illustrations that the build turns into assets, by their Noto names. */
+/** The illustrations that the build turns into assets: Noto's by their names, and two of our own. */
 export const PICTURES = [
   'amphora',
   'avocado',
@@ -55,7 +55,6 @@ export const PICTURES = [
   'lime',
   'mango',
   'meat-on-bone',
-  'oden',
   'olive',
   'onion',
   'oyster',
@@ -76,6 +75,7 @@ export const PICTURES = [
   'shallow-pan-of-food',
   'shortcake',
   'shrimp',
+  'skewers',
   'spaghetti',
   'steaming-bowl',
   'strawberry',

@@ -4,7 +4,7 @@ import { cuisineKey } from '../food/cuisines';
 import { dietListSchema } from '../food/diets';
 import * as z from '../z';
 import { minutesSchema, recipeSchema } from './recipe';
-import { MAX_SEARCH_LENGTH } from './search';
+import { MAX_SEARCH_LENGTH } from './filter';
 
 export const RECIPES_PER_PAGE = 30;
 export const MAX_LOOKUP_IDS = 100;

@@ -54,6 +54,16 @@ test('a whole line in the name field scales like one in three fields, or is refu
   expect(errors(withLines('1,500 almonds'))).toEqual(['ingredients.0.name']);
 });
 
+test('the editor shows again what was typed', () => {
+  const ingredients = [
+    { amount: '1,5', unit: 'Kilos', name: 'Potatoes (waxy), peeled' },
+    { ...EMPTY_INGREDIENT, name: '1 can (400g) tomatoes' },
+    { ...EMPTY_INGREDIENT, name: 'Juice of 2 limes' },
+  ];
+  const form = { ...typed, cuisine: 'Tex-Mex BBQ', ingredients };
+  expect(formOfRecipe(save(form))).toMatchObject({ cuisine: 'Tex-Mex BBQ', ingredients });
+});
+
 test('opening a recipe and saving it changes nothing', () => {
   expect(save(formOfRecipe(save(typed)))).toEqual(save(typed));
 });

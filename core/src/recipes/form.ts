@@ -1,12 +1,19 @@
-import { typedText } from '../common/text';
-import { cuisineKey, cuisineName } from '../food/cuisines';
+import { cleanLine, typedText } from '../common/text';
+import { cuisineName, storedCuisine } from '../food/cuisines';
 import * as z from '../z';
 import { amountForEditing, parseAmount, typedAmountSchema } from './amounts';
 import type { OwnRecipe } from './collections';
 import { readIngredientLine, UnreadableLine } from './ingredient-line';
 import { splitName } from './ingredient-name';
 import { aisleOf } from './pantry';
-import { minutesSchema, recipeSchema, servingsSchema, type Ingredient } from './recipe';
+import {
+  minutesSchema,
+  recipeSchema,
+  servingsSchema,
+  typedIngredientSchema,
+  type Ingredient,
+  type TypedIngredient,
+} from './recipe';
 import { normaliseUnit } from './units';
 
 const DEFAULT_SERVINGS = 4;
@@ -17,44 +24,48 @@ const typedNumber = z.pipe(
   z.transform((text) => parseAmount(text) ?? NaN)
 );
 
-type TypedIngredient = Omit<Ingredient, 'aisle'> & { isUnclear?: true };
+type Reading = Omit<Ingredient, 'aisle'>;
 
-function withoutAmount(text: string): TypedIngredient {
+function withoutAmount(text: string): Reading {
   const { name, note } = splitName(text);
   return { name, quantity: null, unit: null, ...(note && { note }) };
 }
 
-/** People also write the whole line in the first field: "2 eggs, boiled". */
-export function readTypedName(text: string): TypedIngredient {
+/**
+ * What a row of the editor says, or null if that is unclear. People also write the whole line in
+ * the first field, which is then read as an imported line is.
+ */
+export function readRow({ amount, unit, name }: TypedIngredient): Reading | null {
+  if (cleanLine(amount + unit)) {
+    return { ...withoutAmount(name), quantity: parseAmount(amount), unit: normaliseUnit(unit) };
+  }
   try {
-    const line = readIngredientLine(text);
-    return line?.quantity ? line : withoutAmount(text);
+    return readIngredientLine(name) ?? withoutAmount(name);
   } catch (error) {
-    if (!(error instanceof UnreadableLine)) throw error;
-    return { ...withoutAmount(text), isUnclear: true };
+    if (error instanceof UnreadableLine) return null;
+    throw error;
   }
 }
 
+const problemWith = (amount: unknown): string | undefined =>
+  typedAmountSchema.safeParse(amount).error?.issues[0]?.message;
+
 // A row that was left empty is dropped, so only a half-filled one is an error.
 const ingredientRowSchema = z
-  .object({
-    amount: typedAmountSchema,
-    unit: typedText({ what: 'a unit', max: 30, mayBeEmpty: true }),
-    /** The name and, after a comma, how to prepare it. */
-    name: typedText({ what: 'an ingredient', max: 200, mayBeEmpty: true }),
+  .extend(typedIngredientSchema, {
+    amount: typedIngredientSchema.shape.amount.check(
+      z.refine((amount) => !problemWith(amount), { error: ({ input }) => problemWith(input) })
+    ),
   })
   .check(
     z.refine(({ amount, unit, name }) => name !== '' || (!amount && !unit), {
       path: ['name'],
       error: 'Name this ingredient.',
     }),
-    z.refine(
-      ({ amount, unit, name }) => Boolean(amount || unit) || !readTypedName(name).isUnclear,
-      {
-        path: ['name'],
-        error: 'That amount can be read in two ways. Put it in the Amount field.',
-      }
-    )
+    z.refine((row) => readRow(row) !== null, {
+      path: ['name'],
+      error: 'That amount can be read in two ways. Put it in the Amount field.',
+    })
   );
 
 const stepRowSchema = z
@@ -106,11 +117,14 @@ export function formOfRecipe(recipe: OwnRecipe | null): RecipeForm {
     photoUrls: recipe?.photoUrls ?? [],
     minutes: String(recipe?.cookMinutes ?? ''),
     servings: String(recipe?.servings ?? DEFAULT_SERVINGS),
-    ingredients: recipe?.ingredients.map(({ quantity, unit, name, note }) => ({
-      amount: amountForEditing(quantity),
-      unit: unit ?? '',
-      name: note ? `${name}, ${note}` : name,
-    })) ?? [EMPTY_INGREDIENT],
+    ingredients: recipe?.ingredients.map(
+      ({ quantity, unit, name, note, typed }) =>
+        typed ?? {
+          amount: amountForEditing(quantity),
+          unit: unit ?? '',
+          name: note ? `${name}, ${note}` : name,
+        }
+    ) ?? [EMPTY_INGREDIENT],
     steps: recipe?.steps.map(({ text, photoUrl }) => ({ text, photoUrl: photoUrl ?? null })) ?? [
       EMPTY_STEP,
     ],
@@ -121,16 +135,13 @@ export function formOfRecipe(recipe: OwnRecipe | null): RecipeForm {
 export function recipeOfForm({ minutes, ...form }: CheckedRecipeForm): OwnRecipe {
   return {
     ...form,
-    cuisine: cuisineKey(form.cuisine),
+    cuisine: storedCuisine(form.cuisine),
     cookMinutes: minutes,
     ingredients: form.ingredients
       .filter(({ name }) => name)
-      .map(({ amount, unit, name }) => {
-        const ingredient =
-          amount || unit
-            ? { ...withoutAmount(name), quantity: amount, unit: normaliseUnit(unit) }
-            : readTypedName(name);
-        return { ...ingredient, aisle: aisleOf(ingredient.name) };
+      .flatMap((typed) => {
+        const read = readRow(typed);
+        return read ? { ...read, aisle: aisleOf(read.name), typed } : [];
       }),
     steps: form.steps
       .filter(({ text }) => text)

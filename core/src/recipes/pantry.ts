@@ -5,7 +5,7 @@ import { EVERYDAY_NAMES } from './pantry/everyday';
 import { INGREDIENTS, type KnownIngredient } from './pantry/ingredients';
 import type { Aisle } from './recipe';
 
-type Facts = Pick<KnownIngredient, 'aisle' | 'traits'>;
+type Facts = Pick<KnownIngredient, 'aisle' | 'traits'> & Partial<Pick<KnownIngredient, 'measure'>>;
 
 const LONGEST_NAME_IN_WORDS = 4;
 
@@ -41,6 +41,13 @@ function likelyFacts(words: string[]): Facts | undefined {
     }
   }
   return undefined;
+}
+
+export const isKnownFood = (name: string): boolean => exactFacts(wordsOf(name)) !== undefined;
+
+/** Whether the table counts this food ("2 limes") rather than weighs it. */
+export function isCounted(name: string): boolean {
+  return exactFacts(wordsOf(name))?.measure === 'each';
 }
 
 /** The likeliest aisle for a typed or imported name; `other` when there is no clue. */

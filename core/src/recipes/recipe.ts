@@ -23,6 +23,13 @@ export const minutesSchema = z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(10_08
 export const quantitySchema = z.number(AMOUNT).check(z.gt(0, AMOUNT), z.lte(100_000, AMOUNT));
 const photoUrlSchema = z.string().check(z.maxLength(300));
 
+export const typedIngredientSchema = z.object({
+  amount: typedText({ what: 'an amount', max: 30, mayBeEmpty: true }),
+  unit: typedText({ what: 'a unit', max: 30, mayBeEmpty: true }),
+  /** A name, or a whole line. */
+  name: typedText({ what: 'an ingredient', max: 200, mayBeEmpty: true }),
+});
+
 const ingredientSchema = z.object({
   /** What to buy, as a grocery list names it. */
   name: typedText({ what: 'an ingredient', max: 200 }),
@@ -31,6 +38,8 @@ const ingredientSchema = z.object({
   aisle: aisleSchema,
   /** How to prepare it: "finely chopped". */
   note: z.optional(typedText({ what: 'a note', max: 200 })),
+  /** The editor's three fields, as its author left them. */
+  typed: z.optional(typedIngredientSchema),
 });
 
 const stepSchema = z.object({
@@ -43,7 +52,7 @@ export const recipeSchema = z.object({
   id: refIdSchema,
   authorId: z.nullish(z.uuid()),
   title: typedText({ what: 'a title', max: 120 }),
-  /** A cuisine key, or empty when unknown. */
+  /** An offered cuisine's key, any other as it was typed, or empty when unknown. */
   cuisine: typedText({ what: 'a cuisine', max: 40, mayBeEmpty: true }),
   dietTags: dietListSchema,
   /** From start to table; null when an imported recipe does not say. */
@@ -71,6 +80,7 @@ export const recipeSchema = z.object({
 });
 
 export type Ingredient = z.infer<typeof ingredientSchema>;
+export type TypedIngredient = z.infer<typeof typedIngredientSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
 export function mapRecipePhotos<R extends Pick<Recipe, 'photoUrls' | 'steps'>>(

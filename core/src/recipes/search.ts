@@ -1,49 +1,17 @@
-import { tierAllows, type Tier, type TierWish } from '../billing/tier';
-import { foldText } from '../common/text';
+import MiniSearch from 'minisearch';
+
 import { cuisineKey } from '../food/cuisines';
-import { suitsDiets, type Diet } from '../food/diets';
+import { dietsSuited, suitsDiets } from '../food/diets';
+import type { RecipeFilter, RecipeSearch } from './filter';
 import type { Recipe } from './recipe';
+import { dietWord, endsOf, plainWords, searchWords, stemOf } from './search-words';
 
-export interface RecipeFilter {
-  /** Any one of these cuisines. */
-  cuisines: string[];
-  /** All of these diets. */
-  diets: Diet[];
-  maxMinutes: number | null;
-}
-
-export interface RecipeSearch extends RecipeFilter {
-  q: string;
-}
-
-export const NO_FILTER: RecipeFilter = { cuisines: [], diets: [], maxMinutes: null };
-export const MAX_SEARCH_LENGTH = 100;
+const SHORTEST_MISSPELLING = 4;
 
 /** What searching needs of a recipe, with its text folded ahead of time. */
 export interface SearchEntry extends Pick<Recipe, 'id' | 'cuisine' | 'dietTags' | 'cookMinutes'> {
   titleWords: string;
   otherWords: string;
-}
-
-export function filterWish({ cuisines, diets, maxMinutes }: RecipeFilter): TierWish {
-  return {
-    to: 'filter',
-    cuisines: new Set(cuisines).size,
-    diets: new Set(diets).size,
-    maxCookTime: maxMinutes !== null,
-  };
-}
-
-export function countFilters({ cuisines, diets, maxMinutes }: RecipeFilter): number {
-  return cuisines.length + diets.length + (maxMinutes === null ? 0 : 1);
-}
-
-/** Folded words, each after a space, so that " egg" finds the start of a word. */
-function wordsOf(text: string): string {
-  const words = foldText(text)
-    .replace(/'/g, '')
-    .split(/[\s!-/:-@[-`{-~–—“”]+/);
-  return [...new Set(words)].map((word) => (word ? ` ${word}` : '')).join('');
 }
 
 export function searchEntryOf(recipe: Recipe): SearchEntry {
@@ -55,20 +23,15 @@ export function searchEntryOf(recipe: Recipe): SearchEntry {
     cuisine: cuisineKey(cuisine),
     dietTags,
     cookMinutes,
-    titleWords: wordsOf(title),
-    otherWords: wordsOf([cuisine, meal, ...names].join(' ')),
+    titleWords: plainWords(title),
+    otherWords: plainWords([cuisine, meal, ...names].join(' ')),
   };
 }
 
 /** The order of results. It avoids the locale, so that a device and the server agree. */
-export function inTitleOrder(entries: readonly SearchEntry[]): SearchEntry[] {
+function inTitleOrder(entries: readonly SearchEntry[]): SearchEntry[] {
   const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
   return [...entries].sort((a, b) => compare(a.titleWords, b.titleWords) || compare(a.id, b.id));
-}
-
-/** Drops a plural ending, so that "tomatoes" finds "tomato" and "berries" finds "berry". */
-function stemOf(word: string): string {
-  return /^(.{4,}?)i?es$/.exec(word)?.[1] ?? /^(.{3,})s$/.exec(word)?.[1] ?? word;
 }
 
 function passes(entry: SearchEntry, { cuisines, diets, maxMinutes }: RecipeFilter): boolean {
@@ -79,49 +42,73 @@ function passes(entry: SearchEntry, { cuisines, diets, maxMinutes }: RecipeFilte
   );
 }
 
+function indexOf(entries: readonly SearchEntry[]): MiniSearch {
+  const index = new MiniSearch({
+    fields: ['title', 'other'],
+    tokenize: (text) => [...new Set(text.split(' '))],
+    processTerm: (term) => term,
+  });
+  entries.forEach(({ titleWords, otherWords, dietTags }, id) => {
+    const title = searchWords(titleWords);
+    const other = [
+      ...searchWords(otherWords),
+      ...title.flatMap(endsOf),
+      ...dietsSuited(dietTags).map(dietWord),
+    ];
+    // The words as written too, so that half of one finds it.
+    index.add({ id, title: title.join(' ') + titleWords, other: other.join(' ') + otherWords });
+  });
+  return index;
+}
+
 /**
- * The entries that pass the filter and hold every searched word. Those with all the words in
- * their title come first; otherwise the given order is kept.
+ * Prepares a search of these entries. It finds those that pass the filter and hold every word, by
+ * title, but first those with all the words in their title.
  */
-export function searchRecipes(
-  entries: readonly SearchEntry[],
-  search: RecipeSearch
-): SearchEntry[] {
-  const filter = { ...search, cuisines: search.cuisines.map(cuisineKey) };
-  const terms = wordsOf(search.q)
-    .split(' ')
-    .filter(Boolean)
-    .map(stemOf)
-    .map((stem) => ({ stem, start: ` ${stem}` }));
-  const byTitle: SearchEntry[] = [];
-  const byOtherWords: SearchEntry[] = [];
-  for (const entry of entries) {
-    if (!passes(entry, filter)) continue;
-    const { titleWords, otherWords } = entry;
-    if (terms.every(({ start }) => titleWords.includes(start))) {
-      byTitle.push(entry);
-    } else if (
-      terms.every(({ stem, start }) => titleWords.includes(stem) || otherWords.includes(start))
-    ) {
-      byOtherWords.push(entry);
+export function entrySearcherOf(
+  unordered: readonly SearchEntry[]
+): (search: RecipeSearch) => SearchEntry[] {
+  const entries = inTitleOrder(unordered);
+  let index: MiniSearch | undefined;
+
+  /**
+   * The entries, by position, with a word that starts so, or failing any, that differs by a letter.
+   * Each says whether that word is in its title.
+   */
+  function matchesOf(word: string): Map<number, boolean> {
+    index ??= indexOf(entries);
+    const stem = stemOf(word);
+    let found = index.search(stem, { prefix: true });
+    if (found.length === 0 && word.length >= SHORTEST_MISSPELLING) {
+      found = index.search(`${word} ${stem}`, { fuzzy: 1 });
     }
+    return new Map(
+      found.map(({ id, match }) => [id as number, Object.values(match).flat().includes('title')])
+    );
   }
-  return byTitle.concat(byOtherWords);
+
+  return (search) => {
+    const filter = { ...search, cuisines: search.cuisines.map(cuisineKey) };
+    const matches = [...new Set(searchWords(plainWords(search.q)))].map(matchesOf);
+    const byTitle: SearchEntry[] = [];
+    const byOtherWords: SearchEntry[] = [];
+    entries.forEach((entry, id) => {
+      if (!matches.every((match) => match.has(id)) || !passes(entry, filter)) return;
+      (matches.every((match) => match.get(id)) ? byTitle : byOtherWords).push(entry);
+    });
+    return byTitle.concat(byOtherWords);
+  };
 }
 
 /** Prepares a list that is already in memory, such as the seed or a person's book. */
 export function searcherOf(recipes: readonly Recipe[]): (search: RecipeSearch) => Recipe[] {
   const byId = new Map(recipes.map((recipe) => [recipe.id, recipe]));
-  const entries = inTitleOrder(recipes.map(searchEntryOf));
-  return (search) => searchRecipes(entries, search).flatMap(({ id }) => byId.get(id) ?? []);
+  const find = entrySearcherOf(recipes.map(searchEntryOf));
+  return (search) => find(search).flatMap(({ id }) => byId.get(id) ?? []);
 }
 
+/** Each cuisine once, however it was spelt. */
 export function cuisinesOf(recipes: readonly { cuisine: string }[]): string[] {
-  return [...new Set(recipes.map(({ cuisine }) => cuisine))].filter(Boolean).sort();
-}
-
-/** As much of a filter as the tier allows; on the free tier, the latest cuisine and diet. */
-export function fitFilter(filter: RecipeFilter, tier: Tier): RecipeFilter {
-  if (tierAllows(tier, filterWish(filter))) return filter;
-  return { ...NO_FILTER, cuisines: filter.cuisines.slice(-1), diets: filter.diets.slice(-1) };
+  const byKey = new Map(recipes.map(({ cuisine }) => [cuisineKey(cuisine), cuisine]));
+  return [...byKey.keys()].sort().flatMap((key) => byKey.get(key) || []);
 }

@@ -3,7 +3,7 @@ import { foldText } from '../common/text';
 import type { Choice } from '../food/choice';
 import { CUISINES, type Cuisine } from '../food/cuisines';
 import type { Diet } from '../food/diets';
-import { NO_FILTER, type RecipeSearch } from '../recipes/search';
+import { NO_FILTER, type RecipeSearch } from '../recipes/filter';
 
 /** Dishes that are best looked for by the kind of place that serves them. */
 const SERVED_AT: Partial<Record<Cuisine, string[]>> = {

@@ -1,10 +1,9 @@
 import { RECIPES_PER_PAGE, type RecipePage } from '@meal-decider/core/recipes/api';
+import type { RecipeSearch } from '@meal-decider/core/recipes/filter';
 import {
   cuisinesOf,
-  inTitleOrder,
+  entrySearcherOf,
   searchEntryOf,
-  searchRecipes,
-  type RecipeSearch,
   type SearchEntry,
 } from '@meal-decider/core/recipes/search';
 import { SEED_RECIPES } from '@meal-decider/core/recipes/seed/index';
@@ -13,15 +12,15 @@ import type { Db } from '../../platform/database/tables';
 import { findPublicRecipes } from './queries';
 
 interface SearchIndex {
-  entries: SearchEntry[];
+  find(search: RecipeSearch): SearchEntry[];
   cuisines: string[];
 }
 
 async function readIndex(db: Db): Promise<SearchIndex> {
   const rows = await db.selectFrom('imported_recipes').select('entry').execute();
   const imported = rows.map(({ entry }) => JSON.parse(entry) as SearchEntry);
-  const entries = inTitleOrder([...SEED_RECIPES.map(searchEntryOf), ...imported]);
-  return { entries, cuisines: cuisinesOf(entries) };
+  const entries = [...SEED_RECIPES.map(searchEntryOf), ...imported];
+  return { find: entrySearcherOf(entries), cuisines: cuisinesOf(entries) };
 }
 
 /** The seed and the imported recipes, searched in memory by the rule that the app uses offline. */
@@ -31,8 +30,8 @@ export class Catalogue {
   constructor(private readonly db: Db) {}
 
   async search(search: RecipeSearch, offset: number): Promise<RecipePage> {
-    const { entries, cuisines } = await this.index();
-    const found = searchRecipes(entries, search);
+    const { find, cuisines } = await this.index();
+    const found = find(search);
     const end = offset + RECIPES_PER_PAGE;
     const ids = found.slice(offset, end).map(({ id }) => id);
     return {

@@ -7,7 +7,7 @@ import {
   recipeQuerySchema,
 } from '@meal-decider/core/recipes/api';
 import { recipeSchema } from '@meal-decider/core/recipes/recipe';
-import { filterWish } from '@meal-decider/core/recipes/search';
+import { filterWish } from '@meal-decider/core/recipes/filter';
 import * as z from '@meal-decider/core/z';
 import type { FastifyReply } from 'fastify';
 

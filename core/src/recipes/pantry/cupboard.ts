@@ -1,4 +1,4 @@
-import type { Shelf } from './row';
+import type { IngredientTable } from './row';
 
 export const STAPLES = {
   almonds: ['g', 9, 21],
@@ -78,7 +78,7 @@ export const STAPLES = {
   'vegetable stock': ['ml', 1, 0],
   walnuts: ['g', 7, 15],
   'yellow split peas': ['g', 45, 23, 'starch'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const BOTTLES = {
   'balsamic vinegar': ['tbsp', 3, 0],
@@ -115,7 +115,7 @@ export const BOTTLES = {
   'vegetable oil': ['tbsp', 0, 0],
   'white miso': ['tbsp', 4, 2, 'gluten'],
   'worcestershire sauce': ['tbsp', 3, 0, 'fish', 'gluten'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const SPICES = {
   allspice: ['tsp', 1, 0],
@@ -149,10 +149,11 @@ export const SPICES = {
   sumac: ['tsp', 1, 0],
   turmeric: ['tsp', 1, 0],
   "za'atar": ['tsp', 0, 0],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const DRINKS = {
   ale: ['ml', 4, 0, 'gluten'],
   'red wine': ['ml', 3, 0],
+  water: ['ml', 0, 0],
   'white wine': ['ml', 3, 0],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;

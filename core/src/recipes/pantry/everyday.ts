@@ -26,5 +26,5 @@ export const EVERYDAY_NAMES: [aisle: Aisle, traits: Trait[], names: string][] = 
   ['pantry', [], 'oil, vinegar, stock, broth, sauce, paste, powder, spice, pepper, seed, nut'],
   ['pantry', [], 'bean, mustard, yeast, baking soda, coffee, tea, chocolate, cracker, crisps'],
   ['frozen', [], 'ice cream, ice, sorbet, fish finger'],
-  ['other', [], 'wine, beer, water, soap, foil, paper, bag, detergent, shampoo, toothpaste'],
+  ['other', [], 'wine, beer, soap, foil, paper, bag, detergent, shampoo, toothpaste'],
 ];

@@ -1,4 +1,4 @@
-import type { Shelf } from './row';
+import type { IngredientTable } from './row';
 
 export const PRODUCE = {
   apple: ['each', 19, 0, 'sugar'],
@@ -70,7 +70,7 @@ export const PRODUCE = {
   thyme: ['g', 10, 5],
   tofu: ['g', 1, 13],
   tomato: ['each', 3, 1],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const DAIRY = {
   butter: ['g', 0, 1, 'dairy', 'richFat'],
@@ -99,7 +99,7 @@ export const DAIRY = {
   'shortcrust pastry': ['g', 42, 6, 'gluten', 'starch', 'dairy', 'richFat'],
   skyr: ['g', 4, 11, 'dairy'],
   'soured cream': ['g', 4, 3, 'dairy', 'richFat'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const MEAT = {
   bacon: ['g', 0, 16, 'meat', 'redMeat'],
@@ -137,7 +137,7 @@ export const MEAT = {
   'tuna steaks': ['g', 0, 24, 'fish'],
   'turkey mince': ['g', 0, 20, 'meat'],
   'whole chicken': ['g', 0, 13, 'meat'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const BAKERY = {
   bagel: ['each', 48, 9, 'gluten', 'starch'],
@@ -149,7 +149,7 @@ export const BAKERY = {
   'flour tortilla': ['each', 30, 5, 'gluten', 'starch'],
   pitta: ['each', 32, 6, 'gluten', 'starch'],
   'rye bread': ['slice', 17, 3, 'gluten', 'starch'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;
 
 export const FROZEN = {
   'dumpling wrappers': ['each', 5, 1, 'gluten', 'starch'],
@@ -158,4 +158,4 @@ export const FROZEN = {
   'frozen berries': ['g', 7, 1],
   peas: ['g', 9, 5],
   sweetcorn: ['g', 17, 3, 'starch'],
-} as const satisfies Shelf;
+} as const satisfies IngredientTable;

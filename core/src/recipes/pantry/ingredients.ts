@@ -1,9 +1,9 @@
 import type { Aisle } from '../recipe';
 import { BOTTLES, DRINKS, SPICES, STAPLES } from './cupboard';
 import { BAKERY, DAIRY, FROZEN, MEAT, PRODUCE } from './fresh';
-import type { Measure, Shelf, Trait } from './row';
+import type { Measure, IngredientTable, Trait } from './row';
 
-const SHELVES = [
+const TABLES = [
   ['produce', PRODUCE],
   ['dairy', DAIRY],
   ['meat', MEAT],
@@ -13,9 +13,9 @@ const SHELVES = [
   ['pantry', BOTTLES],
   ['pantry', SPICES],
   ['other', DRINKS],
-] as const satisfies [Aisle, Shelf][];
+] as const satisfies [Aisle, IngredientTable][];
 
-export type AnyShelf = (typeof SHELVES)[number][1];
+export type AnyTable = (typeof TABLES)[number][1];
 
 export interface KnownIngredient {
   name: string;
@@ -26,12 +26,12 @@ export interface KnownIngredient {
   traits: readonly Trait[];
 }
 
-function readShelf(aisle: Aisle, shelf: Shelf): KnownIngredient[] {
-  return Object.entries(shelf).map(([name, [measure, carbs, protein, ...traits]]) => {
+function readTable(aisle: Aisle, table: IngredientTable): KnownIngredient[] {
+  return Object.entries(table).map(([name, [measure, carbs, protein, ...traits]]) => {
     return { name, aisle, measure, carbs, protein, traits };
   });
 }
 
 export const INGREDIENTS: ReadonlyMap<string, KnownIngredient> = new Map(
-  SHELVES.flatMap(([aisle, shelf]) => readShelf(aisle, shelf)).map((known) => [known.name, known])
+  TABLES.flatMap(([aisle, table]) => readTable(aisle, table)).map((known) => [known.name, known])
 );

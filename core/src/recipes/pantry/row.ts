@@ -24,4 +24,4 @@ export type Measure = 'g' | 'ml' | 'tbsp' | 'tsp' | 'clove' | 'slice' | 'each' |
  * per one of the measure.
  */
 export type Row = readonly [measure: Measure, carbs: number, protein: number, ...traits: Trait[]];
-export type Shelf = Record<string, Row>;
+export type IngredientTable = Record<string, Row>;

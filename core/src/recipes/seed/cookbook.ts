@@ -1,7 +1,7 @@
 import type { Cuisine } from '../../food/cuisines';
 import type { Picture } from '../../food/pictures';
-import { INGREDIENTS, type AnyShelf } from '../pantry/ingredients';
-import type { Measure, Shelf } from '../pantry/row';
+import { INGREDIENTS, type AnyTable } from '../pantry/ingredients';
+import type { Measure, IngredientTable } from '../pantry/row';
 import type { Ingredient, Recipe } from '../recipe';
 import { dietTagsOf, type Portion } from './diet-tags';
 
@@ -10,12 +10,12 @@ type Amount<M extends Measure> = M extends 'some'
   : M extends 'each'
     ? `${number} `
     : `${number} ${M} `;
-type LineOf<S> = S extends Shelf
+type LineOf<S> = S extends IngredientTable
   ? { [Name in keyof S & string]: `${Amount<S[Name][0]>}${Name}` }[keyof S & string]
   : never;
 
 /** "2 tbsp olive oil" or "1 onion, sliced". Only the table's names and measures compile. */
-type Line = `${LineOf<AnyShelf>}${'' | `, ${string}`}`;
+type Line = `${LineOf<AnyTable>}${'' | `, ${string}`}`;
 
 interface Page {
   title: string;

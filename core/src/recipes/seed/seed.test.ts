@@ -4,6 +4,7 @@ import { foldText } from '../../common/text';
 import { MAX_LABEL_LENGTH } from '../../food/choice';
 import { CUISINES } from '../../food/cuisines';
 import { DIETS, type Diet } from '../../food/diets';
+import { nameFor } from '../ingredient-name';
 import { clashesWithDiets } from '../pantry';
 import { SPICES } from '../pantry/cupboard';
 import { recipeSchema, type Recipe } from '../recipe';
@@ -66,6 +67,23 @@ describe('the seed', () => {
     expect(unlisted).toEqual([]);
   });
 
+  it('lists measured water with the ingredients, where it scales', () => {
+    const measured = /(\d ?ml|litres?|spoons?|tbsp) (\S+ ){0,3}water/g;
+    expect(faults(SEED_RECIPES, (recipe) => method(recipe).match(measured) ?? [])).toEqual([]);
+  });
+
+  it.each([
+    [2, 'tomato', 'tomatoes'],
+    [3, 'lime', 'limes'],
+    [2, 'red chilli', 'red chillies'],
+    [0.5, 'onion', 'onion'],
+    [1, 'bay leaves', 'bay leaf'],
+    [2, 'star anise', 'star anise'],
+    [2, 'œuf', 'œuf'],
+  ])('reads %s %s as %s', (quantity, name, shown) => {
+    expect(nameFor({ name, quantity, unit: null })).toBe(shown);
+  });
+
   it('gives the safe temperature for all poultry', () => {
     const poultry = SEED_RECIPES.filter((recipe) =>
       names(recipe).some((name) => /chicken(?! stock)|turkey/.test(name))
@@ -103,6 +121,16 @@ describe('diet tags', () => {
       names(recipe).filter((name) => forbidden.test(name))
     );
     expect(found).toEqual([]);
+  });
+
+  it.each([
+    [
+      'vegetarian',
+      /meat|bacon|poultry|fish|shrimp|oyster|crab|sushi|hot-dog|hamburger|pizza|stuffed/,
+    ],
+    ['vegan', /^egg$|cooking|steaming-bowl|cheese|honey|pancakes/],
+  ])('are not belied by the pictures: %s', (diet, shown) => {
+    expect(faults(tagged(diet), (r) => r.pictures.filter((name) => shown.test(name)))).toEqual([]);
   });
 
   it('agree with clashesWithDiets', () => {

@@ -110,10 +110,11 @@ export const BRITISH: Cookbook = {
       '120 g peas',
       '15 g parsley, chopped',
       '1 lemon, in wedges',
+      '600 ml water',
     ],
     steps: [
-      'Poach the haddock in 600 ml barely simmering water for 6 minutes, to 63°C. Flake it and keep the water. Boil the eggs for 8 minutes and peel.',
-      'Soften the onion in the butter. Stir in the curry powder and rice, then 480 ml of the poaching water.',
+      'Poach the haddock in the barely simmering water for 6 minutes, to 63°C. Flake it and keep the water. Boil the eggs for 8 minutes and peel.',
+      'Soften the onion in the butter. Stir in the curry powder and rice, then four-fifths of the poaching water.',
       'Cover and cook on low for 12 minutes. Add the peas and fish and cover for 4 minutes more.',
       'Fork through the parsley and serve with the quartered eggs and lemon.',
     ],
@@ -123,7 +124,7 @@ export const BRITISH: Cookbook = {
     minutes: 15,
     serves: 2,
     breakfast: true,
-    pictures: ['bowl-with-spoon', 'red-apple', 'honey-pot'],
+    pictures: ['bowl-with-spoon', 'red-apple', 'herb'],
     ingredients: [
       '100 g rolled oats',
       '500 ml oat milk',
@@ -132,9 +133,10 @@ export const BRITISH: Cookbook = {
       '0.5 tsp cinnamon',
       '25 g walnuts, broken',
       'salt',
+      '100 ml water',
     ],
     steps: [
-      'Simmer the oats with the oat milk, 100 ml water and a pinch of salt for 6 minutes, stirring.',
+      'Simmer the oats with the oat milk, the water and a pinch of salt for 6 minutes, stirring.',
       'In another pan, cook the apple with the maple syrup, cinnamon and a splash of water for 5 minutes.',
       'Spoon it over the porridge and add the walnuts.',
     ],
@@ -164,7 +166,7 @@ export const BRITISH: Cookbook = {
     title: 'Cauliflower cheese',
     minutes: 40,
     serves: 4,
-    pictures: ['shallow-pan-of-food', 'broccoli', 'cheese-wedge'],
+    pictures: ['shallow-pan-of-food', 'cheese-wedge', 'herb'],
     ingredients: [
       '900 g cauliflower, in florets',
       '1 tbsp vegetable oil',

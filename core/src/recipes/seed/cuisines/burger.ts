@@ -28,7 +28,7 @@ export const BURGER: Cookbook = {
     title: 'Black bean burgers',
     minutes: 45,
     serves: 4,
-    pictures: ['hamburger', 'beans', 'avocado'],
+    pictures: ['beans', 'bread', 'avocado'],
     ingredients: [
       '800 g tinned black beans, drained',
       '60 g rolled oats',
@@ -52,7 +52,7 @@ export const BURGER: Cookbook = {
     title: 'Halloumi and mushroom burgers',
     minutes: 25,
     serves: 2,
-    pictures: ['hamburger', 'brown-mushroom', 'cheese-wedge'],
+    pictures: ['brown-mushroom', 'cheese-wedge', 'bread'],
     ingredients: [
       '225 g halloumi, in 4 slices',
       '160 g mushrooms, 2 large flat ones',
@@ -73,7 +73,7 @@ export const BURGER: Cookbook = {
     title: 'Turkey burgers in lettuce',
     minutes: 30,
     serves: 4,
-    pictures: ['hamburger', 'leafy-green', 'avocado'],
+    pictures: ['leafy-green', 'poultry-leg', 'avocado'],
     ingredients: [
       '650 g turkey mince, thigh',
       '1 courgette, grated and squeezed',

@@ -30,7 +30,7 @@ export const COFFEE: Cookbook = {
     minutes: 245,
     serves: 2,
     breakfast: true,
-    pictures: ['hot-beverage', 'coconut', 'strawberry'],
+    pictures: ['bowl-with-spoon', 'hot-beverage', 'strawberry'],
     ingredients: [
       '5 tbsp chia seeds',
       '250 ml coconut milk',

@@ -73,7 +73,7 @@ export const GERMAN: Cookbook = {
     title: 'Potato pancakes with apple sauce',
     minutes: 40,
     serves: 4,
-    pictures: ['pancakes', 'potato', 'red-apple'],
+    pictures: ['flatbread', 'potato', 'red-apple'],
     ingredients: [
       '1000 g potatoes, floury and peeled',
       '1 onion',

@@ -31,7 +31,7 @@ export const KEBAB: Cookbook = {
     title: 'Adana kebab with sumac onions',
     minutes: 55,
     serves: 4,
-    pictures: ['oden', 'meat-on-bone', 'onion'],
+    pictures: ['skewers', 'hot-pepper', 'onion'],
     ingredients: [
       '700 g lamb mince',
       '1 red pepper, minced and squeezed dry',
@@ -54,7 +54,7 @@ export const KEBAB: Cookbook = {
     title: 'Pork souvlaki',
     minutes: 85,
     serves: 4,
-    pictures: ['oden', 'lemon', 'flatbread'],
+    pictures: ['skewers', 'lemon', 'flatbread'],
     ingredients: [
       '700 g pork fillet, in 2.5 cm cubes',
       '4 tbsp olive oil',
@@ -77,7 +77,7 @@ export const KEBAB: Cookbook = {
     title: 'Harissa tofu skewers',
     minutes: 45,
     serves: 3,
-    pictures: ['oden', 'bell-pepper', 'lemon'],
+    pictures: ['bell-pepper', 'hot-pepper', 'lemon'],
     ingredients: [
       '450 g tofu, extra firm and cubed',
       '1 courgette, thickly sliced',

@@ -65,11 +65,12 @@ export const MIDDLE_EASTERN: Cookbook = {
       '1 tsp allspice',
       '15 g parsley, chopped',
       'salt',
+      '420 ml water',
     ],
     steps: [
       'Fry the onions in the oil over a medium heat for 25 minutes, until dark brown. Lift out half.',
       'Meanwhile boil the lentils for 15 minutes and drain.',
-      'Add the cumin and allspice to the pan, then the rice, lentils, a heaped teaspoon of salt and 420 ml water. Cover and cook on low for 15 minutes.',
+      'Add the cumin and allspice to the pan, then the rice, lentils, a heaped teaspoon of salt and the water. Cover and cook on low for 15 minutes.',
       'Rest for 10 minutes and top with the saved onions and parsley.',
     ],
   },
@@ -77,7 +78,7 @@ export const MIDDLE_EASTERN: Cookbook = {
     title: 'Hummus with spiced lamb',
     minutes: 25,
     serves: 4,
-    pictures: ['bowl-with-spoon', 'meat-on-bone', 'flatbread'],
+    pictures: ['bowl-with-spoon', 'cut-of-meat', 'flatbread'],
     ingredients: [
       '800 g tinned chickpeas, drained',
       '7 tbsp tahini',
@@ -90,9 +91,10 @@ export const MIDDLE_EASTERN: Cookbook = {
       '50 g pomegranate seeds',
       '4 pitta',
       'salt',
+      '100 ml water',
     ],
     steps: [
-      'Blend the chickpeas, tahini, lemon juice, garlic and salt for 4 minutes, adding about 100 ml ice-cold water, until silky.',
+      'Blend the chickpeas, tahini, lemon juice, garlic and salt for 4 minutes, adding the ice-cold water, until silky.',
       'Toast the pine nuts in the oil and lift them out. Fry the lamb with the allspice and salt for 8 minutes, until crisp and no longer pink.',
       'Spread the hummus on a plate and top with the lamb, pine nuts and pomegranate. Serve with warm pitta.',
     ],
@@ -124,7 +126,7 @@ export const MIDDLE_EASTERN: Cookbook = {
     title: 'Roast cauliflower with tahini',
     minutes: 40,
     serves: 4,
-    pictures: ['broccoli', 'lemon', 'herb'],
+    pictures: ['shallow-pan-of-food', 'lemon', 'herb'],
     ingredients: [
       '900 g cauliflower, in large florets',
       '4 tbsp olive oil',

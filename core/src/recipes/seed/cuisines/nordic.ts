@@ -5,7 +5,7 @@ export const NORDIC: Cookbook = {
     title: 'Swedish meatballs',
     minutes: 55,
     serves: 4,
-    pictures: ['shallow-pan-of-food', 'potato', 'blueberries'],
+    pictures: ['shallow-pan-of-food', 'potato', 'cut-of-meat'],
     ingredients: [
       '300 g beef mince',
       '300 g pork mince',
@@ -140,7 +140,7 @@ export const NORDIC: Cookbook = {
     title: 'Mackerel with roast beetroot',
     minutes: 55,
     serves: 4,
-    pictures: ['fish', 'red-apple', 'herb'],
+    pictures: ['fish', 'herb', 'lemon'],
     ingredients: [
       '640 g mackerel fillets',
       '600 g beetroot, peeled and in wedges',

@@ -5,7 +5,7 @@ export const PIZZA: Cookbook = {
     title: 'Pizza margherita',
     minutes: 135,
     serves: 4,
-    pictures: ['pizza', 'tomato', 'herb'],
+    pictures: ['flatbread', 'tomato', 'cheese-wedge'],
     ingredients: [
       '500 g bread flour',
       '5 g instant yeast',
@@ -14,9 +14,10 @@ export const PIZZA: Cookbook = {
       '375 g mozzarella, torn and patted dry',
       '15 g basil',
       'salt',
+      '320 ml water',
     ],
     steps: [
-      'Knead the flour, yeast, two teaspoons of salt and 320 ml warm water for 10 minutes. Cover for an hour, then shape into 4 balls and cover for 30 minutes.',
+      'Knead the flour, yeast, two teaspoons of salt and the warm water for 10 minutes. Cover for an hour, then shape into 4 balls and cover for 30 minutes.',
       'Heat a heavy tray at the top of the oven at its hottest. Crush the tomatoes with a pinch of salt.',
       'Stretch each ball to 28 cm on baking paper and top thinly with tomato and mozzarella.',
       'Slide onto the tray and bake for 7 to 9 minutes each. Finish with the basil and oil.',
@@ -26,7 +27,7 @@ export const PIZZA: Cookbook = {
     title: 'Potato and rosemary tray pizza',
     minutes: 150,
     serves: 4,
-    pictures: ['pizza', 'potato', 'herb'],
+    pictures: ['flatbread', 'potato', 'herb'],
     ingredients: [
       '400 g bread flour',
       '5 g instant yeast',
@@ -35,9 +36,10 @@ export const PIZZA: Cookbook = {
       '1 red onion, thinly sliced',
       '8 g rosemary, leaves only',
       'salt',
+      '300 ml water',
     ],
     steps: [
-      'Stir the flour, yeast, a heaped teaspoon of salt and 300 ml warm water into a sticky dough. Cover for 90 minutes. Soak the potatoes in salted water.',
+      'Stir the flour, yeast, a heaped teaspoon of salt and the warm water into a sticky dough. Cover for 90 minutes. Soak the potatoes in salted water.',
       'Spread half the oil over a large tray and press the dough to its edges. Rest for 20 minutes while the oven heats to 240°C.',
       'Dry the potatoes, toss with the onion, rosemary and remaining oil, and spread over the dough.',
       'Bake for 25 minutes, until the edges are crisp and the potatoes tender.',
@@ -71,7 +73,7 @@ export const PIZZA: Cookbook = {
     title: 'Cauliflower-crust pizza',
     minutes: 55,
     serves: 3,
-    pictures: ['pizza', 'broccoli', 'olive'],
+    pictures: ['flatbread', 'cheese-wedge', 'olive'],
     ingredients: [
       '700 g cauliflower, grated',
       '2 egg',

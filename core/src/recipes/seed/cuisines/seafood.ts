@@ -5,7 +5,7 @@ export const SEAFOOD: Cookbook = {
     title: 'Moules marinière',
     minutes: 25,
     serves: 2,
-    pictures: ['oyster', 'baguette-bread', 'herb'],
+    pictures: ['pot-of-food', 'baguette-bread', 'herb'],
     ingredients: [
       '1500 g mussels',
       '35 g butter',
@@ -119,7 +119,7 @@ export const SEAFOOD: Cookbook = {
     title: 'Seared squid with chilli and lemon',
     minutes: 20,
     serves: 2,
-    pictures: ['shrimp', 'lemon', 'hot-pepper'],
+    pictures: ['shallow-pan-of-food', 'lemon', 'hot-pepper'],
     ingredients: [
       '450 g squid, cleaned',
       '4 tbsp olive oil',

@@ -103,10 +103,11 @@ export const SPANISH: Cookbook = {
       '150 g passata',
       '1 tbsp sherry vinegar',
       'salt',
+      '200 ml water',
     ],
     steps: [
       'Fry the almonds and garlic in the oil until golden. Lift them out and pound to a paste with the vinegar.',
-      'Stir the cumin and paprika into the oil, then the passata, chickpeas, paste and 200 ml water. Simmer for 10 minutes.',
+      'Stir the cumin and paprika into the oil, then the passata, chickpeas, paste and the water. Simmer for 10 minutes.',
       'Wilt in the spinach by the handful and season with salt.',
     ],
   },
@@ -155,7 +156,7 @@ export const SPANISH: Cookbook = {
     title: 'Albóndigas in almond sauce',
     minutes: 50,
     serves: 4,
-    pictures: ['shallow-pan-of-food', 'meat-on-bone', 'garlic'],
+    pictures: ['shallow-pan-of-food', 'cut-of-meat', 'garlic'],
     ingredients: [
       '600 g pork mince',
       '50 g breadcrumbs',
