@@ -2,8 +2,15 @@ import type { Day } from '../common/calendar';
 import { groceryItems } from '../planner/collections';
 import { aisleOf } from '../recipes/pantry';
 import { deleting, updating, type RecordEdit } from '../sync/replica';
-import { groceryItemId, mergeKey, unitOf, type GroceryItem, type ManualItem } from './item';
-import type { GroceryLine } from './list';
+import {
+  groceryItemId,
+  unitOf,
+  type AddedItem,
+  type GroceryItem,
+  type ManualItem,
+  type Mark,
+} from './item';
+import { groceryLines, marked, mergeKey, settledOf, type GroceryLine } from './list';
 
 /** The records that one action on the list writes and deletes. */
 export interface ListChange {
@@ -12,27 +19,46 @@ export interface ListChange {
 }
 
 export function editsOf({ save, drop }: ListChange): RecordEdit[] {
+  const saved = save.map(groceryItemId);
+  const dropped = drop.map(groceryItemId).filter((id) => !saved.includes(id));
   return [
     ...save.map((item) => updating(groceryItems, groceryItemId(item), () => item)),
-    ...drop.map((item) => deleting(groceryItems, groceryItemId(item))),
+    ...dropped.map((id) => deleting(groceryItems, id)),
   ];
 }
 
-function mark(weekStart: Day, line: GroceryLine, action: 'checked' | 'removed'): GroceryItem {
+function markOn(weekStart: Day, line: GroceryLine, action: Mark['action']): Mark {
   const { name, quantity, unit, aisle } = line;
-  return { weekStart, action, name, quantity, unit, aisle };
+  return { weekStart, action, name, quantity, unit, aisle, ...(!quantity && { unmeasured: true }) };
 }
 
-export function ticking(weekStart: Day, line: GroceryLine, checked: boolean): ListChange {
-  const tick = [mark(weekStart, line, 'checked')];
-  return checked ? { save: tick, drop: [] } : { save: [], drop: tick };
+const marksOf = ({ marks }: GroceryLine, action: Mark['action']): Mark[] =>
+  marks.filter((mark) => mark.action === action);
+
+const isNeeded = ({ planned, added }: GroceryLine): boolean => planned || added.length > 0;
+
+export function ticking(weekStart: Day, line: GroceryLine): ListChange {
+  const boughtBefore = marked(line, 'checked');
+  const tick = { ...markOn(weekStart, line, 'checked'), boughtBefore };
+  return { save: [tick], drop: marksOf(line, 'checked') };
 }
 
+/** Goes back one step: to what had been bought before, and never to a line that is gone. */
+export function unticking(line: GroceryLine): ListChange {
+  const ticks = marksOf(line, 'checked');
+  const save = ticks.flatMap(({ boughtBefore, ...tick }): Mark[] => {
+    if (!isNeeded(line)) return [{ ...tick, boughtBefore, unticked: true }];
+    const isPartOf = boughtBefore && boughtBefore < (line.quantity ?? 0);
+    return isPartOf ? [{ ...tick, quantity: boughtBefore }] : [];
+  });
+  return { save, drop: ticks };
+}
+
+/** A planned line is only hidden, with its manual items and its tick, so that all can come back. */
 export function removing(weekStart: Day, line: GroceryLine): ListChange {
-  return {
-    save: line.planned ? [mark(weekStart, line, 'removed')] : [],
-    drop: [mark(weekStart, line, 'checked'), ...line.added],
-  };
+  return line.planned
+    ? { save: [markOn(weekStart, line, 'removed')], drop: marksOf(line, 'removed') }
+    : { save: [], drop: [...line.added, ...line.marks] };
 }
 
 export function adding(
@@ -44,14 +70,34 @@ export function adding(
   const { name, quantity } = typed;
   const aisle = aisleOf(name);
   const unit = unitOf(typed);
-  const item: GroceryItem = { weekStart, action: 'added', entryId, name, quantity, unit, aisle };
-  const key = mergeKey(item);
-  const ticked = lines.find((line) => line.checked && line.key === key);
-  if (!ticked) return { save: [item], drop: [] };
-  // The old tick must not swallow the new item: it shrinks to what was needed so far, or goes.
-  const wasNeeded = ticked.planned || ticked.added.length > 0;
-  const { save, drop } = ticking(weekStart, ticked, wasNeeded && quantity !== null);
-  return { save: [item, ...save], drop };
+  const item: AddedItem = { weekStart, action: 'added', entryId, name, quantity, unit, aisle };
+  const line = lines.find(({ key }) => key === mergeKey(item));
+  if (!line) return { save: [item], drop: [] };
+  // An old mark must not swallow the new item: it shrinks to what was needed so far, or goes.
+  const needed = (isNeeded(line) && line.quantity) || 0;
+  const marks = line.marks
+    .filter((mark) => needed > 0 && !mark.unticked)
+    .map((mark) => ({ ...mark, quantity: Math.min(needed, mark.quantity ?? needed) }));
+  const settledBefore = marks.length > 0 ? settledOf({ ...line, marks }) : undefined;
+  return { save: [{ ...item, settledBefore }, ...marks], drop: line.marks };
+}
+
+function unboughtIn(items: readonly GroceryItem[]): AddedItem[] {
+  return groceryLines([], items).flatMap((line) => {
+    const isMarked = marked(line, 'checked') !== null || marked(line, 'removed') !== null;
+    return line.added.filter(
+      ({ settledBefore }) => !isMarked || (settledBefore ?? -1) >= settledOf(line)
+    );
+  });
+}
+
+/** Moves the unbought manual items of earlier weeks into this one. */
+export function carryingOver(weekStart: Day, earlier: readonly GroceryItem[]): ListChange {
+  const weeks = [...new Set(earlier.map((item) => item.weekStart))];
+  const left = weeks.flatMap((week) =>
+    unboughtIn(earlier.filter((item) => item.weekStart === week))
+  );
+  return { save: left.map(({ settledBefore, ...item }) => ({ ...item, weekStart })), drop: left };
 }
 
 /** The list already follows the plan, so all that is left to do is to bring back removed items. */

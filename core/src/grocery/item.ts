@@ -15,7 +15,7 @@ const sharedFields = z.object({
     )
   ),
   name: nameSchema,
-  /** For a tick, how much was on the list when it was ticked. */
+  /** For a tick or a removal, how much was on the list then. */
   quantity: z.nullable(z.number().check(z.gt(0, 'An amount must be above 0.'))),
   unit: z.nullable(typedText({ what: 'a unit', max: 30 })),
   aisle: aisleSchema,
@@ -28,13 +28,28 @@ const sharedFields = z.object({
 export const groceryItemSchema = z.discriminatedUnion(
   'action',
   [
-    z.extend(sharedFields, { action: z.enum(['checked', 'removed']) }),
-    z.extend(sharedFields, { action: z.literal('added'), entryId: z.uuid() }),
+    z.extend(sharedFields, {
+      action: z.enum(['checked', 'removed']),
+      /** Gives a mark on "egg" another id than one on "egg 2". */
+      unmeasured: z.optional(z.literal(true)),
+      /** What was bought before this tick, which unticking goes back to. */
+      boughtBefore: z.nullish(z.number()),
+      /** Keeps an unticked line whose meal has left the plan. */
+      unticked: z.optional(z.literal(true)),
+    }),
+    z.extend(sharedFields, {
+      action: z.literal('added'),
+      entryId: z.uuid(),
+      /** How much of its line had been ticked or removed when it was added. */
+      settledBefore: z.optional(z.number()),
+    }),
   ],
   'An item is added, checked or removed.'
 );
 
 export type GroceryItem = z.infer<typeof groceryItemSchema>;
+export type AddedItem = Extract<GroceryItem, { action: 'added' }>;
+export type Mark = Exclude<GroceryItem, AddedItem>;
 
 /** The amount has a field of its own, so that "5 spice powder" stays a name. */
 export const manualItemSchema = z
@@ -52,16 +67,11 @@ export const manualItemSchema = z
 
 export type ManualItem = z.output<typeof manualItemSchema>;
 
-type Measured = Pick<Ingredient, 'name' | 'quantity' | 'unit'>;
+export type Measured = Pick<Ingredient, 'name' | 'quantity' | 'unit'>;
 
 /** Without an amount a unit says nothing, so "salt" and "a pinch of salt" are one line. */
 export function unitOf({ quantity, unit }: Measured): string | null {
   return quantity ? normaliseUnit(unit) : null;
-}
-
-/** Equal for items that merge: the same lower-cased name and the same unit. */
-export function mergeKey(item: Measured): string {
-  return `${cleanLine(item.name).toLowerCase()}\n${unitOf(item) ?? ''}`;
 }
 
 /** 64-bit FNV-1a: ids are short and ASCII, and names are neither. */
@@ -74,6 +84,8 @@ function fingerprint(text: string): string {
 }
 
 export function groceryItemId(item: GroceryItem): string {
-  const subject = item.action === 'added' ? item.entryId : fingerprint(mergeKey(item));
-  return `${item.weekStart}:${item.action}:${subject}`;
+  const start = `${item.weekStart}:${item.action}`;
+  if (item.action === 'added') return `${start}:${item.entryId}`;
+  const subject = fingerprint(`${cleanLine(item.name).toLowerCase()}\n${unitOf(item) ?? ''}`);
+  return `${start}:${subject}${item.unmeasured ? ':unmeasured' : ''}`;
 }

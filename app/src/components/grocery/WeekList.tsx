@@ -1,5 +1,5 @@
 import type { Day } from '@meal-decider/core/common/calendar';
-import { byAisle } from '@meal-decider/core/grocery/list';
+import { byAisle, isChecked } from '@meal-decider/core/grocery/list';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -14,27 +14,33 @@ import { Chip } from '~/components/kit/Chip';
 import { EmptyState } from '~/components/kit/EmptyState';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { Text } from '~/components/kit/Text';
+import { WeekSwitcher } from '~/components/planner/WeekSwitcher';
 import { useGroceryList } from '~/hooks/grocery/useGroceryList';
 import { retryRecipes } from '~/hooks/recipes/useRecipesById';
 import { InnerFrame } from '~/layouts/InnerFrame';
-import { describeWeek } from '~/utils/plannerWords';
 
 import { AddItemSheet } from './AddItemSheet';
 import { GroceryRow } from './GroceryRow';
 
-export function WeekList({ monday }: { monday: Day }): ReactElement {
+export function WeekList({
+  monday,
+  onWeek,
+}: {
+  monday: Day;
+  onWeek: (monday: Day) => void;
+}): ReactElement {
   const { t } = useTranslation(['planner', 'kit']);
   const { lines, loading, missing, tick, remove, add, regenerate } = useGroceryList(monday);
   const [isAdding, setAdding] = useState(false);
-  const checked = lines.filter((line) => line.checked).length;
+  const checked = lines.filter(isChecked).length;
 
   return (
     <InnerFrame
       title={t('grocery.title')}
       footer={<Button icon={Plus} label={t('grocery.add')} onPress={() => setAdding(true)} />}>
+      <WeekSwitcher monday={monday} onChange={onWeek} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
-          <Text variant="strong">{describeWeek(monday)}</Text>
           {lines.length > 0 && (
             <Text variant="small" tone="muted">
               {t('grocery.progress', { checked, total: lines.length })}

@@ -15,6 +15,9 @@ import { describeDay, describeSlot } from '~/utils/plannerWords';
 
 const NARROWEST_SLOT = 68;
 
+// Large text wraps the row: by the font scale on phones, and by the rem width on the web.
+const useSlotWidth = (): number => NARROWEST_SLOT * useWindowDimensions().fontScale;
+
 interface WeekGridProps {
   monday: Day;
   slots: readonly PlanSlot[];
@@ -25,6 +28,7 @@ export function WeekGrid({ monday, slots, onOpen }: WeekGridProps): ReactElement
   const today = useToday();
   return (
     <View className="gap-1.5">
+      <MealHeadings />
       {daysOfWeek(monday).map((date, weekday) => (
         // By weekday, so that another week reuses these rows.
         <View key={weekday} className="flex-row gap-1.5">
@@ -35,6 +39,23 @@ export function WeekGrid({ monday, slots, onOpen }: WeekGridProps): ReactElement
               return <Slot key={meal} time={time} slot={slotAt(slots, time)} onOpen={onOpen} />;
             })}
           </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Laid out as a day's slots are, so that the two wrap alike. Each slot also names its meal. */
+function MealHeadings(): ReactElement {
+  const { t } = useTranslation('planner');
+  const flexBasis = useSlotWidth();
+  return (
+    <View aria-hidden className="ms-10 flex-row flex-wrap gap-x-1.5 ps-1.5">
+      {MEALS.map((meal) => (
+        <View key={meal} style={{ flexBasis }} className="grow items-center web:!min-w-[4.25rem]">
+          <Text variant="captionLabel" tone="muted">
+            {t(`meals.${meal}`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -63,8 +84,7 @@ interface SlotProps extends Pick<WeekGridProps, 'onOpen'> {
 
 function Slot({ time, slot, onOpen }: SlotProps): ReactElement {
   const { t } = useTranslation('planner');
-  // Large text wraps the row: by the font scale on phones, and by the rem width on the web.
-  const flexBasis = NARROWEST_SLOT * useWindowDimensions().fontScale;
+  const flexBasis = useSlotWidth();
   const { label, picture } = useMealFace(slot ?? { kind: 'text', label: t(`meals.${time.meal}`) });
   const name = { slot: describeSlot(time) };
   const ground = slot ? 'border-primaryTint bg-primaryTint' : 'border-dashed border-line';

@@ -5,10 +5,12 @@ import {
   regenerating,
   removing,
   ticking,
+  unticking,
 } from '@meal-decider/core/grocery/changes';
 import type { ManualItem } from '@meal-decider/core/grocery/item';
 import {
   groceryLines,
+  isRemoved,
   plannedIngredients,
   type GroceryLine,
 } from '@meal-decider/core/grocery/list';
@@ -25,6 +27,8 @@ import { useRecipesById } from '~/hooks/recipes/useRecipesById';
 import { editRecords, newRecordId } from '~/hooks/records/edits';
 import { useRecords } from '~/hooks/records/useRecords';
 
+import { useCarryOver } from './useCarryOver';
+
 interface GroceryList {
   lines: GroceryLine[];
   loading: boolean;
@@ -38,6 +42,7 @@ interface GroceryList {
 
 export function useGroceryList(monday: Day): GroceryList {
   const { t } = useTranslation('planner');
+  useCarryOver(monday);
   const plan = useWeekPlan(monday);
   const stored = useRecords(groceryItems, monday);
   const recipes = useRecipesById(plan.slots.flatMap((slot) => recipeIdOf(slot) ?? []));
@@ -56,11 +61,12 @@ export function useGroceryList(monday: Day): GroceryList {
   };
 
   return {
-    lines,
+    lines: lines.filter((line) => !isRemoved(line)),
     loading: plan.loading || stored.loading || labelsOf('loading').length > 0,
     missing: { gone: labelsOf('gone'), offline: labelsOf('offline') },
 
-    tick: (line, checked) => void saveOrExplain(editsOf(ticking(monday, line, checked))),
+    tick: (line, checked) =>
+      void saveOrExplain(editsOf(checked ? ticking(monday, line) : unticking(line))),
 
     remove: (line) =>
       removeWithUndo(t('removed', { label: line.name }), editsOf(removing(monday, line))),

@@ -24,7 +24,7 @@ export const planner = {
   chooseAnother: 'Choose another',
   remove: 'Remove',
   removed: 'Removed {{label}}',
-  recipeGone: 'This recipe has been deleted, so it adds nothing to the grocery list.',
+  recipeGone: 'No longer shared, or deleted, so it adds nothing to the grocery list.',
   menus: {
     save: 'Save week as menu',
     apply: 'Apply saved menu',
@@ -68,11 +68,12 @@ export const planner = {
     unit: 'Unit (optional)',
     remove: 'Remove {{name}}',
     alreadyBought: 'Still to buy; you checked {{amount}} before',
+    besidesRemoved: 'Besides {{amount}} that you removed',
     regenerate: 'Regenerate',
     upToDate: 'The list already matches your plan.',
     broughtBack_one: 'Brought back {{count}} removed item',
     broughtBack_other: 'Brought back {{count}} removed items',
     unreachable: 'No connection, so the ingredients of these are missing: {{labels}}.',
-    gone: 'These recipes were deleted, so their ingredients are missing: {{labels}}.',
+    gone: 'No longer shared, or deleted, so their ingredients are missing: {{labels}}.',
   },
 } as const;
