@@ -11,3 +11,12 @@ export async function postPhoto(file: Blob): Promise<string> {
   const { data } = await http.post('/media', form, { timeout: UPLOAD_TIMEOUT_MS });
   return uploadedPhotoSchema.parse(data).url;
 }
+
+/** Null if the photo is gone. */
+export async function fetchPhoto(url: string): Promise<Blob | null> {
+  const { status, data } = await http.get<Blob>(url.replace(/^\/api/, ''), {
+    responseType: 'blob',
+    validateStatus: (code) => code === 200 || code === 404,
+  });
+  return status === 200 ? data : null;
+}

@@ -1,6 +1,6 @@
 import type { FoundRecipes, RecipePage } from '@meal-decider/core/recipes/api';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import type { RecipeSearch } from '@meal-decider/core/recipes/search';
+import type { RecipeSearch } from '@meal-decider/core/recipes/filter';
 
 import { http } from './http';
 

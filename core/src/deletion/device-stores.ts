@@ -54,6 +54,24 @@ export const DEVICE_STORES = {
     keptUntil: 'signOut',
     part: 'recipes',
   },
+  recipePhotos: {
+    name: 'recipePhotos',
+    holds: 'In a browser, copies of your own recipes’ photos, so that they show offline.',
+    keptUntil: 'signOut',
+    part: 'recipes',
+  },
+  recipeDrafts: {
+    name: 'recipeDrafts',
+    holds: 'A recipe that you are writing, until you save or discard it.',
+    keptUntil: 'signOut',
+    part: 'recipes',
+  },
+  nearbyArea: {
+    name: 'nearbyArea',
+    holds: 'The area that you typed in Nearby, until you go back to your own position.',
+    keptUntil: 'signOut',
+    part: 'places',
+  },
   lastWheel: {
     name: 'lastWheel',
     holds: 'Which wheel was open last, so that it opens again.',

@@ -70,7 +70,7 @@ export const placeSearchSchema = z.object({
   ),
 });
 
-const areaSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
+export const areaSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 export const areaSearchSchema = z.object({ q: typedText({ what: 'a city or street', max: 120 }) });
 export const areaResultsSchema = z.object({
   results: z.array(areaSchema),

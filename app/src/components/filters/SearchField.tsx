@@ -14,7 +14,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, maxLength, onChange }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation('social');
+  const { t } = useTranslation('recipes');
   return (
     <Field
       {...{ label, value, maxLength }}
@@ -25,7 +25,9 @@ export function SearchField({ label, value, maxLength, onChange }: SearchFieldPr
       enterKeyHint="search"
       onChangeText={onChange}
       trailing={
-        value !== '' && <IconButton icon={X} label={t('feed.clear')} onPress={() => onChange('')} />
+        value !== '' && (
+          <IconButton icon={X} label={t('clearSearch')} onPress={() => onChange('')} />
+        )
       }
     />
   );

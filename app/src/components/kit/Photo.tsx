@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
-import { usePhotoUri } from '~/hooks/photos/usePhotoUri';
+import { usePhotoCopy, usePhotoUri } from '~/hooks/photos/usePhotoUri';
 import { colors } from '~/theme/tokens';
 
 interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onError'> {
@@ -22,15 +22,16 @@ export function Photo({
   onError,
 }: PhotoProps): ReactElement {
   const uri = usePhotoUri(url);
+  const [copy, lookForCopy] = usePhotoCopy(url);
   return (
     <Image
-      source={uri}
+      source={copy ?? uri}
       recyclingKey={url}
       cachePolicy={keepsOffline ? 'disk' : 'memory'}
       accessibilityLabel={alt}
       accessible={alt !== ''}
       contentFit={contentFit}
-      onError={onError}
+      onError={onError ?? lookForCopy}
       style={[{ backgroundColor: colors.surfaceDim }, style]}
     />
   );

@@ -91,8 +91,12 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       <Tick
         label={t('filters.openNow')}
         detail={hasOpenNow ? undefined : t('filters.premium')}
-        checked={openNow}
-        onChange={(checked) => (hasOpenNow ? change({ openNow: checked }) : openPaywall())}
+        checked={openNow && hasOpenNow}
+        onChange={(checked) => {
+          // It is chosen on the free tier too, so that it applies once Premium is bought.
+          change({ openNow: checked });
+          if (!hasOpenNow) openPaywall();
+        }}
       />
       <View>
         <SectionTitle title={t('filters.cuisine')} />

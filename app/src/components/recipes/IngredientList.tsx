@@ -1,4 +1,5 @@
 import { formatAmount, scaleIngredients } from '@meal-decider/core/recipes/amounts';
+import { nameFor } from '@meal-decider/core/recipes/ingredient-name';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function IngredientList({
           <View key={index} className="border-t border-line py-2">
             <Text>
               {amount ? <Text variant="strong">{amount} </Text> : null}
-              {name}
+              {nameFor({ name, quantity, unit })}
               {note ? <Text tone="muted">, {note}</Text> : null}
             </Text>
           </View>

@@ -1,10 +1,12 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
+import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import {
   countFilters,
-  fitFilter,
+  fitSearch,
   NO_FILTER,
   type RecipeFilter,
-} from '@meal-decider/core/recipes/search';
+} from '@meal-decider/core/recipes/filter';
+import { cuisinesOf } from '@meal-decider/core/recipes/search';
 import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
@@ -17,7 +19,9 @@ import { CuisineChips } from '~/components/food/CuisineChips';
 import { DietChips } from '~/components/food/DietChips';
 import { SectionTitle } from '~/components/kit/Card';
 import { Chip, ChipRow } from '~/components/kit/Chip';
+import { Text } from '~/components/kit/Text';
 import { useTier } from '~/hooks/billing/useTier';
+import { useRecords } from '~/hooks/records/useRecords';
 import { toggled } from '~/utils/toggled';
 
 import { describeMinutes } from './describe';
@@ -44,8 +48,15 @@ export function RecipeFilterSheet({
   const mayLimitTime = tierAllows(tier, { to: 'filter', maxCookTime: true });
   const mayCombine = tierAllows(tier, { to: 'filter', cuisines: 2, diets: 2 });
   const change = (fields: Partial<RecipeFilter>): void =>
-    onChange(fitFilter({ ...filter, ...fields }, tier));
+    onChange(fitSearch({ ...filter, ...fields, q: '' }, tier).search);
   const offerPremium = (): void => navigation.navigate('Paywall', { reason: 'filter' });
+  const own = useRecords(ownRecipes).records.map(({ data }) => data);
+
+  /** It is chosen on the free tier too, so that it applies once Premium is bought. */
+  function limitTime(minutes: number): void {
+    onChange({ ...filter, maxMinutes: filter.maxMinutes === minutes ? null : minutes });
+    if (!mayLimitTime) offerPremium();
+  }
 
   return (
     <FilterFrame
@@ -57,7 +68,12 @@ export function RecipeFilterSheet({
         onPress: () => onChange(NO_FILTER),
       }}
       show={{ label: t('showRecipes'), onPress: onClose }}>
-      {!mayCombine && <PremiumHint label={t('combineWithPremium')} onPress={offerPremium} />}
+      {!mayCombine && (
+        <View>
+          <Text tone="muted">{t('oneOfEachIsFree')}</Text>
+          <PremiumHint label={t('combineWithPremium')} onPress={offerPremium} />
+        </View>
+      )}
       <View>
         <SectionTitle title={t('diet')} />
         <DietChips
@@ -74,11 +90,7 @@ export function RecipeFilterSheet({
               label={describeMinutes(minutes)}
               icon={mayLimitTime ? undefined : Crown}
               selected={filter.maxMinutes === minutes}
-              onPress={
-                mayLimitTime
-                  ? () => change({ maxMinutes: filter.maxMinutes === minutes ? null : minutes })
-                  : offerPremium
-              }
+              onPress={() => limitTime(minutes)}
             />
           ))}
         </ChipRow>
@@ -86,7 +98,7 @@ export function RecipeFilterSheet({
       <View>
         <SectionTitle title={t('cuisine')} />
         <CuisineChips
-          offered={cuisines}
+          offered={cuisinesOf([...cuisines.map((cuisine) => ({ cuisine })), ...own])}
           chosen={filter.cuisines}
           onToggle={(key) => change({ cuisines: toggled(filter.cuisines, key) })}
         />

@@ -1,4 +1,4 @@
-import type { RecipeSearch } from '@meal-decider/core/recipes/search';
+import type { RecipeSearch } from '@meal-decider/core/recipes/filter';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { recipeChoice, type Choice } from '@meal-decider/core/food/choice';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import { NO_FILTER } from '@meal-decider/core/recipes/search';
+import { NO_FILTER } from '@meal-decider/core/recipes/filter';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';

@@ -2,7 +2,7 @@ import { localPhotoIdOf } from '@meal-decider/core/media/photo';
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, getMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { saveRecord } from '~/hooks/records/edits';
@@ -16,7 +16,7 @@ const mockSave = jest.fn(async () => ({ uri: 'cache/converted.jpg' }));
 const mockResize = jest.fn();
 const mockFiles = new Set();
 jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: jest.fn(),
+  getMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
@@ -41,7 +41,7 @@ jest.mock('~/services/photos/photoFiles', () => ({
 const UPLOADED = `/api/media/${'a'.repeat(32)}.jpg`;
 
 test('denied access points to the settings', async () => {
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { pick } = renderHook(usePhotoPicker).result.current;
   await renderApp();
@@ -54,7 +54,7 @@ test('denied access points to the settings', async () => {
 });
 
 test('a HEIC picked offline becomes a JPEG, waits, and is uploaded once', async () => {
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'cache/lunch.heic', width: 3024, height: 4032 }],
   });
@@ -77,7 +77,7 @@ test('a HEIC picked offline becomes a JPEG, waits, and is uploaded once', async 
 
 test('leaving a form removes the photos picked in it that no record took', async () => {
   await renderApp();
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a.jpg', width: 9, height: 9 }] });
   const { result, unmount } = renderHook(usePhotoPicker);
   const saved = await act(() => result.current.pick());

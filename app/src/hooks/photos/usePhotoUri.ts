@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { localPhotos } from '~/services/photos/localPhotos';
 import { photoFiles } from '~/services/photos/photoFiles';
+import { offlinePhotos } from '~/services/recipes/offlinePhotos';
 import { onStorageChange } from '~/services/storage';
 import { logged } from '~/utils/log';
 import { serverUrl } from '~/utils/serverUrl';
@@ -26,4 +27,14 @@ export function usePhotoUri(url: string): string | undefined {
   }, [url]);
   if (isLocalPhoto(url)) return found?.url === url ? found.uri : undefined;
   return url.startsWith('/') ? serverUrl(url) : url;
+}
+
+/** The device's copy of a photo, which is looked for once the server has failed to give it. */
+export function usePhotoCopy(url: string): [uri: string | undefined, look: () => void] {
+  const [copy, setCopy] = useState<{ url: string; uri: string }>();
+  const look = (): void =>
+    void offlinePhotos
+      .copyOf(url)
+      .then((uri) => uri && setCopy({ url, uri }), logged('read a photo'));
+  return [copy?.url === url ? copy.uri : undefined, look];
 }

@@ -1,6 +1,6 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
 import { Mutex } from 'async-mutex';
-import { favourites } from '@meal-decider/core/places/collections';
+import { favourites, type Favourite } from '@meal-decider/core/places/collections';
 import type { PlaceSnapshot } from '@meal-decider/core/places/snapshot';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -25,17 +25,25 @@ export function useFavourite(place: PlaceSnapshot): {
   const tier = useTier();
   const { data: kept } = useRecord(favourites, place.id);
 
+  const favourite = (): Favourite => ({
+    placeId: place.id,
+    placeSnapshot: place,
+    createdAt: new Date().toISOString(),
+  });
+
   async function hasRoom(): Promise<boolean> {
     const others = (await replica.list(favourites)).filter(({ id }) => id !== place.id);
     const isAllowed = tierAllows(tier, { to: 'addFavourite', held: others.length });
-    if (!isAllowed) navigation.navigate('Paywall', { reason: 'addFavourite' });
+    if (!isAllowed)
+      navigation.navigate('Paywall', {
+        reason: 'addFavourite',
+        wanted: { favourite: favourite() },
+      });
     return isAllowed;
   }
 
   async function add(): Promise<void> {
-    if (!(await hasRoom())) return;
-    const createdAt = new Date().toISOString();
-    await saveRecord(favourites, { placeId: place.id, placeSnapshot: place, createdAt });
+    if (await hasRoom()) await saveRecord(favourites, favourite());
   }
 
   const remove = (): Promise<void> =>

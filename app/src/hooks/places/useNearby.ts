@@ -1,4 +1,5 @@
 import type { Point } from '@meal-decider/core/places/geometry';
+import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 import {
   NEARBY_RESULTS,
   type PlaceFilters,
@@ -7,22 +8,27 @@ import {
 import {
   skipToken,
   useInfiniteQuery,
+  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { fetchPlaces } from '~/api/places';
 import { useStored } from '~/hooks/records/useStored';
 import { useIsOnline } from '~/hooks/sync/useIsOnline';
 import { lastResults, type LastResults } from '~/services/places/lastResults';
 import { searchPlaces } from '~/services/places/search';
-import { isNoConnection } from '~/utils/failure';
+import { isNoConnection, isRefusal } from '~/utils/failure';
 import { logged } from '~/utils/log';
+
+const isOutOfReach = (error: unknown): boolean =>
+  isNoConnection(error) || (isRefusal(error) && error.status >= 500);
 
 export interface Nearby {
   search: UseInfiniteQueryResult<InfiniteData<PlaceResults>>;
   found: PlaceResults['places'];
-  /** The last results, set only while there is no connection. */
+  /** The last results, set only while the server is out of reach. */
   stale: LastResults | null;
 }
 
@@ -38,6 +44,12 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
   });
   const isOnline = useIsOnline();
   const { value: last } = useStored(lastResults);
+  // With nowhere to search from, only this shows that the server is down.
+  const probe = useQuery({
+    queryKey: ['places', 'reachable'],
+    queryFn: () => fetchPlaces({ ...SAMPLE_AREA, name: undefined, radius: 1, limit: 1 }),
+    enabled: !point && last !== null,
+  });
   const { data, dataUpdatedAt, error } = search;
   const found = data?.pages.flatMap(({ places }) => places) ?? [];
   const nearest = filters.name ? undefined : data?.pages[0]?.places;
@@ -51,7 +63,7 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
     lastResults.set({ places, savedAt: dataUpdatedAt }).catch(logged('keep the last results'));
   }, [nearest, dataUpdatedAt]);
 
-  const isOffline = point ? isNoConnection(error) : !isOnline;
-  if (!isOffline) return { search, found, stale: null };
+  const isCutOff = !isOnline || isOutOfReach(point ? error : probe.error);
+  if (!isCutOff) return { search, found, stale: null };
   return { search, found, stale: data ? { places: found, savedAt: dataUpdatedAt } : last };
 }

@@ -1,5 +1,6 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
 import { cleanLine } from '@meal-decider/core/common/text';
+import { cuisineName } from '@meal-decider/core/food/cuisines';
 import { nearestRadiusStep } from '@meal-decider/core/places/distance';
 import { cuisinesIn } from '@meal-decider/core/places/place';
 import {
@@ -8,6 +9,7 @@ import {
   type PlaceFilters,
 } from '@meal-decider/core/places/search';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useTier } from '~/hooks/billing/useTier';
 import { useSettledValue } from '~/hooks/kit/useSettledValue';
@@ -20,6 +22,8 @@ export interface NearbyFilters {
   /** What the filter sheet holds, less what the tier no longer has. */
   chosen: PlaceFilters;
   choose: (filters: PlaceFilters) => void;
+  /** The names of those that the tier does not apply. */
+  leftOut: string[];
   count: number;
   isRadiusSet: boolean;
   typedName: string;
@@ -30,6 +34,7 @@ export interface NearbyFilters {
 
 /** A link's cuisine or name replaces the filters. */
 export function useNearbyFilters(link: TabParams['Nearby']): NearbyFilters {
+  const { t } = useTranslation('places');
   const tier = useTier();
   const { units } = useSettings();
   const [filters, choose] = useState(NO_FILTERS);
@@ -59,6 +64,12 @@ export function useNearbyFilters(link: TabParams['Nearby']): NearbyFilters {
   const widest = nearestRadiusStep(MAX_RADIUS_KM, units);
   return {
     ...{ chosen, choose, isRadiusSet, typedName, typeName },
+    leftOut: isAllowed
+      ? []
+      : [
+          ...(filters.cuisine?.slice(1).map(cuisineName) ?? []),
+          ...(filters.openNow ? [t('filters.openNow')] : []),
+        ],
     count: [isRadiusSet, cuisine?.length, price?.length, minRating, openNow].filter(Boolean).length,
     applied: name ? { ...chosen, name, radius: isRadiusSet ? radius : widest } : chosen,
   };

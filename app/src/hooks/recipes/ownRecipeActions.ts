@@ -5,10 +5,12 @@ import { t } from 'i18next';
 import { fetchPublicRecipes } from '~/api/recipes';
 import { serverCache } from '~/api/serverCache';
 import { ask } from '~/hooks/kit/questions';
+import { shareText } from '~/hooks/kit/sharing';
 import { deleting, editRecords, patchRecord } from '~/hooks/records/edits';
 import { publicRecipeQuery, recipeCopies } from '~/services/recipes/sources';
 import { replica } from '~/services/records/replica';
 import { syncNow } from '~/services/sync/start';
+import { serverUrl } from '~/utils/serverUrl';
 
 /**
  * Makes sure that other people can open a recipe, asking first if it is a private one of yours.
@@ -29,6 +31,10 @@ export async function shareRecipeFirst(id: string): Promise<boolean> {
   await syncNow();
   if ((await fetchPublicRecipes([id])).length > 0) return true;
   throw new Refusal(409, 'recipe_not_synced', t('recipes:notSynced'));
+}
+
+export async function shareRecipeLink({ id, title }: { id: string; title: string }): Promise<void> {
+  if (await shareRecipeFirst(id)) await shareText(`${title}\n${serverUrl(`/recipes/${id}`)}`);
 }
 
 /** Asks first, and says whether it was deleted. */

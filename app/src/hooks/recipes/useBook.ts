@@ -1,7 +1,8 @@
 import { foldText } from '@meal-decider/core/common/text';
 import { ownRecipes, recipeOfRecord, savedRecipes } from '@meal-decider/core/recipes/collections';
+import { countFilters, type RecipeSearch } from '@meal-decider/core/recipes/filter';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import { countFilters, searcherOf, type RecipeSearch } from '@meal-decider/core/recipes/search';
+import { searcherOf } from '@meal-decider/core/recipes/search';
 import { useMemo } from 'react';
 
 import { useRecords } from '~/hooks/records/useRecords';

@@ -1,5 +1,5 @@
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import type { RecipeSearch } from '@meal-decider/core/recipes/search';
+import type { RecipeSearch } from '@meal-decider/core/recipes/filter';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 

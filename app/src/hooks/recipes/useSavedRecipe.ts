@@ -1,5 +1,5 @@
 import { tierAllows } from '@meal-decider/core/billing/tier';
-import { savedRecipes } from '@meal-decider/core/recipes/collections';
+import { savedRecipes, type SavedRecipe } from '@meal-decider/core/recipes/collections';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
@@ -23,23 +23,28 @@ export function useSavedRecipe(recipeId: string): Saving {
   const tier = useTier();
   const { data } = useRecord(savedRecipes, recipeId);
 
-  async function hasRoom(): Promise<boolean> {
+  async function hasRoom(recipe: SavedRecipe | null): Promise<boolean> {
     const others = (await replica.list(savedRecipes)).filter(({ id }) => id !== recipeId);
     const isAllowed = tierAllows(tier, { to: 'saveRecipe', held: others.length });
-    if (!isAllowed) navigation.navigate('Paywall', { reason: 'saveRecipe' });
+    if (!isAllowed)
+      navigation.navigate('Paywall', {
+        reason: 'saveRecipe',
+        wanted: recipe ? { recipe } : undefined,
+      });
     return isAllowed;
   }
 
   return {
     savedTitle: data?.title,
     async save(title) {
-      if (!(await hasRoom())) return;
-      await saveRecord(savedRecipes, { recipeId, title, savedAt: new Date().toISOString() });
+      const recipe = { recipeId, title, savedAt: new Date().toISOString() };
+      if (!(await hasRoom(recipe))) return;
+      await saveRecord(savedRecipes, recipe);
       showNotice(t('recipes:savedNotice'));
     },
     remove: () =>
       removeWithUndo(t('recipes:removedNotice'), [deleting(savedRecipes, recipeId)], {
-        mayUndo: hasRoom,
+        mayUndo: () => hasRoom(data),
       }),
   };
 }

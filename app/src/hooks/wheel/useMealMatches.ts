@@ -1,7 +1,7 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/search';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
-import { NO_FILTER } from '@meal-decider/core/recipes/search';
+import { NO_FILTER } from '@meal-decider/core/recipes/filter';
 import { placeSearchFor, recipeSearchFor } from '@meal-decider/core/wheel/leads';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';

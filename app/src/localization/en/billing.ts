@@ -21,6 +21,8 @@ export const billing = {
   signIn: 'Sign in to get Premium',
   signInReason: 'Premium belongs to your account, so that each of your devices has it.',
   restore: 'Restore purchases',
+  leftOut: 'Not applied without Premium: {{filters}}',
+  kept: '“{{name}}” is saved.',
   restored: 'Premium is restored',
   nothingToRestore: 'This account has no Premium to restore',
   active: 'You have Premium',

@@ -4,7 +4,6 @@ export const social = {
     title: 'Feed',
     signIn: 'Follow friends to see what they cook and where they eat.',
     search: 'Find people by handle',
-    clear: 'Clear the search',
     emptyTitle: 'No posts yet',
     emptyMessage: 'Find friends by their handle and follow them, or share a meal of your own.',
     share: 'Share a meal',

@@ -1,11 +1,17 @@
 import type { TierWish } from '@meal-decider/core/billing/tier';
+import type { Favourite } from '@meal-decider/core/places/collections';
+import type { SavedRecipe } from '@meal-decider/core/recipes/collections';
 
 import { deferred } from '~/components/kit/deferred';
 
+import { outOfAddress } from '../outOfAddress';
 import type { ScreenTable } from '../screenTable';
 
+export type WantedRecord = { favourite: Favourite } | { recipe: SavedRecipe };
+
 export interface BillingParams {
-  Paywall: { reason?: TierWish['to'] } | undefined;
+  /** What is `wanted` is saved as soon as Premium allows it. */
+  Paywall: { reason?: TierWish['to']; wanted?: WantedRecord } | undefined;
 }
 
 export const billingScreens: ScreenTable<BillingParams> = {
@@ -13,6 +19,6 @@ export const billingScreens: ScreenTable<BillingParams> = {
     component: deferred(
       async () => (await import('~/screens/billing/PaywallScreen')).PaywallScreen
     ),
-    link: 'premium',
+    link: { path: 'premium', ...outOfAddress('wanted') },
   },
 };

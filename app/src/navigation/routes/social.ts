@@ -5,7 +5,7 @@ import type { ScreenTable } from '../screenTable';
 
 export interface SocialParams {
   Feed: { postedAt: number } | undefined;
-  Compose: { placeId?: string; recipeId?: string } | undefined;
+  Compose: { placeId?: string; recipeId?: string; photoUrl?: string } | undefined;
   Person: { handle?: string } | undefined;
 }
 
@@ -16,7 +16,7 @@ export const socialScreens: ScreenTable<SocialParams> = {
   },
   Compose: {
     component: deferred(async () => (await import('~/screens/social/ComposeScreen')).ComposeScreen),
-    link: 'compose',
+    link: { path: 'compose', ...outOfAddress('photoUrl') },
   },
   Person: {
     component: deferred(async () => (await import('~/screens/social/PersonScreen')).PersonScreen),

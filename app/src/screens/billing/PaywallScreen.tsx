@@ -9,6 +9,7 @@ import { ManageSubscription } from '~/components/billing/ManageSubscription';
 import { Offers } from '~/components/billing/Offers';
 import { Callout } from '~/components/kit/Callout';
 import { useExpiry } from '~/hooks/billing/useBilling';
+import { useSaveOnUpgrade } from '~/hooks/billing/useSaveOnUpgrade';
 import { useTier } from '~/hooks/billing/useTier';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
@@ -17,6 +18,7 @@ import { dateOf } from '~/utils/moments';
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('billing');
   const isPremium = useTier() === 'premium';
+  useSaveOnUpgrade(route.params?.wanted);
   const expiresAt = useExpiry();
   const date = expiresAt && dateOf(expiresAt);
   // On the web the reason comes from the address, so it can be any text.

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BannerSlot } from '~/components/ads/BannerSlot';
+import { LeftOutFilters } from '~/components/filters/LeftOutFilters';
 import { SearchField } from '~/components/filters/SearchField';
 import { Button } from '~/components/kit/Button';
 import { Chip, ChipRow } from '~/components/kit/Chip';
@@ -110,6 +111,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
           />
         </>
       )}
+      <LeftOutFilters names={form.leftOut} />
       {places.length > 0 ? (
         <NearbyResults
           key={JSON.stringify([filters, origin.area])}

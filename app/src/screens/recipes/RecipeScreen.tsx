@@ -4,6 +4,7 @@ import { servingsSchema, type Recipe } from '@meal-decider/core/recipes/recipe';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,9 +20,10 @@ import { IngredientList } from '~/components/recipes/IngredientList';
 import { RecipeActions } from '~/components/recipes/RecipeActions';
 import { RecipeHeading } from '~/components/recipes/RecipeHeading';
 import { StepList } from '~/components/recipes/StepList';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { useGoBack } from '~/hooks/kit/useGoBack';
-import { deleteOwnRecipe } from '~/hooks/recipes/ownRecipeActions';
+import { deleteOwnRecipe, shareRecipeLink } from '~/hooks/recipes/ownRecipeActions';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
 import { retryRecipes } from '~/hooks/recipes/useRecipesById';
 import { useSavedRecipe } from '~/hooks/recipes/useSavedRecipe';
@@ -35,10 +37,13 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
   const { t } = useTranslation(['recipes', 'kit']);
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const user = useCurrentUser();
   const { id, title } = recipe;
   const isOwn = useRecords(ownRecipes).records.some((record) => record.id === id);
   const { savedTitle, save, remove } = useSavedRecipe(id);
   const [chosen, setChosen] = useState(planned);
+  // A post may use your own photo or the catalogue's, and not another person's.
+  const photoUrl = isOwn || !recipe.authorId ? recipe.photoUrls[0] : undefined;
   const servings = chosen ?? recipe.servings;
 
   async function deleteIt(): Promise<void> {
@@ -59,7 +64,7 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
           icon={Share2}
           tone="primary"
           label={t('shareToFeed')}
-          onPress={() => navigation.navigate('Compose', { recipeId: id })}
+          onPress={() => navigation.navigate('Compose', { recipeId: id, photoUrl })}
         />
       }>
       <RecipeHeading recipe={recipe} isOwn={isOwn} />
@@ -75,6 +80,14 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
         <Button icon={Bookmark} label={t('save')} onPress={() => save(title)} />
       )}
       <RecipeActions recipe={recipe} servings={servings} />
+      {isOwn && user && (
+        <Button
+          variant="text"
+          icon={Link}
+          label={t('shareLink')}
+          onPress={() => shareRecipeLink(recipe)}
+        />
+      )}
       <IngredientList recipe={recipe} servings={servings} onServings={setChosen} />
       <StepList recipe={recipe} isScaled={servings !== recipe.servings} />
       {isOwn && <Button variant="text" icon={Trash} label={t('delete')} onPress={deleteIt} />}

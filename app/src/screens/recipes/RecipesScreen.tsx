@@ -1,5 +1,5 @@
 import { cuisineKey, cuisineName } from '@meal-decider/core/food/cuisines';
-import { countFilters, fitFilter, NO_FILTER } from '@meal-decider/core/recipes/search';
+import { countFilters, fitSearch, NO_FILTER } from '@meal-decider/core/recipes/filter';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -8,8 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { BannerSlot } from '~/components/ads/BannerSlot';
+import { LeftOutFilters } from '~/components/filters/LeftOutFilters';
 import { Button } from '~/components/kit/Button';
 import { Chip } from '~/components/kit/Chip';
+import { describeMinutes } from '~/components/recipes/describe';
 import { RecipeFilterSheet } from '~/components/recipes/RecipeFilterSheet';
 import { BookList, CatalogueList } from '~/components/recipes/RecipeLists';
 import { RecipeSearchField } from '~/components/recipes/RecipeSearchField';
@@ -19,14 +21,14 @@ import { TabFrame } from '~/layouts/TabFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 
 export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'kit']);
   const navigation = useNavigation();
   const tier = useTier();
-  const [shelf, setShelf] = useState<'catalogue' | 'book'>('catalogue');
+  const [list, setList] = useState<'catalogue' | 'book'>('catalogue');
   const [q, setQ] = useState('');
   const [chosen, setChosen] = useState(NO_FILTER);
   const [isFiltering, setFiltering] = useState(false);
-  const search = useMemo(() => ({ ...fitFilter(chosen, tier), q }), [chosen, tier, q]);
+  const { search, leftOut } = useMemo(() => fitSearch({ ...chosen, q }, tier), [chosen, tier, q]);
   const catalogue = useCatalogue(search);
 
   // A cuisine from the wheel starts a fresh search, and is then the person's to change.
@@ -37,7 +39,7 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
     if (asked) {
       setChosen({ ...NO_FILTER, cuisines: [cuisineKey(asked)] });
       setQ('');
-      setShelf('catalogue');
+      setList('catalogue');
     }
   }
   useEffect(() => {
@@ -74,12 +76,7 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
         className="shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4 pt-2">
         {(['catalogue', 'book'] as const).map((name) => (
-          <Chip
-            key={name}
-            label={t(name)}
-            selected={shelf === name}
-            onPress={() => setShelf(name)}
-          />
+          <Chip key={name} label={t(name)} selected={list === name} onPress={() => setList(name)} />
         ))}
         <Chip
           icon={SlidersHorizontal}
@@ -88,9 +85,16 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
           onPress={() => setFiltering(true)}
         />
       </ScrollView>
+      <LeftOutFilters
+        names={[
+          ...leftOut.diets.map((diet) => t(`kit:diets.${diet}`)),
+          ...leftOut.cuisines.map(cuisineName),
+          ...(leftOut.maxMinutes ? [describeMinutes(leftOut.maxMinutes)] : []),
+        ]}
+      />
       {/* A new search starts at the top. */}
       <Fragment key={JSON.stringify(search)}>
-        {shelf === 'book' ? (
+        {list === 'book' ? (
           <BookList search={search} onShowAll={showAll} />
         ) : (
           <CatalogueList catalogue={catalogue} onShowAll={showAll} />
@@ -99,7 +103,7 @@ export function RecipesScreen({ route }: ScreenProps<'Recipes'>): ReactElement {
       <BannerSlot />
       {isFiltering && (
         <RecipeFilterSheet
-          filter={fitFilter(chosen, tier)}
+          filter={search}
           cuisines={catalogue.cuisines}
           onChange={setChosen}
           onClose={() => setFiltering(false)}

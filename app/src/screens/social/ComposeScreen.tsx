@@ -38,7 +38,7 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
   const { control, handleSubmit, formState } = useForm<z.input<typeof schema>, unknown, PostDraft>({
     resolver: standardSchemaResolver(schema),
     defaultValues: {
-      photoUrl: '',
+      photoUrl: params?.photoUrl ?? '',
       caption: '',
       placeId: params?.placeId ?? null,
       recipeId: params?.recipeId ?? null,

@@ -1,8 +1,8 @@
 import { PHOTO_SIDE } from '@meal-decider/core/media/photo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getMediaLibraryPermissionsAsync,
   launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
 
@@ -11,8 +11,10 @@ import { photoFiles } from './photoFiles';
 
 const JPEG_QUALITY = 0.85;
 
+/** The system's picker needs no permission, so none is asked. A refusal in the settings holds. */
 export async function mayOpenLibrary(): Promise<boolean> {
-  return (await requestMediaLibraryPermissionsAsync()).granted;
+  const { granted, canAskAgain } = await getMediaLibraryPermissionsAsync();
+  return granted || canAskAgain;
 }
 
 /** The server reads no HEIC, and a smaller copy without metadata is all that it needs. */

@@ -6,6 +6,7 @@ import {
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { currentScope } from '~/store/scope';
 import { logError } from '~/utils/log';
@@ -20,11 +21,13 @@ const OPTIONS = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
 /** The device's position. The system asks for permission only if `mayAsk` is set. */
 export async function readPosition(mayAsk: boolean): Promise<Point | NoPosition> {
   try {
-    const { status } = await (mayAsk
+    const { status, canAskAgain } = await (mayAsk
       ? requestForegroundPermissionsAsync()
       : getForegroundPermissionsAsync());
     if (status === PermissionStatus.UNDETERMINED) return 'unasked';
-    if (status === PermissionStatus.DENIED) return 'denied';
+    // Android's "Only this time" ends as a refusal that may be asked again. A browser never may.
+    const hasLapsed = Platform.OS === 'android' && canAskAgain && !mayAsk;
+    if (status === PermissionStatus.DENIED) return hasLapsed ? 'unasked' : 'denied';
     // Android would otherwise offer to switch location on at every visit.
     const fix = await Promise.race([
       getCurrentPositionAsync({ ...OPTIONS, mayShowUserSettingsDialog: mayAsk }),

@@ -10,15 +10,15 @@ import { currentScope, perScope } from '~/store/scope';
 import { NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 
-import type { seedShelf } from './seedShelf';
+import type { builtInRecipes } from './builtIn';
 
 const FRESH_MS = 10_000;
 
-export type SeedShelf = typeof seedShelf;
+export type BuiltInRecipes = typeof builtInRecipes;
 
-const loadSeed = (): Promise<SeedShelf> =>
-  import('./seedShelf').then(
-    (loaded) => loaded.seedShelf,
+const loadSeed = (): Promise<BuiltInRecipes> =>
+  import('./builtIn').then(
+    (loaded) => loaded.builtInRecipes,
     () => Promise.reject(new NoConnectionError())
   );
 fetchAhead(loadSeed);

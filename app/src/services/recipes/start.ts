@@ -1,8 +1,10 @@
 import { dayOf, mondayOf, shiftDay } from '@meal-decider/core/common/calendar';
 import { Mutex } from 'async-mutex';
+import { photoIdOf } from '@meal-decider/core/media/photo';
 import { planSlots } from '@meal-decider/core/planner/collections';
 import { ownRecipes, savedRecipes } from '@meal-decider/core/recipes/collections';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
+import { photosOf } from '@meal-decider/core/sync/collection';
 
 import { serverCache } from '~/api/serverCache';
 import { onReturn } from '~/services/connectivity';
@@ -11,9 +13,10 @@ import { onStorageChange } from '~/services/storage';
 import { currentScope } from '~/store/scope';
 import { logged } from '~/utils/log';
 
+import { offlinePhotos } from './offlinePhotos';
 import { publicRecipeQuery, recipeCopies, seedQuery } from './sources';
 
-const WATCHED = [savedRecipes.name, planSlots.name];
+const WATCHED = [savedRecipes.name, planSlots.name, ownRecipes.name];
 
 /** What is saved, or planned from last week on, and is not on the device anyway. */
 async function idsToCopy(): Promise<Set<string>> {
@@ -49,12 +52,18 @@ async function refreshCopies(which: 'all' | 'missing'): Promise<void> {
   await Promise.all([...wanted].filter((id) => !fresh.has(id)).map(copy));
 }
 
+async function copyOwnPhotos(): Promise<void> {
+  const urls = (await replica.list(ownRecipes)).flatMap(({ data }) => photosOf(ownRecipes, data));
+  await offlinePhotos.keepOnly(urls.filter(photoIdOf));
+}
+
 /** Keeps saved and planned recipes on the device, and drops those that their authors took back. */
 export function keepRecipesOffline(): void {
   const lock = new Mutex();
   function refresh(which: 'all' | 'missing'): void {
     // The next occasion tries again.
     lock.runExclusive(() => refreshCopies(which)).catch(logged('copy recipes'));
+    lock.runExclusive(copyOwnPhotos).catch(logged('copy the photos of recipes'));
   }
   onStorageChange((change) => {
     const isWatched =

@@ -11,6 +11,7 @@ import { IconButton } from '~/components/kit/IconButton';
 import { useEditorRows, type EditorForm } from '~/hooks/recipes/useEditorRows';
 
 import { AddButton } from './AddButton';
+import { IngredientReading } from './IngredientReading';
 
 // An amount may hold a slash and a space, which the number pads lack.
 const AMOUNT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
@@ -61,6 +62,7 @@ export function IngredientFields({ form }: { form: EditorForm }): ReactElement {
                 autoCorrect={false}
               />
             </View>
+            <IngredientReading form={form} index={index} />
           </View>
         );
       })}

@@ -1,6 +1,6 @@
 'use no memo';
 
-import { readTypedName } from '@meal-decider/core/recipes/form';
+import { readRow } from '@meal-decider/core/recipes/form';
 import { clashesWithDiets } from '@meal-decider/core/recipes/pantry';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -15,8 +15,8 @@ import { toggled } from '~/utils/toggled';
 export function TagFields({ form: { control } }: { form: EditorForm }): ReactElement {
   const { t } = useTranslation(['recipes', 'kit']);
   const { value: diets, onChange } = useController({ control, name: 'dietTags' }).field;
-  const ingredients = useWatch({ control, name: 'ingredients' }).map(({ name }) =>
-    readTypedName(name)
+  const ingredients = useWatch({ control, name: 'ingredients' }).flatMap(
+    (row) => readRow(row) ?? []
   );
   const broken = clashesWithDiets(ingredients, diets).map((diet) => t(`kit:diets.${diet}`));
   return (
