@@ -23,6 +23,35 @@ const onlyHooks = {
   message: 'Screens and components reach the network and storage through hooks.',
 };
 
+const textOutsideText = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > Literal[raw!=/^(null|true|false)$/]',
+].map((text) => ({
+  selector: `JSXElement[openingElement.name.name!=/Text$/] > ${text}`,
+  message: 'A browser allows text outside <Text>, and a phone does not.',
+}));
+
+const TOP = ':matches(Program, Program > ExportNamedDeclaration)';
+const topValue = `${TOP} > VariableDeclaration > VariableDeclarator >`;
+const moduleState = [
+  `${TOP} > VariableDeclaration[kind!="const"]`,
+  `${topValue} NewExpression[callee.name=/^(Weak)?(Map|Set)$/][arguments.length=0]`,
+  `${topValue} NewExpression[callee.name=/Mutex|Semaphore|Client|Emitter|Target|Channel|Controller/]`,
+  `${topValue} CallExpression[callee.name=/^create(Store)?$/]`,
+  `${topValue} ObjectExpression[properties.length=0]`,
+  `${topValue.replace(/ >$/, '')}:not([id.name=/^[A-Z_]+$/]) > ArrayExpression[elements.length=0]`,
+  // `fetchAhead` only lists code to load.
+  'Program > ExpressionStatement:not([directive], [expression.callee.name="fetchAhead"])',
+].map((selector) => ({
+  selector,
+  message:
+    'This would outlive an account. Keep state in `perScope`, `createScoped` or `once`, and start work from services/startup.ts.',
+}));
+const swallowedErrors = [
+  'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.name="undefined"], [body.raw="null"], [body.body.length=0])',
+  'CatchClause[body.body.length=0]',
+].map((selector) => ({ selector, message: 'Show the error, or log it with utils/log.' }));
+
 export default defineConfig([
   globalIgnores(['dist', 'data', '.cache', 'test-results', 'app/{generated,dist,.expo}']),
   expo,
@@ -66,14 +95,25 @@ export default defineConfig([
         'error',
         ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
       ],
-      'no-restricted-syntax': [
+    },
+  },
+  {
+    files: ['app/App.tsx', 'app/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', ...textOutsideText, ...moduleState, ...swallowedErrors],
+    },
+  },
+  {
+    files: ['app/src/{api,services,store}/**'],
+    ignores: [...TESTS, 'app/src/store/scope.ts'],
+    rules: {
+      'no-restricted-globals': [
         'error',
-        ...[
-          'JSXText[value=/\\S|^ +$/]',
-          'JSXExpressionContainer > Literal[raw!=/^(null|true|false)$/]',
-        ].map((text) => ({
-          selector: `JSXElement[openingElement.name.name!=/Text$/] > ${text}`,
-          message: 'A browser allows text outside <Text>, and a phone does not.',
+        ...['setTimeout', 'setInterval'].map((name) => ({
+          name,
+          message: 'Use the scope’s `timer` or `sleep`, which end with the account.',
         })),
       ],
     },

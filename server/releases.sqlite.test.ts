@@ -95,6 +95,20 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
     await expectHousehold(device, ['Made offline', 'Weeknights']);
   });
 
+  test('the device fetches again what that release’s cursor had passed over', async () => {
+    const { aino } = await openServer();
+    const device = openDevice();
+    for (const key of device.disk.values.keys()) {
+      if (key.includes('/favourites/')) device.disk.values.delete(key);
+    }
+    const sent: unknown[] = [];
+    await device.sync(aino, (real) => ({
+      push: (changes) => (sent.push(...changes), real.push(changes)),
+    }));
+    await expectHousehold(device, ['Made offline', 'Weeknights']);
+    expect(sent).toMatchObject([{ data: { name: 'Made offline' } }]);
+  });
+
   test('the device sends that edit, and a new device then receives everything', async () => {
     const { aino } = await openServer();
     await openDevice().sync(aino);

@@ -62,13 +62,24 @@ export function checkId(collection: AnyCollection, id: string): string {
   throw invalid('The id must be a UUID.');
 }
 
+const MAX_DEPTH = 20;
+
+const isWithin = (value: unknown, depth: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((inner) => isWithin(inner, depth - 1)));
+
+/** Throws a `Refusal` if the data is too large to keep. */
+export function checkSize<Data>(data: Data): Data {
+  if (!isWithin(data, MAX_DEPTH)) throw invalid(`A record nests at most ${MAX_DEPTH} deep.`);
+  if (byteLength(JSON.stringify(data)) <= SYNC_LIMITS.recordBytes) return data;
+  throw invalid(`That is too long to keep: the limit is ${SYNC_LIMITS.recordBytes / 1000} kB.`);
+}
+
 /** The data, cleaned. Throws a `Refusal` with the first thing that is wrong with it. */
 export function checkData<Data>(collection: Collection<Data>, data: unknown): Data {
   const parsed = collection.schema.safeParse(data);
-  if (parsed.success) {
-    if (byteLength(JSON.stringify(parsed.data)) <= SYNC_LIMITS.recordBytes) return parsed.data;
-    throw invalid(`That is too long to keep: the limit is ${SYNC_LIMITS.recordBytes / 1000} kB.`);
-  }
+  if (parsed.success) return checkSize(parsed.data);
   const issue = parsed.error.issues[0];
   // Our own messages are sentences. zod's are not, and name no field.
   const unworded = !issue || !issue.message.endsWith('.');

@@ -24,6 +24,8 @@ export const entrySchema = z.object({
       updatedAt: z.optional(z.number()),
       /** Made while signed out, so it gives way to the account's own record. */
       signedOut: z.optional(z.boolean()),
+      /** It only fills a gap, so it gives way to whatever another device has put there. */
+      fills: z.optional(z.boolean()),
     })
   ),
   /** An edit that was turned down, kept until the person retries or discards it. */
@@ -42,6 +44,9 @@ export const DELETED_MEANWHILE = {
   message: 'It was deleted on another device. Retry to bring it back.',
 };
 
+/** Old enough to lose to any real edit, yet later than the markers that any backup has lost. */
+const FILL_AGE_MS = 60 * 24 * 3_600_000;
+
 /** What the person sees: their own edit over the server's version. Null when there is no record. */
 export function shownData({ edit, saved }: Entry): unknown {
   return (edit ?? saved)?.data ?? null;
@@ -54,8 +59,15 @@ export function withEdit(entry: Entry, data: unknown, madeAt: number, hasAccount
   const signedOut = !hasAccount || edit?.signedOut;
   // The server never had this record, and the account's record of that id is not the one deleted.
   if (data === null && signedOut) return { saved, refused };
+  if (data === null && edit?.fills) return { saved, refused };
   const after = edit ? (edit.updatedAt ?? edit.after) : (saved?.updatedAt ?? 0);
   return { saved, refused, edit: { data, madeAt, after, signedOut } };
+}
+
+/** The entry after `data` filled its gap. Nothing older than `erasedAt` is accepted. */
+export function withFill(entry: Entry, data: unknown, madeAt: number, erasedAt: number): Entry {
+  const after = Math.max(entry.saved?.updatedAt ?? 0, erasedAt);
+  return { ...entry, edit: { data, madeAt, after, fills: true } };
 }
 
 /** The entry after the server showed that it holds `version`. */
@@ -68,6 +80,7 @@ export function withSaved(entry: Entry, version: Version): Entry {
     if (sameData(saved.data, edit.data)) return { saved, refused };
     return { saved, refused: { data: edit.data, ...ACCOUNT_HAS_IT } };
   }
+  if (edit?.fills && saved.updatedAt > edit.after) return { saved, refused };
   const sent = sentVersion(entry);
   if (sent && compareVersions(saved, sent) >= 0) return { saved, refused };
   return saved === entry.saved ? entry : { saved, edit, refused };
@@ -81,9 +94,10 @@ export function sentVersion({ edit }: Entry): Version | undefined {
 /** Gives the waiting edit its time on the server's clock, which is `offset` ahead of the device's. */
 export function withTime(entry: Entry, now: number, offset: number): Entry {
   if (!entry.edit || entry.edit.updatedAt !== undefined) return entry;
-  const { data, madeAt, after, signedOut } = entry.edit;
+  const { data, madeAt, after, signedOut, fills } = entry.edit;
   // A signed-out record is new to the account, however long ago it was made.
-  const updatedAt = Math.max((signedOut ? now : Math.min(madeAt, now)) + offset, after + 1);
+  const made = signedOut ? now : fills ? now - FILL_AGE_MS : Math.min(madeAt, now);
+  const updatedAt = Math.max(made + offset, after + 1);
   return { ...entry, edit: { data, madeAt, after, updatedAt } };
 }
 
@@ -124,7 +138,7 @@ export function withErasure(entry: Entry, erasedAt: number, offset: number): Ent
   const isLater = edit && (edit.signedOut || (edit.updatedAt ?? edit.madeAt + offset) >= erasedAt);
   return {
     saved: saved && saved.updatedAt >= erasedAt ? saved : undefined,
-    edit: isLater ? edit : undefined,
+    edit: isLater ? { ...edit, after: Math.max(edit.after, erasedAt - 1) } : undefined,
   };
 }
 

@@ -13,6 +13,8 @@ export const SYNC_LIMITS = {
   accountBytes: 250_000_000,
   /** How far ahead of the server's clock a change may be. */
   futureMs: 2000,
+  /** How long a deletion marker is kept. */
+  markerDays: 90,
 };
 
 export const FUTURE_TIME = 'future_time';
@@ -65,7 +67,7 @@ export const pushAnswerSchema = z.object({
 
 export const pullQuerySchema = z.object({
   since: z.optional(
-    z.string().check(z.regex(/^([0-9a-f]{16}\.\d{1,15})?$/, 'That is not a sync cursor.'))
+    z.string().check(z.regex(/^([0-9a-f]{16}(\.\d{1,15}){1,2})?$/, 'That is not a sync cursor.'))
   ),
 });
 

@@ -1,7 +1,7 @@
 import { prefixesOfPart } from '../deletion/device-stores';
 import { checkData, checkId, checkIdFits, type Collection } from './collection';
 import { Documents } from './documents';
-import { shownData, withEdit } from './entry';
+import { shownData, withEdit, withFill } from './entry';
 import { EntryStore, type Address } from './entry-store';
 import { collectionNamed } from './registry';
 import { NEW_STATE, STATE, STATE_NAME, type ReplicaState } from './state';
@@ -17,6 +17,10 @@ export interface StoredRecord<Data> {
 export interface RecordEdit extends Address {
   /** From the record as it is now, or null, to its new data. Null deletes; undefined leaves it. */
   next(current: unknown): unknown;
+  /** See `filling`. */
+  fills?: boolean;
+  /** The data is an earlier version of the record, and brings its own unknown fields. */
+  restores?: boolean;
 }
 
 export interface ReplicaChange {
@@ -56,6 +60,11 @@ export function updating<Data>(
   return { collection, id, next };
 }
 
+/** Writes a record only where there is none, here or on a device that has yet to be heard from. */
+export function filling<Data>(collection: Collection<Data>, id: string, data: Data): RecordEdit {
+  return { collection, id, fills: true, next: (current) => (current === null ? data : undefined) };
+}
+
 export function deleting<Data>(collection: Collection<Data>, id: string): RecordEdit {
   return updating(collection, id, (current) => (current === null ? undefined : null));
 }
@@ -90,15 +99,19 @@ export class Replica {
   async edit(edits: RecordEdit[]): Promise<void> {
     const checked = edits.map((edit) => ({ ...edit, id: checkId(edit.collection, edit.id) }));
     const hasAccount = this.parts.hasAccount();
-    await this.transact(({ store }) =>
-      store.update(checked, (entry, { collection, id, next }) => {
+    await this.transact(({ store, state }) =>
+      store.update(checked, (entry, { collection, id, next, fills, restores }) => {
         const current = shownData(entry);
         const wanted = next(current);
         if (wanted === undefined) return entry;
         if (wanted === null) return withEdit(entry, null, this.parts.now(), hasAccount);
         const known = checkData(collection, wanted);
         checkIdFits(collection, id, known);
-        const data = keepingUnknownFields(collection, known, current);
+        const data = keepingUnknownFields(collection, known, restores ? wanted : current);
+        // After a deletion that has not been sent, the gap is this device's own doing.
+        if (fills && hasAccount && !entry.edit) {
+          return withFill(entry, data, this.parts.now(), state.erasedAt?.[collection.part] ?? 0);
+        }
         return withEdit(entry, data, this.parts.now(), hasAccount);
       })
     );

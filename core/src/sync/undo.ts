@@ -1,5 +1,6 @@
 import { checkData } from './collection';
 import type { RecordEdit } from './replica';
+import { keepingUnknownFields } from './unknown-fields';
 import { sameData } from './version';
 
 interface Step {
@@ -24,7 +25,9 @@ export function undoable(edits: readonly RecordEdit[]): UndoableEdits {
       ...edit,
       next(before) {
         const wanted = edit.next(before);
-        const after = wanted ? checkData(edit.collection, wanted) : wanted;
+        const { collection } = edit;
+        const after =
+          wanted && keepingUnknownFields(collection, checkData(collection, wanted), before);
         if (after === undefined || sameData(before, after)) steps.delete(edit);
         else steps.set(edit, { edit, before, after });
         return wanted;
@@ -36,6 +39,8 @@ export function undoable(edits: readonly RecordEdit[]): UndoableEdits {
     inverse: (onNewer) =>
       [...steps.values()].reverse().map(({ edit, before, after }) => ({
         ...edit,
+        fills: false,
+        restores: true,
         next(current) {
           if (sameData(current, after)) return before;
           if (!sameData(current, before)) onNewer();

@@ -1,4 +1,4 @@
-import type { AnyCollection } from './collection';
+import { checkData, checkSize, type AnyCollection } from './collection';
 import { sameData } from './version';
 
 type Fields = Record<string, unknown>;
@@ -36,4 +36,10 @@ export function keepingUnknownFields(
   source: unknown
 ): unknown {
   return source === null ? data : carryOver(data, collection.schema.safeParse(source).data, source);
+}
+
+/** Like `checkData`, for a record that an app of a later release may have sent. */
+export function checkKeepingUnknown(collection: AnyCollection, sent: unknown): unknown {
+  const known = checkData(collection, sent);
+  return checkSize(carryOver(known, known, checkSize(sent)));
 }

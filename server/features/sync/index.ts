@@ -9,6 +9,7 @@ import {
 import type { Api, Feature } from '../../platform/feature';
 import type { Platform } from '../../platform/platform';
 import { OperatorError } from '../../platform/settings';
+import { expireMarkers } from './expiry';
 import { syncData } from './personal-data';
 import { pageSince } from './pull';
 import { pushChanges } from './push';
@@ -55,6 +56,7 @@ export const sync: Feature = {
   migrations,
   routes,
   data: syncData,
+  jobs: [expireMarkers],
   recordHooks: photoRules,
   commands(program, { withPlatform }) {
     program

@@ -1,4 +1,5 @@
 import type { AnyCollection } from '@meal-decider/core/sync/collection';
+import { SYNC_LIMITS } from '@meal-decider/core/sync/protocol';
 import { COLLECTIONS } from '@meal-decider/core/sync/registry';
 import { wheels } from '@meal-decider/core/wheel/collections';
 
@@ -38,7 +39,8 @@ function holdingOf(collection: AnyCollection): Holding {
       const { db, userId } = subject;
       yield* await standIns(subject);
       for await (const { id, updatedAt, data } of readRecords(db, userId, collection)) {
-        yield { id, updatedAt, ...(data as object) };
+        // The id comes first, and no field of a later release can take its place.
+        yield Object.assign({ id, updatedAt }, data, { id, updatedAt });
       }
     },
   };
@@ -49,7 +51,7 @@ export const syncData: DataDeclaration[] = [
     name: 'sync_records',
     personal: true,
     part: 'several',
-    what: `Your ${COLLECTIONS.map(({ noun }) => noun[1].toLowerCase()).join(', ')}. Of one that you delete, only its id and the time stay`,
+    what: `Your ${COLLECTIONS.map(({ noun }) => noun[1].toLowerCase()).join(', ')}. Of one that you delete, only its id and the time stay, for ${SYNC_LIMITS.markerDays} days`,
     why: 'To keep them the same on all your devices',
     keptFor: UNTIL_DELETED,
     holdings: COLLECTIONS.map(holdingOf),

@@ -1,5 +1,5 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
-import { checkData, checkId, checkIdFits } from '@meal-decider/core/sync/collection';
+import { checkId, checkIdFits } from '@meal-decider/core/sync/collection';
 import {
   FUTURE_TIME,
   PART_ERASED,
@@ -8,6 +8,7 @@ import {
   type SentChange,
 } from '@meal-decider/core/sync/protocol';
 import { collectionNamed } from '@meal-decider/core/sync/registry';
+import { checkKeepingUnknown } from '@meal-decider/core/sync/unknown-fields';
 import { compareVersions } from '@meal-decider/core/sync/version';
 import * as z from 'zod';
 
@@ -30,7 +31,7 @@ export function checkChange(change: SentChange): CheckedChange {
     throw new Refusal(400, 'invalid_record', 'Give updatedAt in ISO 8601 form, from 1970 on.');
   }
   const id = checkId(collection, change.id);
-  const data = change.data === null ? null : checkData(collection, change.data);
+  const data = change.data === null ? null : checkKeepingUnknown(collection, change.data);
   if (data !== null) checkIdFits(collection, id, data);
   return { collection, id, updatedAt, data };
 }

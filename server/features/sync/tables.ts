@@ -1,5 +1,5 @@
 import type { PartOrAccount } from '@meal-decider/core/deletion/parts';
-import { sql } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
 import type { Migration } from '../../platform/database/migrate';
@@ -27,6 +27,12 @@ export interface Totals {
   bytes: number;
 }
 
+/** The highest counter, and the latest time, among an account's deletion markers that have expired. */
+interface ExpiredMarkers {
+  expired_seq: Generated<number>;
+  expired_until: Generated<number>;
+}
+
 /** An account's latest erasure of one part. */
 export interface ErasedPartRow {
   user_id: string;
@@ -40,7 +46,7 @@ export interface ErasedPartRow {
 declare module '../../platform/database/tables' {
   interface Tables {
     sync_records: RecordRow;
-    sync_totals: Totals & { user_id: string };
+    sync_totals: Totals & ExpiredMarkers & { user_id: string };
     erased_parts: ErasedPartRow;
     /** One row. */
     sync_state: { epoch: string; format: number };
@@ -107,6 +113,23 @@ export const migrations: Migration[] = [
         .addColumn('through_seq', 'bigint', required)
         .addColumn('finished', 'integer', required)
         .addPrimaryKeyConstraint('erased_parts_key', ['user_id', 'part'])
+        .execute();
+    },
+  },
+  {
+    name: 'marker-expiry',
+    async up({ schema }: Db): Promise<void> {
+      for (const name of ['expired_seq', 'expired_until']) {
+        await schema
+          .alterTable('sync_totals')
+          .addColumn(name, 'bigint', (column) => column.notNull().defaultTo(0))
+          .execute();
+      }
+      await schema
+        .createIndex('sync_markers_by_age')
+        .on('sync_records')
+        .column('updated_at')
+        .where(sql.ref('data'), 'is', null)
         .execute();
     },
   },

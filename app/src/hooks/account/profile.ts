@@ -10,6 +10,7 @@ import { fetchAccount, patchAccount, putEmail, putPassword } from '~/api/account
 import { uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { refreshSocial } from '~/hooks/social/socialCache';
 import { updateSessionUser } from '~/store/session';
+import { logged } from '~/utils/log';
 
 import { refreshDevices } from './useDevices';
 
@@ -33,9 +34,7 @@ export async function saveEmail(proof: EmailProof): Promise<void> {
 export function useFreshAccount(): void {
   useEffect(() => {
     const left = new AbortController();
-    fetchAccount(left.signal)
-      .then(updateSessionUser)
-      .catch(() => undefined);
+    fetchAccount(left.signal).then(updateSessionUser).catch(logged('refresh the account'));
     return () => left.abort();
   }, []);
 }

@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import { once } from '~/utils/once';
+
 /** A browser's own bars take less of the window than this. */
 const LOWEST_KEYBOARD = 120;
 
@@ -12,11 +14,11 @@ function measure(): number | undefined {
 }
 
 // Measured only when it changes, since measuring in a render would force a layout.
-const keyboard: { top?: number } = {};
+const keyboard = once<{ top?: number }>(() => ({}));
 
 function subscribe(onChange: () => void): () => void {
   const follow = (): void => {
-    keyboard.top = measure();
+    keyboard().top = measure();
     onChange();
   };
   const events = ['resize', 'scroll'];
@@ -25,5 +27,5 @@ function subscribe(onChange: () => void): () => void {
 }
 
 export function useKeyboardTop(): number | undefined {
-  return useSyncExternalStore(subscribe, () => keyboard.top);
+  return useSyncExternalStore(subscribe, () => keyboard().top);
 }
