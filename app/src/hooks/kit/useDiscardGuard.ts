@@ -15,11 +15,18 @@ export function askToDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Call the result once the input is saved. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => Promise<void>
+): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!isSaved.current) {
+      if (!(await askToDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return useCallback(() => {
     isSaved.current = true;

@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
 import { ActionFailure } from '~/components/kit/Failure';
 import { FieldNote } from '~/components/kit/Field';
 import { FormField } from '~/components/kit/FormField';
@@ -29,6 +30,7 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
+import { useRecipeDraft } from '~/hooks/recipes/useRecipeDraft';
 import { newRecordId } from '~/hooks/records/edits';
 import { saveForm } from '~/hooks/records/forms';
 import { useRecords } from '~/hooks/records/useRecords';
@@ -54,13 +56,15 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
     resolver: standardSchemaResolver(recipeFormSchema),
   });
   const { control, formState } = form;
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const draft = useRecipeDraft(form, opened.defaultValues, opened.isNew ? undefined : opened.id);
+  const markSaved = useDiscardGuard(formState.isDirty, draft.drop);
 
   async function save(checked: CheckedRecipeForm): Promise<void> {
     const { id, isNew } = opened;
     const edit = { opened: opened.recipe, edited: recipeOfForm(checked) };
     try {
       if (!(await saveForm(ownRecipes, id, edit))) return;
+      await draft.drop();
     } catch (error) {
       setFailure(error);
       return;
@@ -87,6 +91,16 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
           />
         </>
       }>
+      {draft.isRestored && (
+        <Callout message={t('editor.draftBack')}>
+          <Button
+            compact
+            variant="outline"
+            label={t('editor.discardDraft')}
+            onPress={draft.startAfresh}
+          />
+        </Callout>
+      )}
       <FormField control={control} name="title" label={t('editor.title')} />
       <View className="flex-row gap-3">
         <FormField

@@ -1,5 +1,6 @@
 import { unsentPhotosIn } from '@meal-decider/core/sync/queue';
 
+import { photosInDrafts } from '~/services/recipes/drafts';
 import { replica } from '~/services/records/replica';
 
 import { discardPhoto, localPhotos } from './localPhotos';
@@ -7,10 +8,11 @@ import { discardPhoto, localPhotos } from './localPhotos';
 /** A form in another browser tab may hold a photo that no record has yet. */
 const GRACE_MS = 24 * 60 * 60 * 1000;
 
-/** Removes from the device each of these picked photos that no unsent record holds. */
+/** Removes from the device each of these picked photos that no unsent record or draft holds. */
 export async function discardUnused(urls: string[]): Promise<void> {
   if (urls.length === 0) return;
   const held = await replica.transact(async ({ store }) => unsentPhotosIn(await store.unsent()));
+  held.push(...(await photosInDrafts()));
   for (const url of urls) if (!held.includes(url)) await discardPhoto(url);
 }
 
