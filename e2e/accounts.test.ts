@@ -75,6 +75,7 @@ test('a changed password sends another device to sign-in, and then back', async 
   await press(page, 'Save password');
   await expect(page.getByText('Password saved')).toBeVisible();
 
+  await expect(laptop).toHaveURL(/sign-in\?next=/);
   await laptop.reload();
   await press(laptop, 'Sign in with a password');
   await fill(laptop, { Email: account.email, Password: NEW_PASSWORD });
@@ -103,6 +104,7 @@ test('a forgotten password is reset by a link from the outbox, through two reloa
   await page.goto(link);
   await press(page, 'Continue');
   await expect(page.getByText('its earlier password no longer works')).toBeVisible();
+  await expect(page).toHaveURL(/step=new-password/);
   await page.reload();
   await fill(page, { 'New password': NEW_PASSWORD });
   await press(page, 'Save password');
@@ -205,7 +207,6 @@ test('the address is changed across a reload, and another device is signed out',
   await press(page, 'Sign out');
   await expect(page.getByText('Firefox on Android')).toHaveCount(0);
   expect(await accessFaults(page)).toEqual([]);
-  await tablet.goto('/account');
   await expect(tablet.getByRole('button', { name: 'Sign in with a password' })).toBeVisible();
 });
 

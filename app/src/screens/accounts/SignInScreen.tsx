@@ -49,7 +49,9 @@ export function SignInScreen({ route: { params = {} } }: ScreenProps<'SignIn'>):
 
   // The screens underneath do not outlive a reload, and the address does.
   useEffect(() => {
-    if (next === undefined && !token) navigation.setParams({ next: wantedPath() });
+    if (next !== undefined || token) return;
+    // A navigator that opens on this screen is ready only after its screens' effects.
+    queueMicrotask(() => navigation.setParams({ next: wantedPath() }));
   }, [navigation, next, token]);
   const { kept } = useKeptPick(next ?? '');
   const destination = destinationSchema.safeParse({ path: next, pick: kept?.pick }).data;
