@@ -1,3 +1,5 @@
+import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
+
 import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 import { addOptions, sliceLabels } from './support/wheel';
@@ -193,4 +195,64 @@ test('damaged data is set aside, reported and fetched again', async ({ page, sig
   await expect.poll(() => storageOf(page)).not.toContain('torn');
   await button(page, 'Back').click();
   await expect.poll(() => sliceLabels(page), SOON).toEqual(['Tacos']);
+});
+
+test('after a restore, a device sends its later records back at the next sign-in', async ({
+  page,
+  server,
+  signUp,
+  newDevice,
+}, testInfo) => {
+  const sam = await signUp();
+  const { stdout } = server.admin('backup', testInfo.outputPath('backups'));
+  await signIn(page, sam);
+  await addOptions(page, ['Tacos']);
+  await expect.poll(async () => (await sam.call('GET', '/sync')).changes).toHaveLength(1);
+
+  await server.stop();
+  expect(server.admin('restore', /Backed up to (.*)/.exec(stdout)[1]).status).toBe(0);
+  await server.start();
+  await page.reload();
+  await expect(page.getByText('You were signed out')).toBeVisible();
+
+  await signIn(page, sam);
+  const laptop = await newDevice(sam);
+  await expect.poll(() => sliceLabels(laptop), SOON).toEqual(['Tacos']);
+});
+
+test('an editor left open saves only its own changes, and asks when the recipe has gone', async ({
+  page,
+  signUp,
+}) => {
+  const [sam, id] = [await signUp(), crypto.randomUUID()];
+  const elsewhere = (data) =>
+    sam.call('POST', '/sync', {
+      changes: [{ collection: 'ownRecipes', id, updatedAt: new Date().toISOString(), data }],
+    });
+  const onServer = async () => (await sam.call('GET', '/sync')).changes[0].data;
+  const recipe = sampleRecipe({ title: 'Soup', servings: 2, isPublic: true });
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await elsewhere(recipe);
+  await signIn(page, sam);
+  await expect.poll(() => storageOf(page)).toContain(id);
+
+  await page.goto(`/recipe-editor?id=${id}`);
+  await title.fill('Pea soup');
+  await elsewhere({ ...recipe, servings: 6, isPublic: false, laterField: 1 });
+  await button(page, 'Save recipe').click();
+  await expect
+    .poll(onServer)
+    .toMatchObject({ title: 'Pea soup', servings: 6, isPublic: false, laterField: 1 });
+
+  await page.goto(`/recipe-editor?id=${id}`);
+  await title.fill('Lentil soup');
+  await elsewhere(null);
+  await button(page, 'Save recipe').click();
+  await expect(page.getByText('This was deleted on another device')).toBeVisible();
+  await button(page, 'Don’t save').click();
+  await expect(title).toHaveValue('Lentil soup');
+  expect(await onServer()).toBeNull();
+  await button(page, 'Save recipe').click();
+  await button(page, 'Bring it back').click();
+  await expect.poll(onServer).toMatchObject({ title: 'Lentil soup' });
 });

@@ -44,7 +44,8 @@ async function explainArrival({
 /** What a scope needs before its first screen. */
 async function openScope(scope: Scope): Promise<OpenScope> {
   onStorageChange(async (change) => {
-    if (change.type === 'value' && change.key === heldAccount.storageKey()) await followOtherTab();
+    const isAccount = change.type === 'value' && change.key === heldAccount.storageKey();
+    if (isAccount || change.type === 'everything') await followOtherTab();
   });
   startSync();
   const [landing] = await Promise.all([explainArrival(scope), keepEntitlementCurrent()]);

@@ -14,6 +14,11 @@ export function isRefusal(error: unknown, code?: string): error is Refusal {
   return error instanceof Refusal && (code === undefined || error.code === code);
 }
 
+/** The server cannot be reached or cannot answer, so what the device holds has to do. */
+export function isOutOfReach(error: unknown): boolean {
+  return isNoConnection(error) || (isRefusal(error) && error.status >= 500);
+}
+
 /** Words for a person about any failure. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;

@@ -73,7 +73,7 @@ export function removeShare(device: DeviceStorage, owner: string): Promise<void>
   return removeKeys(device, (key) => ownerOf(key) === owner);
 }
 
-/** Hands one owner's records to another as signed-out ones, with the photos and other stores. */
+/** Hands one owner's data to another as signed-out data. Where both have a value, the receiver's stays. */
 export function handOver(device: DeviceStorage, from: string, to: string): Promise<void> {
   return together(device, async (inner) => {
     const held = await replicaOf(inner, from).transact(({ store }) => store.everything());
@@ -84,10 +84,11 @@ export function handOver(device: DeviceStorage, from: string, to: string): Promi
       })
     );
     const entitlement = prefixOf(DEVICE_STORES.entitlement);
+    const taken = new Set(await keysIn(inner));
     await moveKeys(inner, (key) => {
       const own = personalKey(from, key);
       const stays = !own || own.startsWith(RECORDS_PREFIX) || own.startsWith(entitlement);
-      return stays ? undefined : keyFor(to, own);
+      return stays || taken.has(keyFor(to, own)) ? undefined : keyFor(to, own);
     });
     await removeShare(inner, from);
   });

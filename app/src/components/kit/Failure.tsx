@@ -40,15 +40,23 @@ export function ActionFailure({ error }: { error: unknown }): ReactElement | nul
   );
 }
 
+interface NoConnectionProps {
+  detail?: string;
+  /** Why, where it may be the server's trouble and not the connection's. */
+  error?: unknown;
+}
+
 /** A strip above content that is still shown but may be out of date. */
-export function NoConnection({ detail }: { detail?: string }): ReactElement {
-  const { t } = useTranslation('kit');
+export function NoConnection({ detail, error }: NoConnectionProps): ReactElement {
+  const { t } = useTranslation(['kit', 'sync']);
+  const isOffline = !error || isNoConnection(error);
+  const cause = t(isOffline ? 'noConnection' : 'sync:serverDown');
   return (
     <Callout
       kind="warning"
-      icon={WifiOff}
-      title={detail && t('noConnection')}
-      message={detail ?? t('noConnection')}
+      icon={isOffline ? WifiOff : CircleAlert}
+      title={detail && cause}
+      message={detail ?? cause}
     />
   );
 }

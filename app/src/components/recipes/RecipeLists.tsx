@@ -11,7 +11,7 @@ import { Skeleton } from '~/components/kit/Skeleton';
 import { useBook } from '~/hooks/recipes/useBook';
 import type { CatalogueView } from '~/hooks/recipes/useCatalogue';
 import { retryRecipes } from '~/hooks/recipes/useRecipesById';
-import { isNoConnection } from '~/utils/failure';
+import { isNoConnection, isOutOfReach } from '~/utils/failure';
 
 import { RecipeGrid } from './RecipeGrid';
 
@@ -40,19 +40,22 @@ export function CatalogueList({
   catalogue: CatalogueView;
   onShowAll: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['recipes', 'kit']);
+  const { t } = useTranslation(['recipes', 'kit', 'sync']);
   const { recipes, error, isSearching, loadMore } = catalogue;
   if (error && !recipes) return <LoadFailure error={error} onRetry={retryRecipes} />;
   const offlineNote = (
     <View className="p-1.5">
-      <Callout kind="quiet" message={`${t('kit:noConnection')}. ${t('builtInOnly')}`} />
+      <Callout
+        kind="quiet"
+        message={`${t(isNoConnection(error) ? 'kit:noConnection' : 'sync:serverDown')}. ${t('builtInOnly')}`}
+      />
     </View>
   );
   return (
     <RecipeGrid
       data={recipes}
       onEndReached={loadMore}
-      ListHeaderComponent={isNoConnection(error) ? offlineNote : null}
+      ListHeaderComponent={isOutOfReach(error) ? offlineNote : null}
       ListEmptyComponent={isSearching ? WAITING : <NoMatch onShowAll={onShowAll} />}
     />
   );

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LoadFailure } from '~/components/kit/Failure';
+import { logError } from '~/utils/log';
 
 interface CrashGuardProps {
   children: ReactNode;
@@ -13,6 +14,10 @@ export class CrashGuard extends Component<CrashGuardProps, { error: unknown }> {
 
   static getDerivedStateFromError(error: unknown): { error: unknown } {
     return { error };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    logError('show a screen', error);
   }
 
   private readonly retry = (): void => {

@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { createScoped } from '~/store/scope';
-import { describeFailure } from '~/utils/failure';
+import { describeFailure, isRefusal } from '~/utils/failure';
+import { logError } from '~/utils/log';
 
 export interface Notice {
   message: string;
@@ -26,5 +27,6 @@ export function showNotice(message: string, action?: Notice['action']): void {
 
 /** For a failure that has no form to show it in. */
 export function showFailure(error: unknown): void {
+  if (!isRefusal(error)) logError('finish an action', error);
   showNotice(describeFailure(error));
 }

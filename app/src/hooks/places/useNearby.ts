@@ -19,17 +19,14 @@ import { useStored } from '~/hooks/records/useStored';
 import { useIsOnline } from '~/hooks/sync/useIsOnline';
 import { lastResults, type LastResults } from '~/services/places/lastResults';
 import { searchPlaces } from '~/services/places/search';
-import { isNoConnection, isRefusal } from '~/utils/failure';
+import { isOutOfReach } from '~/utils/failure';
 import { logged } from '~/utils/log';
-
-const isOutOfReach = (error: unknown): boolean =>
-  isNoConnection(error) || (isRefusal(error) && error.status >= 500);
 
 export interface Nearby {
   search: UseInfiniteQueryResult<InfiniteData<PlaceResults>>;
   found: PlaceResults['places'];
   /** The last results, set only while the server is out of reach. */
-  stale: LastResults | null;
+  stale: (LastResults & { error: unknown }) | null;
 }
 
 export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
@@ -63,7 +60,9 @@ export function useNearby(point: Point | null, filters: PlaceFilters): Nearby {
     lastResults.set({ places, savedAt: dataUpdatedAt }).catch(logged('keep the last results'));
   }, [nearest, dataUpdatedAt]);
 
-  const isCutOff = !isOnline || isOutOfReach(point ? error : probe.error);
+  const cause = point ? error : probe.error;
+  const isCutOff = !isOnline || isOutOfReach(cause);
   if (!isCutOff) return { search, found, stale: null };
-  return { search, found, stale: data ? { places: found, savedAt: dataUpdatedAt } : last };
+  const kept = data ? { places: found, savedAt: dataUpdatedAt } : last;
+  return { search, found, stale: kept && { ...kept, error: cause } };
 }

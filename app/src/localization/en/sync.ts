@@ -43,6 +43,7 @@ export const sync = {
       'This device’s storage could not be opened. In a browser, allow this site to keep data, and try again.',
     slow: 'This device’s storage is not answering. In a browser, close this site’s other tabs, and try again.',
   },
+  serverDown: 'The server can’t answer',
   serverTrouble: 'The server can’t answer just now. Try again in a moment.',
   revoked: 'This device was signed out from another one.',
   unreadable: {

@@ -94,7 +94,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
           )
         }
       </Loaded>
-      {query.isRefetchError && <NoConnection detail={t('receipt.stale')} />}
+      {query.isRefetchError && <NoConnection error={query.error} detail={t('receipt.stale')} />}
       {query.data !== null && (
         <Card title={t('receipt.title')} className="gap-2 pb-4">
           <Text variant="small" tone="muted">

@@ -52,7 +52,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>): ReactElement {
   const where = origin.area?.name ?? t(origin.device ? 'nearYou' : 'area.field');
 
   const staleNote = stale && (
-    <NoConnection detail={t('stale', { when: dayAndTimeOf(stale.savedAt) })} />
+    <NoConnection error={stale.error} detail={t('stale', { when: dayAndTimeOf(stale.savedAt) })} />
   );
   const noMatch = (
     <EmptyState

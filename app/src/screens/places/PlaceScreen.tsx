@@ -23,7 +23,7 @@ import { useAddToWheel } from '~/hooks/wheel/useAddToWheel';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import { openTab } from '~/navigation/openTab';
 import type { ScreenProps } from '~/navigation/screenTable';
-import { isNoConnection, isRefusal } from '~/utils/failure';
+import { isOutOfReach, isRefusal } from '~/utils/failure';
 
 export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): ReactElement {
   const { t } = useTranslation('places');
@@ -48,7 +48,6 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): 
       </InnerFrame>
     );
   }
-  const isOffline = isNoConnection(query.error);
   return (
     <InnerFrame
       title={t('detail.title')}
@@ -60,7 +59,9 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): 
           onPress={() => openDirections(place)}
         />
       }>
-      {isOffline && <NoConnection detail={t('detail.offline')} />}
+      {isOutOfReach(query.error) && (
+        <NoConnection error={query.error} detail={t('detail.offline')} />
+      )}
       {(isUnknown || place.listed === false) && !place.sample && (
         <Callout message={t('detail.delisted')} />
       )}

@@ -12,7 +12,7 @@ import * as z from '@meal-decider/core/z';
 
 import { fetchPlaces } from '~/api/places';
 import { defineStore } from '~/services/storage';
-import { isNoConnection } from '~/utils/failure';
+import { isOutOfReach } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
 import { logged } from '~/utils/log';
 
@@ -40,7 +40,7 @@ export async function searchPlaces(
       .catch(logged('note the sample district'));
     return results;
   } catch (error) {
-    const isLocal = isNoConnection(error) && isSampleArea(search) && !search.openNow;
+    const isLocal = isOutOfReach(error) && isSampleArea(search) && !search.openNow;
     if (!isLocal || (await sampleRetired.get())) throw error;
     const matching = (await loadSample()).SAMPLE_PLACES.filter((place: Place) =>
       passesFilters(place, search)

@@ -68,7 +68,7 @@ export function keepRecipesOffline(): void {
   onStorageChange((change) => {
     const isWatched =
       change.type === 'records' && change.collections.some((name) => WATCHED.includes(name));
-    if (isWatched || change.type === 'everything') refresh('missing');
+    if (isWatched || change.type === 'erased' || change.type === 'everything') refresh('missing');
   });
   onReturn(() => refresh('all'));
   refresh('all');

@@ -14,6 +14,7 @@ function outdates(change: StorageChange, source: unknown): boolean {
     case 'value':
       return source === change.key;
     case 'unreadable':
+    case 'erased':
     case 'everything':
       return true;
   }

@@ -15,7 +15,7 @@ export const replica = new Replica({
   async onChange({ collections, queue, unreadable, erased }) {
     // Not awaited: the read that met the damage may itself be one of the queries that this reloads.
     if (unreadable) return void announce({ type: 'unreadable' });
-    await announce(erased ? { type: 'everything' } : { type: 'records', collections, queue });
+    await announce(erased ? { type: 'erased' } : { type: 'records', collections, queue });
   },
 });
 

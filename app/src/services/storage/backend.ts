@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 
 export interface Backend extends DeviceStorage {
   tellOtherTabs(message: unknown): void;
-  /** Returns the function that stops it. */
-  hearOtherTabs(listener: (message: never) => void): () => void;
+  /** `onMissed` says that messages may have been lost. Returns the function that stops it. */
+  hearOtherTabs(listener: (message: never) => void, onMissed: () => void): () => void;
 }
 
 export function openBackend(): Backend {

@@ -76,9 +76,12 @@ export function openBackend(): Backend {
   return {
     ...openDatabase(),
     tellOtherTabs: (message) => channel.postMessage(message),
-    hearOtherTabs(listener) {
-      channel.onmessage = ({ data }) => listener(data as never);
-      return () => (channel.onmessage = null);
+    hearOtherTabs(listener, onMissed) {
+      const stopped = new AbortController();
+      const { signal } = stopped;
+      channel.addEventListener('message', ({ data }) => listener(data as never), { signal });
+      addEventListener('pageshow', ({ persisted }) => persisted && onMissed(), { signal });
+      return () => stopped.abort();
     },
   };
 }

@@ -7,7 +7,9 @@ import { backend } from './device';
 export type StorageChange =
   | { type: 'records'; collections: string[]; queue: boolean }
   | { type: 'value'; key: string }
-  /** Anything may have changed: the device or a part of the account was erased. */
+  /** A part of the account was erased. */
+  | { type: 'erased' }
+  /** Anything may have changed, in any share. */
   | { type: 'everything' }
   | { type: 'unreadable' };
 
@@ -45,5 +47,6 @@ export function announce(change: StorageChange): Promise<void> {
 
 /** Returns the function that stops it. */
 export function hearOtherTabs(onFailure: (error: unknown) => void): () => void {
-  return backend().hearOtherTabs((message: Message) => void deliver(message).catch(onFailure));
+  const hear = (message: Message): void => void deliver(message).catch(onFailure);
+  return backend().hearOtherTabs(hear, () => hear({ change: { type: 'everything' } }));
 }
