@@ -69,6 +69,8 @@ export function MotionView({ style, ...view }: ViewProps): ReactElement {
     const wanted = JSON.parse(motion) as MotionStyle;
     if (!wanted.animationName) return;
     const animation = play(element.current as unknown as Element, wanted);
+    // A delay counts from now, not from the first frame, which may be long in coming.
+    if (wanted.animationDelay !== undefined) animation.startTime = performance.now();
     return () => animation.cancel();
   }, [motion]);
   return <View ref={element} {...view} style={{ ...still, ...glide } as ViewStyle} />;

@@ -31,7 +31,7 @@ export function ResultPanel({
   }, []);
 
   return (
-    <MotionView style={[styles.panel, { maxHeight }, rises && RISE]}>
+    <MotionView testID="result-panel" style={[styles.panel, { maxHeight }, rises && RISE]}>
       <ScrollView>
         <View
           ref={content}

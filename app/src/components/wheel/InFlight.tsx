@@ -1,5 +1,5 @@
 import { SPIN_MS, type Flight } from '@meal-decider/core/wheel/flight';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
 import type {
   CSSAnimationKeyframes,
@@ -23,20 +23,18 @@ export function InFlight({
   style,
   ...view
 }: InFlightProps): ReactElement {
-  // Read once the view is mounted, since drawing a wheel takes long enough to show as a lag.
-  const [joinedAt, setJoinedAt] = useState<number>();
-  const to = flight?.to;
-  useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect
-    setJoinedAt(to === undefined ? undefined : Date.now());
-  }, [to]);
+  // The clock is read once the view is mounted, since drawing a wheel takes long enough to show as
+  // a lag, and only once for a flight, so that a corrected clock does not make the wheel jump.
+  const [delay, setDelay] = useState<number>();
+  const join = useEffectEvent(() => setDelay(flight && flight.startsAt - Date.now()));
+  useLayoutEffect(() => join(), [flight?.to]);
 
   const motion: CSSAnimationProperties | undefined =
-    flight && keyframes && joinedAt !== undefined
+    flight && keyframes && delay !== undefined
       ? {
           animationName: keyframes,
           animationDuration: SPIN_MS,
-          animationDelay: flight.startsAt - joinedAt,
+          animationDelay: delay,
           animationTimingFunction: easing,
           animationFillMode: 'both',
         }

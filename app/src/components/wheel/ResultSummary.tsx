@@ -18,6 +18,7 @@ const ResultFacts = deferred(async () => (await import('./ResultLeads')).ResultF
 const SHORT_LABEL = 14;
 /** Past this text scale the words go under the picture. In a browser, rem does the same. */
 const LARGE_TEXT = 1.3;
+const SHORT_SCREEN = 700;
 const MAX_AVATARS = 3;
 
 export interface Verdict {
@@ -34,7 +35,7 @@ export interface Verdict {
 export function ResultSummary({ choice, caption, winners = [], detail }: Verdict): ReactElement {
   const { label } = choice;
   const isShort = label.length <= SHORT_LABEL;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${caption}: ${label}`);
@@ -42,7 +43,7 @@ export function ResultSummary({ choice, caption, winners = [], detail }: Verdict
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 pb-1">
-      <ChoicePicture choice={choice} size={scaled(76)} />
+      <ChoicePicture choice={choice} size={scaled(height < SHORT_SCREEN ? 52 : 76)} />
       <View
         role="alert"
         className="min-w-[9rem] flex-1 items-start"

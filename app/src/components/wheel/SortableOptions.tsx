@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -11,12 +11,15 @@ import { SliceLine } from './SliceLine';
 export function SortableOptions({ options, onEdit, scroller }: OptionListProps): ReactElement {
   const scrollable = useAnimatedRef<ScrollView>();
   useLayoutEffect(() => void scrollable(scroller.current), [scrollable, scroller]);
+  // While it may scroll, the library runs code on every frame, even through a spin.
+  const [isDragging, setDragging] = useState(false);
   return (
     <Sortable.Grid
       data={options}
       columns={1}
       customHandle
       scrollableRef={scrollable}
+      autoScrollEnabled={isDragging}
       overDrag="vertical"
       dragActivationDelay={0}
       activeItemScale={1.02}
@@ -28,7 +31,9 @@ export function SortableOptions({ options, onEdit, scroller }: OptionListProps):
       renderItem={({ item }) => (
         <SliceLine option={item} onEdit={onEdit} Handle={Sortable.Handle} />
       )}
+      onDragStart={() => setDragging(true)}
       onDragEnd={({ key, toIndex }) => {
+        setDragging(false);
         const dragged = options.find(({ id }) => id === key);
         if (dragged) attempt(moveOption(dragged, toIndex));
       }}

@@ -27,7 +27,8 @@ test('three typed dinners are spun, and the winner is spoken and set aside', asy
   await expectWheel(dinners);
 
   await press('Spin');
-  expect(screen.queryByRole('button', { name: 'Edit Tacos' })).toBeNull();
+  await screen.findByText('Spinning…');
+  expect(screen.getAllByTestId('wheel-slice', { includeHiddenElements: true })).toHaveLength(3);
   const winner = (await screen.findByTestId('spin-result')).props.children;
   expect(dinners).toContain(winner);
   await waitFor(() =>

@@ -1,3 +1,4 @@
+import type { ListedOption } from '@meal-decider/core/wheel/options';
 import { isStarter } from '@meal-decider/core/wheel/wheel-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
@@ -38,11 +39,12 @@ export function WheelScreen(): ReactElement {
   const { options, slices, loading } = useWheelOptions(active.id);
   const starters = useStarters();
   const [sheet, setSheet] = useState<'wheels' | 'add' | 'history'>();
-  const [editingId, setEditingId] = useState<string>();
+  const [opened, setOpened] = useState<ListedOption>();
 
   const isFilling = wheels.loading || loading || starters.isFilling;
   const isEmpty = options.length === 0 && !wheels.loading && !loading;
-  const editing = options.find(({ id }) => id === editingId);
+  // Its sheet stays open, with what was typed, if another device deletes it.
+  const editing = options.find(({ id }) => id === opened?.id) ?? opened;
   const closeSheet = (): void => setSheet(undefined);
   useFreshSuggestions();
 
@@ -53,7 +55,7 @@ export function WheelScreen(): ReactElement {
   }
   function edit(id: string): void {
     starters.cancel();
-    setEditingId(id);
+    setOpened(options.find((option) => option.id === id));
   }
 
   return (
@@ -120,7 +122,7 @@ export function WheelScreen(): ReactElement {
           option={editing}
           index={options.indexOf(editing)}
           count={options.length}
-          onClose={() => setEditingId(undefined)}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </TabFrame>

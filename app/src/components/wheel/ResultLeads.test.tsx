@@ -8,7 +8,7 @@ import { Linking } from 'react-native';
 import { serverCache } from '~/api/serverCache';
 import { answerCalls } from '~/testing/renderApp';
 
-import { ResultActions } from './ResultActions';
+import { ResultLeads } from './ResultLeads';
 
 const RECIPE_ID = '3f1c9a52-7d0e-4b8a-9c55-2e6f1a0b7d44';
 const place = (id) =>
@@ -25,7 +25,7 @@ function show(choice, answers) {
   render(
     <QueryClientProvider client={serverCache()}>
       <NavigationContainer>
-        <ResultActions choice={choice} />
+        <ResultLeads choice={choice} />
       </NavigationContainer>
     </QueryClientProvider>
   );
