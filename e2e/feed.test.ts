@@ -60,6 +60,11 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   await expect(page.getByAltText('Photo by Ben')).toHaveJSProperty('naturalWidth', 64);
   expect(await accessFaults(page)).toEqual([]);
 
+  await expect(posts(author)).toContainText(['<b>Lunch</b> & more']);
+  await author.getByRole('button', { name: '1 new follower' }).click();
+  await button(author, 'Accept @ana').click();
+  await expect(author.getByText('Nobody is waiting.')).toBeVisible();
+  await author.goto(`/places/${place.id}`);
   await button(author, `Add ${place.name} to favourites`).click();
   await expect.poll(async () => (await ana.call('GET', '/users/ben')).favourites).toHaveLength(1);
   await page.getByRole('button', { name: /^Ben/ }).click();
@@ -120,8 +125,8 @@ test('the third report hides a post, and its author is told', async ({
   newDevice,
 }) => {
   const [ana, ben, ...others] = await Promise.all(['Ana', 'Ben', 'Cyril', 'Dora'].map(signUp));
-  const { id } = await postAs(ana, 'Buy my pans');
   for (const follower of [ben, ...others]) await follower.call('PUT', '/follows/ana');
+  const { id } = await postAs(ana, 'Buy my pans');
   for (const other of others) await other.call('POST', '/reports', { kind: 'post', id });
 
   await signIn(page, ben);
@@ -136,13 +141,34 @@ test('the third report hides a post, and its author is told', async ({
   await expect(posts(author)).toContainText('Only you can see it until it is reviewed.');
 });
 
+test('an open feed marks a reported post, and drops a deleted account’s', async ({
+  page,
+  signUp,
+}) => {
+  const [ana, ben] = [await signUp('Ana'), await signUp('Ben')];
+  await ana.call('PUT', '/follows/ben');
+  await postAs(ben, 'Soup');
+  await signIn(page, ana);
+  await page.goto('/feed');
+  await button(page, 'Report post').click();
+  await button(page, 'Report').click();
+  await expect(posts(page)).toContainText(['Reported']);
+
+  await ben.call('DELETE', '/account', { password: ben.password });
+  await page.route('**/api/feed*', (route) => route.abort());
+  await page.getByRole('button', { name: /^Ben/ }).click();
+  await expect(page.getByText('Nobody found')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+});
+
 test('followers can be removed, blocked and unblocked', async ({ page, signUp }) => {
   const [ana, ben] = [await signUp('Ana'), await signUp('Ben')];
   const follow = () => ben.call('PUT', '/follows/ana');
   await follow();
   await signIn(page, ana);
   await page.goto('/people');
-  await expect(page.getByText('Your followers can see your posts and favourite')).toBeVisible();
+  await expect(page.getByText('Anyone with an account can follow you')).toBeVisible();
   expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Followers').click();
   await button(page, 'Remove @ben').waitFor();
@@ -155,6 +181,10 @@ test('followers can be removed, blocked and unblocked', async ({ page, signUp })
   await button(page, 'Block').click();
   await expect(page.getByText('You blocked this person')).toBeVisible();
   await expect(follow()).rejects.toThrow('404');
+
+  await page.goto('/feed');
+  await page.getByRole('textbox', { name: 'Find people by handle' }).fill('ben');
+  await expect(button(page, 'Unblock @ben')).toBeVisible();
 
   await page.goto('/people');
   await button(page, 'Blocked').click();

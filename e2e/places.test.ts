@@ -14,7 +14,7 @@ const at = ({ lat, lng }) => ({
 });
 
 test.describe('in the sample district', () => {
-  test.use(at(SAMPLE_AREA));
+  test.use({ ...at(SAMPLE_AREA), locale: 'en-IE' });
 
   test('lists only pizza within 2 km, and Directions opens at the place', async ({ page }) => {
     await page.goto('/nearby');
@@ -118,9 +118,24 @@ test('without location, a typed city and then the sample area can be searched', 
   await button(page, 'Search an area').click();
   await page.getByRole('textbox', { name: 'City or address' }).fill('münchen');
   await button(page, 'Munich, Germany').click();
-  await expect(page.getByText('No places are loaded here')).toBeVisible();
+  await expect(button(page, 'Search in Maps')).toBeVisible();
+  await page.evaluate(() => (window.open = (url) => void (window.opened = url)));
+  await button(page, 'Search in Maps').click();
+  expect(await page.evaluate(() => window.opened)).toContain('query=restaurants%20Munich');
+
   await button(page, 'Try the sample area').click();
-  await expect(page.getByText('51 places within')).toBeVisible();
+  await expect(page.getByText(/places within 1\smi/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Search places by name' }).fill('cornercanteen');
+  await expect(rows(page)).toHaveText([/Corner Canteen/]);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('These are your last results')).toBeVisible();
+  await page.context().setOffline(false);
+  await page.route('**/api/**', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(button(page, 'Change area: Sample district')).toBeVisible();
+  await expect(page.getByText('These are your last results')).toBeVisible();
+  await expect(rows(page).first()).toBeVisible();
 });
 
 test('with location allowed, a chosen area is searched and measured from the device', async ({
@@ -128,7 +143,7 @@ test('with location allowed, a chosen area is searched and measured from the dev
 }) => {
   const page = await newDevice(null, at({ lat: SAMPLE_AREA.lat + 1, lng: SAMPLE_AREA.lng }));
   await page.goto('/nearby');
-  await expect(page.getByText('No places are loaded here')).toBeVisible();
+  await expect(button(page, 'Search in Maps')).toBeVisible();
   await button(page, 'Try the sample area').click();
   await expect(rows(page).first()).toContainText(/69\smi/);
   await rows(page).first().click();
@@ -144,7 +159,7 @@ test('offline, the last results are marked as stale and hold no position', async
   newDevice,
 }) => {
   const position = { lat: 45.4612345, lng: 9.18765 };
-  const page = await newDevice(null, at(position));
+  const page = await newDevice(null, { ...at(position), locale: 'en-IE' });
   await page.goto('/nearby');
   const first = await rows(page).first().textContent();
   const stored = () => page.context().storageState({ indexedDB: true }).then(JSON.stringify);

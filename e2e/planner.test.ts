@@ -68,6 +68,11 @@ test('two pasta dinners make one line of 800 g, and the list follows the plan', 
   await planRecipe(page, 'Lunch, Friday', PASTA, 2);
   await button(page, 'Grocery').click();
   await expect(item(page, 'pasta 600 g. Still to buy')).not.toBeChecked();
+
+  await page.clock.setSystemTime('2027-01-11T10:00:00Z');
+  await page.reload();
+  await button(page, 'Next week').click();
+  await expect(page.getByRole('checkbox')).toHaveText(['5 spice powder 1½ tsp']);
 });
 
 test('a saved week fills all 21 slots of the next', async ({ page }) => {

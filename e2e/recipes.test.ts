@@ -4,6 +4,7 @@ import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
+import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -20,7 +21,10 @@ const write = (account, collection, records) =>
   });
 const saved = ({ id, title }) => [id, { recipeId: id, title, savedAt: new Date().toISOString() }];
 
-test('the 26th saved recipe opens the paywall', async ({ page, signUp }) => {
+test('the 26th saved recipe opens the paywall, and is saved on buying', async ({
+  page,
+  signUp,
+}) => {
   const ana = await signUp('Ana');
   await write(ana, savedRecipes.name, SEED_RECIPES.slice(0, 24).map(saved));
   await signIn(page, ana);
@@ -36,14 +40,19 @@ test('the 26th saved recipe opens the paywall', async ({ page, signUp }) => {
   await button(page, 'Save to book').click();
   await expect(page.getByText('The free tier saves 25 recipes')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, 'Save to book')).toBeVisible();
+  await button(page, 'Save to book').click();
+  await page.getByRole('button', { name: 'Monthly' }).click();
+  await button(page, 'Start Premium').click();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Remove from book')).toBeVisible();
 });
 
 test('search and single filters are free, and a time limit opens the paywall', async ({
   page,
   signUp,
 }) => {
-  await signIn(page, await signUp('Ana'));
+  const ana = await signUp('Ana');
+  await signIn(page, ana);
   await page.goto('/recipes');
   await field(page, 'Search recipes').fill('CHÍCKPEA curry');
   await expect(page.getByTestId('recipe-card').first()).toContainText('Chickpea curry');
@@ -55,7 +64,15 @@ test('search and single filters are free, and a time limit opens the paywall', a
   await button(page, 'Vegan').click();
   await expect(button(page, 'Keto')).toHaveAttribute('aria-pressed', 'false');
   await button(page, '15 min').click();
-  await expect(page).toHaveURL(/\/premium/);
+  await page.getByRole('button', { name: 'Monthly' }).click();
+  await button(page, 'Start Premium').click();
+  await button(page, 'Done').click();
+  await expect(button(page, '15 min')).toHaveAttribute('aria-pressed', 'true');
+
+  await button(page, 'Gluten-free').click();
+  await button(page, 'Show recipes').click();
+  await ana.call('DELETE', '/entitlement');
+  await expect(page.getByText('Not applied without Premium: Vegan, 15 min')).toBeVisible();
 });
 
 test('a recipe written offline scales, and its photo uploads later', async ({
@@ -68,6 +85,9 @@ test('a recipe written offline scales, and its photo uploads later', async ({
   await page.goto('/recipes');
   await button(page, 'New recipe').click();
   await field(page, 'Title').fill('Rice for two');
+  await expect.poll(() => storageOf(page)).toContain('Rice for two');
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Rice for two');
   await page.waitForLoadState('networkidle');
 
   await button(page, 'Back').click();
@@ -81,6 +101,7 @@ test('a recipe written offline scales, and its photo uploads later', async ({
   await button(page, 'Save recipe').click();
   await expect(page.getByText('Write 1500 or 1.5.')).toBeVisible();
   await field(page, 'Amount 1').fill('1½');
+  await expect(page.getByText('Read as: 1½ cups · rice · rinsed')).toBeVisible();
 
   const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
     .png()
@@ -117,6 +138,17 @@ test('a recipe written offline scales, and its photo uploads later', async ({
         photoUrls: [expect.stringMatching(/^\/api\/media\//)],
       },
     ]);
+
+  await expect.poll(() => storageOf(page)).toContain('recipePhotos');
+  expect(await storageOf(page)).not.toContain('recipeDrafts');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('img', { name: 'Photo 1 of Rice for two' })).toHaveJSProperty(
+    'naturalWidth',
+    64
+  );
+  await button(page, 'Share to feed').click();
+  await expect(button(page, 'Change photo')).toBeVisible();
 });
 
 test('a saved recipe opens offline, and keeps only its title once unshared', async ({

@@ -1,7 +1,7 @@
 import type { Day } from '../common/calendar';
 import { groceryItems } from '../planner/collections';
 import { aisleOf } from '../recipes/pantry';
-import { deleting, updating, type RecordEdit } from '../sync/replica';
+import { deleting, filling, updating, type RecordEdit } from '../sync/replica';
 import {
   groceryItemId,
   unitOf,
@@ -91,13 +91,19 @@ function unboughtIn(items: readonly GroceryItem[]): AddedItem[] {
   });
 }
 
-/** Moves the unbought manual items of earlier weeks into this one. */
-export function carryingOver(weekStart: Day, earlier: readonly GroceryItem[]): ListChange {
+/** Moves the unbought manual items of earlier weeks into this one, unless another device has. */
+export function carryingOver(weekStart: Day, earlier: readonly GroceryItem[]): RecordEdit[] {
   const weeks = [...new Set(earlier.map((item) => item.weekStart))];
   const left = weeks.flatMap((week) =>
     unboughtIn(earlier.filter((item) => item.weekStart === week))
   );
-  return { save: left.map(({ settledBefore, ...item }) => ({ ...item, weekStart })), drop: left };
+  return left.flatMap((item) => {
+    const moved = { ...item, weekStart, settledBefore: undefined };
+    return [
+      filling(groceryItems, groceryItemId(moved), moved),
+      deleting(groceryItems, groceryItemId(item)),
+    ];
+  });
 }
 
 /** The list already follows the plan, so all that is left to do is to bring back removed items. */

@@ -48,8 +48,15 @@ function device(...plan: Ingredient[]) {
   return {
     records,
     shown: async () => (await lines()).filter((each) => !isRemoved(each)).map(show),
-    leftNextWeek: async () =>
-      groceryLines([], carryingOver('2027-01-11', await items()).save).map(show),
+    async leftNextWeek() {
+      await replica.edit(carryingOver('2027-01-11', await items()));
+      expect(carryingOver('2027-01-11', await items())).toEqual([]);
+      const moved = await replica.list(groceryItems, ['2027-01-11']);
+      return groceryLines(
+        [],
+        moved.map(({ data }) => data)
+      ).map(show);
+    },
     apply,
     replan: (...next: Ingredient[]) => void (plan = next),
     tick: async (name: string) => apply(ticking(MONDAY, await line(name))),

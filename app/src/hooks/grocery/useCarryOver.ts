@@ -1,5 +1,5 @@
 import { mondayOf, type Day } from '@meal-decider/core/common/calendar';
-import { carryingOver, editsOf } from '@meal-decider/core/grocery/changes';
+import { carryingOver } from '@meal-decider/core/grocery/changes';
 import { groceryItems } from '@meal-decider/core/planner/collections';
 import { useEffect } from 'react';
 
@@ -17,10 +17,10 @@ export function useCarryOver(monday: Day): void {
   const earlier = usePartitions(groceryItems).partitions.filter((week) => week < monday);
   const { records } = useRecords(groceryItems, isThisWeek ? earlier.slice(-WEEKS_LOOKED_AT) : []);
   useEffect(() => {
-    const change = carryingOver(
+    const edits = carryingOver(
       monday,
       records.map(({ data }) => data)
     );
-    if (change.save.length > 0) editRecords(editsOf(change)).catch(showFailure);
+    if (edits.length > 0) editRecords(edits).catch(showFailure);
   }, [monday, records]);
 }

@@ -3,7 +3,7 @@ import { foldText } from '@meal-decider/core/common/text';
 import { menus, planSlots } from '@meal-decider/core/planner/collections';
 import { changesToApply, menuOfWeek, type ApplyMode } from '@meal-decider/core/planner/menus';
 import { slotId, type Menu, type PlanSlot } from '@meal-decider/core/planner/plan';
-import type { StoredRecord } from '@meal-decider/core/sync/replica';
+import { filling, type StoredRecord } from '@meal-decider/core/sync/replica';
 import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '~/hooks/kit/notices';
@@ -46,7 +46,9 @@ export function useMenus(monday: Day, slots: readonly PlanSlot[]): Menus {
 
     async apply(menu, mode) {
       const edits = changesToApply(menu, monday, slots, mode).map(({ time, slot }) =>
-        updating(planSlots, slotId(time), () => slot)
+        slot && mode === 'fillEmpty'
+          ? filling(planSlots, slotId(time), slot)
+          : updating(planSlots, slotId(time), () => slot)
       );
       if (edits.length > 0) await editWithUndo(t('menus.applied', { name: menu.name }), edits);
       else showNotice(t('menus.nothingToFill'));
