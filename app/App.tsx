@@ -1,49 +1,24 @@
 import './global.css';
 import '~/localization';
 
-import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
-import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
-import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { FontDisplay, loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { serverCache } from '~/api/serverCache';
-import { NoticeBar } from '~/components/kit/NoticeBar';
-import { QuestionDialog } from '~/components/kit/QuestionDialog';
 import { CrashGuard } from '~/components/shell/CrashGuard';
+import { GestureRoot } from '~/components/shell/GestureRoot';
+import { Overlays } from '~/components/shell/Overlays';
 import { StartUpFailure } from '~/components/shell/StartUpFailure';
+import { useHasFonts } from '~/hooks/shell/useHasFonts';
 import { useStartUp } from '~/hooks/shell/useStartUp';
 import { AppNavigation } from '~/navigation/AppNavigation';
 import { startBackgroundWork, type OpenScope } from '~/services/startup';
 import { paperTheme } from '~/theme/paperTheme';
-import { colors, fonts } from '~/theme/tokens';
-import { logged } from '~/utils/log';
-
-const swapIn = (uri: number): { uri: number; display: FontDisplay } => ({
-  uri,
-  display: FontDisplay.SWAP,
-});
-
-/** A browser swaps a font in when it arrives, so only a phone waits for it. */
-function useHasFonts(): boolean {
-  const [hasFonts, setHasFonts] = useState(Platform.OS === 'web');
-  useEffect(() => {
-    void loadAsync({
-      [fonts.regular]: swapIn(Roboto_400Regular),
-      [fonts.medium]: swapIn(Roboto_500Medium),
-      [fonts.bold]: swapIn(Roboto_700Bold),
-    })
-      .catch(logged('load the fonts'))
-      .then(() => setHasFonts(true));
-  }, []);
-  return hasFonts;
-}
+import { colors } from '~/theme/tokens';
 
 function Column({ children }: { children?: ReactNode }): ReactElement {
   return (
@@ -68,8 +43,7 @@ function ScopeScreens({ landing }: Pick<OpenScope, 'landing'>): ReactElement {
             <AppNavigation landing={landing} onReady={onFirstScreen} />
           </CrashGuard>
         </Column>
-        <NoticeBar />
-        <QuestionDialog />
+        <Overlays />
       </PaperProvider>
     </QueryClientProvider>
   );
@@ -77,9 +51,10 @@ function ScopeScreens({ landing }: Pick<OpenScope, 'landing'>): ReactElement {
 
 export function App(): ReactElement | null {
   const { open, trouble, retry } = useStartUp();
-  if (!useHasFonts()) return null;
+  // Until then a phone shows its splash screen, and a browser the page's own frame.
+  if (!useHasFonts() || (!open && !trouble)) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.line }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.line }}>
       <SafeAreaProvider>
         {open ? (
           <ScopeScreens key={open.scope.id} landing={open.landing} />
@@ -87,6 +62,6 @@ export function App(): ReactElement | null {
           <Column>{trouble && <StartUpFailure reason={trouble} onRetry={retry} />}</Column>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -21,7 +21,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './generated/mark.png', backgroundColor: RED },
   },
-  web: { output: 'single', favicon: './generated/icon.png', themeColor: RED },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
   extra: { hasMapKey: Boolean(mapKey) },
   plugins: [

@@ -4,6 +4,8 @@ import { parseArgs } from 'node:util';
 
 import { buildCityFile } from '../server/features/places/geocode/city-file';
 import { drawBrand } from './build/brand';
+import { cutPhoneFonts } from './build/fonts';
+import { writePage } from './build/page';
 import { drawFoodPictures } from './build/pictures';
 import { bundleServer } from './build/server';
 import { makeSounds } from './build/sounds';
@@ -26,16 +28,28 @@ const APP_FILES = [
   'babel.config.js',
   'metro.config.js',
   'tailwind.config.js',
-  'public',
   'src',
 ];
 
 const steps: Record<string, BuildStep> = {
   assets: {
-    inputs: [...TOOLING, 'core/src/z.ts', 'core/src/food/pictures.ts', 'app/src/theme/tokens.ts'],
+    inputs: [
+      ...TOOLING,
+      'core/src/z.ts',
+      'core/src/food/pictures.ts',
+      'app/src/theme/tokens.ts',
+      'app/src/localization/en/shell.ts',
+    ],
     output: GENERATED,
     run: async () => {
-      await Promise.all([bundleZod(), drawFoodPictures(), drawBrand(), makeSounds()]);
+      await Promise.all([
+        bundleZod(),
+        drawFoodPictures(),
+        drawBrand(),
+        makeSounds(),
+        cutPhoneFonts(),
+      ]);
+      await writePage();
     },
   },
   cities: {

@@ -1,7 +1,7 @@
 // The server and Expo together, both reloading. Expo keeps the terminal for its QR code and keys.
 import { spawn } from 'node:child_process';
 
-import { APP, EXPO_ENV, ROOT } from './paths';
+import { APP, ROOT, WEB_ENV } from './paths';
 import { runTool } from './run';
 
 // A phone reaches the server over the local network, as it does Expo.
@@ -14,4 +14,4 @@ const server = spawn(
   }
 );
 process.on('exit', () => server.kill());
-runTool(['expo', 'start'], APP, EXPO_ENV);
+runTool(['expo', 'start'], APP, WEB_ENV);

@@ -4,6 +4,8 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Helsinki',
+  // It would fetch the whole build in each test. web-app.test.ts allows it.
+  serviceWorkers: 'block',
 } as const;
 
 export const PASSWORD = 'correct horse battery';

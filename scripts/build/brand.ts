@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type PngOptions } from 'sharp';
 
 import { colors } from '../../app/src/theme/tokens';
 import { GENERATED, ROOT } from '../paths';
@@ -56,9 +56,17 @@ async function strokesOf(icon: string): Promise<string> {
 const stroked = (color: string, width: number, body: string): string =>
   `<g fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round">${body}</g>`;
 
-async function savePng(name: string, width: number, height: number, body: string): Promise<void> {
+async function savePng(
+  name: string,
+  width: number,
+  height: number,
+  body: string,
+  options: PngOptions = {}
+): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`;
-  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(path.join(GENERATED, name));
+  await sharp(Buffer.from(svg))
+    .png({ palette: true, ...options })
+    .toFile(path.join(GENERATED, name));
 }
 
 async function drawHeaderPattern(): Promise<void> {
@@ -75,7 +83,8 @@ async function drawHeaderPattern(): Promise<void> {
     'header-pattern.png',
     960,
     480,
-    `<g opacity="0.11">${stroked(colors.surface, 1.5, cells.join(''))}</g>`
+    `<g opacity="0.11">${stroked(colors.surface, 1.5, cells.join(''))}</g>`,
+    { colours: 4, dither: 0 }
   );
 }
 

@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { logged } from './log';
+
 type Load = () => Promise<unknown>;
 
 const AFTER_FIRST_PAINT_MS = 1000;
@@ -10,9 +12,7 @@ let isRunning = false;
 
 async function loadNext(): Promise<void> {
   // A part that cannot be fetched now is fetched again when it is opened.
-  await waiting
-    .shift()?.()
-    .catch(() => undefined);
+  await waiting.shift()?.().catch(logged('fetch code ahead'));
   isRunning = waiting.length > 0;
   if (isRunning) setTimeout(loadNext, BETWEEN_LOADS_MS);
 }

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
+import { useReducedMotion } from '~/theme/motion';
 import { once } from '~/utils/once';
 
 const changedSetting = once(() =>

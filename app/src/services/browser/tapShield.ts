@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { SECOND_TAP } from '~/hooks/kit/secondTap';
 
 const CONTROLS = 'button, a, input, textarea, [tabindex="0"]';
@@ -44,18 +42,14 @@ function watch(target: Element, x: number, y: number, shield: HTMLElement): () =
 }
 
 /** Keeps the second half of a double tap off whatever has moved or appeared under the first. */
-export function TapShield(): null {
-  useEffect(() => {
-    let shield: HTMLElement | undefined;
-    let stop: (() => void) | undefined;
-    const onTap = ({ target, clientX, clientY }: PointerEvent): void => {
-      if (target === shield || !(target instanceof Element)) return;
-      stop?.();
-      shield = shieldAt(clientX, clientY);
-      stop = watch(target, clientX, clientY, shield);
-    };
-    addEventListener('pointerup', onTap, true);
-    return () => removeEventListener('pointerup', onTap, true);
-  }, []);
-  return null;
+export function shieldSecondTaps(): void {
+  let shield: HTMLElement | undefined;
+  let stop: (() => void) | undefined;
+  const onTap = ({ target, clientX, clientY }: PointerEvent): void => {
+    if (target === shield || !(target instanceof Element)) return;
+    stop?.();
+    shield = shieldAt(clientX, clientY);
+    stop = watch(target, clientX, clientY, shield);
+  };
+  addEventListener('pointerup', onTap, true);
 }

@@ -1,16 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { FloatingNotice } from '~/components/kit/FloatingNotice';
+import { QuestionDialog } from '~/components/kit/QuestionDialog';
 import { dismissNotice, useNotice } from '~/hooks/kit/notices';
 import { useUndo, withdrawUndo } from '~/hooks/kit/undo';
-
-import { FloatingNotice } from './FloatingNotice';
-import { TapShield } from './TapShield';
 
 const PLAIN_MS = 4000;
 const WITH_ACTION_MS = 8000;
 
 /** What lies over every screen, and the clocks that take notices and Undo away again. */
-export function NoticeBar(): ReactElement {
+export function Overlays(): ReactElement {
   const notice = useNotice();
   useEffect(() => {
     if (!notice) return;
@@ -28,7 +27,7 @@ export function NoticeBar(): ReactElement {
   return (
     <>
       <FloatingNotice />
-      <TapShield />
+      <QuestionDialog />
     </>
   );
 }

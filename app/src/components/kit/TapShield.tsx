@@ -1,4 +1,0 @@
-/** On a phone each control guards itself, with `useTapGuard`. */
-export function TapShield(): null {
-  return null;
-}

@@ -1,0 +1,4 @@
+/** The page names them, and the browser swaps each in when it arrives. */
+export function useHasFonts(): boolean {
+  return true;
+}

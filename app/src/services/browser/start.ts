@@ -1,0 +1,2 @@
+/** A phone has no browser to set up. */
+export function setUpBrowser(): void {}
