@@ -86,12 +86,17 @@ export function seatInCircle(
   return addToCircle(circle, { seat: newSeat(name, accountNames, act) }, act.fill);
 }
 
+function stopSchedule(circle: Circle): void {
+  circle.schedule = null;
+  if (circle.latestSpin?.isScheduled) circle.latestSpin.spinAt = null;
+}
+
 /** Their wins and usuals go with them, their schedule stops, and what they owned passes on. */
 export function dropFromCircle(circle: Circle, dropped: CircleMember[]): void {
   circle.members = circle.members.filter((member) => !dropped.includes(member));
   for (const { id, userId } of dropped) {
     if (circle.lastWinnerId === id) circle.lastWinnerId = null;
-    if (circle.schedule?.hostId === userId) circle.schedule = null;
+    if (circle.schedule?.hostId === userId) stopSchedule(circle);
     if (circle.ownerId !== userId) continue;
     const heir = circle.members.find((member) => member.userId && member.standing === 'joined');
     circle.ownerId = heir?.userId ?? null;
