@@ -27,8 +27,12 @@ function spellingOf(text: string): Spelling {
 }
 
 function gistOf(choice: Choice): Gist {
-  const typed = spellingOf(cleanLine(choice.label).normalize('NFKC').toLowerCase());
-  const plain = spellingOf(foldText(choice.label));
+  const [lowered, folded] = [
+    cleanLine(choice.label).normalize('NFKC').toLowerCase(),
+    foldText(choice.label),
+  ];
+  const plain = spellingOf(folded);
+  const typed = lowered === folded ? plain : spellingOf(lowered);
   return { choice, typed, plain, hasAccents: typed[0] !== plain[0] };
 }
 
