@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+// JSON, since Expo compiles this file alone.
+import linkPaths from '../core/src/invitations/app-link-paths.json';
+
 const RED = '#CA251B';
 const APP_ID = 'app.mealdecider';
 const mapKey = process.env.ANDROID_MAPS_API_KEY;
+
+// The server's links open the app, once the server names it in IOS_APP_ID or ANDROID_APP_FINGERPRINTS.
+const server = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = server?.startsWith('https://') ? [new URL(server).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Meal Decider',
@@ -12,13 +19,19 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './generated/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, associatedDomains: linkHosts.map((host) => `applinks:${host}`) },
   android: {
     package: APP_ID,
     // A cloud backup would bring back what a deletion erased.
     allowBackup: false,
     // Expo's template asks to draw over other apps, which only its development menu does.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     adaptiveIcon: { foregroundImage: './generated/mark.png', backgroundColor: RED },
   },
   web: { output: 'single' },
