@@ -1,7 +1,15 @@
+import type { Picker } from '@meal-decider/core/circles/state';
 import type { Diet } from '@meal-decider/core/food/diets';
 import { HOLD_MS } from '@meal-decider/core/groups/limits';
-import type { NewGroup, PickRequest, RepeatRequest } from '@meal-decider/core/groups/requests';
-import type { GroupList, GroupState } from '@meal-decider/core/groups/state';
+import type {
+  NewGroup,
+  OnBehalf,
+  PickRequest,
+  RepeatRequest,
+  SeatRequest,
+  TimerRequest,
+} from '@meal-decider/core/groups/requests';
+import type { GroupList, GroupState, ResultList } from '@meal-decider/core/groups/state';
 
 import { http } from './http';
 
@@ -11,11 +19,15 @@ const POLL_TIMEOUT_MS = HOLD_MS + 6000;
 /** What can be done in a lobby, with the body that each takes. */
 export interface Moves {
   pick: PickRequest;
-  pass: { seatId?: string };
+  pass: OnBehalf;
+  surprise: OnBehalf;
   veto: { pickId: string };
-  diets: { diets: Diet[] };
+  diets: { diets: Diet[]; seatId?: string };
   spin: undefined;
-  seats: { name: string };
+  'go-with': { pickId: string };
+  timer: TimerRequest;
+  'take-over': undefined;
+  seats: SeatRequest;
   remove: { memberId: string };
   host: { memberId: string };
   lock: { locked: boolean };
@@ -23,10 +35,20 @@ export interface Moves {
   again: RepeatRequest;
 }
 
-const PUT_MOVES: (keyof Moves)[] = ['pick', 'diets', 'host', 'lock'];
+const PUT_MOVES: (keyof Moves)[] = ['pick', 'diets', 'host', 'lock', 'timer'];
 
 export async function fetchGroupList(cursor?: string): Promise<GroupList> {
   return (await http.get<GroupList>('/groups', { params: { cursor } })).data;
+}
+
+/** Your own results, or with an id a circle's. */
+export async function fetchResults(circleId?: string, cursor?: string): Promise<ResultList> {
+  const owner = circleId ? `/circles/${encodeURIComponent(circleId)}` : '/groups';
+  return (await http.get<ResultList>(`${owner}/results`, { params: { cursor } })).data;
+}
+
+export async function fetchPicker(code: string): Promise<Picker> {
+  return (await http.get<Picker>(`/groups/${code}/picker`)).data;
 }
 
 export async function createGroup(request: NewGroup): Promise<GroupState> {

@@ -6,10 +6,14 @@ import {
   type PushAnswer,
 } from '@meal-decider/core/sync/protocol';
 
+import { useTonightHint } from '~/store/groups/tonightHint';
+
 import { http } from './http';
 
 export async function pullPage(since: string | null): Promise<Page> {
-  return pageSchema.parse((await http.get('/sync', { params: { since } })).data);
+  const page = pageSchema.parse((await http.get('/sync', { params: { since } })).data);
+  useTonightHint.setState({ hint: page.tonight });
+  return page;
 }
 
 export async function pushChanges(changes: Change[]): Promise<PushAnswer> {

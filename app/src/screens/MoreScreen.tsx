@@ -14,7 +14,6 @@ import { Card } from '~/components/kit/Card';
 import { ListRow } from '~/components/kit/ListRow';
 import { AccountBadge } from '~/components/shell/AccountBadge';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
-import { useInvitationCount } from '~/hooks/groups/useGroupList';
 import { useNewFollowerCount } from '~/hooks/social/useNewFollowers';
 import { TabFrame } from '~/layouts/TabFrame';
 
@@ -47,10 +46,8 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['shell', 'kit']);
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const invitations = useInvitationCount();
   const followers = useNewFollowerCount();
   const notes: Record<string, string | undefined> = {
-    GroupSpins: invitations > 0 ? t('more.invitations', { count: invitations }) : undefined,
     Feed: followers > 0 ? t('more.newFollowers', { count: followers }) : undefined,
   };
   return (

@@ -13,6 +13,7 @@ import { keepEntitlementCurrent } from './billing/start';
 import { watchConnectivity } from './connectivity';
 import { explainDeletion } from './deletion/leave';
 import { startDeletionWatch } from './deletion/start';
+import { pushService } from './push/pushService';
 import { keepRecipesOffline } from './recipes/start';
 import { endRetiredTokens } from './retiredTokens';
 import { hearOtherTabs, onStorageChange } from './storage/changes';
@@ -47,6 +48,8 @@ async function openScope(scope: Scope): Promise<OpenScope> {
     const isAccount = change.type === 'value' && change.key === heldAccount.storageKey();
     if (isAccount || change.type === 'everything') await followOtherTab();
   });
+  // A reminder names the last account's circle.
+  if (scope.arrival.ended) pushService.cancelWaiting().catch(logged('cancel reminders'));
   startSync();
   const [landing] = await Promise.all([explainArrival(scope), keepEntitlementCurrent()]);
   return { scope, landing };
@@ -73,6 +76,7 @@ export function startUp({ onOpen, onFailure }: StartUpListener): () => void {
     // With the default, a timer, a second tap can arrive before `isPending` has made its button busy.
     notifyManager.setScheduler(queueMicrotask);
     watchConnectivity();
+    pushService.start();
     stops.push(hearOtherTabs(logged('follow another tab')));
     await migrateDevice(deviceStorage);
     await resumeSession();

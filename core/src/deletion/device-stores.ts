@@ -95,6 +95,18 @@ export const DEVICE_STORES = {
     keptUntil: 'signOut',
     part: 'wheels',
   },
+  watchedSpins: {
+    name: 'watchedSpins',
+    holds: 'Which of the latest group spins you have seen, so that a missed one is replayed.',
+    keptUntil: 'signOut',
+    part: 'groups',
+  },
+  reminders: {
+    name: 'reminders',
+    holds: 'On a phone, which circles and group spins you want reminding of.',
+    keptUntil: 'signOut',
+    part: 'groups',
+  },
   lastNearbyResults: {
     name: 'lastNearbyResults',
     holds:

@@ -38,7 +38,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
             last={index === actions.length - 1}
             onPress={() => {
               onClose();
-              void perform(action);
+              return perform(action);
             }}
           />
         ))}

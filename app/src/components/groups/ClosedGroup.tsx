@@ -11,14 +11,16 @@ import { InnerFrame } from '~/layouts/InnerFrame';
 /** A group that ended without a spin. */
 export function ClosedGroup({
   state,
+  viewerId,
   banner,
 }: {
   state: UntimedState;
+  viewerId: string;
   banner: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('groups');
-  const again = useSpinAgain(state);
-  const ending = state.cancelled ? 'cancelled' : 'expired';
+  const again = useSpinAgain(state, viewerId);
+  const ending = state.cancelled ? 'cancelled' : state.unanswered ? 'unanswered' : 'expired';
   return (
     <InnerFrame title={state.title}>
       {banner}

@@ -1,5 +1,6 @@
 import { CODE_LENGTH, editedCode } from '@meal-decider/core/groups/code';
-import { useNavigation } from '@react-navigation/native';
+import { circleLink, readCircleKey } from '@meal-decider/core/groups/links';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,6 +33,7 @@ const boxesIn = (borderColor: string): Theme => ({
 export function CodeEntry(): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const user = useCurrentUser();
   const joining = useJoinByCode();
   const boxes = useRef<OtpInputRef>(null);
@@ -39,6 +41,8 @@ export function CodeEntry(): ReactElement {
   const [isTooLong, setTooLong] = useState(false);
 
   function type(text: string): void {
+    const key = readCircleKey(text);
+    if (key) return linkTo(circleLink('', key));
     const code = editedCode(held, text);
     // Cutting a longer paste to six characters could join a stranger's group.
     setTooLong(code.length > CODE_LENGTH);

@@ -1,4 +1,5 @@
 import type { Diet } from '@meal-decider/core/food/diets';
+import type { LobbyMember } from '@meal-decider/core/groups/state';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,36 +13,36 @@ import { toggled } from '~/utils/toggled';
 
 interface DietSheetProps {
   code: string;
-  shared: Diet[];
+  /** The viewer, or a seat. */
+  member: LobbyMember;
   onClose: () => void;
 }
 
-/** Starts from the diets in Settings, and sends nothing until the person says so. */
-export function DietSheet({ code, shared, onClose }: DietSheetProps): ReactElement {
+/** Your own starts from the diets in Settings. Nothing is sent until the person says so. */
+export function DietSheet({ code, member, onClose }: DietSheetProps): ReactElement {
   const { t } = useTranslation('groups');
   const { diets: own } = useSettings();
   const sharing = useMove(code, 'diets');
   const [edited, setEdited] = useState<Diet[]>();
-  const chosen = edited ?? (shared.length > 0 ? shared : own);
-
-  async function share(diets: Diet[]): Promise<void> {
-    if (await sharing.attempt({ diets })) onClose();
-  }
+  const { diets: shared, displayName: name } = member;
+  const seatId = member.seatedBy ? member.id : undefined;
+  const chosen = edited ?? (shared.length > 0 || seatId ? shared : own);
+  const share = (diets: Diet[]): Promise<void> => sharing.submit({ diets, seatId }).then(onClose);
 
   return (
-    <Sheet title={t('shareDiet')} onClose={onClose}>
+    <Sheet title={seatId ? t('theirDiet', { name }) : t('shareDiet')} onClose={onClose}>
       <Text variant="small" tone="muted">
-        {t('dietMessage')}
+        {t(seatId ? 'seatDietMessage' : 'dietMessage')} {t('dietFlags')}
       </Text>
       <DietChips chosen={chosen} onToggle={(diet) => setEdited(toggled(chosen, diet))} />
       <Button
         label={t('shareWithGroup')}
         disabled={chosen.length === 0}
         busy={sharing.isBusy}
-        onPress={() => void share([...chosen])}
+        onPress={() => share([...chosen])}
       />
       {shared.length > 0 && (
-        <Button variant="outline" label={t('stopSharing')} onPress={() => void share([])} />
+        <Button variant="outline" label={t('stopSharing')} onPress={() => share([])} />
       )}
     </Sheet>
   );

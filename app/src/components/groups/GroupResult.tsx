@@ -10,44 +10,59 @@ import { ResultActions } from '~/components/wheel/ResultActions';
 import { useSpinAgain } from '~/hooks/groups/useSpinAgain';
 import { shareText } from '~/hooks/kit/sharing';
 import { dotted } from '~/utils/dotted';
-import { describeOutcome, respinLabel } from '~/utils/groups/wording';
+import { respinLabel, whoWon } from '~/utils/groups/wording';
 
 import { Tally } from './Tally';
 
 interface GroupResultProps {
   state: UntimedState;
   outcome: Outcome;
+  viewerId: string;
 }
 
-export function GroupResult({ state, outcome }: GroupResultProps): ReactElement {
+export function GroupResult({ state, outcome, viewerId }: GroupResultProps): ReactElement {
   const { t } = useTranslation('groups');
-  const [sitsOut, setSitsOut] = useState(state.rules.lastWinnerSitsOut);
-  const again = useSpinAgain(state, sitsOut && maySitOutNext(state));
+  const [sitsOut, setSitsOut] = useState(false);
+  const { title, inviteUrl: url, code, circleId, followUpOpen } = state;
+  const offersSitOut = !circleId && maySitOutNext(state);
+  const again = useSpinAgain(state, viewerId, sitsOut && offersSitOut);
   const choice = choiceOf(outcome.pick);
 
-  function share(): void {
-    const detail = dotted(describeOutcome(outcome), respinLabel(state.spinOfDay));
-    void shareText(t('resultText', { title: state.title, label: choice.label, detail }));
+  function share(): Promise<void> {
+    const detail = dotted(whoWon(state, outcome), respinLabel(state.spinOfDay));
+    return shareText(t('resultText', { title, label: choice.label, detail, url }));
   }
 
+  const againButton = again && (
+    <Button compact variant={followUpOpen ? 'secondary' : 'outline'} {...again} />
+  );
   return (
     <>
-      <ResultActions choice={choice}>
-        <Button compact variant="outline" label={t('shareResult')} onPress={share} />
-        <Button compact variant={state.followUpOpen ? 'primary' : 'outline'} {...again} />
-      </ResultActions>
-      {state.followUpOpen ? (
+      <Tally state={state} viewerId={viewerId} isRevealed />
+      {outcome.pick.erased ? (
+        againButton
+      ) : (
+        <ResultActions choice={choice} resultId={code}>
+          <Button
+            compact
+            variant="outline"
+            label={t('share')}
+            spokenLabel={t('shareResult')}
+            onPress={share}
+          />
+          {againButton}
+        </ResultActions>
+      )}
+      {again && followUpOpen && (
         <Text role="status" variant="small" tone="muted" className="text-center">
           {t('nextIsOpen')}
         </Text>
-      ) : (
-        maySitOutNext(state) && (
-          <Tick className="-my-1" label={t('sitOutNext')} checked={sitsOut} onChange={setSitsOut}>
-            <Text variant="small">{t('sitOutNext')}</Text>
-          </Tick>
-        )
       )}
-      <Tally state={state} isRevealed />
+      {!followUpOpen && offersSitOut && (
+        <Tick className="-my-1" label={t('sitOutNext')} checked={sitsOut} onChange={setSitsOut}>
+          <Text variant="small">{t('sitOutNext')}</Text>
+        </Tick>
+      )}
     </>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from '~/components/kit/Text';
 import { ChoicePicture } from '~/components/wheel/ChoicePicture';
 import { dotted } from '~/utils/dotted';
 import { formatDate } from '~/utils/formatDate';
-import { respinLabel } from '~/utils/groups/wording';
+import { respinLabel, whosePick } from '~/utils/groups/wording';
 
 export function OpenGroups({ groups }: { groups: GroupSummary[] }): ReactElement {
   const { t } = useTranslation('groups');
@@ -44,7 +44,7 @@ function PastGroup({ group, last }: { group: GroupSummary; last: boolean }): Rea
   const { code, title, status, cancelled, result, spinOfDay, createdAt } = group;
   const ending =
     status === 'spun' ? 'summarySpinning' : cancelled ? 'summaryCancelled' : 'summaryExpired';
-  const whose = result?.pickedBy && t('theirPick', { name: result.pickedBy });
+  const whose = result && whosePick(result);
   return (
     <ListRow
       leading={
@@ -56,7 +56,7 @@ function PastGroup({ group, last }: { group: GroupSummary; last: boolean }): Rea
       }
       title={result?.choice.label ?? t(ending)}
       detail={dotted(title, whose, result && respinLabel(spinOfDay))}
-      value={formatDate(createdAt, {
+      value={formatDate(result?.decidedAt ?? createdAt, {
         day: 'numeric',
         month: 'short',
       })}

@@ -43,7 +43,7 @@ export function InvitationCard({ group }: { group: GroupSummary }): ReactElement
           label={t('decline')}
           spokenLabel={t('declineNamed', { title })}
           busy={declining.isPending}
-          onPress={() => declining.mutate(code)}
+          onPress={() => declining.mutateAsync(code)}
         />
       </View>
     </View>

@@ -1,158 +1,81 @@
 import { MIN_PICKS } from '@meal-decider/core/groups/limits';
-import {
-  canSpin,
-  powersOver,
-  stillAwaited,
-  vetoAwaitingAnswer,
-} from '@meal-decider/core/groups/lobby';
-import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
-import Ban from 'lucide-react-native/icons/ban';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { ReactElement } from 'react';
+import { canSpin, powersOver, vetoAwaitingAnswer } from '@meal-decider/core/groups/lobby';
+import type { UntimedState } from '@meal-decider/core/groups/state';
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
-import { Callout } from '~/components/kit/Callout';
-import { Icon } from '~/components/kit/Icon';
 import { Text } from '~/components/kit/Text';
-import { useMove } from '~/hooks/groups/useMove';
-import { ask } from '~/hooks/kit/questions';
-import { listOfNames } from '~/utils/groups/wording';
+import { useDecision } from '~/hooks/groups/useDecision';
+import { useTakeOver } from '~/hooks/groups/useTakeOver';
+import type { Lobby } from '~/services/groups/lobbies';
+import { hostNameOf } from '~/utils/groups/wording';
+
+import { VetoNote } from './VetoNote';
 
 interface LobbyFooterProps {
-  state: UntimedState;
-  viewer: LobbyMember;
-  onPickFor: (member: LobbyMember) => void;
+  lobby: Lobby;
+  viewerId: string;
+  banner: ReactNode;
+  onPickFor: (memberId: string) => void;
 }
 
-/** The viewer's next step: pick, spin or wait. */
-export function LobbyFooter(props: LobbyFooterProps): ReactElement {
+/** The viewer's next step beyond their own pick. A member who only waits has none. */
+export function LobbyFooter(props: LobbyFooterProps): ReactElement | null {
+  const { lobby, viewerId, banner, onPickFor } = props;
   const { t } = useTranslation('groups');
-  const { state, viewer, onPickFor } = props;
-  const isHost = state.hostId === viewer.userId;
-  if (viewer.turn === 'choosing') {
-    return (
-      <>
-        <YourTurn {...props} />
-        {isHost && canSpin(state) && <SpinButton state={state} isNext={false} />}
-      </>
-    );
-  }
-
+  const { state } = lobby;
+  const takeOver = useTakeOver(lobby, viewerId);
+  const isHost = state.hostId === viewerId;
   const vetoedSeat = state.members.find(
     (member) =>
-      vetoAwaitingAnswer(state, member) && powersOver(state, viewer.userId ?? '', member).choose
+      member.seatedBy &&
+      vetoAwaitingAnswer(state, member) &&
+      powersOver(state, viewerId, member).choose
   );
-  // With too many passes and nobody left to wait for, only one of those who passed can help.
-  const isStalled = viewer.turn === 'passed' && !canSpin(state) && stillAwaited(state).length === 0;
+  if (!banner && !vetoedSeat && !isHost && !takeOver) return null;
   return (
-    <>
+    <View className="gap-2 px-4 pb-3 pt-2">
+      {banner}
       {vetoedSeat && (
         <>
           <VetoNote state={state} member={vetoedSeat} />
           <Button
             label={t('pickAgainFor', { name: vetoedSeat.displayName })}
-            onPress={() => onPickFor(vetoedSeat)}
+            onPress={() => onPickFor(vetoedSeat.id)}
           />
         </>
       )}
-      {isStalled && <Button label={t('addPick')} onPress={() => onPickFor(viewer)} />}
-      {isHost ? <SpinButton state={state} isNext={!vetoedSeat} /> : <Waiting state={state} />}
-    </>
-  );
-}
-
-function Waiting({ state }: { state: UntimedState }): ReactElement {
-  const { t } = useTranslation('groups');
-  const name = state.members.find(({ userId }) => userId === state.hostId)?.displayName ?? '';
-  return (
-    <View
-      role="status"
-      className="min-h-12 flex-row items-center justify-center gap-2 rounded-sheet bg-surfaceDim px-4 py-2">
-      <Icon icon={Hourglass} size={18} tone="mutedOnTint" />
-      <Text variant="label" tone="mutedOnTint" className="shrink">
-        {canSpin(state) ? t('waitingForHost', { name }) : t('needsPicks', { count: MIN_PICKS })}
-      </Text>
+      {isHost && <HostStep state={state} />}
+      {takeOver && (
+        <>
+          <Text variant="small" tone="muted" className="text-center">
+            {t('hostAway', { name: hostNameOf(state) })}
+          </Text>
+          <Button variant="secondary" icon={Crown} label={t('takeOver')} onPress={takeOver} />
+        </>
+      )}
     </View>
   );
 }
 
-function VetoNote({
-  state,
-  member,
-}: {
-  state: UntimedState;
-  member: LobbyMember;
-}): ReactElement | null {
+function HostStep({ state }: { state: UntimedState }): ReactElement {
   const { t } = useTranslation('groups');
-  const veto = vetoAwaitingAnswer(state, member);
-  if (!veto) return null;
-  const words = { label: veto.label, name: veto.struckBy ?? t('formerMember') };
-  return (
-    <Callout
-      kind="warning"
-      icon={Ban}
-      message={t(member.seatedBy ? 'seatPickVetoed' : 'yourPickVetoed', words)}
-    />
-  );
-}
-
-function YourTurn({ state, viewer, onPickFor }: LobbyFooterProps): ReactElement {
-  const { t } = useTranslation('groups');
-  const pass = useMove(state.code, 'pass');
+  const decision = useDecision(state);
+  if (decision && (decision.isDue || canSpin(state)))
+    return <Button {...decision} variant={decision.isDue ? 'primary' : 'secondary'} />;
+  const hasCompany = state.members.length + state.invited.length > 1;
   return (
     <>
-      <VetoNote state={state} member={viewer} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          className="max-w-full grow"
-          label={t('addPick')}
-          onPress={() => onPickFor(viewer)}
-        />
-        <Button
-          className="max-w-full grow"
-          variant="outline"
-          label={t('pass')}
-          busy={pass.isBusy}
-          onPress={() => void pass.attempt({})}
-        />
-      </View>
-    </>
-  );
-}
-
-function SpinButton({ state, isNext }: { state: UntimedState; isNext: boolean }): ReactElement {
-  const { t } = useTranslation('groups');
-  const spin = useMove(state.code, 'spin');
-
-  async function spinOnceSure(): Promise<void> {
-    const awaited = stillAwaited(state);
-    const isSure =
-      awaited.length === 0 ||
-      (await ask({
-        title: t('spinEarlyTitle'),
-        message: t('spinEarlyMessage', { count: awaited.length, names: listOfNames(awaited) }),
-        yes: t('spinAnyway'),
-        no: t('wait'),
-      }));
-    if (isSure) await spin.attempt(undefined);
-  }
-
-  return (
-    <>
-      {!canSpin(state) && (
-        <Text variant="small" tone="muted" className="text-center">
+      <View className="flex-row flex-wrap items-center justify-center">
+        <Text variant="small" tone="muted" className="max-w-full text-center">
           {t('needsPicks', { count: MIN_PICKS })}
         </Text>
-      )}
-      <Button
-        variant={isNext ? 'primary' : 'secondary'}
-        label={t('spin')}
-        disabled={!canSpin(state)}
-        busy={spin.isBusy}
-        onPress={spinOnceSure}
-      />
+        {decision && hasCompany && <Button {...decision} variant="text" className="max-w-full" />}
+      </View>
+      <Button disabled label={t('spin')} onPress={() => undefined} />
     </>
   );
 }

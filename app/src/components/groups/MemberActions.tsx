@@ -1,82 +1,100 @@
-import type { RowPowers } from '@meal-decider/core/groups/lobby';
-import type { LobbyMember, LobbyPick } from '@meal-decider/core/groups/state';
-import Ban from 'lucide-react-native/icons/ban';
+import { powersOver, vetoStrikesOwn } from '@meal-decider/core/groups/lobby';
+import type { LobbyMember, LobbyPick, UntimedState } from '@meal-decider/core/groups/state';
 import Crown from 'lucide-react-native/icons/crown';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '~/components/kit/Button';
 import { IconButton } from '~/components/kit/IconButton';
 import { useMove } from '~/hooks/groups/useMove';
+import { ask } from '~/hooks/kit/questions';
 
-import { ActionSheet, perform, type LobbyAction } from './ActionSheet';
+import { ActionMenu } from './ActionMenu';
 
 interface MemberActionsProps {
-  code: string;
+  state: UntimedState;
+  viewerId: string;
   member: LobbyMember;
   pick?: LobbyPick;
-  powers: RowPowers;
+  onPick: () => void;
 }
 
-/** What the viewer may do about someone else: a veto button, or for the host a menu. */
-export function MemberActions({
-  code,
-  member,
-  pick,
-  powers,
-}: MemberActionsProps): ReactElement | null {
+/** What the viewer may do about someone else. */
+export function MemberActions(props: MemberActionsProps): ReactElement | null {
+  const { state, viewerId, member, pick, onPick } = props;
   const { t } = useTranslation('groups');
-  const [isOpen, setOpen] = useState(false);
-  const veto = useMove(code, 'veto');
-  const handOver = useMove(code, 'host');
-  const remove = useMove(code, 'remove');
-  const { id: memberId, displayName: name } = member;
+  const veto = useMove(state.code, 'veto');
+  const handOver = useMove(state.code, 'host');
+  const remove = useMove(state.code, 'remove');
+  if (member.userId === viewerId) return null;
 
-  const actions: LobbyAction[] = [];
-  if (powers.veto && pick) {
-    const { id: pickId, label } = pick;
-    actions.push({
-      icon: Ban,
-      title: t('veto', { label }),
-      question: { title: t('vetoTitle', { label }), message: t('vetoMessage'), yes: t('vetoYes') },
-      run: () => veto.attempt({ pickId }),
-    });
-  }
-  if (powers.handOver) {
-    actions.push({
-      icon: Crown,
-      title: t('handOver', { name }),
-      question: {
-        title: t('handOverTitle', { name }),
-        message: t('handOverMessage'),
-        yes: t('handOverYes'),
-      },
-      run: () => handOver.attempt({ memberId }),
-    });
-  }
-  if (powers.remove) {
-    const message = t(member.seatedBy ? 'removeSeatMessage' : 'removeMessage');
-    actions.push({
-      icon: UserMinus,
-      title: t('remove', { name }),
-      question: { title: t('removeTitle', { name }), message, yes: t('removeYes') },
-      run: () => remove.attempt({ memberId }),
-    });
+  const { id: memberId, displayName: name, seatedBy } = member;
+  const powers = powersOver(state, viewerId, member);
+  const mayAnswer = powers.choose || powers.enterFor;
+  const isChoosing = member.turn === 'choosing';
+  const staysInCircle = state.circleId !== null && !member.guest;
+
+  async function strike(target: LobbyPick): Promise<void> {
+    const { id: pickId, label } = target;
+    const message = t(vetoStrikesOwn(state, viewerId, target) ? 'vetoOwnMessage' : 'vetoMessage');
+    if (await ask({ title: t('vetoTitle', { label }), message, yes: t('vetoYes') }))
+      await veto.submit({ pickId });
   }
 
-  const [first] = actions;
-  if (!first) return null;
-  if (!powers.remove)
-    return <IconButton icon={first.icon} label={first.title} onPress={() => void perform(first)} />;
   return (
     <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('memberMenu', { name })}
-        onPress={() => setOpen(true)}
+      {mayAnswer && isChoosing && (
+        <Button
+          variant="text"
+          label={t(seatedBy ? 'pick' : 'theyAreHere')}
+          spokenLabel={t(seatedBy ? 'pickFor' : 'theyAreHereNamed', { name })}
+          onPress={onPick}
+        />
+      )}
+      {mayAnswer && !isChoosing && (
+        <IconButton icon={Pencil} label={t('pickFor', { name })} onPress={onPick} />
+      )}
+      {powers.veto && pick && (
+        <Button
+          variant="text"
+          label={t('veto')}
+          spokenLabel={t('vetoNamed', { label: pick.label })}
+          onPress={() => strike(pick)}
+        />
+      )}
+      <ActionMenu
+        name={name}
+        actions={[
+          powers.handOver && {
+            icon: Crown,
+            title: t('handOver', { name }),
+            question: {
+              title: t('handOverTitle', { name }),
+              message: t('handOverMessage'),
+              yes: t('handOverYes'),
+            },
+            run: () => handOver.submit({ memberId }),
+          },
+          powers.remove && {
+            icon: UserMinus,
+            title: t('remove', { name }),
+            question: {
+              title: t('removeTitle', { name }),
+              message: t(
+                staysInCircle
+                  ? 'removeOnceMessage'
+                  : seatedBy
+                    ? 'removeSeatMessage'
+                    : 'removeMessage'
+              ),
+              yes: t('removeYes'),
+            },
+            run: () => remove.submit({ memberId }),
+          },
+        ]}
       />
-      {isOpen && <ActionSheet title={name} actions={actions} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,55 +1,57 @@
-import { oddsOf, powersOver } from '@meal-decider/core/groups/lobby';
+import { oddsOf } from '@meal-decider/core/groups/lobby';
 import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
-import Pencil from 'lucide-react-native/icons/pencil';
-import X from 'lucide-react-native/icons/x';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '~/components/kit/Avatar';
 import { Badge } from '~/components/kit/Badge';
-import { IconButton } from '~/components/kit/IconButton';
+import { Button } from '~/components/kit/Button';
 import { Text } from '~/components/kit/Text';
+import type { Owner } from '~/components/wheel/SliceLabel';
 import { useMove } from '~/hooks/groups/useMove';
-import { avatarColors, colors } from '~/theme/tokens';
-import { describeMember } from '~/utils/groups/wording';
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
+import { colors } from '~/theme/tokens';
+import { dotted } from '~/utils/dotted';
+import { faceOf } from '~/utils/groups/faces';
+import { timeOf } from '~/utils/groups/times';
+import { nameInLobby, notesOn } from '~/utils/groups/wording';
 
+import { ActionMenu } from './ActionMenu';
 import { MemberActions } from './MemberActions';
 
 interface LobbyLineProps {
-  avatar: ReactNode;
+  face: Owner;
   headline: string;
-  who: string;
-  isPending: boolean;
+  detail: string;
   badges?: string[];
   children: ReactNode;
 }
 
-function LobbyLine({
-  avatar,
-  headline,
-  who,
-  isPending,
-  badges = [],
-  children,
-}: LobbyLineProps): ReactElement {
+function LobbyLine({ face, headline, detail, badges, children }: LobbyLineProps): ReactElement {
+  const room = useTextRoom(140);
   return (
-    <View testID="lobby-person" className="min-h-14 flex-row items-center border-b border-line">
-      {avatar}
-      <View accessible className="flex-1 flex-row flex-wrap items-center gap-1 py-1.5 ps-3">
-        <View className="max-w-full grow items-start">
-          <Text variant="label" tone={isPending ? 'muted' : 'ink'} className="max-w-full">
-            {headline}
-          </Text>
-          <Text variant="small" tone="muted" className="max-w-full">
-            {who}
-          </Text>
+    <View
+      testID="lobby-person"
+      className="flex-row flex-wrap items-center justify-end border-b border-line">
+      <View accessible className="min-h-[52px] flex-row items-center gap-3 py-1" style={room}>
+        <Avatar {...face} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-1">
+          <View className="max-w-full grow items-start">
+            <Text variant="label" className="max-w-full">
+              {headline}
+            </Text>
+            <Text variant="small" tone="muted" className="max-w-full">
+              {detail}
+            </Text>
+          </View>
+          {badges?.map((label) => (
+            <Badge key={label} label={label} />
+          ))}
         </View>
-        {badges.map((label) => (
-          <Badge key={label} label={label} />
-        ))}
       </View>
-      {children}
+      <View className="max-w-full flex-row flex-wrap items-center justify-end">{children}</View>
     </View>
   );
 }
@@ -57,70 +59,67 @@ function LobbyLine({
 interface RowProps {
   state: UntimedState;
   viewerId: string;
+  onPick: () => void;
 }
 
-export function MemberRow({
-  state,
-  member,
-  viewerId,
-  onPick,
-}: RowProps & { member: LobbyMember; onPick: () => void }): ReactElement {
+/** It leads with what tells people apart: their pick, and until there is one, their name. */
+export function MemberRow(props: RowProps & { member: LobbyMember }): ReactElement {
+  const { state, member, viewerId } = props;
   const { t } = useTranslation(['groups', 'kit']);
   const { displayName: name, turn } = member;
   const pick = state.picks.find(({ memberId }) => memberId === member.id);
-  const powers = powersOver(state, viewerId, member);
 
   const odds = pick && oddsOf(state, pick);
   const badges: string[] = (pick?.clashes ?? []).map((diet) =>
     t('clash', { diet: t(`kit:diets.${diet}`).toLowerCase() })
   );
-  if (odds && odds.slices > 1) badges.unshift(t('odds', { ...odds }));
-  // By place in the list, so that neighbours differ.
-  const color =
-    turn === 'choosing'
-      ? colors.muted
-      : avatarColors[state.members.indexOf(member) % avatarColors.length];
+  if (odds && odds.slices > 1 && odds.slices < odds.of) badges.unshift(t('odds', { ...odds }));
 
+  const who = nameInLobby(member, viewerId);
+  const standing =
+    turn === 'picked'
+      ? who
+      : turn === 'choosing' && member.hasStandIn && state.spinAt
+        ? t('standsInAt', { time: timeOf(state.spinAt) })
+        : t(`turn.${turn}`);
   return (
     <LobbyLine
-      avatar={<Avatar name={name} photoUrl={member.avatarUrl} color={color} />}
-      headline={turn === 'picked' ? (pick?.label ?? '') : t(`turn.${turn}`)}
-      who={describeMember(state, member, viewerId)}
-      isPending={!pick}
+      face={turn === 'choosing' ? { name, color: colors.muted } : faceOf(member, state.members)}
+      headline={pick?.label ?? who}
+      detail={dotted(standing, notesOn(state, member, viewerId))}
       badges={badges}>
-      {powers.choose && (
-        <IconButton
-          icon={Pencil}
-          label={member.seatedBy ? t('pickFor', { name }) : t('changePick')}
-          onPress={onPick}
-        />
-      )}
-      <MemberActions code={state.code} {...{ member, pick, powers }} />
+      <MemberActions {...props} pick={pick} />
     </LobbyLine>
   );
 }
 
-export function InvitedRow({
-  state,
-  guest,
-  viewerId,
-}: RowProps & { guest: UntimedState['invited'][number] }): ReactElement {
+export function InvitedRow(
+  props: RowProps & { invitee: UntimedState['invited'][number] }
+): ReactElement {
+  const { state, invitee, viewerId, onPick } = props;
   const { t } = useTranslation('groups');
   const remove = useMove(state.code, 'remove');
-  const { id: memberId, displayName: name } = guest;
+  const { id: memberId, displayName: name, userId } = invitee;
   return (
     <LobbyLine
-      avatar={<Avatar name={name} color={colors.muted} />}
-      headline={t('invitedRow')}
-      who={name}
-      isPending>
+      face={{ name, color: colors.muted }}
+      headline={userId === viewerId ? t('you') : name}
+      detail={t('invitedRow')}>
       {state.hostId === viewerId && (
-        <IconButton
-          icon={X}
-          label={t('uninvite', { name })}
-          disabled={remove.isBusy}
-          onPress={() => void remove.attempt({ memberId })}
-        />
+        <>
+          <Button
+            variant="text"
+            label={t('theyAreHere')}
+            spokenLabel={t('theyAreHereNamed', { name })}
+            onPress={onPick}
+          />
+          <ActionMenu
+            name={name}
+            actions={[
+              { icon: UserMinus, title: t('uninvite'), run: () => remove.submit({ memberId }) },
+            ]}
+          />
+        </>
       )}
     </LobbyLine>
   );

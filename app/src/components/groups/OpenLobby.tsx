@@ -1,122 +1,88 @@
-import { hasRoom, progressOf } from '@meal-decider/core/groups/lobby';
-import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Leaf from 'lucide-react-native/icons/leaf';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
-import { SectionTitle } from '~/components/kit/Card';
 import { IconButton } from '~/components/kit/IconButton';
+import { DecisionWheel } from '~/components/wheel/DecisionWheel';
 import { InnerFrame } from '~/layouts/InnerFrame';
+import type { Lobby } from '~/services/groups/lobbies';
 import { useColumnWidth } from '~/theme/sizes';
+import { slicesOf } from '~/utils/groups/faces';
 
 import { DietSheet } from './DietSheet';
 import { GroupMenu } from './GroupMenu';
-import { GroupWheel } from './GroupWheel';
 import { InviteCard } from './InviteCard';
+import { LobbyBadges } from './LobbyBadges';
 import { LobbyFooter } from './LobbyFooter';
-import { InvitedRow, MemberRow } from './MemberRow';
-import { OpenInApp } from './OpenInApp';
+import { LobbyPeople } from './LobbyPeople';
+import { OwnPick } from './OwnPick';
 import { PickSheet } from './PickSheet';
-import { RuleBadges } from './RuleBadges';
-import { SeatSheet } from './SeatSheet';
+import { SpinInviteSheet } from './SpinInviteSheet';
+import { SpinSeatSheet } from './SpinSeatSheet';
+import { StatusCard } from './StatusCard';
 import { StruckPicks } from './StruckPicks';
 import { Tally } from './Tally';
+import { TimerSheet } from './TimerSheet';
 
 /** Beyond this many slices the wheel grows, so that its labels stay readable. */
 const SMALL_WHEEL_SLICES = 8;
 
-type OpenSheet = { kind: 'menu' | 'seat' | 'diet' } | { kind: 'pick'; memberId: string };
+type SheetName = 'menu' | 'seat' | 'diet' | 'timer' | 'invite' | 'pick';
 
 interface OpenLobbyProps {
-  state: UntimedState;
+  lobby: Lobby;
   viewerId: string;
   banner: ReactNode;
   onLeave: () => void;
 }
 
-export function OpenLobby({ state, viewerId, banner, onLeave }: OpenLobbyProps): ReactElement {
+export function OpenLobby({ lobby, viewerId, banner, onLeave }: OpenLobbyProps): ReactElement {
   const { t } = useTranslation('groups');
-  const width = useColumnWidth();
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const room = Math.min(useColumnWidth(), useWindowDimensions().height / 2);
+  const [sheet, setSheet] = useState<{ name: SheetName; forId?: string }>();
+  const open = (name: SheetName): void => setSheet({ name });
+  const pickFor = (forId: string): void => setSheet({ name: 'pick', forId });
   const close = (): void => setSheet(undefined);
-  const pickFor = ({ id }: LobbyMember): void => setSheet({ kind: 'pick', memberId: id });
 
-  const { code, members, picks } = state;
+  const { state } = lobby;
+  const { code, members, invited, picks } = state;
   const viewer = members.find(({ userId }) => userId === viewerId);
-  const chooser = members.find(({ id }) => sheet?.kind === 'pick' && id === sheet.memberId);
+  const isAlone = invited.length === 0 && members.every(({ userId: id }) => !id || id === viewerId);
+  const invites = isAlone && !state.locked;
+  const wheelSize = Math.round(room * (picks.length > SMALL_WHEEL_SLICES ? 0.72 : 0.58));
 
   return (
     <InnerFrame
       title={state.title}
+      scroll={false}
       action={
-        <IconButton
-          icon={Ellipsis}
-          tone="ink"
-          label={t('groupMenu')}
-          onPress={() => setSheet({ kind: 'menu' })}
-        />
-      }
-      footer={
-        <>
-          {banner}
-          {viewer && <LobbyFooter state={state} viewer={viewer} onPickFor={pickFor} />}
-        </>
+        <IconButton icon={Share2} tone="ink" label={t('share')} onPress={() => open('invite')} />
       }>
-      <InviteCard state={state} />
-      <RuleBadges state={state} />
-      <GroupWheel picks={picks} size={width * (picks.length > SMALL_WHEEL_SLICES ? 0.82 : 0.52)} />
-      <View>
-        <View aria-live="polite">
-          <SectionTitle
-            title={t('picked', progressOf(state))}
-            action={
-              state.hostId === viewerId &&
-              hasRoom(state) && (
-                <Button
-                  variant="text"
-                  className="-me-2"
-                  icon={UserPlus}
-                  label={t('addSeat')}
-                  onPress={() => setSheet({ kind: 'seat' })}
-                />
-              )
-            }
-          />
-        </View>
-        {members.map((member) => (
-          <MemberRow
-            key={member.id}
-            {...{ state, member, viewerId }}
-            onPick={() => pickFor(member)}
-          />
-        ))}
-        {state.invited.map((guest) => (
-          <InvitedRow key={guest.id} {...{ state, guest, viewerId }} />
-        ))}
-      </View>
-      <StruckPicks struck={state.struck} />
-      <Tally state={state} isRevealed={false} />
-      <View className="flex-row flex-wrap justify-center gap-x-2">
-        <Button
-          variant="text"
-          className="max-w-full"
-          icon={Leaf}
-          label={t(viewer?.diets.length ? 'changeDiet' : 'shareDiet')}
-          onPress={() => setSheet({ kind: 'diet' })}
-        />
-        <OpenInApp code={code} />
-      </View>
+      <ScrollView className="flex-1" contentContainerClassName="gap-2.5 px-4 pb-6 pt-2">
+        {invites && <InviteCard state={state} onEnlarge={() => open('invite')} />}
+        {(!invites || state.spinAt) && <StatusCard lobby={lobby} viewerId={viewerId} />}
+        <LobbyBadges state={state} />
+        <Tally state={state} viewerId={viewerId} isRevealed={false} />
+        <DecisionWheel slices={slicesOf({ picks, members })} size={wheelSize} />
+        <OwnPick state={state} viewerId={viewerId} onOther={() => open('pick')} />
+        <LobbyPeople state={state} viewerId={viewerId} onPickFor={pickFor} onOpen={open} />
+        <StruckPicks struck={state.struck} />
+      </ScrollView>
+      <LobbyFooter {...{ lobby, viewerId, banner }} onPickFor={pickFor} />
 
-      {chooser && <PickSheet key={chooser.id} state={state} member={chooser} onClose={close} />}
-      {sheet?.kind === 'seat' && <SeatSheet code={code} onAdded={pickFor} onClose={close} />}
-      {sheet?.kind === 'diet' && (
-        <DietSheet code={code} shared={viewer?.diets ?? []} onClose={close} />
+      {sheet?.name === 'pick' && (
+        <PickSheet {...{ state, viewerId }} forId={sheet.forId} onClose={close} />
       )}
-      {sheet?.kind === 'menu' && <GroupMenu {...{ state, viewerId, onLeave }} onClose={close} />}
+      {sheet?.name === 'menu' && (
+        <GroupMenu {...{ state, viewerId, onLeave }} onOpen={open} onClose={close} />
+      )}
+      {sheet?.name === 'seat' && <SpinSeatSheet state={state} onAdded={pickFor} onClose={close} />}
+      {sheet?.name === 'timer' && <TimerSheet state={state} onClose={close} />}
+      {sheet?.name === 'invite' && <SpinInviteSheet state={state} onClose={close} />}
+      {sheet?.name === 'diet' && viewer && (
+        <DietSheet code={code} member={viewer} onClose={close} />
+      )}
     </InnerFrame>
   );
 }

@@ -1,83 +1,137 @@
 import type { Choice } from '@meal-decider/core/food/choice';
-import { pickRequestFor } from '@meal-decider/core/groups/requests';
-import { sameChoice } from '@meal-decider/core/groups/sameness';
-import type { LobbyMember, UntimedState } from '@meal-decider/core/groups/state';
+import { distinctChoices } from '@meal-decider/core/food/suggestions';
+import { choiceOf } from '@meal-decider/core/groups/lobby';
+import type { UntimedState } from '@meal-decider/core/groups/state';
+import Dices from 'lucide-react-native/icons/dices';
+import Leaf from 'lucide-react-native/icons/leaf';
 import Smile from 'lucide-react-native/icons/smile';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
 import { ActionFailure } from '~/components/kit/Failure';
-import { ListRow } from '~/components/kit/ListRow';
-import { ChoicePicker } from '~/components/wheel/ChoicePicker';
-import { ChoicePicture } from '~/components/wheel/ChoicePicture';
+import { Icon } from '~/components/kit/Icon';
 import { Sheet } from '~/components/kit/Sheet';
-import { useMove } from '~/hooks/groups/useMove';
+import { Skeleton } from '~/components/kit/Skeleton';
+import { PickChip, PickChips } from '~/components/picker/PickChips';
+import { PickField } from '~/components/picker/PickField';
+import { PickTiles } from '~/components/picker/PickTiles';
+import { ChoicePicker } from '~/components/wheel/ChoicePicker';
+import { useAnswer, usePicker } from '~/hooks/groups/useAnswer';
 import { useOwnChoices } from '~/hooks/wheel/useOwnChoices';
+import { offered, unvetoed } from '~/utils/groups/offers';
 
-const OWN_CHOICES_SHOWN = 60;
+import { DietSheet } from './DietSheet';
+import { SameAsChips } from './SameAsChips';
+
+const USUALS_SHOWN = 6;
+const OWN_CHOICES_SHOWN = 20;
 
 interface PickSheetProps {
   state: UntimedState;
-  /** The viewer, or a seat that they pick for. */
-  member: LobbyMember;
+  viewerId: string;
+  /** A seat, or a member who is at this phone. Without it, the pick is the viewer's. */
+  forId?: string;
   onClose: () => void;
 }
 
-export function PickSheet({ state, member, onClose }: PickSheetProps): ReactElement {
+export function PickSheet({ state, viewerId, forId, onClose }: PickSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const pick = useMove(state.code, 'pick');
-  const pass = useMove(state.code, 'pass');
-  const [hasDraft, setHasDraft] = useState(false);
+  const { code, members, invited, picks } = state;
+  const person = [...members, ...invited].find(({ id, userId }) =>
+    forId ? id === forId : userId === viewerId
+  );
+  const seat = members.find(({ id, userId }) => id === forId && userId === null);
+  const answer = useAnswer(code, seat ? { seatId: forId } : { forMemberId: forId });
+  const { data: picker, isPending } = usePicker(code);
+  const ownChoices = unvetoed(state, useOwnChoices());
+  const [draft, setDraft] = useState('');
   const [failure, setFailure] = useState<unknown>();
-  const seatId = member.seatedBy ? member.id : undefined;
-  const ownChoices = useOwnChoices()
-    .filter(
-      (choice) => !state.struck.some(({ label }) => sameChoice(choice, { kind: 'text', label }))
-    )
-    .slice(0, OWN_CHOICES_SHOWN);
+  const [isDietOpen, setDietOpen] = useState(false);
+
+  // A member's usuals are theirs alone, so on another's phone they get what the group has picked.
+  const usuals = !forId
+    ? picker?.usuals
+    : (picker?.seats.find(({ seatId }) => seatId === forId)?.usuals ?? picker?.suggestions);
+  const known = [...picks.map(choiceOf), ...unvetoed(state, picker?.suggestions ?? [])];
+  const held = picks.find(({ memberId }) => memberId === person?.id);
+  const Offer = forId ? PickTiles : PickChips;
+  const isTyping = draft !== '';
 
   function closeAfter(move: Promise<unknown>): Promise<void> {
     setFailure(undefined);
     return move.then(onClose, setFailure);
   }
-  const choose = (choice: Choice): Promise<void> =>
-    closeAfter(pick.submit({ ...pickRequestFor(choice), seatId }));
+  const choose = (choice: Choice): Promise<void> => closeAfter(answer.pick(choice));
+
+  const shortcuts = (
+    <>
+      {!forId && <SectionTitle title={t(usuals?.length === 0 ? 'popular' : 'yourUsuals')} />}
+      {isPending ? (
+        <Skeleton rows={1} height={forId ? 234 : 94} />
+      ) : (
+        <Offer
+          choices={offered(state, usuals ?? [], USUALS_SHOWN)}
+          chosen={held && choiceOf(held)}
+          onPick={choose}
+        />
+      )}
+      <SameAsChips state={state} exceptId={person?.id} onPick={choose} />
+      <View className="flex-row flex-wrap gap-1.5 pb-1 pt-2">
+        <PickChip
+          label={t('surprise')}
+          leading={<Icon icon={Dices} tone="primary" />}
+          onPress={() => closeAfter(answer.surprise())}
+        />
+        <PickChip
+          label={t('pass')}
+          leading={<Icon icon={Smile} tone="primary" />}
+          onPress={() => closeAfter(answer.pass())}
+        />
+        {seat && (
+          <PickChip
+            label={t('theirDiet', { name: seat.displayName })}
+            leading={<Icon icon={Leaf} tone="primary" />}
+            onPress={() => setDietOpen(true)}
+          />
+        )}
+      </View>
+    </>
+  );
 
   return (
     <Sheet
       tall
       scroll={false}
-      title={seatId ? t('pickFor', { name: member.displayName }) : t('yourPick')}
-      opensKeyboard
-      hasDraft={hasDraft}
+      title={forId ? t('pickFor', { name: person?.displayName ?? '' }) : t('yourPick')}
+      hasDraft={draft.trim() !== ''}
       onClose={onClose}>
       <ActionFailure error={failure} />
-      <ChoicePicker onPick={choose} onType={(text) => setHasDraft(text.trim() !== '')}>
-        <Button
-          variant="outline"
-          icon={Smile}
-          label={t('pass')}
-          busy={pass.isBusy}
-          onPress={() => void closeAfter(pass.submit({ seatId }))}
-        />
-        {ownChoices.length > 0 && (
-          <View className="pt-3">
+      <ChoicePicker
+        onPick={choose}
+        entry={
+          <>
+            {/* They give way to typing, so that its suggestions stay above the keyboard. */}
+            {!isTyping && shortcuts}
+            <PickField
+              value={draft}
+              onChange={setDraft}
+              known={[...known, ...(usuals ?? []), ...ownChoices]}
+              onPick={(choice) => answer.pick(choice).then(onClose)}
+            />
+          </>
+        }>
+        {!forId && !isTyping && ownChoices.length > 0 && (
+          <View className="gap-2 pt-3">
             <SectionTitle title={t('fromYourWheels')} />
-            {ownChoices.map((choice) => (
-              <ListRow
-                key={choice.refId ?? choice.label}
-                leading={<ChoicePicture choice={choice} />}
-                title={choice.label}
-                disabled={pick.isBusy}
-                onPress={() => void choose(choice)}
-              />
-            ))}
+            <PickChips choices={distinctChoices(ownChoices, OWN_CHOICES_SHOWN)} onPick={choose} />
           </View>
         )}
       </ChoicePicker>
+      {isDietOpen && seat && (
+        <DietSheet code={code} member={seat} onClose={() => setDietOpen(false)} />
+      )}
     </Sheet>
   );
 }

@@ -1,35 +1,28 @@
 import { seatSchema } from '@meal-decider/core/groups/requests';
-import type { LobbyMember } from '@meal-decider/core/groups/state';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '~/components/kit/Text';
-import { Sheet } from '~/components/kit/Sheet';
 import { LineForm } from '~/components/forms/LineForm';
-import { useMove } from '~/hooks/groups/useMove';
+import { Sheet } from '~/components/kit/Sheet';
+import { Text } from '~/components/kit/Text';
 
 interface SeatSheetProps {
-  code: string;
-  onAdded: (seat: LobbyMember) => void;
+  title: string;
+  onAdd: (name: string) => Promise<unknown>;
+  children?: ReactNode;
   onClose: () => void;
 }
 
-export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElement {
+/** Names someone who has no phone, for a spin or for a circle. */
+export function SeatSheet({ title, onAdd, children, onClose }: SeatSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const seats = useMove(code, 'seats');
   const [draft, setDraft] = useState('');
-
-  async function add(name: string): Promise<void> {
-    const { members } = await seats.submit({ name });
-    const seat = members.find(({ seatedBy, displayName }) => seatedBy && displayName === name);
-    if (seat) onAdded(seat);
-  }
-
   return (
-    <Sheet title={t('addSeat')} opensKeyboard hasDraft={draft.trim() !== ''} onClose={onClose}>
+    <Sheet title={title} opensKeyboard hasDraft={draft.trim() !== ''} onClose={onClose}>
       <Text variant="small" tone="muted">
         {t('addSeatMessage')}
       </Text>
+      {children}
       <LineForm
         autoFocus
         label={t('seatName')}
@@ -37,7 +30,7 @@ export function SeatSheet({ code, onAdded, onClose }: SeatSheetProps): ReactElem
         value={draft}
         onChange={setDraft}
         action={t('addSeatAction')}
-        onSubmit={add}
+        onSubmit={onAdd}
       />
     </Sheet>
   );

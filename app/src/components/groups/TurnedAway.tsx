@@ -19,6 +19,7 @@ const REASONS = {
   wrong_code: { icon: SearchX, mayPass: false },
   not_a_member: { icon: UserMinus, mayPass: true },
   removed: { icon: UserMinus, mayPass: false },
+  removed_from_circle: { icon: UserMinus, mayPass: false },
   group_expired: { icon: Clock, mayPass: false },
   group_cancelled: { icon: CircleSlash, mayPass: false },
   already_spun: { icon: Clock, mayPass: false },

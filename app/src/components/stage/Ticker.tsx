@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '~/components/kit/Avatar';
 import { Text } from '~/components/kit/Text';
+import { OwnerAvatar } from '~/components/wheel/OwnerAvatar';
 import type { Slice } from '~/components/wheel/WheelFace';
 import { useTicks } from '~/hooks/wheel/useTicks';
 import { feelTick } from '~/utils/wheel/haptics';
@@ -30,7 +30,7 @@ export function Ticker({ slices, flight, ticks }: TickerProps): ReactElement {
   return (
     <View aria-hidden style={styles.ticker}>
       <View style={styles.name}>
-        {owners?.[0] && <Avatar {...owners[0]} size={40} />}
+        {owners?.[0] && <OwnerAvatar {...owners[0]} size={40} />}
         <Text
           testID="spin-ticker"
           variant="display"
@@ -42,7 +42,7 @@ export function Ticker({ slices, flight, ticks }: TickerProps): ReactElement {
         </Text>
       </View>
       <Text variant="small" tone="mutedOnDark" allowFontScaling={false} style={styles.caption}>
-        {t('underPointer')}
+        {t(owners?.[0]?.standsIn ? 'standInUnderPointer' : 'underPointer')}
       </Text>
     </View>
   );

@@ -1,12 +1,13 @@
 import { noonOf, shiftDay, type Day } from '@meal-decider/core/common/calendar';
 import type { Choice } from '@meal-decider/core/food/choice';
-import { PASS_THE_PHONE_ID } from '@meal-decider/core/wheel/diners';
+import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/kit/Button';
+import { Callout } from '~/components/kit/Callout';
 import { SectionTitle } from '~/components/kit/Card';
 import { EmptyState } from '~/components/kit/EmptyState';
 import { ListRow } from '~/components/kit/ListRow';
@@ -14,7 +15,8 @@ import { Sheet } from '~/components/kit/Sheet';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { ask } from '~/hooks/kit/questions';
 import { attempt } from '~/hooks/wheel/optionEdits';
-import { clearHistory, useSpinHistory } from '~/hooks/wheel/useSpinHistory';
+import { useHistory, type HistoryEntry } from '~/hooks/wheel/useHistory';
+import { clearHistory } from '~/hooks/wheel/useSpinHistory';
 import { useToday } from '~/hooks/wheel/useToday';
 import { formatDate } from '~/utils/formatDate';
 
@@ -25,7 +27,8 @@ import { ResultSheet } from './ResultSheet';
 export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('wheel');
   const today = useToday();
-  const { days, loading, showEarlier } = useSpinHistory();
+  const navigation = useNavigation();
+  const { days, loading, hasOwn, groupsError, showEarlier } = useHistory();
   const [reopened, setReopened] = useState<{ id: string; choice: Choice; day: Day }>();
 
   function nameDay(day: Day): string {
@@ -37,6 +40,12 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
       month: 'long',
       year: 'numeric',
     });
+  }
+
+  function reopen({ id, isGroup, choice }: HistoryEntry, day: Day): void {
+    if (!isGroup) return setReopened({ id, choice, day });
+    onClose();
+    navigation.navigate('Lobby', { code: id });
   }
 
   async function clear(): Promise<void> {
@@ -56,7 +65,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
         title={t('history')}
         onClose={onClose}
         footer={
-          days.length > 0 && (
+          hasOwn && (
             <Button variant="outline" label={t('clearHistory')} onPress={() => attempt(clear())} />
           )
         }>
@@ -64,20 +73,23 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
         {!loading && days.length === 0 && (
           <EmptyState icon={History} title={t('noHistory')} message={t('noHistoryAdvice')} />
         )}
-        {days.map(({ day, results }) => (
+        {groupsError ? <Callout kind="quiet" message={t('groupResultsMissing')} /> : null}
+        {days.map(({ day, entries }) => (
           <View key={day}>
             <SectionTitle title={nameDay(day)} />
-            {results.map(({ id, data: { choice, spunAt, wheelId } }, index) => (
-              <View key={id} className={index < results.length - 1 ? 'border-b border-line' : ''}>
+            {entries.map((entry, index) => (
+              <View
+                key={entry.id}
+                className={index < entries.length - 1 ? 'border-b border-line' : ''}>
                 <ListRow
-                  title={choice.label}
-                  detail={wheelId === PASS_THE_PHONE_ID ? t('passThePhone.title') : undefined}
-                  value={formatDate(spunAt, { hour: 'numeric', minute: '2-digit' })}
-                  leading={<ChoicePicture choice={choice} />}
+                  title={entry.choice.label}
+                  detail={entry.detail}
+                  value={formatDate(entry.at, { hour: 'numeric', minute: '2-digit' })}
+                  leading={<ChoicePicture choice={entry.choice} />}
                   last
-                  onPress={() => setReopened({ id, choice, day })}
+                  onPress={() => reopen(entry, day)}
                 />
-                <AddCostButton resultId={id} choice={choice} />
+                <AddCostButton resultId={entry.id} choice={entry.choice} />
               </View>
             ))}
           </View>

@@ -12,9 +12,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FoodPicture } from '~/components/food/FoodPicture';
-import { Avatar } from '~/components/kit/Avatar';
 import { Text } from '~/components/kit/Text';
 import { colors, type Tone } from '~/theme/tokens';
+
+import { OwnerAvatar } from './OwnerAvatar';
 
 const INK: Record<SliceTone, Tone> = {
   primary: 'onDark',
@@ -30,6 +31,8 @@ export interface Owner {
   name: string;
   photoUrl?: string | null;
   color?: string;
+  /** They did not answer, and the slice is one of their usuals. */
+  standsIn?: boolean;
 }
 
 interface SliceLabelProps {
@@ -105,7 +108,7 @@ export const SliceLabel = memo(function SliceLabel({
         (owner, nth) =>
           avatars[nth] && (
             <View key={nth} testID="slice-owner" style={disc(avatars[nth])}>
-              <Avatar {...owner} size={avatars[nth].size - 3} />
+              <OwnerAvatar {...owner} size={avatars[nth].size - 3} />
             </View>
           )
       )}

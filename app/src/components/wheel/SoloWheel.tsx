@@ -37,6 +37,8 @@ interface SoloWheelProps {
   slices: ListedOption[];
   /** Whether the wheel is about to be replaced. */
   isFilling: boolean;
+  /** What a card above it takes of the first screenful. */
+  heightTaken: number;
   onStart: () => void;
   onHistory: () => void;
   /** Given while there is no list, whose own Add button then stands here. */
@@ -49,12 +51,13 @@ export function SoloWheel({
   onStart,
   slices,
   isFilling,
+  heightTaken,
   onHistory,
   onAdd,
 }: SoloWheelProps): ReactElement {
   const { t } = useTranslation('wheel');
   const { top, bottom } = useSafeAreaInsets();
-  const tallest = useWindowDimensions().height - top - bottom - HEIGHT_OF_THE_REST;
+  const tallest = useWindowDimensions().height - top - bottom - heightTaken - HEIGHT_OF_THE_REST;
   const size = Math.floor(
     Math.min(
       useColumnWidth() - SIDE_MARGINS,

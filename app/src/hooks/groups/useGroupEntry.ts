@@ -1,13 +1,14 @@
 import type { NewGroup } from '@meal-decider/core/groups/requests';
 import type { GroupState, UntimedState } from '@meal-decider/core/groups/state';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { openCircleSpin } from '~/api/circles';
 import { createGroup, joinGroup, leaveGroup } from '~/api/groups';
-import { showFailure } from '~/hooks/kit/notices';
+import { refreshGroups } from '~/services/groups/groupQueries';
 import { receiveState } from '~/services/groups/lobbies';
 
-import { GROUP_LIST_KEY } from './useGroupList';
+import { useRequestId } from './useRequestId';
 
 type Entry<Request> = UseMutationResult<UntimedState, Error, Request>;
 
@@ -15,14 +16,18 @@ function useEntry<Request>(call: (request: Request) => Promise<GroupState>): Ent
   const navigation = useNavigation();
   return useMutation({
     mutationFn: (request: Request) => receiveState(() => call(request)),
-    onSuccess: ({ code }) => navigation.navigate('Lobby', { code }),
+    onSuccess({ code }) {
+      refreshGroups();
+      navigation.navigate('Lobby', { code });
+    },
   });
 }
 
 /** Makes a group and opens its lobby. */
 export function useNewGroup(): Entry<NewGroup> {
+  const requestId = useRequestId();
   return useEntry((request: NewGroup) =>
-    createGroup({ ...request, utcOffset: -new Date().getTimezoneOffset() })
+    createGroup({ ...request, requestId, utcOffset: -new Date().getTimezoneOffset() })
   );
 }
 
@@ -31,11 +36,11 @@ export function useJoinByCode(): Entry<string> {
   return useEntry((code: string) => joinGroup(code));
 }
 
+/** Opens the lobby of a circle's spin, which is started if there is none. */
+export function useCircleSpin(): Entry<string> {
+  return useEntry((circleId: string) => openCircleSpin(circleId));
+}
+
 export function useDecline(): UseMutationResult<void, unknown, string> {
-  const cache = useQueryClient();
-  return useMutation({
-    mutationFn: leaveGroup,
-    onSuccess: () => cache.invalidateQueries({ queryKey: GROUP_LIST_KEY }),
-    onError: showFailure,
-  });
+  return useMutation({ mutationFn: (code: string) => leaveGroup(code), onSuccess: refreshGroups });
 }

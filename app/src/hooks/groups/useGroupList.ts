@@ -1,25 +1,24 @@
-import type { GroupList } from '@meal-decider/core/groups/state';
+import type { GroupList, GroupSummary } from '@meal-decider/core/groups/state';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { fetchGroupList } from '~/api/groups';
+import { fetchGroupList, fetchResults } from '~/api/groups';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { groupsKey } from '~/services/groups/groupQueries';
 
-export const GROUP_LIST_KEY = ['groups'];
-const BADGE_REFRESH_MS = 20_000;
+const PAGED = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: ({ cursor }: { cursor: string | null }) => cursor,
+};
 
-/** The person's groups, read again on each return to the screen and every `refreshMs` there. */
-export function useGroupList(refreshMs: number): UseInfiniteQueryResult<Omit<GroupList, 'cursor'>> {
+export function useGroupList(): UseInfiniteQueryResult<Omit<GroupList, 'cursor'>> {
   const isFocused = useIsFocused();
   return useInfiniteQuery({
-    queryKey: GROUP_LIST_KEY,
+    ...PAGED,
+    queryKey: groupsKey('list'),
     queryFn: ({ pageParam }) => fetchGroupList(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ cursor }) => cursor,
     enabled: useCurrentUser() !== null && isFocused,
-    // A refresh reads every page again, so a longer list is refreshed less often.
-    refetchInterval: ({ state }) => refreshMs * (state.data?.pages.length ?? 1),
-    select: ({ pages }) => ({
+    select: ({ pages }: { pages: GroupList[] }) => ({
       invitations: pages[0]?.invitations ?? [],
       open: pages[0]?.open ?? [],
       past: pages.flatMap(({ past }) => past),
@@ -27,7 +26,14 @@ export function useGroupList(refreshMs: number): UseInfiniteQueryResult<Omit<Gro
   });
 }
 
-/** For a badge on the ways into Group spins. */
-export function useInvitationCount(): number {
-  return useGroupList(BADGE_REFRESH_MS).data?.invitations.length ?? 0;
+/** The results of your group spins, or of one circle's, newest first. */
+export function useGroupResults(circleId?: string): UseInfiniteQueryResult<GroupSummary[]> {
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    queryKey: groupsKey('results', circleId),
+    queryFn: ({ pageParam }) => fetchResults(circleId, pageParam),
+    ...PAGED,
+    enabled: useCurrentUser() !== null && isFocused,
+    select: ({ pages }) => pages.flatMap(({ results }) => results),
+  });
 }

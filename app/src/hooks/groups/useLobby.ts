@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { leaveGroup } from '~/api/groups';
 import { showFailure } from '~/hooks/kit/notices';
 import { useGoBack } from '~/hooks/kit/useGoBack';
+import { refreshGroups } from '~/services/groups/groupQueries';
 import { forgetLobby, lobbyKey, type Lobby } from '~/services/groups/lobbies';
 import { watchLobby, type Trouble } from '~/services/groups/watchLobby';
 
@@ -24,12 +25,17 @@ function onAppStateChange(onChange: () => void): () => void {
 
 const isAppAwake = (): boolean => AppState.currentState !== 'background';
 
+/** The latest that any answer has told of a group. */
+export function useKnownLobby(code: string): Lobby | undefined {
+  return useQuery<Lobby>({ queryKey: lobbyKey(code), queryFn: skipToken }).data;
+}
+
 /** A group's state, kept live for as long as its screen is in front and the app is awake. */
 export function useLobby(code: string): LiveLobby {
   const goBack = useGoBack();
   const isFocused = useIsFocused();
   const isAwake = useSyncExternalStore(onAppStateChange, isAppAwake);
-  const { data: lobby } = useQuery<Lobby>({ queryKey: lobbyKey(code), queryFn: skipToken });
+  const lobby = useKnownLobby(code);
   const [trouble, setTrouble] = useState<Trouble>(null);
 
   const leaving = useMutation({
@@ -37,11 +43,12 @@ export function useLobby(code: string): LiveLobby {
     onSuccess() {
       goBack();
       forgetLobby(code);
+      refreshGroups();
     },
     onError: showFailure,
   });
 
-  const isRefused = trouble !== null && trouble !== 'offline';
+  const isRefused = trouble?.refusal !== undefined;
   const isWatched = isFocused && isAwake && !isRefused && (leaving.isIdle || leaving.isError);
   useEffect(() => {
     if (!isWatched) return;

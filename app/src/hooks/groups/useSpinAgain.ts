@@ -2,30 +2,39 @@ import type { UntimedState } from '@meal-decider/core/groups/state';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { suggestedTitle } from '~/utils/groups/wording';
+import { deviceTimeZone } from '~/utils/groups/times';
+import { suggestedCircleName, suggestedTitle } from '~/utils/groups/wording';
 
 import { useMove } from './useMove';
 
 interface AgainButton {
   label: string;
   busy: boolean;
-  onPress: () => void;
+  onPress: () => Promise<void>;
 }
 
-/** The button that makes these people's next group, or joins it if someone else just has. */
-export function useSpinAgain(state: UntimedState, lastWinnerSitsOut?: boolean): AgainButton {
+/** The button that opens these people's next spin, and makes them a circle if they are none yet. */
+export function useSpinAgain(
+  state: UntimedState,
+  viewerId: string,
+  lastWinnerSitsOut?: boolean
+): AgainButton | undefined {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const again = useMove(state.code, 'again');
+  if (state.members.some(({ userId, guest }) => guest && userId === viewerId)) return undefined;
 
   async function onPress(): Promise<void> {
-    // "Friday dinner" is wrong on a Tuesday, but a title of their own carries over.
-    const wasSuggested = state.title === suggestedTitle(new Date(state.createdAt));
-    const title = wasSuggested ? suggestedTitle(new Date()) : undefined;
-    const next = await again.attempt({ title, lastWinnerSitsOut });
-    if (next && navigation.isFocused())
-      navigation.dispatch(StackActions.replace('Lobby', { code: next.code }));
+    // "Friday dinner" is no name for a circle, but a title of their own carries over.
+    const createdAt = new Date(state.createdAt);
+    const wasSuggested = state.title === suggestedTitle(createdAt);
+    const title = wasSuggested ? suggestedCircleName(createdAt) : undefined;
+    const { code } = await again.submit(
+      state.circleId ? {} : { title, lastWinnerSitsOut, timeZone: deviceTimeZone() }
+    );
+    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('Lobby', { code }));
   }
 
-  return { label: t(state.followUpOpen ? 'joinNext' : 'again'), busy: again.isBusy, onPress };
+  const label = state.followUpOpen ? 'joinNext' : state.circleId ? 'spinAgain' : 'again';
+  return { label: t(label), busy: again.isBusy, onPress };
 }

@@ -16,7 +16,7 @@ import { serverUrl } from '~/utils/serverUrl';
  * Makes sure that other people can open a recipe, asking first if it is a private one of yours.
  * False if the person says no. It rejects if the server does not have the recipe yet.
  */
-export async function shareRecipeFirst(id: string): Promise<boolean> {
+export async function shareRecipeFirst(id: string, no?: string): Promise<boolean> {
   const own = (await replica.list(ownRecipes)).find((record) => record.id === id)?.data;
   if (!own) return true;
   if (!own.isPublic) {
@@ -24,6 +24,7 @@ export async function shareRecipeFirst(id: string): Promise<boolean> {
       title: t('recipes:shareTitle', { title: own.title }),
       message: t('recipes:shareMessage'),
       yes: t('recipes:shareYes'),
+      no,
     });
     if (!agrees) return false;
     await patchRecord(ownRecipes, id, { isPublic: true });

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { billing } from './billing';
 import { budget } from './budget';
+import { circles } from './circles';
 import { deletion } from './deletion';
 import { groups } from './groups';
 import { invitation } from './invitation';
@@ -21,6 +22,7 @@ export const en = {
   accounts,
   billing,
   budget,
+  circles,
   deletion,
   groups,
   invitation,

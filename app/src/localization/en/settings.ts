@@ -12,7 +12,7 @@ export const settings = {
   metric: 'km',
   imperial: 'Miles',
   notifications: 'Notifications',
-  notificationsNote: 'A heads-up at {{percent}}% of your budget',
+  notificationsNote: 'Spin reminders, and a heads-up at {{percent}}% of your budget',
   noticesBlocked: 'This device blocks notifications. The heads-up still shows in the app.',
   account: 'Account',
   details: 'Your details',

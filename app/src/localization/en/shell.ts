@@ -9,8 +9,6 @@ export const shell = {
     editAccount: 'Your account: {{name}}',
     newFollowers_one: '{{count}} new follower',
     newFollowers_other: '{{count}} new followers',
-    invitations_one: '{{count}} invitation',
-    invitations_other: '{{count}} invitations',
     GroupSpins: 'Group spins',
     Budget: 'Budget',
     FoodMap: 'Favourites',

@@ -1,10 +1,9 @@
 export const wheel = {
   question: 'What are we eating?',
   groupSpin: 'Group spin',
-  groupSpinInvited_one: 'Group spin, 1 invitation',
-  groupSpinInvited_other: 'Group spin, {{count}} invitations',
   spin: 'Spin',
   spinning: 'Spinning…',
+  standInUnderPointer: 'a usual that stands in',
   underPointer: 'under the pointer now',
   soundOn: 'Sound on',
   soundOff: 'Sound off',
@@ -144,5 +143,7 @@ export const wheel = {
   clear: 'Clear',
   clearHistory: 'Clear history',
   clearHistoryTitle: 'Clear the history?',
-  clearHistoryMessage: 'Every past result goes, on all of your devices. Your wheels stay.',
+  clearHistoryMessage:
+    'Your own past results go, on all of your devices. Your wheels and group results stay.',
+  groupResultsMissing: 'Group results could not be loaded.',
 } as const;

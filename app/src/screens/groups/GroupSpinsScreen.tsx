@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { YourCircles } from '~/components/circles/YourCircles';
 import { CodeEntry } from '~/components/groups/CodeEntry';
 import { OpenGroups, PastGroups } from '~/components/groups/GroupRows';
 import { InvitationCard } from '~/components/groups/InvitationCard';
@@ -12,22 +13,25 @@ import { NoConnection } from '~/components/kit/Failure';
 import { Loaded } from '~/components/kit/Loaded';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { Text } from '~/components/kit/Text';
+import { PassThePhoneOffer } from '~/components/pass-the-phone/PassThePhoneOffer';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useTonight } from '~/hooks/circles/useTonight';
 import { useGroupList } from '~/hooks/groups/useGroupList';
 import { InnerFrame } from '~/layouts/InnerFrame';
+import type { ScreenProps } from '~/navigation/screenTable';
 import { isNoConnection } from '~/utils/failure';
 
-const REFRESH_MS = 4000;
-
-export function GroupSpinsScreen(): ReactElement {
+export function GroupSpinsScreen({ route }: ScreenProps<'GroupSpins'>): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const list = useGroupList(REFRESH_MS);
-  const [isStarting, setStarting] = useState(false);
+  const list = useGroupList();
+  const circles = useTonight().data?.circles;
+  const hasCircles = circles !== undefined && circles.length > 0;
+  const setStarting = (starting?: boolean): void =>
+    navigation.dispatch(CommonActions.setParams({ starting }));
 
   function start(): void {
-    // Someone signed out finds the sheet waiting when they come back signed in.
     setStarting(true);
     if (!user) navigation.navigate('SignIn');
   }
@@ -38,8 +42,11 @@ export function GroupSpinsScreen(): ReactElement {
       {list.data?.invitations.map((group) => (
         <InvitationCard key={group.code} group={group} />
       ))}
+      {!user && <PassThePhoneOffer />}
+      {hasCircles && <YourCircles circles={circles} />}
       <StartCard onStart={start} />
       <CodeEntry />
+      {circles?.length === 0 && <YourCircles circles={circles} />}
       {user && (
         <Loaded query={list} skeleton={<Skeleton rows={2} />}>
           {({ open, past }) => (
@@ -60,10 +67,12 @@ export function GroupSpinsScreen(): ReactElement {
           variant="outline"
           label={t('showOlder')}
           busy={list.isFetchingNextPage}
-          onPress={() => void list.fetchNextPage()}
+          onPress={() => list.fetchNextPage()}
         />
       )}
-      {isStarting && user && <NewGroupSheet onClose={() => setStarting(false)} />}
+      {route.params?.starting && user && (
+        <NewGroupSheet circles={circles ?? []} onClose={() => setStarting()} />
+      )}
     </InnerFrame>
   );
 }

@@ -9,27 +9,42 @@ import { Newcomer } from '~/components/groups/Newcomer';
 import { OpenLobby } from '~/components/groups/OpenLobby';
 import { Reveal } from '~/components/groups/Reveal';
 import { TurnedAway } from '~/components/groups/TurnedAway';
-import { NoConnection } from '~/components/kit/Failure';
+import { ActionFailure, NoConnection } from '~/components/kit/Failure';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useLobby } from '~/hooks/groups/useLobby';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
+import { isNoConnection } from '~/utils/failure';
 
 export function LobbyScreen({ route }: ScreenProps<'Lobby'>): ReactElement {
   const user = useCurrentUser();
   const code = readCode(route.params.code);
   if (!code) return <TurnedAway refusal={groupRefusal('wrong_code')} />;
   if (!user) return <Newcomer code={code} />;
-  return <LiveGroup key={code + user.id} code={code} viewerId={user.id} />;
+  return (
+    <LiveGroup key={code} code={code} viewerId={user.id} replays={route.params.replay === true} />
+  );
 }
 
-function LiveGroup({ code, viewerId }: { code: string; viewerId: string }): ReactElement {
+interface LiveGroupProps {
+  code: string;
+  viewerId: string;
+  replays: boolean;
+}
+
+function LiveGroup({ code, viewerId, replays }: LiveGroupProps): ReactElement {
   const { t } = useTranslation('groups');
   const { lobby, trouble, retry, leave } = useLobby(code);
-  if (trouble && trouble !== 'offline') return <TurnedAway refusal={trouble} onRetry={retry} />;
+  if (trouble?.refusal) return <TurnedAway refusal={trouble.refusal} onRetry={retry} />;
 
-  const banner = trouble && <NoConnection detail={t('catchingUp')} />;
+  const banner =
+    trouble &&
+    (isNoConnection(trouble.passing) ? (
+      <NoConnection detail={t('catchingUp')} />
+    ) : (
+      <ActionFailure error={trouble.passing} />
+    ));
   if (!lobby) {
     return (
       <InnerFrame title={t('lobbyTitle')}>
@@ -40,7 +55,8 @@ function LiveGroup({ code, viewerId }: { code: string; viewerId: string }): Reac
 
   const { state, stopsAt } = lobby;
   const outcome = outcomeOf(state);
-  if (outcome && stopsAt) return <Reveal {...{ state, outcome, stopsAt, viewerId, banner }} />;
-  if (state.status === 'closed') return <ClosedGroup state={state} banner={banner} />;
-  return <OpenLobby {...{ state, viewerId, banner }} onLeave={leave} />;
+  if (outcome && stopsAt)
+    return <Reveal {...{ state, outcome, stopsAt, replays, viewerId, banner }} />;
+  if (state.status === 'closed') return <ClosedGroup {...{ state, viewerId, banner }} />;
+  return <OpenLobby {...{ lobby, viewerId, banner }} onLeave={leave} />;
 }

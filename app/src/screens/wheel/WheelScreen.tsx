@@ -8,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
 import { deferred } from '~/components/kit/deferred';
+import { TonightSlot } from '~/components/tonight/TonightSlot';
 import { AddOptionsSheet } from '~/components/wheel/AddOptionsSheet';
 import { GroupSpinButton } from '~/components/wheel/GroupSpinButton';
 import { OptionList } from '~/components/wheel/OptionList';
@@ -21,6 +22,7 @@ import { useStarters } from '~/hooks/wheel/useStarters';
 import { useFreshSuggestions } from '~/hooks/wheel/useFreshSuggestions';
 import { useWheelOptions } from '~/hooks/wheel/useWheelOptions';
 import { TabFrame } from '~/layouts/TabFrame';
+import { MIN_TARGET } from '~/theme/tokens';
 
 const HistorySheet = deferred(
   async () => (await import('~/components/wheel/HistorySheet')).HistorySheet,
@@ -40,6 +42,7 @@ export function WheelScreen(): ReactElement {
   const starters = useStarters();
   const [sheet, setSheet] = useState<'wheels' | 'add' | 'history'>();
   const [opened, setOpened] = useState<ListedOption>();
+  const [cardHeight, setCardHeight] = useState(0);
 
   const isFilling = wheels.loading || loading || starters.isFilling;
   const isEmpty = options.length === 0 && !wheels.loading && !loading;
@@ -58,6 +61,17 @@ export function WheelScreen(): ReactElement {
     setOpened(options.find((option) => option.id === id));
   }
 
+  // They give their place above the wheel to the Tonight card.
+  const starterChoices = (
+    <StarterChoices
+      open={isStarter(active.origin) ? active.origin : undefined}
+      isLocating={starters.isLocating}
+      onCancel={starters.cancel}
+      isLocked={isFilling}
+      onChoose={starters.fill}
+    />
+  );
+
   return (
     <TabFrame
       scroll={false}
@@ -70,23 +84,22 @@ export function WheelScreen(): ReactElement {
       }
       action={<GroupSpinButton />}>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-        <View className="gap-1 px-4 pb-6 pt-2">
-          <StarterChoices
-            open={isStarter(active.origin) ? active.origin : undefined}
-            isLocating={starters.isLocating}
-            onCancel={starters.cancel}
-            isLocked={isFilling}
-            onChoose={starters.fill}
-          />
+        <View className="gap-1 px-4 pb-6 pt-1">
+          <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
+            <TonightSlot />
+          </View>
+          {cardHeight === 0 && starterChoices}
           <SoloWheel
             key={active.id}
             wheel={active}
             onStart={starters.cancel}
             slices={slices}
             isFilling={isFilling}
+            heightTaken={Math.max(0, cardHeight - MIN_TARGET)}
             onHistory={() => openSheet('history')}
             onAdd={isEmpty ? () => openSheet('add') : undefined}
           />
+          {cardHeight > 0 && <View className="pt-2">{starterChoices}</View>}
           {options.length > 0 && (
             <View>
               <SectionTitle

@@ -2,10 +2,9 @@ import { EXPORT_FILE_NAME } from '@meal-decider/core/deletion/request';
 
 import { EXPORT_PATH } from '~/api/deletion';
 import { http } from '~/api/http';
+import { download } from '~/utils/download.web';
 
 import type { Transfer } from './transfer';
-
-const DOWNLOAD_START_MS = 60_000;
 
 /** The browser's download is the person's own file, out of the app's reach. */
 export function removeExport(): void {}
@@ -23,9 +22,5 @@ export async function downloadExport({
     signal,
     onDownloadProgress: ({ loaded }) => onProgress(loaded),
   });
-  return async () => {
-    const href = URL.createObjectURL(data);
-    Object.assign(document.createElement('a'), { href, download: EXPORT_FILE_NAME }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
-  };
+  return async () => download(data, EXPORT_FILE_NAME);
 }

@@ -1,0 +1,81 @@
+import type { Choice } from '@meal-decider/core/food/choice';
+import { SPIN_NEAR_MS } from '@meal-decider/core/groups/limits';
+import { allAgree, drawsAt, progressOf, vetoAwaitingAnswer } from '@meal-decider/core/groups/lobby';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Faces } from '~/components/groups/Faces';
+import { PickSheet } from '~/components/groups/PickSheet';
+import { TimeLeft } from '~/components/groups/TimeLeft';
+import { UsualChips } from '~/components/groups/UsualChips';
+import { useNow } from '~/hooks/groups/useNow';
+import type { Lobby } from '~/services/groups/lobbies';
+import { dotted } from '~/utils/dotted';
+import { faceOf } from '~/utils/groups/faces';
+import { whoHasPicked } from '~/utils/groups/progress';
+import { whenOf } from '~/utils/groups/times';
+import { hostNameOf } from '~/utils/groups/wording';
+
+import { CardFrame } from './CardFrame';
+import { NextSteps } from './NextSteps';
+
+const FACES = 3;
+
+interface OpenSpinCardProps {
+  lobby: Lobby;
+  usuals: readonly Choice[];
+  viewerId: string;
+}
+
+export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): ReactElement {
+  const { t } = useTranslation(['groups', 'circles']);
+  const navigation = useNavigation();
+  const now = useNow();
+  const [picking, setPicking] = useState<{ forId?: string }>();
+  const { state, aheadMs } = lobby;
+  const { code, title, members } = state;
+  const viewer = members.find(({ userId }) => userId === viewerId);
+  const isChoosing = !viewer || viewer.turn === 'choosing';
+  const answered = members.filter(({ turn }) => turn === 'picked' || turn === 'passed');
+
+  const veto = viewer && vetoAwaitingAnswer(state, viewer);
+  const news = veto
+    ? t('seatPickVetoed', { label: veto.label, name: veto.struckBy ?? t('formerMember') })
+    : !viewer
+      ? t('invitedBy', { name: hostNameOf(state) })
+      : isChoosing
+        ? t('picked', progressOf(state))
+        : allAgree(state)
+          ? t('agree')
+          : whoHasPicked(state, viewerId);
+  const at = drawsAt(state);
+  const detail =
+    at !== null && at - aheadMs - now < SPIN_NEAR_MS ? (
+      <>
+        <TimeLeft until={at - aheadMs} />
+        {` · ${news}`}
+      </>
+    ) : (
+      dotted(at !== null && t('circles:spinsAt', { when: whenOf(at, now) }), news)
+    );
+
+  return (
+    <>
+      <CardFrame
+        title={title}
+        detail={detail}
+        trailing={<Faces onDark most={FACES} faces={answered.map((m) => faceOf(m, members))} />}
+        onOpen={() => navigation.navigate('Lobby', { code })}>
+        {isChoosing ? (
+          <UsualChips {...{ state, viewerId, usuals }} onOther={() => setPicking({})} />
+        ) : (
+          <NextSteps {...{ lobby, viewer, viewerId }} onPick={(forId) => setPicking({ forId })} />
+        )}
+      </CardFrame>
+      {picking && (
+        <PickSheet {...{ state, viewerId, ...picking }} onClose={() => setPicking(undefined)} />
+      )}
+    </>
+  );
+}
