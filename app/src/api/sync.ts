@@ -6,14 +6,10 @@ import {
   type PushAnswer,
 } from '@meal-decider/core/sync/protocol';
 
-import { useTonightHint } from '~/store/groups/tonightHint';
-
 import { http } from './http';
 
 export async function pullPage(since: string | null): Promise<Page> {
-  const page = pageSchema.parse((await http.get('/sync', { params: { since } })).data);
-  useTonightHint.setState({ hint: page.tonight });
-  return page;
+  return pageSchema.parse((await http.get('/sync', { params: { since } })).data);
 }
 
 export async function pushChanges(changes: Change[]): Promise<PushAnswer> {

@@ -5,9 +5,9 @@ import { useEffect } from 'react';
 import { fetchTonight, openCircleSpin } from '~/api/circles';
 import { serverCache } from '~/api/serverCache';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
+import { useTonightHint } from '~/hooks/sync/useTonightHint';
 import { groupsKey, refreshGroups } from '~/services/groups/groupQueries';
 import { expectState, type Lobby } from '~/services/groups/lobbies';
-import { useTonightHint } from '~/store/groups/tonightHint';
 
 const SOONEST_MS = 1000;
 const AFTER_FAILURE_MS = 8000;
@@ -42,7 +42,7 @@ export function useTonight(): UseQueryResult<TonightView> {
     refetchInterval: ({ state: { data, error } }) =>
       error ? AFTER_FAILURE_MS : data !== undefined && untilStale(data),
   });
-  const hint = useTonightHint((told) => told.hint);
+  const hint = useTonightHint();
   const held = query.data?.hint;
   useEffect(() => {
     if (hint !== undefined && held !== undefined && hint !== held) refreshGroups();

@@ -19,7 +19,7 @@ import { useTonight } from '~/hooks/circles/useTonight';
 import { useGroupList } from '~/hooks/groups/useGroupList';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
-import { isNoConnection } from '~/utils/failure';
+import { isOutOfReach } from '~/utils/failure';
 
 export function GroupSpinsScreen({ route }: ScreenProps<'GroupSpins'>): ReactElement {
   const { t } = useTranslation('groups');
@@ -38,7 +38,7 @@ export function GroupSpinsScreen({ route }: ScreenProps<'GroupSpins'>): ReactEle
 
   return (
     <InnerFrame title={t('title')}>
-      {list.data && isNoConnection(list.error) && <NoConnection />}
+      {list.data && isOutOfReach(list.error) && <NoConnection error={list.error} />}
       {list.data?.invitations.map((group) => (
         <InvitationCard key={group.code} group={group} />
       ))}

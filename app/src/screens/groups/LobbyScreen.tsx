@@ -9,13 +9,12 @@ import { Newcomer } from '~/components/groups/Newcomer';
 import { OpenLobby } from '~/components/groups/OpenLobby';
 import { Reveal } from '~/components/groups/Reveal';
 import { TurnedAway } from '~/components/groups/TurnedAway';
-import { ActionFailure, NoConnection } from '~/components/kit/Failure';
+import { NoConnection } from '~/components/kit/Failure';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useLobby } from '~/hooks/groups/useLobby';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
-import { isNoConnection } from '~/utils/failure';
 
 export function LobbyScreen({ route }: ScreenProps<'Lobby'>): ReactElement {
   const user = useCurrentUser();
@@ -38,13 +37,7 @@ function LiveGroup({ code, viewerId, replays }: LiveGroupProps): ReactElement {
   const { lobby, trouble, retry, leave } = useLobby(code);
   if (trouble?.refusal) return <TurnedAway refusal={trouble.refusal} onRetry={retry} />;
 
-  const banner =
-    trouble &&
-    (isNoConnection(trouble.passing) ? (
-      <NoConnection detail={t('catchingUp')} />
-    ) : (
-      <ActionFailure error={trouble.passing} />
-    ));
+  const banner = trouble && <NoConnection detail={t('catchingUp')} error={trouble.passing} />;
   if (!lobby) {
     return (
       <InnerFrame title={t('lobbyTitle')}>
