@@ -48,8 +48,6 @@ async function openScope(scope: Scope): Promise<OpenScope> {
     const isAccount = change.type === 'value' && change.key === heldAccount.storageKey();
     if (isAccount || change.type === 'everything') await followOtherTab();
   });
-  // A reminder names the last account's circle.
-  if (scope.arrival.ended) pushService.cancelWaiting().catch(logged('cancel reminders'));
   startSync();
   const [landing] = await Promise.all([explainArrival(scope), keepEntitlementCurrent()]);
   return { scope, landing };

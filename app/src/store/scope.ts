@@ -15,7 +15,11 @@ export type SessionEnding = 'signedOut' | 'expired' | 'revoked' | 'deleted';
 /** How a scope came about. The first one after the app opens has neither part. */
 export interface Arrival {
   landing?: Landing;
-  ended?: { reason: SessionEnding; accountId: string; leftData: boolean };
+  ended?: {
+    reason: SessionEnding;
+    accountId: string;
+    /** The device could not be cleared. */ leftData?: boolean;
+  };
 }
 
 /** Holds one wait at a time. */

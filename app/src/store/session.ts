@@ -40,6 +40,16 @@ export const useSession = createScoped<{ user: User | null; token: string | null
   ({ session }) => session ?? { user: null, token: null }
 );
 
+/** What becomes of the account's share of the device. */
+const AFTER: Record<SessionEnding, (accountId: string) => Promise<void>> = {
+  signedOut: forgetAccount,
+  deleted: forgetAccount,
+  revoked: (accountId) =>
+    attemptAll([() => keepOnlyUnsent(deviceStorage, accountId), removeLooseData]),
+  // It stays whole, out of sight: after a restore it may be the only copy.
+  expired: removeLooseData,
+};
+
 async function readSession(): Promise<Session | null> {
   const [user, token] = await Promise.all([heldAccount.get(), tokenVault.read()]);
   return user && token ? { user, token } : null;
@@ -58,9 +68,14 @@ export async function followOtherTab(): Promise<void> {
   const scope = currentScope();
   const session = await scope.guard(readSession());
   if (session?.token === scope.session?.token) return useSession.setState(session ?? {});
-  const landing = scope.session ? {} : landingOnSignIn();
+  const left = scope.session && !session ? scope.session.user.id : undefined;
+  // Only the other tab knows why the sign-in ended.
+  const arrival: Arrival = left
+    ? { landing: landingAfter('expired'), ended: { reason: 'expired', accountId: left } }
+    : { landing: scope.session ? {} : landingOnSignIn() };
   scope.end();
-  beginScope(await readSession(), { landing });
+  const latest = await readSession();
+  beginScope(latest, latest && left ? { landing: {} } : arrival);
 }
 
 async function storeSession({ user, token }: Session, landing: Landing): Promise<void> {
@@ -68,7 +83,7 @@ async function storeSession({ user, token }: Session, landing: Landing): Promise
   if (before) {
     await heldAccount.remove();
     if (before.token !== token) await retireToken(before.token);
-    if (before.user.id !== user.id) await keepOnlyUnsent(deviceStorage, before.user.id);
+    if (before.user.id !== user.id) await AFTER.revoked(before.user.id);
   }
   await tokenVault.write(token);
   // Somebody who signs in only to delete the account must not take this device's data with it.
@@ -104,16 +119,6 @@ export async function updateSessionUser(user: User): Promise<void> {
   useSession.setState({ user });
   await heldAccount.update((stored) => (stored?.id === user.id ? user : stored));
 }
-
-/** What becomes of the account's share of the device. */
-const AFTER: Record<SessionEnding, (accountId: string) => Promise<void>> = {
-  signedOut: forgetAccount,
-  deleted: forgetAccount,
-  revoked: (accountId) =>
-    attemptAll([() => keepOnlyUnsent(deviceStorage, accountId), removeLooseData]),
-  // It stays whole, out of sight: after a restore it may be the only copy.
-  expired: removeLooseData,
-};
 
 /** Replaces the account's scope by nobody's. Code that awaits this goes on in the new scope. */
 export async function endSession(reason: SessionEnding): Promise<void> {

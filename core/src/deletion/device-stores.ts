@@ -19,7 +19,8 @@ export interface DeviceStore {
 export const DEVICE_STORES = {
   token: {
     name: 'token',
-    holds: 'Your sign-in, so that you stay signed in.',
+    holds:
+      'Your sign-in, so that you stay signed in. Signed out offline, it stays until the server has been told.',
     keptUntil: 'signOut',
   },
   account: {
@@ -138,7 +139,7 @@ export const DEVICE_STORES = {
   parked: {
     name: 'parked',
     holds:
-      'Unsent edits and photos of an account that was signed in here before another, out of sight until it returns or is deleted.',
+      'What an account left here when its sign-in ended by itself, out of sight until it returns or is deleted. If it was signed out from another device, only its unsent edits and photos.',
     keptUntil: 'wipe',
   },
   sampleRetired: {
@@ -148,7 +149,8 @@ export const DEVICE_STORES = {
   },
   receipt: {
     name: 'receipt',
-    holds: 'The id of your deletion receipt, until you press Done.',
+    holds:
+      'The id of your deletion receipt, until you press Done or open the app at another screen.',
     keptUntil: 'removed',
   },
 } as const satisfies Record<string, DeviceStore>;

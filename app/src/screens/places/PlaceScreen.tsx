@@ -83,7 +83,7 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'PlaceDetail'>): 
         )}
       </ChipRow>
       <AddressAndHours place={place} />
-      {(query.data ?? !(isOffline || isUnknown)) && <TipList placeId={place.id} />}
+      {(query.data ?? !(isOutOfReach(query.error) || isUnknown)) && <TipList placeId={place.id} />}
       {!place.sample && <MapCredit />}
     </InnerFrame>
   );
