@@ -6,6 +6,7 @@ import { LAUNCH_OPTIONS } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: ['**/e2e/phones/**', '**/e2e/engines/**'],
   fullyParallel: true,
   workers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
   forbidOnly: Boolean(process.env.CI),

@@ -2,15 +2,6 @@ import { defineConfig } from 'vitest/config';
 
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const hasS3 = hasPostgres && Boolean(process.env.TEST_S3_ENDPOINT);
-if (!hasS3) {
-  const [setting, untested] = hasPostgres
-    ? ['TEST_S3_ENDPOINT', 'S3']
-    : ['TEST_DATABASE_URL', 'PostgreSQL or S3'];
-  console.warn(
-    `\n!!! ${setting} is not set, so the server is NOT tested on ${untested}.` +
-      '\n!!! `.ci/services npm test` starts both and tests on them too.\n'
-  );
-}
 
 /** A server test runs on both engines, unless its name says otherwise: `wipe.sqlite.test.ts`. */
 const serverProject = (engine: string, leftOut: string[]) => ({
@@ -31,6 +22,9 @@ export default defineConfig({
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: 30_000 } },
       serverProject('sqlite', ['postgres', 's3']),
       ...(hasPostgres ? [serverProject('postgres', hasS3 ? ['sqlite'] : ['sqlite', 's3'])] : []),
+      ...['phones', 'engines'].map((name) => ({
+        test: { name, include: [`e2e/${name}/*.test.ts`], testTimeout: 240_000 },
+      })),
     ],
   },
 });

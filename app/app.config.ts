@@ -24,8 +24,12 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A cloud backup would bring back what a deletion erased.
     allowBackup: false,
-    // Expo's template asks to draw over other apps, which only its development menu does.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Only Expo's development menu draws over other apps, and the system's pickers need no storage.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -73,6 +77,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Built with Xcode 27, an app without a scene manifest ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withStorageSize',
     './plugins/withoutCloudBackup',
   ],

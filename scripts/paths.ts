@@ -6,6 +6,9 @@ export const GENERATED = path.join(APP, 'generated');
 /** What the web build serves beside the app. Not in `app/public`, which phones would get too. */
 export const PUBLIC = path.join(GENERATED, 'public');
 export const DIST = path.join(ROOT, 'dist');
+/** Both phones' release JavaScript as text, which the tests run, and the server that it calls. */
+export const PHONE_BUNDLES = path.join(ROOT, '.cache/phones');
+export const PHONE_SERVER = 'https://meals.example.com';
 
 /** Expo's command line works from what is installed, and reports to nobody. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
