@@ -67,8 +67,8 @@ export async function preparePhoto(
   sharp.cache(false);
   sharp.concurrency(1);
   // Cameras often write JPEGs that draw warnings and yet show perfectly.
-  const original = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const metadata = await original.metadata().catch(refuseDamaged);
+  const reading = { failOn: 'error', limitInputPixels: false } as const;
+  const metadata = await sharp(bytes, reading).metadata().catch(refuseDamaged);
   const { width, height, format, isProgressive } = metadata;
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     const message = `Choose a photo of at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`;
@@ -77,6 +77,9 @@ export async function preparePhoto(
   // A camera's plain JPEG is shrunk while it is read, and so needs little memory at any size.
   const isLarge = width * height > LARGE_FROM_PIXELS && (format !== 'jpeg' || isProgressive);
   return inTurn(isLarge ? largeQueue : ordinaryQueue, bytes.length, async () => {
+    // An interlaced PNG is in memory whole anyway, and reading it in order would add line buffers.
+    const sequentialRead = !(format === 'png' && isProgressive);
+    const original = sharp(bytes, { ...reading, sequentialRead });
     if (fromExport && isPrepared(bytes, metadata)) {
       return {
         full: bytes,
