@@ -1,11 +1,12 @@
 // One backup on disk: a folder laid out like DATA_DIR, under a name that says when it was made.
 import Sqlite from 'better-sqlite3';
-import { readdir } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { onOwnThread } from '../../../platform/database/sqlite-thread';
+import { isDamage, onOwnThread } from '../../../platform/database/sqlite-thread';
 import { diskStore } from '../../../platform/files/disk';
 import type { FileStore } from '../../../platform/files/file-store';
+import { codeOf } from '../../../platform/log';
 import { filesPathIn, sqlitePathIn } from '../../../platform/platform';
 import { photoNamedBy } from '../../media/files';
 
@@ -37,9 +38,15 @@ export async function copiesIn(folder: string): Promise<string[]> {
 /** Each installation has a signing key of its own, which tells its copies from another's. */
 export const INSTALLATION_KEY = 'select secret from seal_key';
 
+/** Undefined for a copy too damaged to tell, and null for one that cannot be opened just now. */
 export async function installationOf(copy: string): Promise<unknown> {
-  const reading = onOwnThread(sqlitePathIn(copy), (run) => run(INSTALLATION_KEY));
-  return (await reading.catch(() => undefined))?.secret;
+  try {
+    await stat(sqlitePathIn(copy));
+    return (await onOwnThread(sqlitePathIn(copy), (run) => run(INSTALLATION_KEY)))?.secret;
+  } catch (error) {
+    const isRuined = isDamage(error) || ['ENOENT', 'SQLITE_ERROR'].includes(codeOf(error) ?? '');
+    return isRuined ? undefined : null;
+  }
 }
 
 export async function copyFile(from: FileStore, to: FileStore, key: string): Promise<void> {

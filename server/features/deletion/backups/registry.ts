@@ -65,7 +65,7 @@ function adoptCopy(platform: Platform, copy: string, madeAt: number): Promise<vo
 
 /**
  * Finds this installation's copies in these folders and the known ones. Another's are left alone.
- * One that cannot be read counts as ours only in a folder that is.
+ * A ruined one counts as ours only in a folder that is.
  */
 export async function discoverCopies(platform: Platform, folders: string[]): Promise<void> {
   const { db, settings } = platform;
@@ -83,7 +83,7 @@ export async function discoverCopies(platform: Platform, folders: string[]): Pro
         continue;
       }
       const installation = await installationOf(copy);
-      if (installation ? installation === ours : isOurFolder)
+      if (installation === undefined ? isOurFolder : installation === ours)
         await adoptCopy(platform, copy, madeAt);
     }
   }

@@ -16,6 +16,8 @@ export interface Replaced {
   backupMadeAt: number;
 }
 
+export const OLDER_THAN_THE_BACKUP = 'the database here was older than the backup';
+
 export const serverIsRunning = (): OperatorError =>
   new OperatorError('The server is running, or another command is. Stop it first.');
 
@@ -72,7 +74,7 @@ export async function readReplaced(
     const gaps = await rowsIfAny(old, 'restore_gaps');
     // Damage to these two tables need not keep the others from being read.
     if (await isOlderThan(old, restored).catch(() => false)) {
-      return 'the database here was older than the backup';
+      return OLDER_THAN_THE_BACKUP;
     }
     const saw = (time: number): boolean =>
       !gaps.some(({ from_at, to_at }) => from_at < time && time <= to_at);

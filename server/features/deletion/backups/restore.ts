@@ -25,7 +25,14 @@ import { dropAddress } from '../wipe';
 import { CARRIED_OVER } from './carry-over';
 import { copyFile, filesOf, isPartial, madeAtOf } from './copy';
 import { discoverCopies, knownCopies } from './registry';
-import { holdDatabase, readReplaced, rowsIfAny, serverIsRunning, type Replaced } from './replaced';
+import {
+  holdDatabase,
+  OLDER_THAN_THE_BACKUP,
+  readReplaced,
+  rowsIfAny,
+  serverIsRunning,
+  type Replaced,
+} from './replaced';
 
 type RestoreContext = Pick<CommandContext, 'settings' | 'features'>;
 
@@ -136,7 +143,8 @@ async function prepare(
   const backupMadeAt = madeAtOf(backup) ?? Math.floor((await stat(sqlitePathIn(backup))).mtimeMs);
   const found = await readReplaced(held, db, backupMadeAt);
   const replaced = typeof found === 'string' ? undefined : found;
-  const hadOwnLedger = Boolean(replaced) || (await isOwnFileStore(db, files));
+  const hadOwnLedger =
+    Boolean(replaced) || (found !== OLDER_THAN_THE_BACKUP && (await isOwnFileStore(db, files)));
   const carried: string[] = [];
   const notCarried: string[] = [];
 
