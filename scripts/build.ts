@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { buildCityFile } from '../server/features/places/geocode/city-file';
 import { drawBrand } from './build/brand';
 import { cutPhoneFonts } from './build/fonts';
+import { bundleInvitationPage } from './build/invitation-page';
 import { writePage } from './build/page';
 import { drawFoodPictures } from './build/pictures';
 import { bundleServer } from './build/server';
@@ -66,7 +67,10 @@ const steps: Record<string, BuildStep> = {
     inputs: [...TOOLING, 'core/src', ...APP_FILES.map((name) => `app/${name}`)],
     output: WEB,
     variant: values.quick ? 'quick' : 'release',
-    run: () => exportWeb(values.quick),
+    run: async () => {
+      await exportWeb(values.quick);
+      await bundleInvitationPage(WEB);
+    },
   },
 };
 

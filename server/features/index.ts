@@ -4,6 +4,7 @@ import { billing } from './billing';
 import { circles } from './circles';
 import { deletion } from './deletion';
 import { groups } from './groups';
+import { invitations } from './invitations';
 import { media } from './media';
 import { moderation } from './moderation';
 import { places } from './places';
@@ -23,5 +24,6 @@ export const FEATURES: readonly Feature[] = [
   social,
   groups,
   circles,
+  invitations,
   deletion,
 ];

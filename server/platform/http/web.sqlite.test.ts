@@ -35,7 +35,7 @@ async function open(address, encoding = 'identity', url = server.url) {
 
 test.each([
   '/',
-  '/join/K7M4PX',
+  '/circles/1',
   '/sign-in?token=a.b',
   '/deletions/abc',
   '/recipes/seed:dal.v2',

@@ -49,11 +49,7 @@ export const groups = {
     incomplete: 'Enter the hour and the minutes.',
   },
 
-  invitedTitle: 'You’re invited',
-  invitedMessage: 'Add one pick, and one spin decides what you all eat.',
   groupCode: 'Group code',
-  haveAccount: 'I already have an account',
-  openInApp: 'Open in the phone app',
   lobbyTitle: 'Group spin',
   turnedAway: {
     wrong_code: 'Wrong code',

@@ -1,4 +1,5 @@
 import { deferred } from '~/components/kit/deferred';
+import { CircleLinkScreen, SpinLinkScreen } from '~/screens/invitations/linkScreens';
 
 import { outOfAddress } from '../outOfAddress';
 import type { ScreenTable } from '../screenTable';
@@ -7,6 +8,7 @@ export interface GroupsParams {
   /** `starting` opens the new group's sheet, also after the sign-in that it took. */
   GroupSpins: { starting?: boolean } | undefined;
   Lobby: { code: string; key?: string; replay?: boolean };
+  CircleInvitation: { key: string };
   Circle: { id: string };
   CircleSettings: { id: string };
 }
@@ -18,11 +20,11 @@ export const groupsScreens: ScreenTable<GroupsParams> = {
     ),
     link: { path: 'groups', ...outOfAddress('starting') },
   },
-  // A lobby's address is its invitation link.
   Lobby: {
-    component: deferred(async () => (await import('~/screens/groups/LobbyScreen')).LobbyScreen),
+    component: SpinLinkScreen,
     link: { path: 'join/:code', ...outOfAddress('replay') },
   },
+  CircleInvitation: { component: CircleLinkScreen, link: 'circle/:key' },
   Circle: {
     component: deferred(async () => (await import('~/screens/circles/CircleScreen')).CircleScreen),
     link: 'circles/:id',

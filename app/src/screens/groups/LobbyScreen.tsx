@@ -5,24 +5,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClosedGroup } from '~/components/groups/ClosedGroup';
-import { Newcomer } from '~/components/groups/Newcomer';
 import { OpenLobby } from '~/components/groups/OpenLobby';
 import { Reveal } from '~/components/groups/Reveal';
 import { TurnedAway } from '~/components/groups/TurnedAway';
 import { NoConnection } from '~/components/kit/Failure';
 import { Skeleton } from '~/components/kit/Skeleton';
-import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useLobby } from '~/hooks/groups/useLobby';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 
-export function LobbyScreen({ route }: ScreenProps<'Lobby'>): ReactElement {
-  const user = useCurrentUser();
+export function LobbyScreen({
+  route,
+  viewerId,
+}: ScreenProps<'Lobby'> & { viewerId: string }): ReactElement {
   const code = readCode(route.params.code);
   if (!code) return <TurnedAway refusal={groupRefusal('wrong_code')} />;
-  if (!user) return <Newcomer code={code} />;
   return (
-    <LiveGroup key={code} code={code} viewerId={user.id} replays={route.params.replay === true} />
+    <LiveGroup key={code} code={code} viewerId={viewerId} replays={route.params.replay === true} />
   );
 }
 
