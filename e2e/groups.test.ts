@@ -303,3 +303,19 @@ test('a former member’s winning pick leads nowhere', async ({ signUp, newDevic
   await expect(button(sam, 'Same people again')).toBeVisible();
   await expect(button(sam, 'Add to planner')).toBeHidden();
 });
+
+test('a lobby of eleven leads with its people', async ({ signUp, newDevice }) => {
+  const names = 'Sam Alex Jo Max Priya Wen Ines Omar Kit Lu Bo'.split(' ');
+  const accounts = await Promise.all(names.map((name) => signUp(name)));
+  const code = await lobbyOf(accounts, ['Ramen', 'Dal', 'Pho', 'Pizza', 'Sushi', 'Salad']);
+  const sam = await newDevice(accounts[0]);
+  await sam.goto(`/join/${code}`);
+
+  await expect(rowOf(sam, 'Wen')).toBeInViewport();
+  await expect(rowOf(sam, 'Omar')).toContainText('OmarStill choosing');
+  await button(sam, 'Ramen: change your pick').click();
+  await button(sam, 'Anything is fine').click();
+  await expect(rowOf(sam, 'You')).toContainText('Anything is fine');
+  await button(sam, 'Share').click();
+  await expect(sam.getByTestId('group-code')).toHaveText(`${code.slice(0, 3)} ${code.slice(3)}`);
+});

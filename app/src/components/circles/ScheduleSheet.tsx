@@ -3,22 +3,21 @@ import { scheduleSchema, type ScheduleRequest } from '@meal-decider/core/circles
 import type { CircleState } from '@meal-decider/core/circles/state';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { TimeField } from '~/components/groups/TimeField';
 import { Button } from '~/components/kit/Button';
-import { Chip } from '~/components/kit/Chip';
 import { ActionFailure } from '~/components/kit/Failure';
 import { FieldNote } from '~/components/kit/Field';
 import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
+import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useReminder } from '~/hooks/circles/reminders';
 import { useCircleMoves } from '~/hooks/circles/useCircle';
-import { weekdayName, WEEKDAYS } from '~/utils/groups/schedules';
 import { deviceTimeZone, zoneName } from '~/utils/groups/times';
 import { toggled } from '~/utils/toggled';
 
 import { ReminderOffer } from './ReminderOffer';
+import { WeekdayToggles } from './WeekdayToggles';
 
 const SUGGESTED: ScheduleRequest = { weekdays: [1, 2, 3, 4, 5], time: '18:00' };
 const HOUR_MS = 3_600_000;
@@ -38,6 +37,7 @@ export function ScheduleSheet({ circle, onClose }: ScheduleSheetProps): ReactEle
   const { weekdays, time } = edited ?? schedule ?? SUGGESTED;
   const isRunning = schedule !== null && !schedule.paused && !edited;
   const host = members.find(({ userId }) => userId === schedule?.hostId);
+  const viewer = useCurrentUser();
 
   async function save(): Promise<void> {
     await moves.setSchedule({ weekdays, time });
@@ -69,20 +69,14 @@ export function ScheduleSheet({ circle, onClose }: ScheduleSheetProps): ReactEle
     <Sheet title={t('schedule.title')} footer={footer} onClose={onClose}>
       <Text variant="small" tone="muted">
         {t('schedule.about', { hours: OPENS_BEFORE_MS / HOUR_MS })}{' '}
-        {isRunning && host
+        {isRunning && host && host.userId !== viewer?.id
           ? t('schedule.hostedBy', { name: host.displayName })
           : t('schedule.youHost')}
       </Text>
-      <View role="group" aria-label={t('schedule.days')} className="flex-row flex-wrap gap-x-1.5">
-        {WEEKDAYS.map((day) => (
-          <Chip
-            key={day}
-            label={weekdayName(day, 'short')}
-            selected={weekdays.includes(day)}
-            onPress={() => setEdited({ weekdays: toggled(weekdays, day), time })}
-          />
-        ))}
-      </View>
+      <WeekdayToggles
+        chosen={weekdays}
+        onToggle={(day) => setEdited({ weekdays: toggled(weekdays, day), time })}
+      />
       <FieldNote error={weekdays.length === 0 ? t('schedule.needsDay') : undefined} />
       <TimeField
         label={

@@ -1,3 +1,4 @@
+import { REMIND_BEFORE_MS } from '@meal-decider/core/circles/limits';
 import type { UntimedState } from '@meal-decider/core/groups/state';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -13,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CAN_REMIND, useReminder } from '~/hooks/circles/reminders';
 import { useMove } from '~/hooks/groups/useMove';
+import { useNow } from '~/hooks/groups/useNow';
 
 import { ActionSheet, type LobbyAction } from './ActionSheet';
 
@@ -36,6 +38,10 @@ export function GroupMenu(props: GroupMenuProps): ReactElement {
   const viewer = members.find(({ userId }) => userId === viewerId);
   const ownCircleId = viewer && !viewer.guest ? circleId : null;
 
+  const now = useNow();
+  const hasTimeToRemind =
+    state.spinAt !== null && Date.parse(state.spinAt) - now > REMIND_BEFORE_MS;
+
   const leaving = ownCircleId ? 'skip' : 'leave';
   const isLast = !members.some(({ userId }) => userId && userId !== viewerId);
   const message = t(!isHost ? 'leaveMessage' : isLast ? 'leaveAsLast' : 'leaveAsHost');
@@ -47,7 +53,7 @@ export function GroupMenu(props: GroupMenuProps): ReactElement {
       run: () => onOpen('timer'),
     },
     CAN_REMIND &&
-      state.spinAt !== null && {
+      hasTimeToRemind && {
         icon: Bell,
         title: t(reminder.isOn ? 'circles:reminder.stop' : 'circles:reminder.start'),
         run: () => reminder.turn(!reminder.isOn),

@@ -1,4 +1,4 @@
-import { hasRoom, progressOf } from '@meal-decider/core/groups/lobby';
+import { hasRoom } from '@meal-decider/core/groups/lobby';
 import type { UntimedState } from '@meal-decider/core/groups/state';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -9,13 +9,15 @@ import { View } from 'react-native';
 import { Button } from '~/components/kit/Button';
 import { SectionTitle } from '~/components/kit/Card';
 import { ListRow } from '~/components/kit/ListRow';
+import { howManyPicked } from '~/utils/groups/progress';
 
 import { InvitedRow, MemberRow } from './MemberRow';
 
 interface LobbyPeopleProps {
   state: UntimedState;
   viewerId: string;
-  onPickFor: (memberId: string) => void;
+  /** Without an id, the pick is the viewer's own. */
+  onPickFor: (memberId?: string) => void;
   onOpen: (sheet: 'menu' | 'seat') => void;
 }
 
@@ -35,7 +37,7 @@ export function LobbyPeople({
     <View className="-mt-2">
       <View aria-live="polite">
         <SectionTitle
-          title={t('picked', progressOf(state))}
+          title={howManyPicked(state, viewerId)}
           action={
             <Button
               variant="text"
@@ -52,7 +54,7 @@ export function LobbyPeople({
         <MemberRow
           key={member.id}
           {...{ state, member, viewerId }}
-          onPick={() => onPickFor(member.id)}
+          onPick={() => onPickFor(member.userId === viewerId ? undefined : member.id)}
         />
       ))}
       {invited.map((invitee) => (

@@ -10,6 +10,7 @@ import { Button } from '~/components/kit/Button';
 import { IconButton } from '~/components/kit/IconButton';
 import { useMove } from '~/hooks/groups/useMove';
 import { ask } from '~/hooks/kit/questions';
+import { isCrowded } from '~/utils/groups/progress';
 
 import { ActionMenu } from './ActionMenu';
 
@@ -28,13 +29,18 @@ export function MemberActions(props: MemberActionsProps): ReactElement | null {
   const veto = useMove(state.code, 'veto');
   const handOver = useMove(state.code, 'host');
   const remove = useMove(state.code, 'remove');
-  if (member.userId === viewerId) return null;
 
   const { id: memberId, displayName: name, seatedBy } = member;
   const powers = powersOver(state, viewerId, member);
   const mayAnswer = powers.choose || powers.enterFor;
   const isChoosing = member.turn === 'choosing';
   const staysInCircle = state.circleId !== null && !member.guest;
+
+  if (member.userId === viewerId) {
+    if (!isCrowded(state) || isChoosing || !mayAnswer) return null;
+    const label = t('changePick', { label: pick?.label ?? t('pass') });
+    return <IconButton icon={Pencil} label={label} className="-me-2" onPress={onPick} />;
+  }
 
   async function strike(target: LobbyPick): Promise<void> {
     const { id: pickId, label } = target;

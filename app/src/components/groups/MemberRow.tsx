@@ -15,6 +15,7 @@ import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { colors } from '~/theme/tokens';
 import { dotted } from '~/utils/dotted';
 import { faceOf } from '~/utils/groups/faces';
+import { isCrowded } from '~/utils/groups/progress';
 import { timeOf } from '~/utils/groups/times';
 import { nameInLobby, notesOn } from '~/utils/groups/wording';
 
@@ -22,6 +23,8 @@ import { ActionMenu } from './ActionMenu';
 import { MemberActions } from './MemberActions';
 
 interface LobbyLineProps {
+  /** One line a person, where the words fit on it. */
+  isTight: boolean;
   face: Owner;
   headline: string;
   detail: string;
@@ -29,16 +32,21 @@ interface LobbyLineProps {
   children: ReactNode;
 }
 
-function LobbyLine({ face, headline, detail, badges, children }: LobbyLineProps): ReactElement {
+function LobbyLine(props: LobbyLineProps): ReactElement {
+  const { isTight, face, headline, detail, badges, children } = props;
   const room = useTextRoom(140);
   return (
     <View
       testID="lobby-person"
       className="flex-row flex-wrap items-center justify-end border-b border-line">
-      <View accessible className="min-h-[52px] flex-row items-center gap-3 py-1" style={room}>
-        <Avatar {...face} />
+      <View
+        accessible
+        className={`flex-row items-center gap-3 py-1 ${isTight ? 'min-h-11' : 'min-h-14'}`}
+        style={room}>
+        <Avatar {...face} size={isTight ? 28 : 36} />
         <View className="flex-1 flex-row flex-wrap items-center gap-1">
-          <View className="max-w-full grow items-start">
+          <View
+            className={`max-w-full grow ${isTight ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-start'}`}>
             <Text variant="label" className="max-w-full">
               {headline}
             </Text>
@@ -84,6 +92,7 @@ export function MemberRow(props: RowProps & { member: LobbyMember }): ReactEleme
         : t(`turn.${turn}`);
   return (
     <LobbyLine
+      isTight={isCrowded(state)}
       face={turn === 'choosing' ? { name, color: colors.muted } : faceOf(member, state.members)}
       headline={pick?.label ?? who}
       detail={dotted(standing, notesOn(state, member, viewerId))}
@@ -102,6 +111,7 @@ export function InvitedRow(
   const { id: memberId, displayName: name, userId } = invitee;
   return (
     <LobbyLine
+      isTight={isCrowded(state)}
       face={{ name, color: colors.muted }}
       headline={userId === viewerId ? t('you') : name}
       detail={t('invitedRow')}>

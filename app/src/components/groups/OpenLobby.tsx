@@ -42,7 +42,7 @@ export function OpenLobby({ lobby, viewerId, banner, onLeave }: OpenLobbyProps):
   const room = Math.min(useColumnWidth(), useWindowDimensions().height / 2);
   const [sheet, setSheet] = useState<{ name: SheetName; forId?: string }>();
   const open = (name: SheetName): void => setSheet({ name });
-  const pickFor = (forId: string): void => setSheet({ name: 'pick', forId });
+  const pickFor = (forId?: string): void => setSheet({ name: 'pick', forId });
   const close = (): void => setSheet(undefined);
 
   const { state } = lobby;

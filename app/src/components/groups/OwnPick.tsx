@@ -7,6 +7,7 @@ import { SectionTitle } from '~/components/kit/Card';
 import { Skeleton } from '~/components/kit/Skeleton';
 import { Text } from '~/components/kit/Text';
 import { usePicker } from '~/hooks/groups/useAnswer';
+import { isCrowded } from '~/utils/groups/progress';
 
 import { UsualChips } from './UsualChips';
 import { VetoNote } from './VetoNote';
@@ -21,7 +22,9 @@ export function OwnPick({ state, viewerId, onOther }: OwnPickProps): ReactElemen
   const { t } = useTranslation('groups');
   const picker = usePicker(state.code);
   const viewer = state.members.find(({ userId }) => userId === viewerId);
-  if (viewer?.turn === 'sittingOut') return null;
+  const turn = viewer?.turn ?? 'choosing';
+  // In a crowd the people need the room, and the viewer's own row changes their pick.
+  if (turn === 'sittingOut' || (turn !== 'choosing' && isCrowded(state))) return null;
   return (
     <View testID="own-pick" className="gap-1.5">
       <SectionTitle title={t('yourPick')} />

@@ -36,7 +36,12 @@ interface PickSheetProps {
   onClose: () => void;
 }
 
-export function PickSheet({ state, viewerId, forId, onClose }: PickSheetProps): ReactElement {
+export function PickSheet({
+  state,
+  viewerId,
+  forId,
+  onClose,
+}: PickSheetProps): ReactElement | null {
   const { t } = useTranslation('groups');
   const { code, members, invited, picks } = state;
   const person = [...members, ...invited].find(({ id, userId }) =>
@@ -50,12 +55,14 @@ export function PickSheet({ state, viewerId, forId, onClose }: PickSheetProps): 
   const [failure, setFailure] = useState<unknown>();
   const [isDietOpen, setDietOpen] = useState(false);
 
+  if (!person) return null;
+
   // A member's usuals are theirs alone, so on another's phone they get what the group has picked.
   const usuals = !forId
     ? picker?.usuals
     : (picker?.seats.find(({ seatId }) => seatId === forId)?.usuals ?? picker?.suggestions);
   const known = [...picks.map(choiceOf), ...unvetoed(state, picker?.suggestions ?? [])];
-  const held = picks.find(({ memberId }) => memberId === person?.id);
+  const held = picks.find(({ memberId }) => memberId === person.id);
   const Offer = forId ? PickTiles : PickChips;
   const isTyping = draft !== '';
 
@@ -77,7 +84,7 @@ export function PickSheet({ state, viewerId, forId, onClose }: PickSheetProps): 
           onPick={choose}
         />
       )}
-      <SameAsChips state={state} exceptId={person?.id} onPick={choose} />
+      <SameAsChips state={state} exceptId={person.id} onPick={choose} />
       <View className="flex-row flex-wrap gap-1.5 pb-1 pt-2">
         <PickChip
           label={t('surprise')}
@@ -104,12 +111,13 @@ export function PickSheet({ state, viewerId, forId, onClose }: PickSheetProps): 
     <Sheet
       tall
       scroll={false}
-      title={forId ? t('pickFor', { name: person?.displayName ?? '' }) : t('yourPick')}
+      title={forId ? t('pickFor', { name: person.displayName }) : t('yourPick')}
       hasDraft={draft.trim() !== ''}
       onClose={onClose}>
       <ActionFailure error={failure} />
       <ChoicePicker
         onPick={choose}
+        entryName={t('usuals')}
         entry={
           <>
             {/* They give way to typing, so that its suggestions stay above the keyboard. */}

@@ -13,13 +13,10 @@ import type { Lobby } from '~/services/groups/lobbies';
 import { colors } from '~/theme/tokens';
 import { faceOf } from '~/utils/groups/faces';
 import { nudgeText } from '~/utils/groups/invitations';
-import { howItSpins, mayNudge, whatItWaitsFor } from '~/utils/groups/progress';
+import { howItSpins, isCrowded, mayNudge, whatItWaitsFor } from '~/utils/groups/progress';
 
 import { Faces } from './Faces';
 import { TimeLeft } from './TimeLeft';
-
-/** With more people than this, their rows no longer fit on the screen. */
-const ROWS_IN_VIEW = 4;
 
 /** When the wheel will turn, or whom it waits for. */
 export function StatusCard({ lobby, viewerId }: { lobby: Lobby; viewerId: string }): ReactElement {
@@ -62,7 +59,7 @@ export function StatusCard({ lobby, viewerId }: { lobby: Lobby; viewerId: string
           />
         )}
       </View>
-      {members.length > ROWS_IN_VIEW && <Faces onDark faces={faces} most={faces.length} />}
+      {isCrowded(state) && <Faces onDark faces={faces} most={faces.length} />}
     </View>
   );
 }

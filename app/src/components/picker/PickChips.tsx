@@ -46,7 +46,7 @@ export function PickChip({
       aria-label={spokenLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 pe-3.5 ${leading ? 'ps-2.5' : 'ps-3.5'} ${isChosen ? 'border-primary bg-primaryTint' : 'border-line bg-surface'}`}>
+      className={`max-w-full flex-row items-center gap-1 rounded-full border py-1 pe-3 ${leading ? 'ps-2' : 'ps-3'} ${isChosen ? 'border-primary bg-primaryTint' : 'border-line bg-surface'}`}>
       {leading}
       <Text variant="smallLabel" numberOfLines={2} className="shrink">
         {label}
@@ -69,7 +69,7 @@ export function PickChips({
         <PickChip
           key={keyOf(choice)}
           label={choice.label}
-          leading={<ChoicePicture choice={choice} size={22} />}
+          leading={<ChoicePicture choice={choice} size={20} />}
           isChosen={chosen && sameChoice(chosen, choice)}
           disabled={disabled}
           onPress={() => onPick(choice)}

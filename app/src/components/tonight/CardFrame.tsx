@@ -21,9 +21,9 @@ export function CardFrame(props: CardFrameProps): ReactElement {
   const { title, detail, leading, trailing, action, onOpen, children } = props;
   const room = useTextRoom(leading ? 170 : 120);
   return (
-    <View testID="tonight" className="mt-1.5 gap-2 rounded-card bg-ink px-3.5 py-3">
+    <View testID="tonight" className="mt-1.5 gap-2 rounded-card bg-ink p-3">
       <View className="flex-row flex-wrap items-center gap-2">
-        <Tappable className="flex-row items-center gap-3" style={room} onPress={onOpen}>
+        <Tappable className="flex-row items-center gap-3 ps-1" style={room} onPress={onOpen}>
           {leading}
           <View className="flex-1">
             <Text variant="heading" tone="onDark" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import { SPIN_NEAR_MS } from '@meal-decider/core/groups/limits';
-import { allAgree, drawsAt, progressOf, vetoAwaitingAnswer } from '@meal-decider/core/groups/lobby';
+import { allAgree, drawsAt, vetoAwaitingAnswer } from '@meal-decider/core/groups/lobby';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { useNow } from '~/hooks/groups/useNow';
 import type { Lobby } from '~/services/groups/lobbies';
 import { dotted } from '~/utils/dotted';
 import { faceOf } from '~/utils/groups/faces';
-import { whoHasPicked } from '~/utils/groups/progress';
+import { howManyPicked, whoHasPicked } from '~/utils/groups/progress';
 import { whenOf } from '~/utils/groups/times';
 import { hostNameOf } from '~/utils/groups/wording';
 
@@ -45,7 +45,7 @@ export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): Re
     : !viewer
       ? t('invitedBy', { name: hostNameOf(state) })
       : isChoosing
-        ? t('picked', progressOf(state))
+        ? howManyPicked(state, viewerId)
         : allAgree(state)
           ? t('agree')
           : whoHasPicked(state, viewerId);

@@ -30,6 +30,8 @@ interface ChoicePickerProps {
   held?: readonly Choice[];
   /** Stands in for the plain text field. */
   entry?: ReactNode;
+  /** Names the entry's tab. */
+  entryName?: string;
   /** The open tab, for an owner that needs to change it. */
   tab?: readonly [Choice['kind'], (kind: Choice['kind']) => void];
   /** Shown under the text field: suggestions, for one. */
@@ -43,6 +45,7 @@ export function ChoicePicker({
   onType,
   held,
   entry,
+  entryName,
   tab,
   children,
 }: ChoicePickerProps): ReactElement {
@@ -62,7 +65,7 @@ export function ChoicePicker({
         {kinds.map((each) => (
           <KindTab
             key={each}
-            label={t(`kinds.${each}`)}
+            label={(each === 'text' && entryName) || t(`kinds.${each}`)}
             isOpen={each === kind}
             onPress={() => setKind(each)}
           />

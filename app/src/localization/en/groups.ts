@@ -49,7 +49,6 @@ export const groups = {
     incomplete: 'Enter the hour and the minutes.',
   },
 
-  groupCode: 'Group code',
   lobbyTitle: 'Group spin',
   turnedAway: {
     wrong_code: 'Wrong code',
@@ -112,6 +111,7 @@ export const groups = {
   days: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
   when: { today: 'at {{time}}', tomorrow: 'tomorrow at {{time}}', later: 'on {{day}} at {{time}}' },
 
+  alone: 'Just you so far',
   picked_one: '{{done}} of {{count}} has picked',
   picked_other: '{{done}} of {{count}} have picked',
   addSeat: 'Add someone here',
@@ -135,7 +135,7 @@ export const groups = {
   theyAreHere: 'They’re here',
   theyAreHereNamed: 'They’re here: {{name}} picks on this phone',
   turn: {
-    choosing: 'Still choosing…',
+    choosing: 'Still choosing',
     passed: 'Anything is fine',
     sittingOut: 'Sits this one out',
   },
@@ -151,6 +151,7 @@ export const groups = {
   pickToJoin: 'Picking makes you a member of {{title}}.',
   other: 'Other',
   otherPick: 'Other picks',
+  usuals: 'Usuals',
   yourUsuals: 'Your usuals',
   popular: 'Popular',
   sameAs: 'Same as',

@@ -1,4 +1,4 @@
-import { canSpin, onlyPick } from '@meal-decider/core/groups/lobby';
+import { canSpin, onlyPick, progressOf } from '@meal-decider/core/groups/lobby';
 import type { UntimedState } from '@meal-decider/core/groups/state';
 import { t } from 'i18next';
 
@@ -6,6 +6,17 @@ import { whenOf } from './times';
 import { hostNameOf, listOfNames } from './wording';
 
 const NAMED_AT_MOST = 2;
+const ROWS_IN_VIEW = 5;
+
+/** Whether a lobby has too many people for a full row each to fit on the screen. */
+export const isCrowded = ({ members, invited }: UntimedState): boolean =>
+  members.length + invited.length > ROWS_IN_VIEW;
+
+/** "2 of 4 have picked". */
+export function howManyPicked(state: UntimedState, viewerId: string): string {
+  const isAlone = state.members.every(({ userId }) => userId === viewerId);
+  return isAlone ? t('groups:alone') : t('groups:picked', progressOf(state));
+}
 
 /** "Jo", "Jo and Max" or "5 people": those who still choose, apart from the viewer. */
 export function othersAwaited({ members }: UntimedState, viewerId: string): string {
