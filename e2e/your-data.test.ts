@@ -36,7 +36,7 @@ test('a person imports their data, erases a part on every device, and imports it
   });
   await expect(page.getByText(/That file is not a zip/)).toBeVisible();
   await chooseZip(page, OLD_EXPORT, 'Choose another file');
-  await expect(page.getByText('2 wheel options', { exact: true })).toBeVisible();
+  await expect(page.getByText('1 wheel, 2 wheel options and 1 spin result')).toBeVisible();
   await expect(page.getByText(/1 tip, 1 post/)).toBeVisible();
   expect((await ana.call('GET', '/sync')).changes).toEqual([]);
   await button(page, 'Import these').dblclick();

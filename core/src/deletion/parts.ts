@@ -18,6 +18,8 @@ export type DataPart = (typeof DATA_PARTS)[number];
 /** What belongs to the account itself goes only when the account does. */
 export type PartOrAccount = DataPart | 'account';
 
+export const PARTS_AND_ACCOUNT = [...DATA_PARTS, 'account'] as const;
+
 export const PART_TITLES: Record<PartOrAccount, string> = {
   wheels: 'Wheels and history',
   groups: 'Group spins',

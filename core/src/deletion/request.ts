@@ -1,6 +1,6 @@
 import { codeSchema, passwordSchema } from '../accounts/fields';
 import * as z from '../z';
-import { DATA_PARTS } from './parts';
+import { PARTS_AND_ACCOUNT } from './parts';
 import { receiptIdSchema } from './receipt';
 
 export const EXPORT_FILE_NAME = 'meal-decider-data.zip';
@@ -21,13 +21,13 @@ export const deletionRequestSchema = z
 
 export const deletionAcceptedSchema = z.object({ receiptId: receiptIdSchema });
 
-const holdingCountSchema = z.object({
+export const holdingCountSchema = z.object({
   key: z.string(),
   label: z.string(),
   count: z.int(),
   /** The count with its noun, such as "3 posts". */
   inWords: z.string(),
-  part: z.enum([...DATA_PARTS, 'account']),
+  part: z.enum(PARTS_AND_ACCOUNT),
   seenBy: z.string(),
   keptFor: z.string(),
 });

@@ -1,9 +1,10 @@
 import { budgets } from '@meal-decider/core/budget/collections';
 import { DATA_PARTS } from '@meal-decider/core/deletion/parts';
+import { photoIdOf } from '@meal-decider/core/media/photo';
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { wheels } from '@meal-decider/core/wheel/collections';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { FEATURES } from '..';
 import { MINUTE } from '../../platform/durations';
@@ -139,6 +140,27 @@ test('a photo that another part shows stays until that part goes too', async () 
     await runJobsNow(server);
     expect((await fetchPhoto(server, photoUrl)).status, part).toBe(status);
   }
+});
+
+test('an erasure that fails half-way says so, and resumes without taking what is new', async () => {
+  const ana = await signUpLeaver(server, 0);
+  const [oldPhoto, newPhoto] = ana.photos;
+  await ana.post('/sync', {
+    changes: [change(ownRecipes, ownRecipe(`${ana.marker} pie`, [oldPhoto]))],
+  });
+  const outage = vi.spyOn(server.platform.files, 'delete').mockRejectedValue(new Error('down'));
+  const receiptId = await erase(ana, 'recipes');
+  await runJobsNow(server);
+  expect((await receiptOf(server, receiptId)).status).toBe('hidden');
+  await ana.post('/sync', { changes: [change(ownRecipes, ownRecipe('New', [newPhoto]))] });
+
+  outage.mockRestore();
+  await runJobsNow(server);
+
+  expect(await receiptOf(server, receiptId)).toMatchObject({ status: FINAL_STATUS, records: 1 });
+  expect(await tracesOf(server, [`${ana.marker} pie`, photoIdOf(oldPhoto)])).toEqual([]);
+  expect(namesIn(await synced(ana))).toEqual(['New']);
+  expect((await fetchPhoto(server, newPhoto)).status).toBe(200);
 });
 
 test('erasing every part lifts no block and no moderation hold', async () => {

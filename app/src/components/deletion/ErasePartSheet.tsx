@@ -34,6 +34,11 @@ export function ErasePartSheet({
   const proof = useProof(part, user, attempt);
   const name = t(`part.names.${part}`);
   const count = held.reduce((sum, holding) => sum + holding.count, 0);
+  const warning = [
+    t('part.goes', { count, list: listOf(held) }),
+    t(`part.besides.${part}`, { defaultValue: '' }),
+    t('part.restStays'),
+  ];
 
   function submit(): void {
     const given = !attempt.isPending && proof.read();
@@ -43,9 +48,7 @@ export function ErasePartSheet({
   return (
     <Sheet title={t('part.question', { name })} onClose={onClose}>
       <Text variant="small" tone="muted">
-        {t('part.goes', { count, list: listOf(held) })}{' '}
-        {part === 'groups' && `${t('part.leavesGroups')} `}
-        {t('part.restStays')}
+        {warning.filter(Boolean).join(' ')}
       </Text>
       <DownloadButton label={t('downloadFirst')} />
       <ProofField proof={proof} onSubmit={submit} />

@@ -1,4 +1,4 @@
-import { DATA_PARTS, PART_TITLES } from '@meal-decider/core/deletion/parts';
+import { PART_TITLES, PARTS_AND_ACCOUNT } from '@meal-decider/core/deletion/parts';
 import type { DeletionPreview } from '@meal-decider/core/deletion/request';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,9 +46,7 @@ function Counts({ preview }: { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation('deletion');
   const [showsAll, setShowsAll] = useState(false);
   const { erased } = preview;
-  const parts = [...DATA_PARTS, 'account' as const].filter(
-    (part) => heldIn(erased, part).length > 0
-  );
+  const parts = PARTS_AND_ACCOUNT.filter((part) => heldIn(erased, part).length > 0);
   const photos = erased.find(({ key }) => key === 'photos')?.count ?? 0;
   const records = erased.reduce((sum, { count }) => sum + count, 0) - photos;
   return (

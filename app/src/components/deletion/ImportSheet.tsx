@@ -1,4 +1,5 @@
 import type { ImportReport } from '@meal-decider/core/deletion/import-report';
+import { PART_TITLES, PARTS_AND_ACCOUNT } from '@meal-decider/core/deletion/parts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,8 @@ import type { ImportFlow } from '~/hooks/deletion/useImport';
 import type { PickedZip } from '~/services/deletion/importFile';
 import { isRefusal } from '~/utils/failure';
 
-import { Sentences } from './Sentences';
+import { listOf, PART_ICONS } from './partWords';
+import { TallyRow } from './TallyRow';
 import { TransferProgress } from './TransferProgress';
 
 function Report({ report, isDone }: { report: ImportReport; isDone: boolean }): ReactElement {
@@ -24,7 +26,19 @@ function Report({ report, isDone }: { report: ImportReport; isDone: boolean }): 
       {imported.length > 0 && (
         <View>
           <SectionTitle title={t(isDone ? 'import.came' : 'import.comes')} />
-          <Sentences sentences={imported.map(({ inWords }) => inWords)} />
+          <View role="list" className="py-1">
+            {PARTS_AND_ACCOUNT.map((part) => {
+              const detail = listOf(imported.filter((each) => each.part === part));
+              return detail ? (
+                <TallyRow
+                  key={part}
+                  icon={PART_ICONS[part]}
+                  title={PART_TITLES[part]}
+                  detail={detail}
+                />
+              ) : null;
+            })}
+          </View>
           {imported.some(({ key }) => key === 'ownRecipes') && (
             <Text variant="small" tone="muted">
               {t('import.private')}

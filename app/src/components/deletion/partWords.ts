@@ -52,7 +52,7 @@ export function summaryOf(counts: HoldingCount[], part: PartOrAccount): string {
 }
 
 /** "4 wheels, 212 spin results and 38 wheel options" */
-export function listOf(held: HoldingCount[]): string {
+export function listOf(held: Pick<HoldingCount, 'inWords'>[]): string {
   const words = held.map(({ inWords }) => inWords);
   const last = words.pop() ?? '';
   return words.length > 0 ? t('deletion:data.list', { first: words.join(', '), last }) : last;

@@ -80,7 +80,7 @@ export const deletion = {
       social: 'posts and follows',
     },
     kept: 'Kept {{keptFor}}',
-    where: 'On the server, and on the devices where you open it',
+    where: 'On the server and your devices',
     whatStays: 'What stays if you erase it',
     accountStays: 'Your account and its other parts, with your settings, blocks and reports.',
     start: 'Erase this part…',
@@ -89,7 +89,12 @@ export const deletion = {
       'Any trace of what you deleted earlier goes from the server, its backups and all your devices.',
     goes_one: '{{list}} goes from the server, its backups and all your devices.',
     goes_other: '{{list}} go from the server, its backups and all your devices.',
-    leavesGroups: 'You leave every group and circle, past ones too.',
+    besides: {
+      groups: 'You leave every group and circle, past ones too.',
+      recipes: 'So do their photos, and links that you shared stop working.',
+      places: 'So do the photos of your tips.',
+      social: 'So do the photos of your posts.',
+    },
     restStays: 'The rest of your account stays. This can’t be undone.',
     erase: 'Erase {{name}}',
     outcomeUnknown:

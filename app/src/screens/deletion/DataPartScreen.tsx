@@ -60,9 +60,10 @@ function Part({ user, part }: { user: User; part: DataPart }): ReactElement {
   const { t } = useTranslation('deletion');
   const navigation = useNavigation();
   const preview = useDeletionPreview();
-  const [isAsking, setAsking] = useState(false);
   // Someone who left to read the mailed code comes back to the question.
   const { awaited, forget } = useAwaitedCode(part);
+  const [isAsking, setAsking] = useState<boolean>();
+  if (isAsking === undefined && awaited) setAsking(true);
 
   function close(): void {
     setAsking(false);
@@ -95,7 +96,7 @@ function Part({ user, part }: { user: User; part: DataPart }): ReactElement {
               <SectionTitle title={t('part.whatStays')} />
               <Sentences sentences={[t('part.accountStays'), ...(staysOfPart[part] ?? [])]} />
             </View>
-            {(isAsking || awaited) && (
+            {isAsking && (
               <ErasePartSheet
                 {...{ user, part, attempt }}
                 held={heldIn(erased, part)}

@@ -1,4 +1,4 @@
-import { DATA_PARTS, PART_TITLES } from '@meal-decider/core/deletion/parts';
+import { PART_TITLES, PARTS_AND_ACCOUNT } from '@meal-decider/core/deletion/parts';
 import { photoFileOf, photoUrlOf } from '@meal-decider/core/media/photo';
 import { wheels } from '@meal-decider/core/wheel/collections';
 import { BUILT_IN_WHEELS, STARTERS } from '@meal-decider/core/wheel/wheel-list';
@@ -66,9 +66,7 @@ export async function* readablePage(subject: Subject): AsyncIterable<string> {
   const ownPhotos = new Set<string>();
   for await (const { id } of readyPhotos(subject)) ownPhotos.add(photoUrlOf(id));
   const held = (await countHoldings(subject)).filter(({ count }) => count > 0);
-  const parts = [...DATA_PARTS, 'account' as const].filter((part) =>
-    held.some((each) => each.part === part)
-  );
+  const parts = PARTS_AND_ACCOUNT.filter((part) => held.some((each) => each.part === part));
 
   async function* articlesOf(holding: DeclaredHolding): AsyncIterable<string> {
     const sortable: [order: string, html: string][] = [];

@@ -269,6 +269,16 @@ test('a bad record or photo is named and left out, and the rest comes in', async
   );
 });
 
+test('a record with a field nested beyond reason is left out', async () => {
+  const nested = `${'['.repeat(1e5)}${']'.repeat(1e5)}`;
+  const list = strFromU8(FILES['wheels.json']).replace('"name"', `"extra": ${nested}, "name"`);
+  const report = await importInto(await server.signUp(), zipWith({ 'wheels.json': strToU8(list) }));
+  expect(report.leftOut).toContainEqual({
+    what: '1 wheel',
+    why: expect.stringMatching(/^Could not be read/),
+  });
+});
+
 test('a photo that was put into the zip loses its location, like any upload', async () => {
   const ana = await server.signUp();
   const [{ photoUrls }] = listIn('ownRecipes.json');

@@ -1,7 +1,6 @@
 import type { ImportReport } from '@meal-decider/core/deletion/import-report';
 
-import type { Holding } from '../../../platform/personal-data';
-import { countInWords } from '../declarations';
+import { countInWords, type DeclaredHolding } from '../declarations';
 
 type Counts = Map<string, number>;
 
@@ -21,11 +20,11 @@ export class Tally {
     this.leftByReason.set(why, add(this.leftByReason.get(why) ?? new Map(), key, count));
   }
 
-  report(holdings: Holding[], notes: string[]): ImportReport {
+  report(holdings: DeclaredHolding[], notes: string[]): ImportReport {
     const worded = (counts: Counts): ImportReport['imported'] =>
-      holdings.flatMap(({ key, noun }) => {
+      holdings.flatMap(({ key, part, noun }) => {
         const count = counts.get(key);
-        return count ? { key, count, inWords: countInWords(count, noun) } : [];
+        return count ? { key, part, count, inWords: countInWords(count, noun) } : [];
       });
     const leftOut = [...this.leftByReason].map(([why, counts]) => ({
       what: worded(counts)
