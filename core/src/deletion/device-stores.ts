@@ -123,7 +123,7 @@ export const DEVICE_STORES = {
   files: {
     name: 'files',
     holds:
-      'On a phone, photos of your own and the catalogue’s recipes, and your last download of your data.',
+      'On a phone, photos of your own and the catalogue’s recipes, your last download of your data, and a zip while you import it.',
     keptUntil: 'signOut',
   },
   notices: {

@@ -86,7 +86,7 @@ test('an export of 0.1.0 is counted first, then comes in whole, and only once', 
 });
 
 test('every collection makes the trip to another server', async () => {
-  const [ana] = (await busyServer(5)).people;
+  const [ana] = (await busyServer(7)).people;
   const moved = await server.signUp();
   await importInto(moved, await download(ana));
 

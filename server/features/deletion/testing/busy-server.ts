@@ -20,7 +20,7 @@ function partFilledBy(feature: Feature): DataPart | undefined {
   return DATA_PARTS.find((part) => personalDataOf([feature]).some((data) => data.part === part));
 }
 
-/** A server whose accounts have used every feature, each with the next three. */
+/** A server whose accounts have used every feature, each with the next three. It takes seven. */
 export async function busyServer(accounts: number) {
   const server = await serverForTest({ runJobs: false });
   const people = [];
