@@ -12,20 +12,19 @@ import {
   type QueryResult,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { close, closeSync, openSync } from 'node:fs';
+import { closeSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { MINUTE, SECOND } from '../durations';
+import { MINUTE } from '../durations';
 import { replaceFile } from '../files/replace';
 import { codeOf } from '../log';
+import { retire } from './retire';
 
 const CACHED_STATEMENTS = 500;
 /** A log of 32 MB lets many large transactions share the copying of the pages that they touch. */
 const CHECKPOINTS = 'wal_autocheckpoint = 8000';
 const BUSY_PAUSE_MS = 5;
 const BUSY_PATIENCE_MS = 2 * MINUTE;
-/** Longer than the 5 s for which a process that is opening the file waits for its lock. */
-const REPLACED_FILE_LOCKED_MS = 6 * SECOND;
 
 /** Waits for another process's lock without blocking the event loop, as `busy_timeout` would. */
 async function whenFree<T>(attempt: () => T): Promise<T> {
@@ -37,17 +36,6 @@ async function whenFree<T>(attempt: () => T): Promise<T> {
       await sleep(BUSY_PAUSE_MS);
     }
   }
-}
-
-/**
- * A process that opened the old file just before a swap must never get to use it, so its lock is
- * kept for a while. The last descriptor frees its blocks, which is slow and so left to the pool.
- */
-function retire(old: Sqlite.Database, descriptor: number): void {
-  setTimeout(() => {
-    old.close();
-    close(descriptor);
-  }, REPLACED_FILE_LOCKED_MS).unref();
 }
 
 /** One open handle on the file, with its prepared statements. */
@@ -139,7 +127,7 @@ export class SqliteFile implements Dialect {
       old.exec('pragma locking_mode = exclusive; begin exclusive; commit');
       // Leaving WAL mode removes the log, which must not be applied to the new file.
       if (isCurrent() && old.pragma('journal_mode = memory', { simple: true }) === 'memory') {
-        descriptor = openSync(this.path, 'r');
+        descriptor = openSync(this.path, 'r+');
         replaceFile(file, this.path);
       }
     } catch (error) {
@@ -153,7 +141,7 @@ export class SqliteFile implements Dialect {
       return false;
     }
     for (const handle of [this.writer, this.reader]) handle.open();
-    retire(old, descriptor);
+    void retire(old, descriptor);
     return true;
   }
 
