@@ -32,11 +32,11 @@ async function inTurn<T>(queue: Semaphore, bytes: number, work: () => Promise<T>
   return queue.runExclusive(work).finally(() => queuedBytes.set(queue, queued() - bytes));
 }
 
-const shrink = (image: Sharp, side: number): Promise<Buffer> =>
+const shrink = (image: Sharp, side: number, optimiseCoding = true): Promise<Buffer> =>
   image
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    .jpeg({ quality: 82, optimiseCoding })
     .toBuffer();
 
 function refuseDamaged(): never {
@@ -77,16 +77,16 @@ export async function preparePhoto(
   // A camera's plain JPEG is shrunk while it is read, and so needs little memory at any size.
   const isLarge = width * height > LARGE_FROM_PIXELS && (format !== 'jpeg' || isProgressive);
   return inTurn(isLarge ? largeQueue : ordinaryQueue, bytes.length, async () => {
-    // An interlaced PNG is in memory whole anyway, and reading it in order would add line buffers.
-    const sequentialRead = !(format === 'png' && isProgressive);
-    const original = sharp(bytes, { ...reading, sequentialRead });
+    // An interlaced PNG is in memory whole. Line buffers and a second encoding pass would add to it.
+    const isWhole = format === 'png' && isProgressive;
+    const original = sharp(bytes, { ...reading, sequentialRead: !isWhole });
     if (fromExport && isPrepared(bytes, metadata)) {
       return {
         full: bytes,
         thumbnail: await shrink(original, THUMBNAIL_SIDE).catch(refuseDamaged),
       };
     }
-    const full = await shrink(original.autoOrient(), PHOTO_SIDE).catch(refuseDamaged);
+    const full = await shrink(original.autoOrient(), PHOTO_SIDE, !isWhole).catch(refuseDamaged);
     return { full, thumbnail: await shrink(sharp(full), THUMBNAIL_SIDE) };
   });
 }
