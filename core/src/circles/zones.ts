@@ -5,10 +5,13 @@ import { UPCOMING_SPINS } from './limits';
 import { circleRefusal } from './refusals';
 import type { ScheduleRequest } from './requests';
 
-/** The zone as it was given, but in the case that calendars know it by. */
+export const canonicalZone = (timeZone: string): string =>
+  new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+
+/** The zone as it was given, in its proper case. Intl's own name can be an outdated one. */
 export function knownZone(timeZone: string): string {
   try {
-    const resolved = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    const resolved = canonicalZone(timeZone);
     return resolved.toLowerCase() === timeZone.toLowerCase() ? resolved : timeZone;
   } catch {
     throw circleRefusal('unknown_time_zone');

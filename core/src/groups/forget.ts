@@ -19,7 +19,8 @@ export function forgetName(
   { userId, accountStays }: Departure,
   wasRemoved: boolean
 ): void {
-  delete document.namedSince[userId];
+  const { [userId]: _since, ...others } = document.namedSince;
+  document.namedSince = others;
   document.barredIds = document.barredIds.filter((id) => id !== userId);
   if (accountStays && wasRemoved) document.barredIds.push(userId);
 }

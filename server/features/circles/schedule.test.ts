@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../platform/durations';
 import { serverForFile } from '../../testing/fixtures';
 import { bodyOf } from '../../testing/household';
-import { ok, signUpAll } from '../groups/testing/lobby';
+import { lobbyOf, ok, signUpAll } from '../groups/testing/lobby';
 import { circleOf, pass, pickAll, winsOf } from './testing/home';
 
 const server = await serverForFile({ runJobs: false });
@@ -129,4 +129,14 @@ it('writes a calendar file in the circle’s zone, where a name stays text', asy
   await bodyOf(sam.patch(home, { timeZone: 'Asia/Calcutta' }));
   const renamed = (await sam.get(`${home}/calendar`)).body.toString();
   expect(renamed).toMatch(/^TZID:Asia\/Kolkata\r$[^]*^DTSTART;TZID=Asia\/Kolkata:20270329T073000/m);
+});
+
+it('writes the calendar file in UTC while the circle’s zone is only an offset', async () => {
+  const { sam } = await household();
+  const { at } = await lobbyOf([sam], [], { utcOffset: 330 });
+  await ok(sam.post(`${at}/cancel`));
+  const home = `/circles/${(await ok(sam.post(`${at}/again`))).circleId}`;
+  await bodyOf(sam.put(`${home}/schedule`, { weekdays: [1], time: '01:00' }));
+  const file = (await sam.get(`${home}/calendar`)).body.toString();
+  expect(file).toMatch(/DTSTART;TZID=Etc\/UTC:20270328T193000[^]*BYDAY=SU\r/);
 });

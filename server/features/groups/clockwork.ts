@@ -10,74 +10,72 @@ import { UnitOfWork } from './unit-of-work';
 
 /** How soon a time that another server has just stored is noticed. */
 const LOOK_EVERY_MS = SECOND / 4;
-const SPINS_AT_ONCE = 100;
-const OPENINGS_AT_ONCE = 20;
 
-async function drawDue(platform: Platform): Promise<number> {
-  const due = await platform.db
-    .selectFrom('group_sessions')
-    .select('code')
-    .where('due_at', '<=', Date.now())
-    .orderBy('due_at')
-    .limit(SPINS_AT_ONCE)
-    .execute();
-  if (due.length === 0) return 0;
-  await inTransaction(platform, async (work) => {
-    // Judged again under the lock, since another server or the host may have been first.
-    const groups = await work.lockGroups(due.map(({ code }) => code));
-    for (const group of groups) spinIfDue(group, { now: Date.now(), fill: randomFillSync });
-  });
-  return due.length;
+/** Work that a table's `due_at` calls for, on a batch of its rows. */
+interface Duty {
+  table: 'group_sessions' | 'circles';
+  key: 'code' | 'id';
+  batch: number;
+  /** It judges each row again under its lock, since another server or a host may have been first. */
+  run(work: UnitOfWork, keys: string[]): Promise<void>;
 }
 
-async function openDue(platform: Platform): Promise<number> {
-  const due = await platform.db
-    .selectFrom('circles')
-    .select('id')
-    .where('due_at', '<=', Date.now())
-    .orderBy('due_at')
-    .limit(OPENINGS_AT_ONCE)
-    .execute();
-  if (due.length === 0) return 0;
-  await inTransaction(platform, async (work) => {
-    for (const circle of await work.lockCircles(due.map(({ id }) => id))) {
-      await keepSchedule(work, circle);
+const DRAWS: Duty = {
+  table: 'group_sessions',
+  key: 'code',
+  batch: 100,
+  async run(work, codes) {
+    for (const group of await work.lockGroups(codes)) {
+      spinIfDue(group, { now: Date.now(), fill: randomFillSync });
     }
-  });
-  return due.length;
-}
+  },
+};
 
-function inTransaction(
-  platform: Platform,
-  change: (work: UnitOfWork) => Promise<void>
-): Promise<void> {
-  return platform.transact((trx) => UnitOfWork.run(platform, trx, change));
+const OPENINGS: Duty = {
+  table: 'circles',
+  key: 'id',
+  batch: 20,
+  async run(work, ids) {
+    for (const circle of await work.lockCircles(ids)) await keepSchedule(work, circle);
+  },
+};
+
+/** False if nothing was due. */
+async function runBatch(platform: Platform, { table, key, batch, run }: Duty): Promise<boolean> {
+  const due = await platform.db
+    .selectFrom(table)
+    .select(`${key} as key`)
+    .where('due_at', '<=', Date.now())
+    .orderBy('due_at')
+    .limit(batch)
+    .execute();
+  if (due.length === 0) return false;
+  const keys = due.map((row) => row.key);
+  await platform.transact((trx) => UnitOfWork.run(platform, trx, (work) => run(work, keys)));
+  return true;
 }
 
 /** Draws every spin whose time has come, and then opens those that schedules call for. */
 export async function catchUp(platform: Platform): Promise<void> {
-  while (!platform.stopping.aborted && ((await drawDue(platform)) || (await openDue(platform)))) {
+  while (!platform.stopping.aborted) {
+    if (!(await runBatch(platform, DRAWS)) && !(await runBatch(platform, OPENINGS))) return;
     await nextTurn();
   }
 }
 
 async function earliestDue(db: Db): Promise<number> {
-  const earliestIn = (table: 'group_sessions' | 'circles') =>
-    db
-      .selectFrom(table)
-      .select('due_at')
-      .where('due_at', 'is not', null)
-      .orderBy('due_at')
-      .limit(1);
-  const { spin, opening } = await db
-    .selectNoFrom([earliestIn('group_sessions').as('spin'), earliestIn('circles').as('opening')])
-    .executeTakeFirstOrThrow();
-  return Math.min(spin ?? Infinity, opening ?? Infinity);
+  const times = await Promise.all(
+    [DRAWS, OPENINGS].map(async ({ table }) => {
+      const waiting = db.selectFrom(table).select('due_at').where('due_at', 'is not', null);
+      return (await waiting.orderBy('due_at').limit(1).executeTakeFirst())?.due_at ?? Infinity;
+    })
+  );
+  return Math.min(...times);
 }
 
 /**
  * Runs on every server until it stops. The times are in the rows and a draw is one transaction, so
- * a crash loses nothing. The job queue would do, but for its poll of a second and its leases.
+ * a crash loses nothing. The job queue is too coarse for this: it polls once a second.
  */
 export async function keepTime(platform: Platform): Promise<void> {
   const { db, log, stopping } = platform;
@@ -90,6 +88,7 @@ export async function keepTime(platform: Platform): Promise<void> {
       pause = SECOND;
       log.warn({ err }, 'cannot run the spins that are due');
     }
-    await sleep(Math.max(pause, 0), undefined, { signal: stopping }).catch(() => undefined);
+    // Stopping rejects the sleep, which is how it ends early.
+    await Promise.allSettled([sleep(Math.max(pause, 0), undefined, { signal: stopping })]);
   }
 }
