@@ -99,7 +99,8 @@ export default defineConfig([
   },
   {
     files: ['app/App.tsx', 'app/src/**'],
-    ignores: TESTS,
+    // The invitation page runs before the app, for nobody.
+    ignores: [...TESTS, 'app/src/invitation-page/**'],
     rules: {
       'no-console': 'error',
       'no-restricted-syntax': ['error', ...textOutsideText, ...moduleState, ...swallowedErrors],
@@ -107,7 +108,8 @@ export default defineConfig([
   },
   {
     files: ['app/src/{api,services,store}/**'],
-    ignores: [...TESTS, 'app/src/store/scope.ts'],
+    // What is set up in the browser is about the page, whoever has it.
+    ignores: [...TESTS, 'app/src/store/scope.ts', 'app/src/services/browser/**'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -10,6 +10,7 @@ declare module 'i18next' {
   }
 }
 
+// eslint-disable-next-line no-restricted-syntax -- The words are constants, and the same for all.
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en },

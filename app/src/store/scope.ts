@@ -34,6 +34,7 @@ export interface Timer {
  */
 export class Scope {
   private readonly ending = new AbortController();
+  private readonly stops: (() => unknown)[] = [];
   /** Aborts when the scope ends. */
   readonly signal = this.ending.signal;
 
@@ -51,7 +52,7 @@ export class Scope {
 
   onEnd(stop: () => unknown): void {
     if (this.hasEnded) stop();
-    else this.signal.addEventListener('abort', () => void stop());
+    else this.stops.push(stop);
   }
 
   timer(): Timer {
@@ -81,6 +82,7 @@ export class Scope {
 
   end(): void {
     this.ending.abort();
+    for (const stop of this.stops.splice(0)) stop();
     lifetime().setState({ isLive: !currentScope().hasEnded });
   }
 }

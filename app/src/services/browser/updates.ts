@@ -1,3 +1,5 @@
+import { logged } from '~/utils/log';
+
 import { quietMoment, wouldReloadLoseAnything } from './quiet';
 
 const CHECK_EVERY_MS = 60 * 60 * 1000;
@@ -51,7 +53,9 @@ export async function installAndFollowReleases(): Promise<void> {
 export async function reloadIfReleaseIsGone(): Promise<void> {
   const entry = document.querySelector<HTMLScriptElement>('script[src*="/index-"]');
   if (!entry) return;
-  const answer = await fetch(entry.src, { method: 'HEAD', cache: 'no-store' }).catch(() => null);
+  const answer = await fetch(entry.src, { method: 'HEAD', cache: 'no-store' }).catch(
+    logged('look for an update')
+  );
   if (answer?.status !== 404) return;
   // A worker that lacks the file would only hand out this release again.
   const registration = await navigator.serviceWorker?.getRegistration();

@@ -5,6 +5,7 @@ import { t } from 'i18next';
 
 import { fetchReceipt, sendErasureRequest } from '~/api/deletion';
 import { isRefusal } from '~/utils/failure';
+import { logged } from '~/utils/log';
 
 /** A second try with the same receipt id finds the first one's receipt, and so erases nothing new. */
 export async function erasePart(
@@ -17,7 +18,7 @@ export async function erasePart(
   } catch (error) {
     if (isRefusal(error) && error.status < 500) throw error;
     // The answer may have been lost after the erasure.
-    if (await fetchReceipt(request.receiptId).catch(() => null)) return;
+    if (await fetchReceipt(request.receiptId).catch(logged('find a receipt'))) return;
     throw new Refusal(503, 'outcomeUnknown', t('deletion:part.outcomeUnknown'));
   }
 }

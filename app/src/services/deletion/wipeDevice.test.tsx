@@ -75,11 +75,13 @@ test('a step that fails is told, and does not keep the others from running', asy
   await renderApp();
   await act(() => saveRecord(wheels, { name: 'Date night' }));
   Image.clearDiskCache.mockRejectedValue(new Error('busy'));
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
 
   act(() => void askToEraseDevice());
   fireEvent.press(await screen.findByRole('button', { name: 'Erase' }));
 
   expect(await screen.findByText('Some data may be left on this device')).toBeTruthy();
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('Could not erase the device'));
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   fireEvent.press(screen.getByRole('button', { name: 'OK' }));
 });

@@ -1,5 +1,4 @@
 import { SyncEngine, type Transport } from '@meal-decider/core/sync/engine';
-import type { Page } from '@meal-decider/core/sync/protocol';
 import { summariseQueue } from '@meal-decider/core/sync/queue';
 import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
@@ -26,8 +25,8 @@ interface SyncState {
   /** Why this tab's last attempt failed, and how many have in a row. */
   failure: unknown;
   failures: number;
-  /** What the last page said beside its records. */
-  news?: Omit<Page, 'changes'>;
+  /** The last page's hint for the Tonight card. */
+  tonight?: string;
 }
 
 export const useSyncState = createScoped<SyncState>(() => ({ failure: null, failures: 0 }));
@@ -46,9 +45,9 @@ const review = (): Notice['action'] => ({
 
 const transport: Transport = {
   async pull(since) {
-    const { changes, ...news } = await pullPage(since);
-    useSyncState.setState({ news });
-    return { changes, ...news };
+    const page = await pullPage(since);
+    useSyncState.setState({ tonight: page.tonight });
+    return page;
   },
   push: pushChanges,
   uploadPhotos: uploadLocalPhotos,
