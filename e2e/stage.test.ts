@@ -1,6 +1,6 @@
 import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 
-import { storedText } from './support/storage';
+import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 import {
   addOptions,
@@ -163,9 +163,9 @@ test('one phone goes round in secret, offline, and takes five taps from the seco
     new RegExp(`TacosPass the phone.*${label}Pass the phone`)
   );
 
-  expect(await storedText(page)).toContain('Samira');
+  expect(await storageOf(page)).toContain('Samira');
   await page.goto('/settings');
   await button(page, /^Erase this device/).click();
   await button(page, 'Erase').click();
-  await expect.poll(() => storedText(page)).not.toContain('Samira');
+  await expect.poll(() => storageOf(page)).not.toContain('Samira');
 });

@@ -13,7 +13,7 @@ const SLOWING_POWER = 3;
 /** The same curve, as the control points of a cubic Bézier. */
 export const SLOWING_CURVE = [1 / 3, 1, 2 / 3, 1] as const;
 /** Quicker ticks than this would blur into a buzz. */
-const MIN_TICK_GAP_MS = 80;
+const MIN_TICK_GAP_MS = 100;
 
 export interface WheelSpin extends Draw {
   /** When it stops, in milliseconds by this device's clock. If that is past, nothing turns. */
