@@ -204,6 +204,8 @@ test('a flick spins the wheel its own way, and nothing can be edited meanwhile',
   page,
 }) => {
   await addOptions(page, DINNERS);
+  // The gesture code arrives after the first paint.
+  await page.locator('[style*="pan-y"]').getByTestId('wheel-face').waitFor();
   const { x, y, width } = await page.getByTestId('wheel-face').boundingBox();
   // The events carry their own times, so the flick is as fast on a busy machine.
   const input = await page.context().newCDPSession(page);
@@ -291,6 +293,17 @@ test('options are reordered by drag and by buttons, reworded, deleted and restor
       .toEqual(['Sushi', 'Pizza', 'Tacos']);
   }).toPass();
 
+  // A loop that runs on every frame would hold the main thread through a spin.
+  const framesAskedFor = () =>
+    page.evaluate(async () => {
+      const request = requestAnimationFrame;
+      let asked = 0;
+      window.requestAnimationFrame = (callback) => ((asked += 1), request(callback));
+      await new Promise((resolve) => request(() => request(resolve)));
+      window.requestAnimationFrame = request;
+      return asked;
+    });
+
   await button(page, 'Edit Pizza').press('Enter');
   await button(page, 'Move up').press('Enter');
   await expect(page.getByText('Number 1 of 3')).toBeVisible();
@@ -304,6 +317,10 @@ test('options are reordered by drag and by buttons, reworded, deleted and restor
   await expectSlices(page, ['Calzone', 'Tacos']);
   await button(page, 'Undo').click();
   await expectSlices(page, ['Calzone', 'Sushi', 'Tacos']);
+
+  await page.reload();
+  await page.waitForLoadState('networkidle');
+  await expect.poll(framesAskedFor).toBe(0);
 });
 
 test('wheels are renamed, duplicated, made, switched and deleted, offline', async ({

@@ -14,7 +14,7 @@ import { notFound } from './errors';
 const BUILT_WEB_APP = import.meta.url.endsWith('.ts') ? '../../../dist/web' : '../web';
 // A missing script must be a 404, while an id with a dot in it is still one of the app's pages.
 const NAMES_A_FILE =
-  /\.(js|css|map|json|html|txt|ico|png|jpe?g|webp|svg|ttf|woff2?|wasm|webmanifest)$/;
+  /\.(js|css|map|json|html|txt|ico|png|jpe?g|webp|svg|ttf|woff2?|wasm|wav|webmanifest)$/;
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}[.@]/;
 
 export const webRootOf = ({ webDir }: Settings): string =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 
+import { MotionView } from '~/theme/motion';
 import { colors } from '~/theme/tokens';
 
 const FALL_MS = 2600;
@@ -30,7 +30,7 @@ const PIECES = Array.from({ length: 32 }, (_, index) => {
   });
   return {
     backgroundColor: COLORS[index % COLORS.length],
-    animationName: css.keyframes(Object.fromEntries(frames)),
+    animationName: Object.fromEntries(frames),
     animationDuration: FALL_MS,
     animationTimingFunction: 'linear',
   } as const;
@@ -41,7 +41,7 @@ export function Confetti(): ReactElement {
   return (
     <View aria-hidden testID="confetti" style={styles.sky}>
       {PIECES.map((piece, index) => (
-        <Animated.View key={index} style={[styles.piece, piece]} />
+        <MotionView key={index} style={[styles.piece, piece]} />
       ))}
     </View>
   );

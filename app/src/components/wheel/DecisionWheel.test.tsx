@@ -11,7 +11,7 @@ const SLICES = ['Tacos', '寿司', 'كبسة', '🍕 night', 'Dal'].map((label) 
 
 const wheel = (props) => (
   <GestureHandlerRootView>
-      <DecisionWheel slices={SLICES} size={300} {...props} />
+    <DecisionWheel slices={SLICES} size={300} {...props} />
   </GestureHandlerRootView>
 );
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

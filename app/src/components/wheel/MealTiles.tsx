@@ -1,8 +1,9 @@
 import type { Choice } from '@meal-decider/core/food/choice';
+import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,9 +15,9 @@ import { searchMaps } from '~/hooks/places/mapsApp';
 import { useMatchingPlaces, useMatchingRecipes } from '~/hooks/wheel/useMealMatches';
 import type { OutingKind } from '~/hooks/wheel/useOutings';
 
-import { CookSheet } from './CookSheet';
-
 export type OnOuting = (kind: OutingKind) => Promise<void> | undefined;
+
+const TILE_WIDTH = 84;
 
 interface TileProps {
   icon: LucideIcon;
@@ -27,7 +28,7 @@ interface TileProps {
 
 function Tile({ icon, label, detail, onPress }: TileProps): ReactElement {
   return (
-    <View style={useTextRoom(84)}>
+    <View style={useTextRoom(TILE_WIDTH)}>
       <Tappable
         onPress={() => onPress()}
         className="items-center rounded-card border border-line px-1 pb-2.5 pt-3 web:grow">
@@ -52,10 +53,12 @@ export function MealTiles({
   onOuting: OnOuting;
 }): ReactElement {
   const { t } = useTranslation('wheel');
-  const { label } = choice;
-  const recipes = useMatchingRecipes(choice);
+  const { kind, label, refId } = choice;
+  const room = useTextRoom(TILE_WIDTH);
+  const { recipes, loading } = useMatchingRecipes(choice);
   const { count, hasMore, show } = useMatchingPlaces(choice);
-  const [isCooking, setCooking] = useState(false);
+  const navigation = useNavigation();
+  const cuisine = kind === 'cuisine' && refId;
 
   function goOut(): ReturnType<OnOuting> {
     if (count > 0) show();
@@ -69,12 +72,14 @@ export function MealTiles({
 
   return (
     <View className="flex-row flex-wrap gap-2 pb-1">
+      {/* Most results have recipes, so their place is kept and the others need not move. */}
+      {loading && <View style={room} />}
       {recipes.length > 0 && (
         <Tile
           icon={ChefHat}
           label={t('cookIt')}
           detail={t('recipeCount', { count: recipes.length })}
-          onPress={() => setCooking(true)}
+          onPress={() => navigation.navigate('CookIt', cuisine ? { cuisine } : { label })}
         />
       )}
       <Tile
@@ -84,7 +89,6 @@ export function MealTiles({
         onPress={goOut}
       />
       <Tile icon={ShoppingBag} label={t('orderIn')} detail={t('searchInMaps')} onPress={orderIn} />
-      {isCooking && <CookSheet label={label} recipes={recipes} onClose={() => setCooking(false)} />}
     </View>
   );
 }

@@ -15,6 +15,7 @@ const place = (id) =>
   placeChoice({ id, name: 'Roma', lat: 60.17, lng: 24.94, address: '', categories: [] });
 const notFound = (code) => (config) => {
   throw new AxiosError('Not found', '', config, null, {
+    config,
     status: 404,
     data: { code, message: 'Gone.' },
   });

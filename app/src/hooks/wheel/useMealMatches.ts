@@ -17,17 +17,17 @@ const PLACES_COUNTED = 20;
 const ANY_RECIPE = { ...NO_FILTER, q: '' };
 
 /** The recipes of the person's book and of the app that match and suit all of their diets. */
-export function useMatchingRecipes(choice: Choice): Recipe[] {
+export function useMatchingRecipes(choice: Choice): { recipes: Recipe[]; loading: boolean } {
   const { diets, loading } = useSettings();
-  const seed = useQuery(seedQuery).data;
+  const { data: seed, isPending } = useQuery(seedQuery);
   const search = useMemo(
     () => (seed && !loading ? recipeSearchFor(choice, diets, seed.cuisines) : undefined),
     [seed, loading, choice, diets]
   );
   const own = useBook(search ?? ANY_RECIPE).recipes;
-  if (!seed || !search) return [];
+  if (!seed || !search) return { recipes: [], loading: loading || isPending };
   const others = seed.search(search).filter(({ id }) => !own.some((recipe) => recipe.id === id));
-  return [...own, ...others];
+  return { recipes: [...own, ...others], loading: false };
 }
 
 interface MatchingPlaces {

@@ -54,6 +54,7 @@ export function useOptionEntry(wheel: ListedWheel): OptionEntryState {
     const whole = asOneLabel(text);
     async function takeBack(): Promise<void> {
       await withdrawOptions(ids);
+      setDraft('');
       setReading(undefined);
       setError(undefined);
     }
@@ -101,6 +102,8 @@ export function useOptionEntry(wheel: ListedWheel): OptionEntryState {
       if (isPastedList) return attempt(add(separatePaste(draft, text, selected)));
       setDraft(text);
       setError(undefined);
+      // Taking it back would now write over the new text.
+      setReading(undefined);
     },
     async finish() {
       const { isComplete, read } = await add([draft]);

@@ -5,6 +5,7 @@ import type { ScreenEntry, ScreenTable } from '../screenTable';
 
 export interface WheelParams {
   PassThePhone: undefined;
+  CookIt: { label?: string; cuisine?: string } | undefined;
 }
 
 export const wheelTab: ScreenEntry<'Wheel'> = { component: WheelScreen, link: '' };
@@ -15,5 +16,9 @@ export const wheelScreens: ScreenTable<WheelParams> = {
       async () => (await import('~/screens/wheel/PassThePhoneScreen')).PassThePhoneScreen
     ),
     link: 'pass-the-phone',
+  },
+  CookIt: {
+    component: deferred(async () => (await import('~/screens/wheel/CookItScreen')).CookItScreen),
+    link: 'cook',
   },
 };
