@@ -192,7 +192,7 @@ test('a circle’s link takes a newcomer in within 5 taps, and a member straight
   await press(joPhone, 'Continue');
   await press(joPhone, 'I have an account');
   await press(joPhone, 'Email me a link');
-  await fill(joPhone, { Email: jo.email });
+  await joPhone.getByRole('textbox', { name: 'Email' }).fill(jo.email);
   await press(joPhone, 'Send link and code');
   await expect(field(joPhone, 'Code')).toBeVisible();
   await joPhone.goto((await outboxOf(server.dataDir, jo.email))[0].link);
