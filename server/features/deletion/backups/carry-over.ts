@@ -1,8 +1,13 @@
+import type { Circle } from '@meal-decider/core/circles/circle';
+import { dropFromCircle } from '@meal-decider/core/circles/membership';
+import { memberFor } from '@meal-decider/core/groups/group';
 import { photoIdOf, photoUrlOf } from '@meal-decider/core/media/photo';
 import { ownRecipes } from '@meal-decider/core/recipes/collections';
 import { sql } from 'kysely';
 
 import type { Db, Trx } from '../../../platform/database/tables';
+import type { Platform } from '../../../platform/platform';
+import { UnitOfWork } from '../../groups/unit-of-work';
 import { releaseUnusedPhotos } from '../../media/unused';
 import { deleteTip, refreshSummary } from '../../places/tips';
 import { deletePost } from '../../social/posts';
@@ -13,7 +18,7 @@ import { rowsIfAny, type Replaced } from './replaced';
 export interface CarriedOver {
   /** Completes "Carried over: …" and "Could not carry over: …". */
   what: string;
-  apply(trx: Trx, replaced: Replaced): Promise<void>;
+  apply(trx: Trx, replaced: Replaced, platform: Platform): Promise<void>;
 }
 
 async function accountsIn(db: Db): Promise<Set<string>> {
@@ -138,6 +143,28 @@ async function carryBlocksAndFollows(trx: Trx, { old, saw }: Replaced): Promise<
   }
 }
 
+/** Only what takes access away: the rest of a circle may name accounts and spins that are lost. */
+async function carryCircles(trx: Trx, from: Replaced, platform: Platform): Promise<void> {
+  if (!from.saw(from.backupMadeAt)) throw new Error('The backup has the later circles');
+  const accounts = await accountsIn(trx);
+  for (const { id, document } of await rowsIfAny(from.old, 'circles')) {
+    const last = JSON.parse(document) as Circle;
+    await UnitOfWork.run(platform, trx, async (work) => {
+      const [circle] = await work.lockCircles([id]);
+      if (!circle) return;
+      circle.key = last.key;
+      circle.barredIds = last.barredIds.filter((userId) => accounts.has(userId));
+      for (const member of circle.members) {
+        if (!member.userId) continue;
+        const kept = memberFor(last, member.userId);
+        if (kept?.standing === 'joined' || kept?.standing === member.standing)
+          member.diets = kept.diets;
+        else dropFromCircle(circle, [member]);
+      }
+    });
+  }
+}
+
 /** A password or address that was changed may have been changed to lock somebody out. */
 async function carryCredentials(trx: Trx, { old, saw, backupMadeAt }: Replaced): Promise<void> {
   if (!saw(backupMadeAt)) throw new Error('The backup has the later credentials');
@@ -175,6 +202,10 @@ export const CARRIED_OVER: CarriedOver[] = [
   { what: 'unshared and deleted recipes', apply: carryRecipes },
   { what: 'deleted photos', apply: carryPhotos },
   { what: 'blocks and ended follows', apply: carryBlocksAndFollows },
+  {
+    what: 'who left or was removed from a circle, its link and the diets shared in it',
+    apply: carryCircles,
+  },
   { what: 'changed passwords and addresses', apply: carryCredentials },
   { what: 'devices signed out from another', apply: carrySignedOutDevices },
 ];

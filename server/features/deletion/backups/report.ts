@@ -45,7 +45,7 @@ export function describeRestore(report: RestoreReport, backup: string): string {
     carried.length > 0 && `Carried over: ${carried.join('; ')}.`,
     notCarried.length > 0 &&
       `Could not carry over, because ${why}: ${notCarried.join('; ')}. These are as they were in the backup.`,
-    `Lost: accounts made since the backup${lostAccounts === undefined ? '' : ` (${lostAccounts})`}, and newer posts, tips, follows, reports, Premium and changes to profiles, groups and circles.`,
+    `Lost: accounts made since the backup${lostAccounts === undefined ? '' : ` (${lostAccounts})`}, and newer posts, tips, follows, reports, Premium and other changes to profiles, groups and circles.`,
     missingPhotos > 0 && `Photos that are neither in the backup nor here: ${missingPhotos}.`,
     !madeAtOf(backup) &&
       `${backup} does not have the name that \`backup\` gave it, so the server will neither erase from it nor remove it.`,

@@ -10,6 +10,7 @@ import { sqlitePathIn } from '../../../platform/platform';
 import { serverForTest, storageForTest } from '../../../testing/fixtures';
 import { bodyOf } from '../../../testing/household';
 import { runCommand } from '../../../testing/process';
+import { circleOf } from '../../circles/testing/home';
 import { assertUsablePhotos } from '../../media/photos';
 import { fetchPhoto, uploadPhoto } from '../../media/testing/pictures';
 import { change } from '../../sync/testing/changes';
@@ -117,6 +118,23 @@ test('what was deleted, blocked, unshared or signed out since stays so', async (
   await bodyOf(friend.put(`/follows/${ana.user.handle}`));
   expect((await friend.get(`/recipes/${recipe.id}`)).status).toBe(404);
   expect((await restored.as(lostPhone.token).get('/account')).body.code).toBe('device_signed_out');
+});
+
+test('someone who was removed from a circle stays out, and its old link stays dead', async () => {
+  const { storage, server, ana, ben, backUpNow } = await serverWithTwo();
+  const { home, circle, read } = await circleOf([ana, ben, await server.signUp()]);
+  const backup = await backUpNow();
+  await bodyOf(ana.post(`${home}/remove`, { memberId: ben.id }));
+  await server.stop();
+
+  const { restored } = await restoreAndServe(backup, storage);
+
+  expect((await read(await signInAgain(restored, ana))).members).toHaveLength(2);
+  expect((await (await signInAgain(restored, ben)).get(home)).body.code).toBe(
+    'removed_from_circle'
+  );
+  const stranger = await restored.signUp();
+  expect((await stranger.post('/circles/join', { inviteUrl: circle.inviteUrl })).status).toBe(404);
 });
 
 test('what a database never saw is not taken for deleted', async () => {

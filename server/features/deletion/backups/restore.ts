@@ -162,7 +162,7 @@ async function prepare(
   await gatherLedgers(staged, backup);
   await applyLedger(staged);
   for (const { what, apply } of CARRIED_OVER) {
-    await carry(what, (from) => staged.transact((trx) => apply(trx, from)));
+    await carry(what, (from) => staged.transact((trx) => apply(trx, from, staged)));
   }
 
   await db.deleteFrom('sessions').execute();
