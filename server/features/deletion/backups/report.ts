@@ -41,7 +41,7 @@ export function describeRestore(report: RestoreReport, backup: string): string {
     'Every sign-in has ended. Devices keep their records, and send them back at the next sign-in.',
     report.hadOwnLedger
       ? 'Accounts and parts that were erased since the backup stay erased.'
-      : 'The server’s own ledger was not here. What the ledgers of this backup and of the others within reach list stays erased, but an erasure that reached none of them is undone.',
+      : 'The server’s own ledger was not here. Erasures that the backups within reach record still hold, but an erasure that reached none of them is undone.',
     carried.length > 0 && `Carried over: ${carried.join('; ')}.`,
     notCarried.length > 0 &&
       `Could not carry over, because ${why}: ${notCarried.join('; ')}. These are as they were in the backup.`,
