@@ -48,7 +48,7 @@ const moduleState = [
     'This would outlive an account. Keep state in `perScope`, `createScoped` or `once`, and start work from services/startup.ts.',
 }));
 const swallowedErrors = [
-  'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.name="undefined"], [body.raw="null"], [body.body.length=0])',
+  'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.type="Identifier"][body.name="undefined"], [body.raw="null"], [body.body.length=0])',
   'CatchClause[body.body.length=0]',
 ].map((selector) => ({ selector, message: 'Show the error, or log it with utils/log.' }));
 
