@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { button, catchShares, fromOptions, lastShared, openPicker } from './support/lobby';
-import { resultOn, rowOf, shown, typePick } from './support/lobby';
+import { resultOn, rowOf, typePick } from './support/lobby';
 import { accessFaults, expect, test } from './support/test';
 
 const cardOn = (page) => page.getByTestId('tonight');

@@ -34,7 +34,7 @@ interface LobbyLineProps {
 
 function LobbyLine(props: LobbyLineProps): ReactElement {
   const { isTight, face, headline, detail, badges, children } = props;
-  const room = useTextRoom(140);
+  const room = useTextRoom(116);
   return (
     <View
       testID="lobby-person"

@@ -17,7 +17,7 @@ interface Answers {
 }
 
 /** Others can open only a shared recipe, so a private one is shared first, or goes by its name. */
-export async function openToOthers(choice: Choice): Promise<Choice> {
+async function openToOthers(choice: Choice): Promise<Choice> {
   const { kind, refId, label } = choice;
   if (kind !== 'recipe' || !refId) return choice;
   return (await shareRecipeFirst(refId, t('groups:nameOnly'))) ? choice : { kind: 'text', label };
