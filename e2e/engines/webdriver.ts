@@ -51,6 +51,7 @@ export async function openBrowser(engine) {
 
   async function call(path, body?) {
     const answer = await fetch(`http://127.0.0.1:${port}${path}`, {
+      headers: { 'content-type': 'application/json' },
       ...(body && { method: 'POST', body: JSON.stringify(body) }),
     });
     const { value } = await answer.json();
@@ -79,7 +80,8 @@ export async function openBrowser(engine) {
     sees: (wanted) =>
       vi.waitFor(async () => {
         const shown = await text();
-        if (!new RegExp(wanted).test(shown)) throw new Error(`No “${wanted}” among: ${shown}`);
+        if (!shown.toLowerCase().includes(wanted.toLowerCase()))
+          throw new Error(`No “${wanted}” among: ${shown}`);
       }, PATIENCE),
   };
 }

@@ -125,6 +125,7 @@ class Emitter {
 class SharedObject extends Emitter {
   uri = 'file:///app/';
   exists = false;
+  currentStatus = { isLoaded: true };
   validatePath() {}
   release() {}
   remove() {}
