@@ -17,38 +17,43 @@ function changedFields(opened: RecipeForm, now: RecipeForm): RecipeDraft | null 
   return changed.length > 0 ? Object.fromEntries(changed) : null;
 }
 
-/**
- * Keeps what is changed in the editor on the device, and brings it back after the app has closed.
- * Only changes are kept, so that an old draft does not undo edits made elsewhere.
- */
-export function useRecipeDraft(
-  { reset, subscribe }: EditorForm,
-  opened: RecipeForm,
-  recipeId: string | undefined
-): { isRestored: boolean; startAfresh(): void; drop(): Promise<void> } {
-  const [isRestored, setRestored] = useState(false);
+export interface KeptDraft {
+  recipeId: string | undefined;
+  /** What an editor that was closed unsaved had changed. Undefined while it is read. */
+  fields: RecipeDraft | null | undefined;
+  drop(): Promise<void>;
+  /** Drops it and forgets it. */
+  startAfresh(): Promise<void>;
+}
 
+/** The draft as it was when the editor opened. A new recipe has no id. */
+export function useKeptDraft(recipeId: string | undefined): KeptDraft {
+  const [fields, setFields] = useState<RecipeDraft | null>();
   useEffect(() => {
-    recipeDrafts.get(recipeId).then((draft) => {
-      if (!draft) return;
-      reset({ ...opened, ...draft }, { keepDefaultValues: true });
-      setRestored(true);
-    }, logged('read a draft'));
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) =>
-        void recipeDrafts
-          .update(() => changedFields(opened, values), recipeId)
-          .catch(logged('keep a draft')),
-    });
-  }, [opened, recipeId, reset, subscribe]);
+    void recipeDrafts
+      .get(recipeId)
+      .catch(logged('read a draft'))
+      .then((draft) => setFields(draft ?? null));
+  }, [recipeId]);
+  const drop = (): Promise<void> => recipeDrafts.remove(recipeId);
+  return { recipeId, fields, drop, startAfresh: () => drop().then(() => setFields(null)) };
+}
 
-  return {
-    isRestored,
-    startAfresh() {
-      reset(opened);
-      setRestored(false);
-    },
-    drop: () => recipeDrafts.remove(recipeId),
-  };
+/** Only what is changed is kept, so that an old draft does not undo edits made elsewhere. */
+export function useDraftKeeping(
+  { subscribe }: EditorForm,
+  saved: RecipeForm,
+  recipeId: string | undefined
+): void {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          void recipeDrafts
+            .update(() => changedFields(saved, values), recipeId)
+            .catch(logged('keep a draft')),
+      }),
+    [saved, recipeId, subscribe]
+  );
 }

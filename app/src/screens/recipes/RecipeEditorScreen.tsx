@@ -30,14 +30,19 @@ import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
-import { useRecipeDraft } from '~/hooks/recipes/useRecipeDraft';
+import { useDraftKeeping, useKeptDraft, type KeptDraft } from '~/hooks/recipes/useRecipeDraft';
 import { newRecordId } from '~/hooks/records/edits';
 import { saveForm } from '~/hooks/records/forms';
 import { useRecords } from '~/hooks/records/useRecords';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 
-function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }): ReactElement {
+interface RecipeEditorProps {
+  record?: { id: string; data: OwnRecipe };
+  draft: KeptDraft;
+}
+
+function RecipeEditor({ record, draft }: RecipeEditorProps): ReactElement {
   const { t } = useTranslation('recipes');
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -52,12 +57,12 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
   }));
   const [failure, setFailure] = useState<unknown>();
   const form = useForm({
-    defaultValues: opened.defaultValues,
+    defaultValues: { ...opened.defaultValues, ...draft.fields },
     resolver: standardSchemaResolver(recipeFormSchema),
   });
   const { control, formState } = form;
-  const draft = useRecipeDraft(form, opened.defaultValues, opened.isNew ? undefined : opened.id);
-  const markSaved = useDiscardGuard(formState.isDirty, draft.drop);
+  useDraftKeeping(form, opened.defaultValues, draft.recipeId);
+  const markSaved = useDiscardGuard(formState.isDirty || draft.fields !== null, draft.drop);
 
   async function save(checked: CheckedRecipeForm): Promise<void> {
     const { id, isNew } = opened;
@@ -91,7 +96,7 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
           />
         </>
       }>
-      {draft.isRestored && (
+      {draft.fields && (
         <Callout message={t('editor.draftBack')}>
           <Button
             compact
@@ -149,7 +154,11 @@ function RecipeEditor({ record }: { record?: { id: string; data: OwnRecipe } }):
 export function RecipeEditorScreen({ route }: ScreenProps<'RecipeEditor'>): ReactElement {
   const { t } = useTranslation('recipes');
   const { records, loading } = useRecords(ownRecipes);
-  if (!loading) return <RecipeEditor record={records.find(({ id }) => id === route.params?.id)} />;
+  const draft = useKeptDraft(route.params?.id);
+  if (!loading && draft.fields !== undefined) {
+    const record = records.find(({ id }) => id === route.params?.id);
+    return <RecipeEditor key={draft.fields ? 'draft' : 'saved'} record={record} draft={draft} />;
+  }
   return (
     <InnerFrame title={t('recipe')}>
       <Skeleton />
