@@ -1,6 +1,7 @@
 import type { WheelSpin } from '@meal-decider/core/wheel/flight';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
+import { useIsInFront } from '~/hooks/kit/layers';
 import { useFlight } from '~/hooks/wheel/useFlight';
 
 import { TouchableFace } from './TouchableFace';
@@ -28,10 +29,13 @@ export function DecisionWheel({
   onSpin,
 }: DecisionWheelProps): ReactElement {
   const { angle, flight, hasStopped } = useFlight(spin, slices.length);
+  // Deferred, so that leaving the screen does not wait for the wheel to be redrawn.
+  const isOnFrontScreen = useDeferredValue(useIsInFront());
 
   return (
     <Wheel
-      {...{ slices, size, angle, isCovered }}
+      {...{ slices, size, angle }}
+      isCovered={isCovered || !isOnFrontScreen}
       flight={isCovered ? undefined : flight}
       wrapFace={(face) => <TouchableFace {...{ size, hasStopped, onSpin }}>{face}</TouchableFace>}
     />

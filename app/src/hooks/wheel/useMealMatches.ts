@@ -1,4 +1,5 @@
 import type { Choice } from '@meal-decider/core/food/choice';
+import { nearestRadiusStep } from '@meal-decider/core/places/distance';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@meal-decider/core/places/search';
 import type { Recipe } from '@meal-decider/core/recipes/recipe';
 import { NO_FILTER } from '@meal-decider/core/recipes/filter';
@@ -39,10 +40,12 @@ interface MatchingPlaces {
 
 export function useMatchingPlaces(choice: Choice): MatchingPlaces {
   const wanted = placeSearchFor(choice);
+  // The distances that Nearby will search, so that the count is the length of its list.
+  const { units } = useSettings();
   const filters =
     'cuisine' in wanted
-      ? { radius: DEFAULT_RADIUS_KM, cuisine: [wanted.cuisine] }
-      : { radius: MAX_RADIUS_KM, name: wanted.name };
+      ? { radius: nearestRadiusStep(DEFAULT_RADIUS_KM, units), cuisine: [wanted.cuisine] }
+      : { radius: nearestRadiusStep(MAX_RADIUS_KM, units), name: wanted.name };
   const { data } = usePlaceSearch(useOrigin().point, filters, PLACES_COUNTED);
   const count = data?.places.length ?? 0;
   return {
