@@ -47,6 +47,8 @@ const withReleases = test.extend({
   serverSettings: ({ web }, use) => use({ WEB_DIR: web }),
 });
 
+const withTouch = test.extend({ hasTouch: true });
+
 test.describe('with its worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -143,40 +145,59 @@ withReleases(
   }
 );
 
-test('a sheet stays above a keyboard that covers the page, and is dragged away', async ({
+test('the wheel spins with only its first script, which holds no gesture library', async ({
   page,
-  signUp,
 }) => {
-  const sheet = page.getByRole('dialog');
-  async function drag(from, distance) {
-    await from.hover();
-    const { x, y } = await from.boundingBox();
-    await page.mouse.down();
-    await page.mouse.move(x + 20, y + distance, { steps: 8 });
-    await page.mouse.up();
-  }
-  await signIn(page, await signUp());
-  await page.goto('/budget');
-  await button(page, 'Add entry').click();
-  const sizes = await sheet
-    .getByRole('textbox')
-    .evaluateAll((fields) => fields.map((field) => parseFloat(getComputedStyle(field).fontSize)));
-  expect(Math.min(...sizes)).toBe(16);
-
-  // As Safari does it: the page keeps its size, and less of it is in view.
-  await page.evaluate(() => {
-    Object.defineProperty(visualViewport, 'height', { value: 500 });
-    visualViewport.dispatchEvent(new Event('resize'));
-  });
-  await expect
-    .poll(() => button(page, 'Save').evaluate((save) => save.getBoundingClientRect().bottom))
-    .toBeLessThan(500);
-
-  const amount = page.getByRole('textbox', { name: 'Amount' });
-  await amount.fill('12');
-  await drag(sheet.getByRole('heading'), 200);
-  await button(page, 'Keep editing').click();
-  await amount.fill('');
-  await drag(sheet.getByRole('heading'), 200);
-  await expect(sheet).toHaveCount(0);
+  await page.route(/\/js\/web\/(?!index-|__expo-metro-runtime)/, (route) => route.abort());
+  await page.goto('/');
+  await addOptions(page, DINNERS);
+  await button(page, 'Spin').click();
+  expect(DINNERS).toContain(await page.getByTestId('spin-result').innerText());
+  const script = await page.locator('script[src*="/index-"]').getAttribute('src');
+  const code = readFileSync(path.join(BUILT, script), 'utf8');
+  expect(/\[Reanimated\]|\[react-native-gesture-handler\]/.exec(code)?.[0]).toBeUndefined();
 });
+
+withTouch(
+  'a sheet stays above a keyboard that covers the page, and is dragged away',
+  async ({ page, signUp }) => {
+    const sheet = page.getByRole('dialog');
+    const devtools = await page.context().newCDPSession(page);
+    async function dragDown(from) {
+      await from.hover();
+      const { x, y } = await from.boundingBox();
+      const touch = (type, ...drops) =>
+        devtools.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: drops.map((drop) => ({ x: x + 10, y: y + 10 + drop })),
+        });
+      await touch('touchStart', 0);
+      for (const drop of [20, 40, 100, 200]) await touch('touchMove', drop);
+      await touch('touchEnd');
+    }
+    await signIn(page, await signUp());
+    await page.goto('/budget');
+    await button(page, 'Add entry').click();
+    const sizes = await sheet
+      .getByRole('textbox')
+      .evaluateAll((fields) => fields.map((field) => parseFloat(getComputedStyle(field).fontSize)));
+    expect(Math.min(...sizes)).toBe(16);
+
+    // As Safari does it: the page keeps its size, and less of it is in view.
+    await page.evaluate(() => {
+      Object.defineProperty(visualViewport, 'height', { value: 500 });
+      visualViewport.dispatchEvent(new Event('resize'));
+    });
+    await expect
+      .poll(() => button(page, 'Save').evaluate((save) => save.getBoundingClientRect().bottom))
+      .toBeLessThan(500);
+
+    const amount = page.getByRole('textbox', { name: 'Amount' });
+    await amount.fill('12');
+    await dragDown(sheet.getByRole('heading'));
+    await button(page, 'Keep editing').click();
+    await amount.fill('');
+    await dragDown(sheet.getByText('Amount', { exact: true }));
+    await expect(sheet).toHaveCount(0);
+  }
+);

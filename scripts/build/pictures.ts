@@ -15,7 +15,7 @@ export async function drawFoodPictures(): Promise<void> {
     PICTURES.map((name) => {
       const svg = `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${PIXELS}" height="${PIXELS}" viewBox="0 0 128 128">${name === 'fish' || name === 'skewers' ? OWN_PICTURES[name] : noto.icons[name].body}</svg>`;
       return sharp(Buffer.from(svg))
-        .webp({ quality: 75, alphaQuality: 80 })
+        .webp({ quality: 70, alphaQuality: 40, effort: 5 })
         .toFile(path.join(GENERATED, 'food', `${name}.webp`));
     })
   );

@@ -10,7 +10,7 @@ export async function writeServiceWorker(web: string): Promise<void> {
     swDest: path.join(web, 'sw.js'),
     globDirectory: web,
     globPatterns: ['index.html', 'manifest.webmanifest', 'icon-*', '{_expo,assets,fonts}/**/*.*'],
-    globIgnores: ['**/*.{br,gz}'],
+    globIgnores: ['**/*.{br,gz,map}'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // A name that follows from the content may come from the browser's own cache.
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,

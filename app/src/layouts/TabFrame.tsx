@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
+import { Image } from '~/components/kit/Image';
 import { Text } from '~/components/kit/Text';
 import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { scaled } from '~/theme/sizes';

@@ -1,7 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+
+import { AfterPaint } from '~/components/kit/AfterPaint';
 
 // Under an opaque screen the navigator sets `display: none`. FlashList then measures every row as
 // empty and draws them all, and Back lays the whole screen out again.
@@ -13,9 +15,12 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 /** A covered screen keeps its layout, but is neither painted nor reached by the keyboard. */
 export function Scene({ children }: PropsWithChildren): ReactElement {
   const isCovered = !useIsFocused();
+  const { name } = useRoute();
+  // A screen above the tabs is white anyway, so its tap is answered before any of it is built.
+  const isAboveTabs = useNavigation().getState()?.type === 'stack' && name !== 'Tabs';
   return (
     <View className={`flex-1 bg-surface ${isCovered ? '[content-visibility:hidden]' : ''}`}>
-      {children}
+      {isAboveTabs ? <AfterPaint>{children}</AfterPaint> : children}
     </View>
   );
 }

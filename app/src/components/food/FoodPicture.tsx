@@ -1,6 +1,7 @@
 import { PLAIN_PICTURE, type Picture } from '@meal-decider/core/food/pictures';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+
+import { Image } from '~/components/kit/Image';
 
 import { foodPictures } from '../../../generated/pictures';
 

@@ -1,8 +1,10 @@
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
 import { usePhotoCopy, usePhotoUri } from '~/hooks/photos/usePhotoUri';
 import { colors } from '~/theme/tokens';
+
+import { Image } from './Image';
 
 interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onError'> {
   /** A server path, or the address of a picture on this device. */

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AfterPaint } from './AfterPaint';
 import { IconButton } from './IconButton';
+import { KeyboardOpener } from './KeyboardOpener';
 import { Layer } from './Layer';
 import { NoticeDock } from './NoticeDock';
 import { Text } from './Text';
@@ -67,7 +68,6 @@ export function Sheet({
   }
   const drag = useDragDown(close);
   const pressScrim = usePress(close);
-  const Panel = opensKeyboard ? Fragment : AfterPaint;
 
   return (
     <Layer label={title} onClose={close}>
@@ -78,7 +78,8 @@ export function Sheet({
         onStartShouldSetResponder={() => true}
         onResponderRelease={pressScrim}
       />
-      <Panel>
+      {opensKeyboard && <KeyboardOpener />}
+      <AfterPaint>
         <AboveKeyboard style={[styles.floor, { paddingTop: insets.top + 24 }]}>
           <NoticeDock />
           <MotionView style={[styles.slot, tall && styles.tall, !isCalm && RISE]}>
@@ -122,7 +123,7 @@ export function Sheet({
             </Animated.View>
           </MotionView>
         </AboveKeyboard>
-      </Panel>
+      </AfterPaint>
     </Layer>
   );
 }

@@ -13,6 +13,11 @@ function measure(): number | undefined {
   return isCovered ? Math.round(offsetTop + height) : undefined;
 }
 
+/** The browser showed it when the keyboard came, but the app has made its room smaller since. */
+function showFocusedField(): void {
+  document.activeElement?.scrollIntoView({ block: 'nearest' });
+}
+
 // Measured only when it changes, since measuring in a render would force a layout.
 const keyboard = once<{ top?: number }>(() => ({}));
 
