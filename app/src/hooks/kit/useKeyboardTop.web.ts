@@ -23,7 +23,9 @@ const keyboard = once<{ top?: number }>(() => ({}));
 
 function subscribe(onChange: () => void): () => void {
   const follow = (): void => {
-    keyboard().top = measure();
+    const top = measure();
+    if (top && !keyboard().top) requestAnimationFrame(showFocusedField);
+    keyboard().top = top;
     onChange();
   };
   const events = ['resize', 'scroll'];
