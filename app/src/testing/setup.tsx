@@ -26,6 +26,11 @@ jest.mock('expo-audio', () => {
     useAudioPlayerStatus: () => ({ isLoaded: true }),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (target) => require('node:crypto').getRandomValues(target),
 }));
