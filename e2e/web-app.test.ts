@@ -178,6 +178,8 @@ withTouch(
     await signIn(page, await signUp());
     await page.goto('/budget');
     await button(page, 'Add entry').click();
+    const amount = page.getByRole('textbox', { name: 'Amount' });
+    await expect(amount).toBeFocused();
     const sizes = await sheet
       .getByRole('textbox')
       .evaluateAll((fields) => fields.map((field) => parseFloat(getComputedStyle(field).fontSize)));
@@ -192,7 +194,6 @@ withTouch(
       .poll(() => button(page, 'Save').evaluate((save) => save.getBoundingClientRect().bottom))
       .toBeLessThan(500);
 
-    const amount = page.getByRole('textbox', { name: 'Amount' });
     await amount.fill('12');
     await dragDown(sheet.getByRole('heading'));
     await button(page, 'Keep editing').click();
