@@ -59,8 +59,8 @@ export async function fetchReceipt(receiptId: string): Promise<Receipt | null> {
 }
 
 /** Sent without a token, so that the server cannot link the two accounts of a shared device. */
-export async function fetchFate(sealedId: string): Promise<DeletionVerdict> {
+export async function fetchFate(signedId: string): Promise<DeletionVerdict> {
   const headers = { Authorization: false };
-  const { data } = await http.post('/deletions/lookup', { sealedId }, { headers });
+  const { data } = await http.post('/deletions/lookup', { sealedId: signedId }, { headers });
   return deletionVerdictSchema.parse(data);
 }

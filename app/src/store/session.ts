@@ -1,6 +1,6 @@
 import { userSchema, type User } from '@meal-decider/core/accounts/user';
 import { DEVICE_STORES } from '@meal-decider/core/deletion/device-stores';
-import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
+import { signedIdIn } from '@meal-decider/core/deletion/signed-id';
 import { handOver, keepOnlyUnsent, NOBODY, replicaOf } from '@meal-decider/core/sync/ownership';
 
 import {
@@ -89,7 +89,7 @@ async function storeSession({ user, token }: Session, landing: Landing): Promise
   // Somebody who signs in only to delete the account must not take this device's data with it.
   if (!landsOnDeletion(landing)) await handOver(deviceStorage, NOBODY, user.id);
   await replicaOf(deviceStorage, user.id).transact(async ({ setState }) =>
-    setState({ signedId: sealedIdIn(token) })
+    setState({ signedId: signedIdIn(token) })
   );
   await heldAccount.set(user);
 }

@@ -1,4 +1,4 @@
-import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
+import { signedIdIn } from '@meal-decider/core/deletion/signed-id';
 import { expect, test } from 'vitest';
 
 import { serverForTest } from '../../testing/fixtures';
@@ -10,7 +10,7 @@ const lookUp = async (server, sealedId: string) =>
 test('a device without a token learns whether its account was deleted, and leaves no trace', async () => {
   const server = await serverForTest({ runJobs: false });
   const ana = await signUpLeaver(server);
-  const sealedId = sealedIdIn(ana.token);
+  const sealedId = signedIdIn(ana.token);
   expect(await lookUp(server, sealedId)).toEqual({ deleted: false });
   expect((await server.as(sealedId).get('/account')).body.code).toBe('session_ended');
 
@@ -28,7 +28,7 @@ test('someone who knows only an account’s id gets the same answers before and 
   const borrowed = ben.token.replace(ben.id, ana.id);
   const answers = async () => [
     await lookUp(server, ana.id),
-    await lookUp(server, sealedIdIn(borrowed)),
+    await lookUp(server, signedIdIn(borrowed)),
     (await server.as(borrowed).get('/account')).body,
   ];
   const before = await answers();

@@ -1,5 +1,5 @@
 import { Refusal } from '@meal-decider/core/common/refusal';
-import { sealedIdIn } from '@meal-decider/core/deletion/sealed-id';
+import { signedIdIn } from '@meal-decider/core/deletion/signed-id';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { accountDeleted } from '../database/transactions';
@@ -46,7 +46,7 @@ export function sessionOf(request: FastifyRequest): Session {
 /** Makes every route below `api` state an access rule, and enforces its sign-in. */
 export function enforceAccess(api: FastifyInstance, platform: Platform): void {
   async function refuseDead(token: string): Promise<never> {
-    const userId = await accountOfSignedId(platform.db, sealedIdIn(token));
+    const userId = await accountOfSignedId(platform.db, signedIdIn(token));
     for (const feature of platform.features) {
       if (userId && (await feature.wasDeleted?.(platform, userId))) throw accountDeleted();
     }
