@@ -35,7 +35,8 @@ void i18n.init({
 });
 const t = i18n.getFixedT(null, 'invitation');
 
-const picture = (name: string): Markup => html`<img src="${BUILT.pictures[name]}" alt="" />`;
+/** Lazy, so that its request comes after the first paint. */
+const picture = (name: string): Markup => html`<img src="${BUILT.pictures[name]}" alt="" loading="lazy" />`;
 
 function header({ picture: name, lead, title, facts }: Headline, instant: string): Markup {
   const [before, after] = facts.split(TIME_SLOT);

@@ -7,7 +7,7 @@ export const invitations: Feature = {
   name: 'invitations',
   routes: invitationRoutes,
   pages(web, platform) {
-    invitationPages(web, platform);
+    web.register((scope) => invitationPages(scope, platform));
     appLinkRoutes(web, platform.settings);
   },
 };

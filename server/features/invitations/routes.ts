@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import {
   invitationSchema,
   pathOf,
@@ -54,7 +55,8 @@ export function invitationRoutes(api: Api, { db }: Platform): void {
   );
 }
 
-export function invitationPages(web: FastifyInstance, platform: Platform): void {
+export async function invitationPages(web: FastifyInstance, platform: Platform): Promise<void> {
+  await web.register(compress, { encodings: ['gzip'], globalDecompression: false });
   const { db, settings } = platform;
   const root = webRootOf(settings);
 

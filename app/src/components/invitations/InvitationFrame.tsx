@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FoodPicture } from '~/components/food/FoodPicture';
@@ -50,11 +50,9 @@ export function InvitationFrame({ headline, children }: InvitationFrameProps): R
             contentPosition="top"
             style={StyleSheet.absoluteFill}
           />
-          {Platform.OS !== 'web' && (
-            <View className="absolute end-2 top-2">
-              <IconButton icon={X} tone="onDark" label={t('close')} onPress={goBack} />
-            </View>
-          )}
+          <View className="absolute end-2 top-2">
+            <IconButton icon={X} tone="onDark" label={t('close')} onPress={goBack} />
+          </View>
           <View className="mb-2 rounded-full bg-surface p-3">
             <FoodPicture picture={headline.picture} size={56} />
           </View>
