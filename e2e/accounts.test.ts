@@ -8,7 +8,7 @@ import { accessFaults, expect, signIn, test } from './support/test';
 
 const NEW_PASSWORD = 'a whole new password';
 
-async function lastLetter(server, email) {
+async function lastMail(server, email) {
   await expect.poll(() => outboxOf(server.dataDir, email)).not.toEqual([]);
   return (await outboxOf(server.dataDir, email)).at(-1);
 }
@@ -98,7 +98,7 @@ test('a forgotten password is reset by a link from the outbox, through two reloa
   await page.reload();
   await expect(page.getByText('in the server’s outbox folder')).toBeVisible();
 
-  const { link } = await lastLetter(server, email);
+  const { link } = await lastMail(server, email);
   const other = await newDevice();
   await other.goto(link);
   await page.goto(link);
@@ -121,7 +121,7 @@ test('a code alone makes an account, which then asks for a name', async ({ page,
   await press(page, 'Email me a link');
   await fill(page, { Email: 'noor@example.com' });
   await press(page, 'Send link and code');
-  const { code } = await lastLetter(server, 'noor@example.com');
+  const { code } = await lastMail(server, 'noor@example.com');
   await fill(page, { Code: code.replace(/.../, '$& ') });
   await expect(page.getByText('What should we call you?')).toBeVisible();
   await page.getByRole('textbox', { name: 'Your name' }).fill('Noor');
@@ -146,7 +146,7 @@ test('someone signed in who forgot their password changes it with a code', async
   await press(page, 'Forgot your password?');
   await expect(field(page, 'Code')).toBeVisible();
   await page.reload();
-  const { code } = await lastLetter(server, account.email);
+  const { code } = await lastMail(server, account.email);
   await fill(page, { Code: code, 'New password': NEW_PASSWORD });
   await press(page, 'Save password');
   await expect(page.getByText('Password saved')).toBeVisible();
@@ -169,13 +169,13 @@ test('a mailed link leads back to Delete account, and the password lasts for who
   await press(page, 'Email me a link');
   await fill(page, { Email: 'nobody@example.com' });
   await press(page, 'Send link and code');
-  expect((await lastLetter(server, 'nobody@example.com')).link).toBeUndefined();
+  expect((await lastMail(server, 'nobody@example.com')).link).toBeUndefined();
   await press(page, 'Use another address');
   await fill(page, { Email: account.email });
   await press(page, 'Send link and code');
 
   const other = await newDevice();
-  await other.goto((await lastLetter(server, account.email)).link);
+  await other.goto((await lastMail(server, account.email)).link);
   await press(other, 'Continue');
   await expect(other.getByText('Did you choose a password?')).toBeVisible();
   await fill(other, { Password: PASSWORD });
@@ -199,9 +199,9 @@ test('the address is changed across a reload, and another device is signed out',
   await press(page, 'Send code');
   await expect(field(page, 'Code')).toBeVisible();
   await page.reload();
-  await fill(page, { Code: (await lastLetter(server, 'sam@example.org')).code });
+  await fill(page, { Code: (await lastMail(server, 'sam@example.org')).code });
   await expect(page.getByText('Your address is now sam@example.org.')).toBeVisible();
-  expect((await lastLetter(server, account.email)).text).toContain('has moved');
+  expect((await lastMail(server, account.email)).text).toContain('has moved');
 
   await page.getByRole('button', { name: /^Sign out Firefox on Android/ }).click();
   await press(page, 'Sign out');
@@ -221,7 +221,7 @@ withMail(
     await press(page, 'Create account');
     await expect(page.getByText('Check your email')).toBeVisible();
 
-    const [{ code }] = smtp.lettersTo(email);
+    const [{ code }] = smtp.mailsTo(email);
     await fill(page, { Code: code === '000000' ? '111111' : '000000' });
     await expect(page.getByText('That code is not right')).toBeVisible();
     expect(await accessFaults(page)).toEqual([]);
@@ -229,7 +229,7 @@ withMail(
     const data = { email, displayName: 'Stranger', password: NEW_PASSWORD };
     await request.post('/api/auth/register', { data });
     const tab = await context.newPage();
-    await tab.goto(smtp.lettersTo(email)[1].link);
+    await tab.goto(smtp.mailsTo(email)[1].link);
     await press(tab, 'Continue');
     await fill(tab, { Password: PASSWORD });
     await press(tab, 'Keep my password');

@@ -41,7 +41,7 @@ function tapsOn(page) {
 async function hostOf(request, smtp) {
   const email = 'sam@example.com';
   await request.post('/api/auth/register', { data: { email, displayName: 'Sam' } });
-  const data = { token: smtp.lettersTo(email)[0].token };
+  const data = { token: smtp.mailsTo(email)[0].token };
   const { token } = await (await request.post('/api/auth/verify', { data })).json();
   const headers = { authorization: `Bearer ${token}` };
   return {
@@ -70,7 +70,7 @@ withMail(
     await taps.type('Email', 'noor@example.com');
     await taps.press('Email me a code');
     await expect(field(page, 'Code')).toBeVisible();
-    await taps.type('Code', smtp.lettersTo('noor@example.com')[0].code);
+    await taps.type('Code', smtp.mailsTo('noor@example.com')[0].code);
 
     await expect(page).toHaveURL(`/join/${code}`);
     expect(await picksIn(sam, code)).toEqual(['Sushi']);
@@ -103,7 +103,7 @@ withMail(
     expect(await accessFaults(page)).toEqual([]);
 
     const other = await newDevice();
-    await other.goto(smtp.lettersTo('noor@example.com')[0].link);
+    await other.goto(smtp.mailsTo('noor@example.com')[0].link);
     await press(other, 'Continue');
     await expect(other).toHaveURL(`/join/${code}`);
     expect(await picksIn(sam, code)).toEqual(['Crème brûlée']);

@@ -10,7 +10,7 @@ function read(to: string, text: string) {
   return { to, text, link, token, code: /code: (\d+)/.exec(text)?.[1] };
 }
 
-/** The letters to an address in a server's outbox, oldest first. */
+/** The mails to an address in a server's outbox, oldest first. */
 export async function outboxOf(dataDir: string, address: string) {
   const folder = path.join(dataDir, 'outbox');
   const names = (await readdir(folder).catch(() => [])).sort();
@@ -52,7 +52,7 @@ export async function startSmtp({ starttls = false } = {}) {
       : `smtp://${host}`,
     refusing: false,
     received,
-    lettersTo: (address: string) => received.filter(({ to }) => to === address),
+    mailsTo: (address: string) => received.filter(({ to }) => to === address),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };
   return smtp;

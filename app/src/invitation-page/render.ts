@@ -36,7 +36,8 @@ void i18n.init({
 const t = i18n.getFixedT(null, 'invitation');
 
 /** Lazy, so that its request comes after the first paint. */
-const picture = (name: string): Markup => html`<img src="${BUILT.pictures[name]}" alt="" loading="lazy" />`;
+const picture = (name: string): Markup =>
+  html`<img src="${BUILT.pictures[name]}" alt="" loading="lazy" />`;
 
 function header({ picture: name, lead, title, facts }: Headline, instant: string): Markup {
   const [before, after] = facts.split(TIME_SLOT);

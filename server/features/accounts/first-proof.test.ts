@@ -57,7 +57,7 @@ describe('an account made without mail', () => {
 
     const after = await serverForTest({ storage, env });
     await after.post('/auth/register', detailsFor({ email, password: MINE }));
-    const [{ token }] = smtp.lettersTo(email);
+    const [{ token }] = smtp.mailsTo(email);
     const { body } = await after.post('/auth/verify', { token, password: MINE });
     expect(body.notice).toBe('older_access_ended');
     expect((await after.as(older).get('/account')).status).toBe(401);
@@ -85,7 +85,7 @@ describe('when a stranger signs up with the same address', () => {
       await register(email, MINE, 'Me');
       if (when === 'after') await register(email, THEIRS, 'Stranger');
 
-      const { token, code } = smtp.lettersTo(email)[mail];
+      const { token, code } = smtp.mailsTo(email)[mail];
       const proof = by === 'link' ? { token } : { email, code };
       const { body } = await mailing.post('/auth/verify', {
         ...proof,
@@ -104,7 +104,7 @@ describe('when a stranger signs up with the same address', () => {
     ]) {
       const { email } = detailsFor();
       await register(email, THEIRS, 'Stranger');
-      const { body } = await mailing.post('/auth/verify', proofIn(smtp.lettersTo(email)[0]));
+      const { body } = await mailing.post('/auth/verify', proofIn(smtp.mailsTo(email)[0]));
       expect(body).toMatchObject({ user: { hasPassword: false }, notice: 'password_not_set' });
     }
   });

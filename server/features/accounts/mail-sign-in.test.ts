@@ -13,14 +13,14 @@ afterAll(smtp.stop);
 const env = { SMTP_URL: smtp.url, PUBLIC_URL: 'https://meals.example.org' };
 const server = await serverForFile({ env });
 
-const lastLetter = (email) => smtp.lettersTo(email).at(-1)!;
+const lastMail = (email) => smtp.mailsTo(email).at(-1)!;
 const verify = (body, on = server) => on.post('/auth/verify', body);
 const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 
 async function askForMail(email = detailsFor().email, on = server) {
   const answer = await on.post('/auth/magic-link', { email });
   expect([answer.status, answer.body]).toEqual([202, { delivery: 'smtp' }]);
-  return { email, ...lastLetter(email) };
+  return { email, ...lastMail(email) };
 }
 
 describe('signing up with SMTP', () => {
@@ -30,7 +30,7 @@ describe('signing up with SMTP', () => {
     expect([answer.status, answer.body]).toEqual([202, { delivery: 'smtp' }]);
     expect((await server.post('/auth/login', details)).status).toBe(403);
 
-    const { code, text, from } = lastLetter(details.email);
+    const { code, text, from } = lastMail(details.email);
     expect(text).not.toContain('evil');
     expect(from).toContain('no-reply@meals.example.org');
     const { body } = await verify({
@@ -47,7 +47,7 @@ describe('signing up with SMTP', () => {
   test('needs no password, which a server without mail does', async () => {
     const details = { displayName: 'Noor', email: detailsFor().email };
     await server.post('/auth/register', details);
-    const { body } = await verify({ token: lastLetter(details.email).token });
+    const { body } = await verify({ token: lastMail(details.email).token });
     expect(body.user).toMatchObject({ displayName: 'Noor', hasPassword: false });
     expect(body.notice).toBeUndefined();
     expect(await (await serverForTest()).post('/auth/register', details)).toMatchObject({
@@ -60,8 +60,8 @@ describe('signing up with SMTP', () => {
     const { email, id } = await server.signUp();
     const details = detailsFor({ email, password: 'another password' });
     expect((await server.post('/auth/register', details)).status).toBe(202);
-    expect(lastLetter(email).subject).toContain('already have');
-    expect((await verify({ token: lastLetter(email).token })).body).toMatchObject({
+    expect(lastMail(email).subject).toContain('already have');
+    expect((await verify({ token: lastMail(email).token })).body).toMatchObject({
       user: { id },
       notice: 'already_registered',
     });
@@ -71,7 +71,7 @@ describe('signing up with SMTP', () => {
   test('gives a stranger’s unfinished sign-up no hold on the account', async () => {
     const stranger = detailsFor();
     await server.post('/auth/register', stranger);
-    const theirs = lastLetter(stranger.email);
+    const theirs = lastMail(stranger.email);
     const { token } = await askForMail(stranger.email);
     expect((await verify({ token })).body).toMatchObject({
       user: { hasPassword: false },
@@ -146,12 +146,12 @@ describe('an address with no account', () => {
   test.each(['reset', 'delete', 'confirm'])('gets none from a %s mail', async (purpose) => {
     const answersFor = async (email) => [
       (await server.post('/auth/magic-link', { email, purpose })).body,
-      (await verify({ email, code: otherThan(lastLetter(email).code ?? '0') })).body,
+      (await verify({ email, code: otherThan(lastMail(email).code ?? '0') })).body,
     ];
     const { email } = detailsFor();
     expect(await answersFor(email)).toEqual(await answersFor((await server.signUp()).email));
-    expect(lastLetter(email)).toMatchObject({ link: undefined, code: undefined });
-    expect(lastLetter(email).subject).toContain('No Meal Decider account');
+    expect(lastMail(email)).toMatchObject({ link: undefined, code: undefined });
+    expect(lastMail(email).subject).toContain('No Meal Decider account');
     const users = server.db.selectFrom('users').select('id').where('email', '=', email);
     expect(await users.execute()).toEqual([]);
   });
@@ -162,10 +162,8 @@ describe('where a link lands', () => {
     const { email } = detailsFor();
     const destination = { path: '/join/K7M4PX?key=a_b-C', pick: 'Evil ramen' };
     await server.post('/auth/magic-link', { email, destination });
-    expect(lastLetter(email).text).not.toMatch(/K7M4PX|Evil/);
-    expect((await verify({ token: lastLetter(email).token })).body.destination).toEqual(
-      destination
-    );
+    expect(lastMail(email).text).not.toMatch(/K7M4PX|Evil/);
+    expect((await verify({ token: lastMail(email).token })).body.destination).toEqual(destination);
   });
 
   test.each([
@@ -194,7 +192,7 @@ test('after 20 wrong codes, only a mail that has a link points to it', async () 
 
   await own.post('/auth/magic-link', { email: ana.email, purpose: 'confirm' });
   const confirm = (code) => ana.put('/account/password', { password: 'a new password', code });
-  expect((await confirm(lastLetter(ana.email).code)).status).toBe(200);
+  expect((await confirm(lastMail(ana.email).code)).status).toBe(200);
   expect(await messageAfter20(() => confirm('000000'))).toBe(
     'There have been too many wrong codes. Try again in 24 hours.'
   );
@@ -212,21 +210,21 @@ test('STARTTLS sends nothing to a server whose certificate is not trusted', asyn
 });
 
 describe('without SMTP', () => {
-  test('a letter waits in the outbox until it is used or expires', async () => {
+  test('a mail waits in the outbox until it is used or expires', async () => {
     const plain = await serverForTest({ runJobs: false });
     const { email, id } = await plain.signUp();
-    const letters = () => readdir(plain.platform.mail.outbox);
+    const waiting = () => readdir(plain.platform.mail.outbox);
     expect((await plain.post('/auth/magic-link', { email })).body).toEqual({ delivery: 'outbox' });
     await plain.post('/auth/magic-link', detailsFor());
-    for (const name of await letters()) expect(plain.logs.join()).toContain(name);
+    for (const name of await waiting()) expect(plain.logs.join()).toContain(name);
     expect(plain.logs.join()).not.toContain(digest(email).slice(0, 8));
 
     const [{ token }] = await outboxOf(plain.dataDir, email);
     expect((await verify({ token }, plain)).body.user).toMatchObject({ id });
-    expect(await letters()).toHaveLength(1);
+    expect(await waiting()).toHaveLength(1);
     skipAhead(15 * MINUTE);
     await plain.platform.jobs.runDue();
-    expect(await letters()).toEqual([]);
+    expect(await waiting()).toEqual([]);
     expect(await plain.db.selectFrom('sign_in_proofs').selectAll().execute()).toEqual([]);
   });
 });

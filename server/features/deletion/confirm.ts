@@ -8,7 +8,7 @@ import { dropAddress } from './wipe';
 // Short of a day by more than the longest back-off, so that the last try falls within it.
 const KEEP_TRYING_MS = DAY - HOUR;
 
-const letterWith = (receiptUrl: string): string =>
+const mailWith = (receiptUrl: string): string =>
   [
     'Your Meal Decider account has been erased, with its records and photos.',
     `Your receipt is at this link for ${RECEIPT_DAYS} days. It holds nothing about you.\n${receiptUrl}`,
@@ -26,7 +26,7 @@ export const confirmErasure: Job<string> = {
       await platform.mail.send({
         to: email,
         subject: 'Your Meal Decider account has been erased',
-        text: letterWith(platform.publicUrl + receiptPath(receiptId)),
+        text: mailWith(platform.publicUrl + receiptPath(receiptId)),
         expiresAt: Date.now(),
       });
     }

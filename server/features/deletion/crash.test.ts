@@ -65,6 +65,6 @@ test.each([
   const receipt = await receiptOf(server, receiptId);
   expect(receipt).toMatchObject({ status: FINAL_STATUS, photos: 2 });
   expect(receipt.records).toBeGreaterThanOrEqual(250);
-  expect(smtp.lettersTo(leaver.email)).toHaveLength(1);
+  expect(smtp.mailsTo(leaver.email)).toHaveLength(1);
   await expectOnlyLedgerKnows(server, leaver);
 });

@@ -40,7 +40,7 @@ test('while files cannot be removed their rows stay, and erasure ends once they 
   expect(await keysIn(platform.files, 'photos')).toHaveLength(4);
   expect(await db.selectFrom('photos').selectAll().execute()).toHaveLength(2);
   expect(await listUnfinished(platform)).toMatchObject([{ waitsFor: 'erasure', overdue: false }]);
-  expect(smtp.lettersTo(ana.email)).toEqual([]);
+  expect(smtp.mailsTo(ana.email)).toEqual([]);
 
   outage.mockRestore();
   skipAhead(2000);
@@ -80,9 +80,7 @@ test('mail being down delays only the mail, which then goes once', async () => {
   smtp.refusing = false;
   await runJobsNow(server);
   await runJobsNow(server);
-  expect(smtp.lettersTo(ana.email)).toMatchObject([
-    { link: `${server.url}/deletions/${receiptId}` },
-  ]);
+  expect(smtp.mailsTo(ana.email)).toMatchObject([{ link: `${server.url}/deletions/${receiptId}` }]);
   expect((await receiptOf(server, receiptId)).status).toBe(FINAL_STATUS);
   await expectOnlyLedgerKnows(server, ana);
 });
