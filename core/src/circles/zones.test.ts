@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { timesAfter } from './zones';
+import { offsetIn, timesAfter, zoneOfOffset } from './zones';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const next = (after: string, time: string, zone: string) =>
@@ -56,4 +56,10 @@ it('gives the chosen weekdays at the chosen hour, in any zone, and misses none',
     ),
     { seed: 1 }
   );
+});
+
+it('names a zone that can be read back for every offset that a group may have', () => {
+  for (let minutes = -840; minutes <= 840; minutes++) {
+    expect(offsetIn(zoneOfOffset(minutes), 0)).toBe(minutes);
+  }
 });

@@ -22,7 +22,9 @@ export function knownZone(timeZone: string): string {
 export const offsetIn = (zone: string, time: number): number =>
   DateTime.fromMillis(time, { zone }).offset;
 
-export const zoneOfOffset = (minutes: number): string => FixedOffsetZone.instance(minutes).name;
+/** Luxon writes "UTC+5:7", and reads only "UTC+5:07". */
+export const zoneOfOffset = (minutes: number): string =>
+  FixedOffsetZone.instance(minutes).name.replace(/:(\d)$/, ':0$1');
 
 /**
  * The next times of a schedule. One that the clocks skip comes that much later, and one that they
