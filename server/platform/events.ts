@@ -28,12 +28,13 @@ export class ChangeEvents {
     private readonly log: Logger
   ) {}
 
-  /** Inside a transaction, the event goes out when it commits. */
-  async publish(db: Db, topic: string): Promise<void> {
+  /** Inside a transaction, the events go out when it commits. */
+  async publish(db: Db, ...topics: string[]): Promise<void> {
     if (this.postgresUrl) {
-      await sql`select pg_notify(${CHANNEL}, ${this.origin + topic})`.execute(db);
+      const payloads = topics.map((topic) => this.origin + topic);
+      await sql`select pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
     }
-    afterCommit(db, () => this.emitter.emit(topic));
+    afterCommit(db, () => topics.forEach((topic) => this.emitter.emit(topic)));
   }
 
   /** Returns the function that ends the subscription. */

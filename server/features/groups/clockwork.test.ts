@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { DAY, HOUR, MINUTE, SECOND } from '../../platform/durations';
 import { skipAhead } from '../../testing/clock';
 import { serverForFile, serverForTest, storageForTest } from '../../testing/fixtures';
+import { runCommand } from '../../testing/process';
 import { ENGINE } from '../../testing/storage';
-import { circleOf, inMs, pass, pickAll } from '../circles/testing/home';
+import { circleOf, inMs, pass, pickAll, winsOf } from '../circles/testing/home';
 import { catchUp } from './clockwork';
 import { lobbyOf, ok, signUpAll, verdictOf } from './testing/lobby';
 
+const CRASHING = ['--import', 'tsx', 'server/features/deletion/testing/crashing-server.ts'];
 const server = await serverForFile({ runJobs: false });
 const people = () => signUpAll(server, 'Sam', 'Alex', 'Jo');
 
@@ -94,6 +96,30 @@ it('spins on its return within an hour, and otherwise leaves the group open', as
     status: 'open',
     spinAt: null,
   });
+});
+
+it('draws and counts once after a server is killed in the middle of the draw', async () => {
+  const storage = await storageForTest();
+  skipAhead(-10 * MINUTE);
+  const before = await serverForTest({ storage, runJobs: false });
+  const [sam, alex] = await signUpAll(before, 'Sam', 'Alex');
+  const { home, start } = await circleOf([sam, alex]);
+  const { at } = await start();
+  await pickAll(at, [sam, alex], ['Dal', 'Dal']);
+  const { version } = await ok(sam.put(`${at}/timer`, { spinAt: inMs(MINUTE) }));
+  await before.stop();
+  vi.useRealTimers();
+
+  const env = { ...storage.env, PORT: '0', CRASH_AT: 'drawing' };
+  expect(await runCommand([], env, CRASHING)).toMatchObject({ code: null });
+
+  const returnedAt = Date.now();
+  const after = await serverForTest({ storage, runJobs: false });
+  await catchUp(after.platform);
+  const state = await ok(after.as(sam.token).get(at));
+  expect(state).toMatchObject({ status: 'spun', version: version + 1 });
+  expect(Date.parse(state.revealAt!)).toBeGreaterThan(returnedAt + 2500);
+  expect(winsOf((await after.as(sam.token).get(home)).body)).toEqual({ Sam: 1, Alex: 1 });
 });
 
 it('draws and counts once when two servers and the host all try', async () => {

@@ -216,6 +216,6 @@ export class UnitOfWork {
       await trx.deleteFrom('group_accounts').where('code', '=', group.code).execute();
       if (accounts.length > 0) await trx.insertInto('group_accounts').values(accounts).execute();
     }
-    for (const { code } of changed) await platform.events.publish(trx, topicOf(code));
+    await platform.events.publish(trx, ...changed.map(({ code }) => topicOf(code)));
   }
 }

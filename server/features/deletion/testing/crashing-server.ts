@@ -23,6 +23,7 @@ function dieAt(owner, method: string, { call = 1, before = false } = {}) {
 }
 
 const POINTS = {
+  drawing: () => dieAt(platform.events, 'publish'),
   hiding: () => dieAt(declared('users'), 'hide'),
   'writing the ledger': () => dieAt(platform.files, 'put', { before: true }),
   'erasing records': () => dieAt(declared('sync_records'), 'erase', { call: 2 }),
