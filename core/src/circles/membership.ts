@@ -68,7 +68,8 @@ export function joinCircle(circle: Circle, act: Act, blocked: ReadonlySet<string
   const known = memberFor(circle, act.userId);
   if (known?.standing === 'joined') return;
   if (circle.barredIds.includes(act.userId)) throw circleRefusal('removed_from_circle');
-  if (circle.members.some(({ userId }) => userId && blocked.has(userId))) {
+  const members = circle.members.filter(({ standing }) => standing === 'joined');
+  if (members.some(({ userId }) => userId && blocked.has(userId))) {
     throw circleRefusal('cannot_join');
   }
   if (known) known.standing = 'joined';

@@ -1,4 +1,4 @@
-import { memberFor, type Act, type Group } from '../groups/group';
+import { close, memberFor, type Act, type Group } from '../groups/group';
 import { makeHost } from '../groups/hosting';
 import { LATE_SPIN_MS } from '../groups/limits';
 import { requireInCircle, requireOwner, type Circle } from './circle';
@@ -64,14 +64,18 @@ export function opensAt({ schedule }: Circle): number | null {
 /**
  * Moves the schedule past its next time once picks for it are due to open, and gives that time.
  * It waits for an open spin that will end sooner, such as lunch, and skips what a server missed.
+ * Yesterday's empty spin is closed, or it would take tonight's picks and expire with them.
  */
 export function claimNextTime(circle: Circle, open: Group | undefined, now: number): number | null {
   const { schedule } = circle;
   const next = schedule?.upcoming[0];
   if (!schedule || next === undefined || now < (opensAt(circle) ?? Infinity)) return null;
   if (open && now < next && Math.min(open.spinAt ?? Infinity, open.closesAt - 1) < next) {
-    schedule.retryAt = now + RETRY_MS;
-    return null;
+    if (open.spinAt !== null || open.picks.length > 0) {
+      schedule.retryAt = now + RETRY_MS;
+      return null;
+    }
+    close(open, now, 'unanswered');
   }
   schedule.retryAt = null;
   schedule.upcoming = timesAfter(Math.max(next, now), schedule, circle.timeZone);

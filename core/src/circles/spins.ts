@@ -1,4 +1,5 @@
-import { accountOf, close, counterpartIn, memberFor, membersWho, statusOf } from '../groups/group';
+import { accountOf, close, counterpartIn, enforceSitOut } from '../groups/group';
+import { memberFor, membersWho, statusOf } from '../groups/group';
 import type { Act, Group, Member, Moment } from '../groups/group';
 import { hostInLobby, isRemoved, requireOpen } from '../groups/guards';
 import { MIN_PEOPLE_TO_SIT_OUT } from '../groups/limits';
@@ -60,6 +61,7 @@ export function followCircle(
       if (member.standing === 'joined') row.standing = 'joined';
     }
   }
+  enforceSitOut(spin);
 }
 
 /** The circle's next spin, with all of it in. */
@@ -140,14 +142,13 @@ export function chooseSitOut(circle: Circle, lastWinnerSitsOut: boolean): void {
   circle.rules.lastWinnerSitsOut = lastWinnerSitsOut;
 }
 
-/** An invitation is accepted, declined or withdrawn in the spin, and a seat's diet is set there. */
+/** An invitation is declined or withdrawn in the spin, and a seat's diet is set there. */
 export function followLobby(circle: Circle, spin: Group, now: number): void {
   if (statusOf(spin, now) !== 'open') return;
   for (const row of spin.members) {
     const member = counterpartIn(circle, row);
     if (member?.seat && row.standing === 'joined') member.diets = row.diets;
-    if (member?.standing !== 'invited' || row.standing === 'invited') continue;
-    if (row.standing === 'joined') member.standing = 'joined';
-    else dropFromCircle(circle, [member]);
+    const isOut = row.standing === 'left' || row.standing === 'removed';
+    if (member?.standing === 'invited' && isOut) dropFromCircle(circle, [member]);
   }
 }

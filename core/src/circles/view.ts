@@ -32,7 +32,10 @@ function nextSpinOf(circle: Circle, now: number): number | undefined {
 export function circleStateOf(circle: Circle, viewing: Viewing): CircleState {
   const { viewerId, people, now, publicUrl } = viewing;
   const { schedule, rules } = circle;
-  const someoneSitsOut = rules.lastWinnerSitsOut && circle.members.length >= MIN_PEOPLE_TO_SIT_OUT;
+  const counted = circle.members.filter(
+    ({ id, standing }) => standing === 'joined' || id === circle.lastWinnerId
+  );
+  const someoneSitsOut = rules.lastWinnerSitsOut && counted.length >= MIN_PEOPLE_TO_SIT_OUT;
   const those = (standing: CircleMember['standing']): CirclePerson[] =>
     circle.members
       .filter((member) => member.standing === standing)

@@ -161,16 +161,23 @@ export function withdrawPick(group: Group, member: Member): void {
   group.picks = group.picks.filter((pick) => pick !== withdrawn);
 }
 
-/** The rule lapses below three people, who could otherwise never reach two picks. */
+/**
+ * The rule lapses below three people, who could otherwise never reach two picks. Of those who are
+ * only invited it counts just the winner, since the others may never answer.
+ */
 export function sitOutApplies(group: Group): boolean {
-  return (
-    group.lastWinnerSitsOut &&
-    membersWho(group, 'joined', 'invited').length >= MIN_PEOPLE_TO_SIT_OUT
-  );
+  if (!group.lastWinnerSitsOut) return false;
+  const invitedWinners = membersWho(group, 'invited').filter(({ wonLast }) => wonLast);
+  return new Set([...presentIn(group), ...invitedWinners]).size >= MIN_PEOPLE_TO_SIT_OUT;
 }
 
 export const sitsOut = (group: Group, member: Member): boolean =>
   member.wonLast && sitOutApplies(group);
+
+/** One more person can bring "last winner sits out" into force after the winner has picked. */
+export function enforceSitOut(group: Group): void {
+  for (const member of group.members) if (sitsOut(group, member)) withdrawPick(group, member);
+}
 
 export function turnOf(
   group: Group,

@@ -12,12 +12,6 @@ export function requireViewer(group: Group, userId: string): Member {
   throw groupRefusal(isRemoved(group, userId) ? 'removed' : 'not_a_member');
 }
 
-export function requireMember(group: Group, userId: string): Member {
-  const member = requireViewer(group, userId);
-  if (member.standing === 'invited') throw groupRefusal('only_invited');
-  return member;
-}
-
 export function requireHost(group: Group, userId: string): Member {
   const member = requireViewer(group, userId);
   if (group.hostId !== userId) throw groupRefusal('host_only');
@@ -33,7 +27,8 @@ export function requireOpen(group: Group, now: number): void {
 }
 
 export function memberInLobby(group: Group, { userId, now }: Act): Member {
-  const member = requireMember(group, userId);
+  const member = requireViewer(group, userId);
+  if (member.standing === 'invited') throw groupRefusal('only_invited');
   requireOpen(group, now);
   return member;
 }

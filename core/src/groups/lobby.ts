@@ -93,7 +93,8 @@ export function vetoStrikesOwn(state: UntimedState, viewerId: string, pick: Lobb
   return state.picks.some((own) => own.userId === viewerId && sameChoice(own, pick));
 }
 
-export const hasRoom = ({ members }: UntimedState): boolean => members.length < MAX_MEMBERS;
+export const hasRoom = ({ members, invited }: UntimedState): boolean =>
+  members.length + invited.length < MAX_MEMBERS;
 
 export function maySitOutNext({ members, invited }: UntimedState): boolean {
   return members.length + invited.length >= MIN_PEOPLE_TO_SIT_OUT;

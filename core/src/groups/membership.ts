@@ -1,7 +1,7 @@
 import { randomHex128, randomUuid, type FillRandom } from '../common/random';
 import { foldText } from '../common/text';
 import { drawCode } from './code';
-import { close, memberFor, membersWho, sitsOut, withdrawPick } from './group';
+import { close, enforceSitOut, memberFor, membersWho, withdrawPick } from './group';
 import type { Act, Group, Member, Seat } from './group';
 import { hostInLobby, isRemoved, namedMember } from './guards';
 import { requireHost, requireOpen, requireViewer } from './guards';
@@ -86,8 +86,7 @@ export function admit(
   if (!hasPlaceFor(group, known)) throw groupRefusal('group_full');
   if (known) Object.assign(known, { standing: 'joined', position: nextPosition(group), ...who });
   else addMember(group, who, fill);
-  // One more person can bring "last winner sits out" back into force.
-  for (const member of group.members) if (sitsOut(group, member)) withdrawPick(group, member);
+  enforceSitOut(group);
 }
 
 /** Joining again changes nothing, so a member can always follow the invitation link. */

@@ -1,7 +1,7 @@
 import { drawIndex, randomUuid } from '../common/random';
 import type { Choice } from '../food/choice';
 import { DIETS, type Diet } from '../food/diets';
-import { endLobby, pickOf, sitsOut, slicesIn, turnOf, withdrawPick } from './group';
+import { endLobby, enforceSitOut, pickOf, sitsOut, slicesIn, turnOf, withdrawPick } from './group';
 import type { Act, Group, GroupPick, KnownChoice, Member, Moment } from './group';
 import { memberInLobby, namedMember, requireHost, requireOpen, requireViewer } from './guards';
 import { MIN_PICKS, REVEAL_DELAY_MS } from './limits';
@@ -32,6 +32,7 @@ function beginAnswer(group: Group, member: Member, { userId }: Act): void {
   member.passed = false;
   member.enteredBy = member.seat || member.userId === userId ? null : userId;
   if (member.userId === userId) member.standing = 'joined';
+  enforceSitOut(group);
 }
 
 export const isVetoed = (group: Group, choice: Choice): boolean =>

@@ -13,7 +13,7 @@ import {
 import type { SpinContext } from '@meal-decider/core/circles/spins';
 import { makeLatest } from '@meal-decider/core/circles/tally';
 import { knownZone } from '@meal-decider/core/circles/zones';
-import { accountsIn, distinctIds, memberFor, statusOf } from '@meal-decider/core/groups/group';
+import { accountsIn, memberFor, statusOf } from '@meal-decider/core/groups/group';
 import type { Act, Group } from '@meal-decider/core/groups/group';
 import { isRemoved, requireViewer } from '@meal-decider/core/groups/guards';
 import { readCircleKey } from '@meal-decider/core/groups/links';
@@ -26,6 +26,7 @@ import { actOf, enter, noteHost, workAs } from '../groups/changes';
 import { finishedAmong, spinsOfCircle } from '../groups/store';
 import type { UnitOfWork } from '../groups/unit-of-work';
 import { blockedAmong } from '../social/blocks';
+import { blockedIn } from './store';
 
 export type CircleRule = (
   circle: Circle,
@@ -33,10 +34,6 @@ export type CircleRule = (
   open: Group | undefined,
   work: UnitOfWork
 ) => unknown;
-
-function blockedIn(db: Db, circle: Circle, userId: string): Promise<Set<string>> {
-  return blockedAmong(db, userId, distinctIds(circle.members.map((member) => member.userId)));
-}
 
 async function contextOf(db: Db, circle: Circle, hostId: string): Promise<SpinContext> {
   const hasStandIns = circle.members.some(({ standIn }) => standIn);
@@ -77,7 +74,9 @@ export async function keepSchedule(work: UnitOfWork, circle: Circle): Promise<vo
   const open = await work.openSpinOf(circle);
   const act = actOf(circle.schedule.hostId);
   const spinAt = claimNextTime(circle, open, act.now);
-  if (spinAt) adopt(open ?? (await openNextSpin(work, circle, act)), act.userId, spinAt, act.now);
+  if (!spinAt) return;
+  const isStillOpen = open && statusOf(open, act.now) === 'open';
+  adopt(isStillOpen ? open : await openNextSpin(work, circle, act), act.userId, spinAt, act.now);
 }
 
 async function lockCircle(work: UnitOfWork, id: string): Promise<Circle> {
@@ -197,7 +196,9 @@ export async function spinAgain(
     // Someone who declined the open spin may still change their mind, as its guest.
     const isAsked = memberFor(circle, userId) ?? (open && memberFor(open, userId));
     if (!isAsked) throw circleRefusal('not_in_circle');
-    if (memberFor(circle, userId)) joinCircle(circle, act, new Set());
+    if (memberFor(circle, userId)) {
+      joinCircle(circle, act, await blockedIn(work.trx, circle, userId));
+    }
   }
   return startOrJoin(work, circle, userId, request);
 }

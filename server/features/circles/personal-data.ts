@@ -45,7 +45,7 @@ export const data: DataDeclaration[] = [
     why: 'To let the same people decide again in one tap, and to spin at the times they set',
     keptFor,
     stays:
-      'Your circles go on without you, your wins, your usuals and the people you added. One that you own passes to its longest-standing member, a name that you typed becomes “Our circle”, and your schedule stops.',
+      'Your circles go on without you, your wins, your usuals and the people you added. One that you own passes to its longest-standing member, a name that you typed becomes “Our circle”, and your schedule stops. A circle that removed you keeps that on its owner’s list until your account is deleted.',
     holdings: [
       {
         key: 'circles',

@@ -61,6 +61,18 @@ it('adopts an open spin, but waits for one with an earlier time of its own', asy
   });
 });
 
+it('opens on time in place of yesterday’s empty spin, which would expire first', async () => {
+  const { sam, alex, start, openSpin } = await household();
+  await pass(server, '2027-03-27T11:00:00Z');
+  await ok(alex.post(`${await openSpin()}/cancel`));
+  await pass(server, '2027-03-27T15:00:00Z');
+  const forgotten = await start(sam);
+
+  await pass(server, '2027-03-28T10:00:00Z');
+  expect(await ok(sam.get(forgotten.at))).toMatchObject({ status: 'closed', unanswered: true });
+  expect((await ok(sam.get(await openSpin()))).spinAt).toBe('2027-03-28T16:00:00.000Z');
+});
+
 it('makes no spin of stand-ins, and pauses after three in a row that nobody answers', async () => {
   const { sam, alex, home, read, openSpin } = await household();
   for (const [account, label] of [

@@ -99,6 +99,31 @@ describe('last winner sits out', () => {
     expect(sittingOut(await ok(sam.post(`${oldest.at}/again`)))).toEqual([second.displayName]);
   });
 
+  it.each(['picks', 'passes', 'follows the circle’s link'])(
+    'does not count someone who is invited, until that person %s',
+    async (answer) => {
+      const table = await people();
+      const jo = table[2];
+      const first = await lobbyOf(table, ['Tacos', 'Sushi']);
+      const { userId, displayName } = winnerOf(await ok(table[0].post(`${first.at}/spin`)));
+      const [winner, other] = table[0].id === userId ? table : [table[1], table[0]];
+      const next = await ok(winner.post(`${first.at}/again`, { lastWinnerSitsOut: true }));
+      const [at, home] = [`/groups/${next.code}`, `/circles/${next.circleId}`];
+      const couple = await pickAll(at, [other, winner], ['Pho', 'Dal']);
+      expect([labelsOf(couple), couple.rules.lastWinnerSitsOut]).toEqual([['Dal', 'Pho'], false]);
+      const circle = await bodyOf(winner.get(home));
+      expect(circle.members).toMatchObject([{ sitsOutNext: false }, { sitsOutNext: false }]);
+
+      if (answer === 'picks') await pickAll(at, [jo], ['Stew']);
+      else if (answer === 'passes') await ok(jo.post(`${at}/pass`));
+      else await bodyOf(jo.post('/circles/join', circle));
+      const all = await ok(jo.get(at));
+      expect(sittingOut(all)).toEqual([displayName]);
+      expect(labelsOf(all)).not.toContain('Dal');
+      expect((await bodyOf(jo.get(home))).members[0].sitsOutNext).toBe(true);
+    }
+  );
+
   it('spares equal winners, and shows no rule once it has lapsed', async () => {
     const [sam, alex, jo] = await people();
     const { start } = await circleOf([sam, alex, jo], { lastWinnerSitsOut: true });
@@ -166,6 +191,26 @@ describe('after “Same people again” on a one-off', () => {
 
     await ok(sam.post(`${at}/cancel`));
     expect(verdictOf(await jo.post(`${first}/again`))).toBe('403 not_in_circle');
+  });
+
+  it('an invitation takes nobody into the circle past a block', async () => {
+    const {
+      table: [sam, alex, jo],
+      first,
+      at,
+      home,
+    } = await secondNight();
+    await alex.put(`/blocks/${jo.user.handle}`);
+    await pickAll(at, [alex], ['Pho']);
+    const tries = await Promise.all([
+      jo.put(`${at}/pick`, { label: 'Dal' }),
+      jo.post(`${at}/pass`),
+      jo.post(`${at}/join`),
+      jo.post(`${first}/again`),
+    ]);
+    expect(tries.map(verdictOf)).toEqual(Array(4).fill('403 cannot_join'));
+    expect(labelsOf(await ok(sam.get(at)))).toEqual(['Pho']);
+    expect(Object.keys(winsOf(await bodyOf(sam.get(home))))).toEqual(['Sam', 'Alex']);
   });
 
   it('someone who is here picks on the host’s phone, as themselves', async () => {

@@ -4,11 +4,12 @@ import { MAX_CIRCLES } from '@meal-decider/core/circles/limits';
 import { forgetInCircle } from '@meal-decider/core/circles/membership';
 import { circleRefusal } from '@meal-decider/core/circles/refusals';
 import { opensAt } from '@meal-decider/core/circles/schedule';
-import { memberFor } from '@meal-decider/core/groups/group';
+import { distinctIds, memberFor } from '@meal-decider/core/groups/group';
 import type { People } from '@meal-decider/core/groups/view';
 
 import type { Db } from '../../platform/database/tables';
 import { everyoneIn, withoutDeparted, type DocumentKind } from '../groups/departed';
+import { blockedAmong } from '../social/blocks';
 import type { CircleAccountsTable, CirclesTable } from './tables';
 
 export const CIRCLES: DocumentKind<Circle> = {
@@ -79,4 +80,9 @@ export async function circlesOf(db: Db, userId: string): Promise<LoadedCircle[]>
   return documents
     .filter((circle) => isInCircle(circle, userId))
     .map((circle) => ({ circle, people }));
+}
+
+/** Those in the circle who have blocked the account, or whom it has blocked. */
+export function blockedIn(db: Db, circle: Circle, userId: string): Promise<Set<string>> {
+  return blockedAmong(db, userId, distinctIds(circle.members.map((member) => member.userId)));
 }

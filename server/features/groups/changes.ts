@@ -1,5 +1,6 @@
+import { joinCircle } from '@meal-decider/core/circles/membership';
 import { joinSpin } from '@meal-decider/core/circles/spins';
-import type { Act, Group } from '@meal-decider/core/groups/group';
+import { memberFor, type Act, type Group } from '@meal-decider/core/groups/group';
 import { isHostReturning } from '@meal-decider/core/groups/hosting';
 import { OPEN_FOR_MS } from '@meal-decider/core/groups/limits';
 import { join, startGroup } from '@meal-decider/core/groups/membership';
@@ -11,6 +12,7 @@ import { randomFillSync } from 'node:crypto';
 import { DAY } from '../../platform/durations';
 import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rate-limits';
+import { blockedIn } from '../circles/store';
 import { groupsOf } from './store';
 import { UnitOfWork } from './unit-of-work';
 
@@ -49,7 +51,15 @@ export function changeGroup<T>(
     // Timed after the lock, so that waiting for it takes nothing from the wheels' 2.5 seconds.
     const act = actOf(userId);
     noteHost(group, act);
-    return rule(group, act, work);
+    const isIn = (): boolean => memberFor(group, userId)?.standing === 'joined';
+    const wasIn = isIn();
+    const result = await rule(group, act, work);
+    const circle = work.circleOf(group);
+    // Answering an invitation joins the circle, which a block forbids as it does by the link.
+    if (!wasIn && isIn() && circle && memberFor(circle, userId)?.standing === 'invited') {
+      joinCircle(circle, act, await blockedIn(work.trx, circle, userId));
+    }
+    return result;
   });
 }
 
