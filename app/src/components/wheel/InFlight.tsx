@@ -27,6 +27,7 @@ export function InFlight({
   // a lag, and only once for a flight, so that a corrected clock does not make the wheel jump.
   const [delay, setDelay] = useState<number>();
   const join = useEffectEvent(() => setDelay(flight && flight.startsAt - Date.now()));
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- a render may not read the clock
   useLayoutEffect(() => join(), [flight?.to]);
 
   const motion: CSSAnimationProperties | undefined =
