@@ -86,9 +86,10 @@ test('a recipe written offline scales, and its photo uploads later', async ({
   await button(page, 'New recipe').click();
   await field(page, 'Title').fill('Rice for two');
   await expect.poll(() => storageOf(page)).toContain('Rice for two');
+  const recipePageCode = page.waitForResponse(/RecipeScreen/);
   await page.reload();
   await expect(field(page, 'Title')).toHaveValue('Rice for two');
-  await page.waitForLoadState('networkidle');
+  await (await recipePageCode).finished();
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();

@@ -95,7 +95,8 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     const { label } = picks.find(({ id }) => id === resultPickId);
     await expect.poll(() => phone.opened).toEqual([expect.stringContaining(label)]);
 
-    phone.follow('/your-data/groups');
+    phone.follow('/your-data');
+    await phone.press(/^Group spins/);
     await phone.press('Erase this part…');
     await phone.type('Password', ana.password);
     await phone.press(/^Erase group/);

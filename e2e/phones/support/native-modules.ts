@@ -108,7 +108,8 @@ export function turboModules(phone) {
           AccessibilityInfo: { isReduceMotionEnabled: off, isTouchExplorationEnabled: off },
         }),
   };
-  const absent = /Expo|EXDev|Unimodule|PlatformLocal|SQLite|Performance|Observer|Timing|UIManager/;
+  const absent =
+    /Expo|EXDev|Unimodule|PlatformLocal|SQLite|Performance|onObserver|Timing|UIManager/;
   return (name) => (absent.test(name) ? null : lenient({ ...constants({}), ...modules[name] }));
 }
 

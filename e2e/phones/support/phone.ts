@@ -86,6 +86,7 @@ export function startPhone(platform, serverUrl) {
   });
   runInContext(AS_HERMES, global);
   runInContext(readFileSync(bundleOf(platform), 'utf8'), global, { filename: `${platform}.js` });
+  if (faults.length > 0) throw new Error(faults.join('\n'));
   global.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
 
   const matches = (text, wanted) =>
