@@ -319,3 +319,18 @@ test('a lobby of eleven leads with its people', async ({ signUp, newDevice }) =>
   await button(sam, 'Share').click();
   await expect(sam.getByTestId('group-code')).toHaveText(`${code.slice(0, 3)} ${code.slice(3)}`);
 });
+
+test('a wheel counts down and spins once everyone has picked', async ({ signUp, newDevice }) => {
+  const [account, alex] = [await signUp('Sam'), await signUp('Alex')];
+  const code = await lobbyOf([account, alex], ['Tacos']);
+  const sam = await newDevice(account);
+  await sam.goto(`/join/${code}`);
+  await fromOptions(sam, 'Spin by itself');
+  await sam.getByRole('checkbox', { name: /^When everyone has picked/ }).click();
+  await button(sam, 'Save').click();
+  await expect(sam.getByText('Spins when everyone has picked')).toBeVisible();
+
+  await alex.call('PUT', `/groups/${code}/pick`, { label: 'Sushi' });
+  await expect(sam.getByRole('timer')).toHaveText(/^(10|\d) s left$/);
+  await expect(resultOn(sam)).toHaveText(/^(Tacos|Sushi)$/);
+});
