@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Meal Decider',
   slug: 'meal-decider',
   scheme: 'mealdecider',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './generated/icon.png',
