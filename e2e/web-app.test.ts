@@ -37,6 +37,7 @@ async function release(web, letter) {
 }
 
 const withReleases = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
   web: async ({}, use) => {
     const web = mkdtempSync(path.join(tmpdir(), 'meal-decider-web-'));
     cpSync(BUILT, web, { recursive: true });

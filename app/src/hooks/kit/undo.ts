@@ -13,8 +13,8 @@ export interface UndoOffer {
   message: string;
   /** Removals of one kind that follow each other are undone together. */
   kind?: string;
-  /** Gives false if it left something as it is, because that has changed since. */
-  revert(): Promise<boolean | void> | boolean | void;
+  /** Gives or resolves to false if it left something as it is, because that has changed since. */
+  revert(): unknown;
 }
 
 interface UndoState {
