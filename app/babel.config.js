@@ -8,7 +8,13 @@ module.exports = (api) => {
     presets: [
       [
         'babel-preset-expo',
-        { jsxImportSource: 'nativewind', 'react-compiler': { sources: [SOURCE] } },
+        {
+          jsxImportSource: 'nativewind',
+          'react-compiler': { sources: [SOURCE] },
+          // Expo's own transform makes a getter of every export, and Hermes stores each as a
+          // function. Phones get Babel's CommonJS instead, as they do in bare React Native.
+          native: { disableImportExportTransform: false },
+        },
       ],
       'nativewind/babel',
     ],
