@@ -76,6 +76,13 @@ export default defineConfig([
     },
   },
   {
+    // It needs types, which tests do without.
+    files: ['{app,core,server,scripts}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'app/app.config.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
