@@ -18,7 +18,8 @@ async function findImported(db: Db, ids: string[]): Promise<Recipe[]> {
 }
 
 async function findOwn(db: Db, authorId: string, id: string): Promise<Recipe | undefined> {
-  const data = await findRecord(db, authorId, ownRecipes, id);
+  // A record keeps fields that this release does not know, which nobody has checked or shared.
+  const { data } = ownRecipes.schema.safeParse(await findRecord(db, authorId, ownRecipes, id));
   return data ? { ...recipeOfRecord({ id, data }), authorId } : undefined;
 }
 

@@ -86,6 +86,17 @@ describe('an own recipe', () => {
     expect(await seen(id)).toBe(404);
   });
 
+  test('is shared without the fields that the server does not know', async () => {
+    const [ana, id] = [await server.signUp(), randomUUID()];
+    const recipe = sampleRecipe({ isPublic: true });
+    const data = { ...recipe, privateNote: 'From my diary', pictures: 7 };
+    await ana.post('/sync', { changes: [change(ownRecipes, data, id)] });
+
+    expect(await seen(id)).toBe(recipe.title);
+    expect((await server.get(`/recipes/${id}`)).body).toEqual({ ...recipe, id, authorId: ana.id });
+    expect((await ana.get('/sync')).body.changes[0].data).toEqual(data);
+  });
+
   test('cannot be replaced by another account, even after unsharing', async () => {
     const [ana, ben, id] = [await server.signUp(), await server.signUp(), randomUUID()];
     await write(ana, id, { isPublic: true });
