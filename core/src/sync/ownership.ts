@@ -98,16 +98,17 @@ export function handOver(device: DeviceStorage, from: string, to: string): Promi
 export function keepOnlyUnsent(device: DeviceStorage, accountId: string): Promise<void> {
   return together(device, async (inner) => {
     const replica = replicaOf(inner, accountId);
-    const { held, signedId } = await replica.transact(async ({ store, state }) => ({
+    const { held, state } = await replica.transact(async ({ store, state }) => ({
       held: await store.unsent(),
-      signedId: state.signedId,
+      state,
     }));
     const photos = new Set(unsentPhotosIn(held).map((url) => keyFor(accountId, PHOTOS + url)));
     await removeKeys(inner, (key) => ownerOf(key) === accountId && !photos.has(key));
     if (held.length === 0) return;
     await replica.transact(async ({ store, setState }) => {
       await store.update(held, (_, { entry }) => onlyUnsent(entry));
-      setState({ ...NEW_STATE, signedId });
+      // An erasure that was carried out twice would take the edits that were refused since.
+      setState({ ...NEW_STATE, signedId: state.signedId, erasedAt: state.erasedAt });
     });
   });
 }

@@ -14,7 +14,8 @@ async function applyErasures(
     if (erasedAt <= (state.erasedAt?.[part] ?? 0)) continue;
     const held = (await store.everything()).filter(({ collection }) => collection.part === part);
     await store.update(held, (entry) => withErasure(entry, erasedAt, offset));
-    await removeStoresOf(part);
+    // Before its first sync, a device's stores hold only what was made while signed out.
+    if (state.cursor !== null || state.syncedAt !== null) await removeStoresOf(part);
     // Only the server knows which part a collection of a later release belongs to.
     const refetch = state.refetch || Boolean(state.unknownCollections?.length);
     setState({ erasedAt: { ...state.erasedAt, [part]: erasedAt }, refetch });

@@ -65,6 +65,27 @@ describe('a part that was erased', () => {
     await phone.sync(ana);
     expect(await namesOn(await syncedDevice(ana))).toEqual(['Signed out']);
   });
+
+  it('spares a draft that was begun while signed out', async () => {
+    const [ana, phone] = [await server.signUp(), newDevice()];
+    await erase(ana, 'recipes');
+    phone.disk.values.set('owner/nobody/recipeDrafts/new', 'Half a recipe');
+    await phone.sync(ana);
+    await phone.sync(ana);
+    expect(phone.disk.values.get(`owner/${ana.id}/recipeDrafts/new`)).toBe('Half a recipe');
+  });
+
+  it('spares a later refused edit on a device that was signed out from elsewhere', async () => {
+    const [ana, phone, id] = [await server.signUp(), newDevice(), randomUUID()];
+    await erase(ana, 'wheels');
+    await send(ana, change(wheels, { name: 'The account’s' }, id));
+    await phone.save(wheels, id, { name: 'The phone’s' });
+    await phone.sync(ana);
+
+    await keepOnlyUnsent(phone.storage, ana.id);
+    await phone.sync(ana);
+    expect(await phone.refused()).toMatchObject([{ data: { name: 'The phone’s' } }]);
+  });
 });
 
 describe('a device that has been away for longer than deletion markers last', () => {
