@@ -54,6 +54,7 @@ async function ownerOfOnlyShare(device: DeviceStorage, only: Replica): Promise<s
   if (state?.owner && state.owner !== UNKNOWN_OWNER) return state.owner;
   const account = await read(device, prefixOf(DEVICE_STORES.account), z.object({ id: z.string() }));
   if (account) return account.id;
+  if (state?.owner === null) return NOBODY;
   const held = await only.transact(({ store }) => store.everything());
   return held.every(({ entry }) => entry.edit?.signedOut) ? NOBODY : UNKNOWN_OWNER;
 }

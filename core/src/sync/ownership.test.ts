@@ -86,11 +86,12 @@ describe('a shared device', () => {
 
 describe('what release 0.1.0 stored', () => {
   const STATE = 'signOut/records/state';
-  const stateOf = (owner: string) => ({ owner, sealedId: 'signed', cursor: 'at', syncedAt: 1 });
+  const stateOf = (owner) => ({ owner, sealedId: 'signed', cursor: 'at', syncedAt: 1 });
 
   it.each([
     ['its named owner', stateOf('ana'), null, true, 'ana'],
     ['nobody, if it was made signed out', null, null, false, NOBODY],
+    ['nobody, if that is who it names, whatever it holds', stateOf(null), null, true, NOBODY],
     ['whoever is signed in, if its owner is unreadable', 'junk', { id: 'ben' }, true, 'ben'],
     ['no one who could sign in, if its owner is lost', 'junk', null, true, 'unknown'],
   ])('goes to %s', async (_, state, account, hasAccount, owner) => {
