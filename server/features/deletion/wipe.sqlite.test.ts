@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, rmSync, statSync } from 'node:fs';
 import { statfs } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
 
@@ -133,6 +133,19 @@ test('a rebuild gives up, and loses nothing, if another process wrote meanwhile'
   expect(await done).toBe(false);
   expect(existsSync(rebuildPathOf(sqlite!))).toBe(false);
   expect((await ana.patch('/account', {})).body.displayName).toBe('Outside');
+});
+
+test('a rebuild whose copy is removed under it leaves the database whole', async () => {
+  const server = await serverForTest({ runJobs: false });
+  const sqlite = server.platform.sqlite!;
+  const ana = await server.signUp();
+  const copying = sqlite.withoutCheckpoints.bind(sqlite);
+  vi.spyOn(sqlite, 'withoutCheckpoints').mockImplementationOnce((work) =>
+    copying(work).finally(() => rmSync(rebuildPathOf(sqlite)))
+  );
+
+  await expect(rebuild(sqlite, server.platform.stopping)).rejects.toThrow('no such table');
+  expect((await ana.patch('/account', { displayName: 'Kept' })).body.displayName).toBe('Kept');
 });
 
 test('a large file that another process keeps open is wiped in place after a week', async () => {

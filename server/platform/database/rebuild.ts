@@ -67,6 +67,8 @@ function catchUp(writer: Sqlite.Database, copy: string, tables: WatchedTable[]):
   try {
     // Between rounds, a row may be in the copy before the one that it refers to.
     writer.exec('pragma foreign_keys = off; pragma rebuilt.journal_mode = memory');
+    // Attaching makes an empty file if somebody has removed the copy, and that must not be swapped in.
+    for (const { table } of tables) writer.prepare(`select 1 from rebuilt.${table}`);
     return writer.transaction(() => {
       for (const table of tables) {
         while (copyChanged(writer, table)) if (performance.now() > deadline) return false;
