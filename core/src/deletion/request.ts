@@ -53,7 +53,7 @@ export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 export type PrivacyNotice = z.infer<typeof privacyNoticeSchema>;
 
 export const deletionLookupSchema = z.object({
-  sealedId: z.string('Send the account’s sealed id.'),
+  sealedId: z.string('Send the account’s signed id.'),
 });
 export const deletionVerdictSchema = z.object({
   deleted: z.boolean(),

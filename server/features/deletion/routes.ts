@@ -106,7 +106,7 @@ export async function routes(api: Api, platform: Platform): Promise<void> {
     }
   );
 
-  // A POST, so that the sealed id is in no address that a proxy might log.
+  // A POST, so that the signed id is in no address that a proxy might log.
   api.post(
     '/deletions/lookup',
     {

@@ -103,13 +103,13 @@ describe('after a sign-in has expired', () => {
   const deleteSam = () =>
     answerCalls({
       'POST /deletions/lookup': ({ data }) => ({
-        deleted: JSON.parse(data).sealedId === `${SAM.id}.seal`,
+        deleted: JSON.parse(data).sealedId === `${SAM.id}.signature`,
       }),
     });
 
   beforeEach(async () => {
     await renderApp({ answers: { 'POST /deletions/lookup': { deleted: false } } });
-    await signInAs(SAM, `${SAM.id}.secret.seal`);
+    await signInAs(SAM, `${SAM.id}.secret.signature`);
     await act(() => saveRecord(wheels, { name: 'Date night' }));
     await endSignIn('expired');
   });

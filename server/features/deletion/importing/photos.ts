@@ -16,7 +16,7 @@ const PHOTOS_AT_ONCE = 2;
 export class ImportedPhotos {
   /** The address in the account for each one in the file; null if it had to be left out. */
   private readonly addresses = new Map<string, string | null>();
-  private readonly turns = new Semaphore(PHOTOS_AT_ONCE);
+  private readonly slots = new Semaphore(PHOTOS_AT_ONCE);
   /** Uploads that this import made. */
   readonly stored: string[] = [];
 
@@ -66,7 +66,7 @@ export class ImportedPhotos {
     // All must end before a failure is passed on, so that `stored` is complete.
     const outcomes = await Promise.allSettled(
       wanted.map((url) =>
-        this.turns.runExclusive(async () => this.addresses.set(url, await this.bringIn(url)))
+        this.slots.runExclusive(async () => this.addresses.set(url, await this.bringIn(url)))
       )
     );
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;

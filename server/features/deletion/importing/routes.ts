@@ -23,7 +23,7 @@ const IMPORTS_BY_ACCOUNT: RateLimit = {
 
 export async function importRoutes(api: Api, platform: Platform): Promise<void> {
   const { db, limits, settings } = platform;
-  const turns = new Semaphore(IMPORTS_AT_ONCE);
+  const slots = new Semaphore(IMPORTS_AT_ONCE);
   const busyAccounts = new Set<string>();
   await api.register(multipart, {
     limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 10, fieldSize: 1024 },
@@ -49,7 +49,7 @@ export async function importRoutes(api: Api, platform: Platform): Promise<void> 
       try {
         await limits.spend(IMPORTS_BY_ACCOUNT, userId);
         return await withUpload(request, settings.dataDir, (zip) =>
-          turns.runExclusive(async () =>
+          slots.runExclusive(async () =>
             importArchive({ db, platform, userId }, await ExportArchive.open(zip), query.preview)
           )
         );
