@@ -33,7 +33,3 @@ export function patchRecord<Data extends object>(
     updating(collection, id, (current) => (current ? { ...current, ...fields } : undefined)),
   ]);
 }
-
-export function deleteRecord<Data>(collection: Collection<Data>, id: string): Promise<void> {
-  return editRecords([deleting(collection, id)]);
-}
