@@ -187,14 +187,17 @@ withTouch(
     expect(Math.min(...sizes)).toBe(16);
 
     // As Safari does it: the page keeps its size, and less of it is in view.
-    await page.evaluate(() => {
-      Object.defineProperty(visualViewport, 'height', { value: 500 });
-      visualViewport.dispatchEvent(new Event('resize'));
-    });
+    const leaveInView = (height) =>
+      page.evaluate((value) => {
+        Object.defineProperty(visualViewport, 'height', { value, configurable: true });
+        visualViewport.dispatchEvent(new Event('resize'));
+      }, height);
+    await leaveInView(500);
     await expect
       .poll(() => button(page, 'Save').evaluate((save) => save.getBoundingClientRect().bottom))
       .toBeLessThan(500);
 
+    await leaveInView(page.viewportSize().height);
     await amount.fill('12');
     await dragDown(sheet.getByRole('heading'));
     await button(page, 'Keep editing').click();
