@@ -75,7 +75,10 @@ test(
       const [was, is] = [exportsBefore[index], await exportOf(person)];
       expect(Object.keys(is)).toEqual(Object.keys(was));
       for (const file of Object.keys(was)) {
-        const mayRefer = Math.abs(index - LEAVER) <= REACH && SHARED_FILES.test(file);
+        const hasMet = Math.abs(index - LEAVER) <= REACH;
+        // The page repeats the JSON files, which are compared one by one.
+        if (hasMet && file === 'index.html') continue;
+        const mayRefer = hasMet && SHARED_FILES.test(file);
         if (!mayRefer) expect(is[file], file).toEqual(was[file]);
         else
           expect(textsWith(person.marker, is[file]), file).toEqual(

@@ -80,7 +80,7 @@ export async function* readablePage(subject: Subject): AsyncIterable<string> {
   }
 
   yield HEAD;
-  yield `<p>Downloaded on ${new Date().toISOString().slice(0, 10)}. To bring it into an account, choose the whole zip under Settings → Your data → Import. Your expenses are also in <a href="expenses.csv">a spreadsheet</a>.</p>\n<nav><ul>`;
+  yield `<p>To bring this into an account, choose the whole zip under Settings → Your data → Import. Your expenses are also in <a href="expenses.csv">a spreadsheet</a>.</p>\n<nav><ul>`;
   for (const part of parts) yield `<li><a href="#${part}">${PART_TITLES[part]}</a></li>`;
   yield '</ul></nav>\n';
   for (const part of parts) {

@@ -38,14 +38,15 @@ export async function tracesOf({ db, dataDir, logs }: TestServer, texts: string[
 
 export const ledgerEntryOf = (userId: string) => path.join('files', 'ledger', userId);
 
-/** An account's export by file name: JSON parsed, anything else as bytes. */
+/** An account's export by file name: JSON parsed, photos as bytes and the rest as text. */
 export async function exportOf(client: Client) {
   const { status, body } = await client.get('/account/export');
   if (status !== 200) throw new Error(`The export answered ${status}`);
   return Object.fromEntries(
-    Object.entries(unzipSync(body)).map(([name, bytes]) => [
-      name,
-      name.endsWith('.json') ? JSON.parse(Buffer.from(bytes).toString()) : Buffer.from(bytes),
-    ])
+    Object.entries(unzipSync(body)).map(([name, content]) => {
+      const bytes = Buffer.from(content);
+      if (name.endsWith('.jpg')) return [name, bytes];
+      return [name, name.endsWith('.json') ? JSON.parse(bytes.toString()) : bytes.toString()];
+    })
   );
 }
