@@ -4,7 +4,7 @@ import type { HoldingCount } from '@meal-decider/core/deletion/request';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,8 +22,6 @@ import { useDeletionPreview, usePartErasure } from '~/hooks/deletion/useDeletion
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 import { logged } from '~/utils/log';
-
-import { YourDataScreen } from './YourDataScreen';
 
 /** One row for each audience, and one for each length of time. */
 function Facts({ counts, part }: { counts: HoldingCount[]; part: DataPart }): ReactElement {
@@ -110,8 +108,14 @@ function Part({ user, part }: { user: User; part: DataPart }): ReactElement {
   );
 }
 
-export function DataPartScreen({ route }: ScreenProps<'DataPart'>): ReactElement {
+/** Someone signed out, or with a mistyped address, is sent to the list of parts. */
+export function DataPartScreen({ route }: ScreenProps<'DataPart'>): ReactElement | null {
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const { data: part } = dataPartSchema.safeParse(route.params.part);
-  return user && part ? <Part key={part} user={user} part={part} /> : <YourDataScreen />;
+  const isLost = !user || !part;
+  useEffect(() => {
+    if (isLost) navigation.dispatch(StackActions.replace('YourData'));
+  }, [isLost, navigation]);
+  return isLost ? null : <Part key={part} user={user} part={part} />;
 }
