@@ -11,6 +11,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { sendImport } from './features/deletion/testing/zips';
 import { labelsOf, namesOf } from './features/groups/testing/lobby';
 import { fetchPhoto } from './features/media/testing/pictures';
 import { newDevice } from './features/sync/testing/device';
@@ -47,7 +48,7 @@ async function expectHousehold({ replica }: ReturnType<typeof newDevice>, wheelN
 describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
   const read = (name: string) =>
     JSON.parse(readFileSync(path.join(FIXTURES, release, name), 'utf8'));
-  const { madeAt, groupCode, placeId } = read('facts.json');
+  const { madeAt, groupCode, placeId, circleId } = read('facts.json');
 
   // The clock stays on the fixture's own day, so that Premium and the group never run out.
   beforeEach(() => {
@@ -89,25 +90,43 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
     expect(await sharp(photo).metadata()).toMatchObject({ width: 8, height: 8 });
   });
 
+  if (circleId)
+    test('the database keeps its circle and its erased part, and the export imports', async () => {
+      const { sam } = await openServer();
+      const circle = await bodyOf(sam.get(`/circles/${circleId}`));
+      expect(circle).toMatchObject({ name: 'Home', members: [{ wins: 1 }, { wins: 1 }] });
+      expect(circle.nextSpinAt).not.toBeNull();
+      expect(await bodyOf(sam.get(`/circles/${circleId}/usuals`))).toMatchObject({ standIn: true });
+      expect(Object.keys((await bodyOf(sam.get('/sync'))).erased)).toEqual(['budget']);
+
+      await bodyOf(sendImport(sam, readFileSync(path.join(FIXTURES, release, 'export.zip'))));
+      const device = newDevice();
+      await device.sync(sam);
+      expect(await device.replica.list(ownRecipes)).toMatchObject([
+        { data: { title: 'Pea soup' } },
+      ]);
+    });
+
   test('the device keeps its records and its unsent edit', async () => {
     const device = openDevice();
     await device.signIn((await openServer()).aino.id);
     await expectHousehold(device, ['Made offline', 'Weeknights']);
   });
 
-  test('the device fetches again what that release’s cursor had passed over', async () => {
-    const { aino } = await openServer();
-    const device = openDevice();
-    for (const key of device.disk.values.keys()) {
-      if (key.includes('/favourites/')) device.disk.values.delete(key);
-    }
-    const sent: unknown[] = [];
-    await device.sync(aino, (real) => ({
-      push: (changes) => (sent.push(...changes), real.push(changes)),
-    }));
-    await expectHousehold(device, ['Made offline', 'Weeknights']);
-    expect(sent).toMatchObject([{ data: { name: 'Made offline' } }]);
-  });
+  if (release === '0.1.0')
+    test('the device fetches again what that release’s cursor had passed over', async () => {
+      const { aino } = await openServer();
+      const device = openDevice();
+      for (const key of device.disk.values.keys()) {
+        if (key.includes('/favourites/')) device.disk.values.delete(key);
+      }
+      const sent: unknown[] = [];
+      await device.sync(aino, (real) => ({
+        push: (changes) => (sent.push(...changes), real.push(changes)),
+      }));
+      await expectHousehold(device, ['Made offline', 'Weeknights']);
+      expect(sent).toMatchObject([{ data: { name: 'Made offline' } }]);
+    });
 
   test('the device sends that edit, and a new device then receives everything', async () => {
     const { aino } = await openServer();

@@ -2,6 +2,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { signUp } from '../support/browser';
+import { FOR_MEMBERS, OPEN_TO_ALL } from '../support/screens';
 import { startBuiltServer } from '../support/server';
 import { startPhone } from './support/phone';
 
@@ -21,32 +22,6 @@ async function signIn(phone, { email, password, user }) {
   await vi.waitFor(() => expect(phone.stored()).toContain(user.id), { timeout: 30_000 });
   await phone.sees('What are we eating?');
 }
-
-const OPEN_TO_ALL = {
-  '/nearby': 'Find places near you',
-  '/places/sample-corner-canteen': 'Corner Canteen',
-  '/favourites': 'No favourites yet',
-  '/planner': 'Save week as menu',
-  '/grocery/2027-01-04': 'Nothing to buy',
-  '/recipes': 'Adana kebab with sumac onions',
-  '/recipes/tarka-dal': 'Tarka dal',
-  '/recipe-editor': 'Save recipe',
-  '/pass-the-phone': 'Pass the phone',
-  '/more': 'Favourites',
-  '/premium': /This version charges nothing/,
-  '/settings': 'Currency',
-  '/privacy': 'Privacy',
-};
-const FOR_MEMBERS = {
-  '/budget': 'Set a monthly budget',
-  '/feed': 'No posts yet',
-  '/compose': 'Add a photo',
-  '/people': '@ana',
-  '/account': 'Handle',
-  '/devices': 'This device',
-  '/groups': 'New circle',
-  '/your-data': 'Wheels and history',
-};
 
 async function tour(phone, screens) {
   for (const [link, text] of Object.entries(screens)) {

@@ -12,10 +12,12 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import manifest from '../../package.json';
+import { runJobsNow } from '../features/deletion/testing/leaver';
 import { uploadPhoto } from '../features/media/testing/pictures';
 import { change } from '../features/sync/testing/changes';
 import { newDevice } from '../features/sync/testing/device';
 import { favourite, ownRecipe } from '../features/sync/testing/records';
+import { PASSWORD } from './client';
 import { bodyOf, changesOfDay } from './household';
 import { startServer } from './server';
 import { createStorage } from './storage';
@@ -57,15 +59,32 @@ await bodyOf(aino.put(`/groups/${code}/pick`, { label: 'Tacos' }));
 await bodyOf(sam.put(`/groups/${code}/pick`, { label: 'Ramen' }));
 await bodyOf(aino.post(`/groups/${code}/spin`));
 
+await bodyOf(aino.put('/followers/sam'));
+const circle = await bodyOf(aino.post('/circles', { name: 'Home', timeZone: 'Europe/Helsinki' }));
+const atCircle = `/circles/${circle.id}`;
+await bodyOf(sam.post('/circles/join', { inviteUrl: circle.inviteUrl }));
+await bodyOf(sam.put(`${atCircle}/usuals`, { usuals: [{ label: 'Pho' }], standIn: true }));
+const night = await bodyOf(aino.post(`${atCircle}/spins`));
+for (const member of [aino, sam])
+  await bodyOf(member.put(`/groups/${night.code}/pick`, { label: 'Dal' }));
+await bodyOf(aino.post(`/groups/${night.code}/spin`));
+await bodyOf(aino.put(`${atCircle}/schedule`, { weekdays: [5], time: '18:00' }));
+await bodyOf(sam.delete('/account/data/budget', { password: PASSWORD }));
+await runJobsNow(server);
+await writeFile(path.join(folder, 'export.zip'), await bodyOf(aino.get('/account/export')));
+
 const device = newDevice();
 await device.sync(aino);
 await device.save(wheels, randomUUID(), { name: 'Made offline' });
 
 await sql`vacuum`.execute(server.db);
 await server.stop();
-await cp(storage.dataDir, path.join(folder, 'data'), { recursive: true });
+await cp(storage.dataDir, path.join(folder, 'data'), {
+  recursive: true,
+  filter: (file) => !file.endsWith('.lock'),
+});
 await storage.remove();
 const save = (name: string, value: unknown) =>
   writeFile(path.join(folder, name), `${JSON.stringify(value, null, 2)}\n`);
 await save('device.json', Object.fromEntries(device.disk.values));
-await save('facts.json', { madeAt: new Date(), groupCode: code, placeId });
+await save('facts.json', { madeAt: new Date(), groupCode: code, placeId, circleId: circle.id });
