@@ -12,6 +12,8 @@ function font(step: keyof typeof typeScale, face: keyof typeof fonts = 'regular'
 export function stylesWith(patternUrl: string): string {
   const rules = {
     '': `position: fixed; inset: 0; z-index: 1; overflow-y: auto; background: ${colors.line};`,
+    // The page's own outline of a tab would be laid out and animated unseen.
+    '~ #frame': 'display: none;',
     '*': `box-sizing: border-box; margin: 0; padding: 0; border: 0; overflow-wrap: anywhere; font-synthesis: none;`,
     ':empty:is(p)': 'display: none;',
     ':focus-visible': `outline: 2px solid ${colors.ink}; outline-offset: 1px;`,
