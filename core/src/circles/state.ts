@@ -10,6 +10,8 @@ const memberSchema = z.object({
   userId: z.nullable(z.uuid()),
   displayName: z.string(),
   avatarUrl: z.nullable(z.string()),
+  /** The account that added a seat. It may remove the seat, as the owner may. */
+  addedBy: z.nullable(z.uuid()),
   wins: z.int(),
   sitsOutNext: z.boolean(),
 });

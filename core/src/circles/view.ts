@@ -41,6 +41,7 @@ export function circleStateOf(circle: Circle, viewing: Viewing): CircleState {
       .filter((member) => member.standing === standing)
       .map((member) => ({
         ...faceOf(member, people),
+        addedBy: member.seat?.addedBy ?? null,
         wins: member.wins,
         sitsOutNext: someoneSitsOut && member.id === circle.lastWinnerId,
       }));

@@ -25,14 +25,15 @@ export function handOver(group: Group, act: Act, memberId: string): void {
   if (userId !== group.hostId) makeHost(group, userId, act.now);
 }
 
-/** Whether this account is the host of a circle's spin, and has not been noted there lately. */
+/** When this account is next to be noted as present. Only a circle's open spin notes its host. */
+export function hostNoteDueAt(group: Group, userId: string, now: number): number {
+  const isNoted =
+    group.circleId !== null && group.hostId === userId && statusOf(group, now) === 'open';
+  return isNoted ? group.hostSeenAt + NOTED_EVERY_MS : Infinity;
+}
+
 export function isHostReturning(group: Group, userId: string, now: number): boolean {
-  return (
-    group.circleId !== null &&
-    group.hostId === userId &&
-    now - group.hostSeenAt >= NOTED_EVERY_MS &&
-    statusOf(group, now) === 'open'
-  );
+  return now >= hostNoteDueAt(group, userId, now);
 }
 
 export function takeOver(group: Group, act: Act): void {

@@ -31,6 +31,16 @@ it('makes a circle once, lets its link in, and shows it to members only', async 
   expect((await sam.get('/circles')).body.circles).toMatchObject([{ name: 'Home' }]);
 });
 
+it('tells who added a seat, since only they and the owner may remove it', async () => {
+  const [sam, alex, jo] = await people();
+  const { home } = await circleOf([sam, alex, jo]);
+  const { members } = await bodyOf(alex.post(`${home}/seats`, { name: 'Nana' }));
+  expect(members.map(({ addedBy }) => addedBy)).toEqual([null, null, null, alex.id]);
+  const removeAs = (account) => account.post(`${home}/remove`, { memberId: members[3].id });
+  expect((await removeAs(jo)).status).toBe(403);
+  expect((await bodyOf(removeAs(alex))).members).toHaveLength(3);
+});
+
 it('refuses bad input clearly, and changes nothing', async () => {
   const [sam, alex] = await people();
   const { home, read } = await circleOf([sam]);

@@ -38,6 +38,22 @@ it('follows a spin to tonight’s answer, and each step changes the hint in sync
   expect((await tonightOf(alex)).spin).toBeNull();
 });
 
+it('keeps a host present for as long as their card asks again when told to', async () => {
+  const [sam, alex] = await people();
+  const { at } = await (await circleOf([sam, alex])).start(sam);
+  const until = Date.now() + 20 * MINUTE;
+  while (Date.now() < until) {
+    const card = await tonightOf(sam);
+    expect((await sam.get('/sync')).body.tonight).toBe(card.hint);
+    await pass(server, card.staleAt);
+  }
+  expect((await alex.post(`${at}/take-over`)).body.code).toBe('host_is_here');
+
+  await pass(server, 15 * MINUTE);
+  await tonightOf(alex);
+  expect(await ok(alex.post(`${at}/take-over`))).toMatchObject({ hostId: alex.id });
+});
+
 it('puts a fresh result first, then the spin that awaits a pick', async () => {
   const [sam, alex] = await people();
   const shown = async () => (await tonightOf(alex)).spin.code;

@@ -1,11 +1,13 @@
 import type { CircleState, Tonight } from '@meal-decider/core/circles/state';
 import { circleStateOf } from '@meal-decider/core/circles/view';
 import { memberFor, statusOf } from '@meal-decider/core/groups/group';
+import { hostNoteDueAt, isHostReturning } from '@meal-decider/core/groups/hosting';
 import { ANSWER_SHOWN_MS } from '@meal-decider/core/groups/limits';
 import { concernOf } from '@meal-decider/core/groups/tonight';
 import { instant, instantOrNull, stateOf } from '@meal-decider/core/groups/view';
 
 import type { Platform } from '../../platform/platform';
+import { changeGroup, noteHost } from '../groups/changes';
 import { openGroupsOf } from '../groups/list';
 import { groupsOf, loadGroups } from '../groups/store';
 import { RECENT_MS, tonightHint } from './hint';
@@ -29,6 +31,11 @@ export async function tonightFor(platform: Platform, userId: string): Promise<To
   const hint = await tonightHint(db, userId);
   const circles = await circlesOf(db, userId);
   const open = await openGroupsOf(db, userId);
+  // A host who has the app in front is not away. Noting that changes what was just read.
+  const hosted = open.filter(({ group }) => isHostReturning(group, userId, now));
+  for (const { group } of hosted) await changeGroup(platform, userId, group.code, noteHost);
+  if (hosted.length > 0) return tonightFor(platform, userId);
+
   const decided = await groupsOf(db, userId, 'joined')
     .where('listed.created_at', '>', now - RECENT_MS)
     .where('reveal_at', '>', now - ANSWER_SHOWN_MS)
@@ -42,10 +49,11 @@ export async function tonightFor(platform: Platform, userId: string): Promise<To
   const lobby = shown && statusOf(shown.group, now) === 'open' ? shown.group : undefined;
   const home = circles.find(({ circle }) => !lobby || circle.id === lobby.circleId)?.circle;
   const usuals = lobby || home ? await usualsFor(db, userId, home, lobby) : [];
+  const notesDue = open.map(({ group }) => hostNoteDueAt(group, userId, now));
   const times = { askedAt: instant(now), serverTime: instant(Date.now()) };
   return {
     hint,
-    staleAt: instantOrNull(concern?.until),
+    staleAt: instantOrNull(concern && Math.min(concern.until, ...notesDue)),
     spin: shown ? { ...stateOf(shown.group, shown, publicUrl), ...times } : null,
     usuals,
     circles: circles.map((loaded) => showCircle(platform, userId, loaded)),

@@ -52,7 +52,7 @@ export function CirclePeople({ circle, viewerId }: CirclePeopleProps): ReactElem
           },
           run: () => moves.handOver(id),
         },
-      (isOwner || !userId) && {
+      (isOwner || person.addedBy === viewerId) && {
         icon: UserMinus,
         title: t('groups:remove', { name }),
         question: {
