@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { NoConnectionError } from '~/utils/failure';
 import { fetchAhead } from '~/utils/fetchAhead';
+import { loadLate } from '~/utils/loadLate';
 
 import { LoadFailure } from './Failure';
 import { Skeleton } from './Skeleton';
@@ -24,7 +25,7 @@ export function deferred<Props extends object>(
   { isOptional = false } = {}
 ): ComponentType<Props> {
   let loaded: { Part: ComponentType<Props> } | undefined;
-  const fetchPart = async (): Promise<typeof loaded> => (loaded ??= { Part: await load() });
+  const fetchPart = async (): Promise<typeof loaded> => (loaded ??= { Part: await loadLate(load) });
   fetchAhead(fetchPart);
 
   return function Deferred(props: Props): ReactElement {

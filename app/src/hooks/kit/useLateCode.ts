@@ -1,5 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
+import { loadLate } from '~/utils/loadLate';
+
 /**
  * The result of an `import()` that improves a part which already works without it. Swapping that
  * part is work, so it happens only while `isWanted`.
@@ -9,7 +11,7 @@ export function useLateCode<Code>(load: () => Promise<Code>, isWanted: boolean):
   useEffect(() => {
     if (!isWanted) return;
     let isStillWanted = true;
-    load().then(
+    loadLate(load).then(
       (loaded) => isStillWanted && startTransition(() => setCode(loaded)),
       // Offline before it was ever fetched, the plain part stays.
       () => undefined

@@ -1,7 +1,4 @@
-type LoadBundle = (path: string) => Promise<void>;
-
-/** Metro's hook behind every `import()`. */
-const metro = globalThis as typeof globalThis & { __loadBundleAsync: LoadBundle };
+import { metro, sharedCodeUrl } from '~/utils/loadLate.web';
 
 /**
  * Expo puts whatever two late screens share into one file, and has the page wait for it. The build
@@ -9,7 +6,7 @@ const metro = globalThis as typeof globalThis & { __loadBundleAsync: LoadBundle 
  */
 export function loadSharedCodeLate(onFailure: () => void): void {
   const load = metro.__loadBundleAsync;
-  const shared = document.querySelector<HTMLMetaElement>('meta[name="shared-code"]')?.content;
+  const shared = sharedCodeUrl();
   metro.__loadBundleAsync = async (path) => {
     try {
       if (shared) await load(shared);
