@@ -52,7 +52,7 @@ test('a host starts and picks in two taps, a member picks in one, and watches th
   await expect(cardOn(alex)).toContainText('1 of 2 have picked');
   expect(await accessFaults(alex)).toEqual([]);
   await button(cardOn(alex), 'Pho').click();
-  await expect(cardOn(alex)).toContainText('Everyone has picked');
+  await expect(cardOn(alex)).toContainText('Everyone has picked · Sam spins');
   expect(await alexsInputs()).toEqual({ taps: 1, keys: 0 });
 
   await button(sam, 'Spin for everyone').click();

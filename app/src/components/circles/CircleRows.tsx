@@ -20,13 +20,13 @@ export function CircleRows({ circles, onOpen }: CircleRowsProps): ReactElement {
   const now = useNow();
   return (
     <View>
-      {circles.map(({ id, name, members, openCode, nextSpinAt }, index) => (
+      {circles.map(({ id, name, members, invited, openCode, nextSpinAt }, index) => (
         <ListRow
           key={id}
           icon={UsersRound}
           title={name}
           detail={dotted(
-            listOfNames(members.map(({ displayName }) => displayName)),
+            listOfNames([...members, ...invited].map(({ displayName }) => displayName)),
             openCode
               ? t('deciding')
               : nextSpinAt && t('nextSpin', { when: whenOf(nextSpinAt, now) })

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '~/components/kit/Badge';
+import { ListRow } from '~/components/kit/ListRow';
 import { Tick } from '~/components/kit/Tick';
 
 type Rules = CircleState['rules'];
@@ -11,24 +13,40 @@ const RULES = ['whenAllPicked', 'oneVetoEach', 'lastWinnerSitsOut'] as const;
 
 interface RuleTicksProps {
   rules: Rules;
-  disabled?: boolean;
+  /** Someone who cannot change the rules still has to read them, so they are not dimmed. */
+  readOnly?: boolean;
   onChange: (change: Partial<Rules>) => unknown;
 }
 
-export function RuleTicks({ rules, disabled, onChange }: RuleTicksProps): ReactElement {
+export function RuleTicks({ rules, readOnly, onChange }: RuleTicksProps): ReactElement {
   const { t } = useTranslation('circles');
   return (
     <View>
-      {RULES.map((rule) => (
-        <Tick
-          key={rule}
-          label={t(`rules.${rule}`)}
-          detail={t(`rules.${rule}Detail`)}
-          checked={rules[rule]}
-          disabled={disabled}
-          onChange={(isOn) => onChange({ [rule]: isOn })}
-        />
-      ))}
+      {RULES.map((rule) =>
+        readOnly ? (
+          <ListRow
+            last
+            key={rule}
+            title={t(`rules.${rule}`)}
+            detail={t(`rules.${rule}Detail`)}
+            trailing={
+              rules[rule] ? (
+                <Badge label={t('ruleOn')} />
+              ) : (
+                <Badge ground="surfaceDim" label={t('ruleOff')} />
+              )
+            }
+          />
+        ) : (
+          <Tick
+            key={rule}
+            label={t(`rules.${rule}`)}
+            detail={t(`rules.${rule}Detail`)}
+            checked={rules[rule]}
+            onChange={(isOn) => onChange({ [rule]: isOn })}
+          />
+        )
+      )}
     </View>
   );
 }

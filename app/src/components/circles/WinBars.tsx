@@ -5,9 +5,11 @@ import { View } from 'react-native';
 
 import { Avatar } from '~/components/kit/Avatar';
 import { Text } from '~/components/kit/Text';
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { colors } from '~/theme/tokens';
 import { dotted } from '~/utils/dotted';
 import { faceOf } from '~/utils/groups/faces';
+import { listOfNames } from '~/utils/groups/wording';
 
 /** The leader's bar stops short of the end, which nobody is racing to. */
 const LONGEST = 82;
@@ -19,7 +21,10 @@ interface WinBarsProps {
 
 export function WinBars({ circle: { members, invited }, viewerId }: WinBarsProps): ReactElement {
   const { t } = useTranslation(['circles', 'groups']);
-  const ranked = [...members, ...invited].sort((a, b) => b.wins - a.wins);
+  const nameRoom = useTextRoom(96);
+  const winners = invited.filter(({ wins }) => wins > 0);
+  const awaited = invited.filter(({ wins }) => wins === 0).map(({ displayName }) => displayName);
+  const ranked = [...members, ...winners].sort((a, b) => b.wins - a.wins);
   const most = Math.max(1, ranked[0]?.wins ?? 0);
   return (
     <View className="gap-2.5">
@@ -32,21 +37,23 @@ export function WinBars({ circle: { members, invited }, viewerId }: WinBarsProps
         return (
           <View key={id} testID="wins" accessible className="flex-row items-center gap-2.5">
             <Avatar {...face} size={28} />
-            <View className="w-[26%]">
-              <Text variant="label" numberOfLines={2}>
-                {name}
-              </Text>
-              {note ? (
-                <Text variant="caption" tone="muted">
-                  {note}
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+              <View style={nameRoom}>
+                <Text variant="label" numberOfLines={2}>
+                  {name}
                 </Text>
-              ) : null}
-            </View>
-            <View className="h-2.5 flex-1 rounded-full bg-surfaceDim">
-              <View
-                className="h-2.5 rounded-full"
-                style={{ width: `${(wins / most) * LONGEST}%`, backgroundColor: face.color }}
-              />
+                {note ? (
+                  <Text variant="caption" tone="muted">
+                    {note}
+                  </Text>
+                ) : null}
+              </View>
+              <View className="h-2.5 grow-[5] basis-[96px] rounded-full bg-surfaceDim">
+                <View
+                  className="h-2.5 rounded-full"
+                  style={{ width: `${(wins / most) * LONGEST}%`, backgroundColor: face.color }}
+                />
+              </View>
             </View>
             <Text variant="strong" className="min-w-5 text-right">
               {wins}
@@ -54,6 +61,11 @@ export function WinBars({ circle: { members, invited }, viewerId }: WinBarsProps
           </View>
         );
       })}
+      {awaited.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t('stillInvited', { names: listOfNames(awaited) })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -59,7 +59,7 @@ export function StatusCard({ lobby, viewerId }: { lobby: Lobby; viewerId: string
           />
         )}
       </View>
-      {isCrowded(state) && <Faces onDark faces={faces} most={faces.length} />}
+      {isCrowded(state) && faces.length > 1 && <Faces onDark faces={faces} most={faces.length} />}
     </View>
   );
 }

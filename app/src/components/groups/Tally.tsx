@@ -19,7 +19,7 @@ interface TallyProps {
   isRevealed: boolean;
 }
 
-/** Who has won how often, on one line. A first spin has no tally. */
+/** Who has won how often, on one line. A first spin has no tally, nor has a row of noughts. */
 export function Tally({ state, viewerId, isRevealed }: TallyProps): ReactElement | null {
   const { t } = useTranslation('groups');
   const ownId = state.members.find(({ userId }) => userId === viewerId)?.id;
@@ -27,7 +27,7 @@ export function Tally({ state, viewerId, isRevealed }: TallyProps): ReactElement
   const scores = everyone
     .filter(({ wins }) => wins > 0 || everyone.length <= LISTED_IN_FULL)
     .map(({ id, displayName, wins }) => `${id === ownId ? t('you') : displayName} ${wins}`);
-  if (state.earlierSpins === 0 || scores.length === 0) return null;
+  if (state.earlierSpins === 0 || everyone.every(({ wins }) => wins === 0)) return null;
   return (
     <View testID="tally" className="flex-row items-center justify-center gap-1.5">
       <Icon icon={Trophy} size={16} tone="primary" />

@@ -64,7 +64,7 @@ export function NextSteps({ lobby, viewer, viewerId, onPick }: NextStepsProps): 
           onPress={() => onPick(seat.id)}
         />
       )}
-      {!decides && mayNudge(state, viewerId) && (
+      {mayNudge(state, viewerId) && (
         <PickChip
           label={t('nudge')}
           leading={<Icon icon={BellRing} size={18} />}
@@ -81,7 +81,15 @@ export function NextSteps({ lobby, viewer, viewerId, onPick }: NextStepsProps): 
       {takeOver && (
         <Button compact className="max-w-full grow" label={t('takeOver')} onPress={takeOver} />
       )}
-      {decides && <Button compact className="max-w-full grow" {...decision} onPress={decide} />}
+      {decides && (
+        <Button
+          compact
+          className="max-w-full grow"
+          {...decision}
+          variant={decision.isDue ? 'primary' : 'light'}
+          onPress={decide}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,11 @@
 import type { Choice } from '@meal-decider/core/food/choice';
 import { SPIN_NEAR_MS } from '@meal-decider/core/groups/limits';
-import { allAgree, drawsAt, vetoAwaitingAnswer } from '@meal-decider/core/groups/lobby';
+import {
+  allAgree,
+  drawsAt,
+  mayTakeOver,
+  vetoAwaitingAnswer,
+} from '@meal-decider/core/groups/lobby';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +18,7 @@ import { useNow } from '~/hooks/groups/useNow';
 import type { Lobby } from '~/services/groups/lobbies';
 import { dotted } from '~/utils/dotted';
 import { faceOf } from '~/utils/groups/faces';
-import { howManyPicked, whoHasPicked } from '~/utils/groups/progress';
+import { howItSpins, howManyPicked, whoHasPicked } from '~/utils/groups/progress';
 import { whenOf } from '~/utils/groups/times';
 import { hostNameOf } from '~/utils/groups/wording';
 
@@ -31,7 +36,7 @@ interface OpenSpinCardProps {
 export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): ReactElement {
   const { t } = useTranslation(['groups', 'circles']);
   const navigation = useNavigation();
-  const now = useNow();
+  const now = useNow(5000);
   const [picking, setPicking] = useState<{ forId?: string }>();
   const { state, aheadMs } = lobby;
   const { code, title, members } = state;
@@ -50,6 +55,11 @@ export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): Re
           ? t('agree')
           : whoHasPicked(state, viewerId);
   const at = drawsAt(state);
+  // Whoever has picked and has no button to spin is told what they are waiting for.
+  const waitsOnOthers = !isChoosing && (state.hostId !== viewerId || state.whenAllPicked);
+  const next = mayTakeOver(state, viewerId, now + aheadMs)
+    ? t('isAway', { name: hostNameOf(state) })
+    : at === null && waitsOnOthers && howItSpins(state, viewerId, now);
   const detail =
     at !== null && at - aheadMs - now < SPIN_NEAR_MS ? (
       <>
@@ -57,7 +67,7 @@ export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): Re
         {` · ${news}`}
       </>
     ) : (
-      dotted(at !== null && t('circles:spinsAt', { when: whenOf(at, now) }), news)
+      dotted(at !== null && t('circles:spinsAt', { when: whenOf(at, now) }), news, next)
     );
 
   return (

@@ -143,6 +143,7 @@ export const groups = {
   uninvite: 'Take back the invitation',
   clash: 'Not {{diet}}',
   odds: '{{slices}} in {{of}}',
+  wonAtOdds: 'Its chance was {{slices}} in {{of}}',
   and: '{{first}} and {{last}}',
   more: '{{more}} more',
 
@@ -227,6 +228,7 @@ export const groups = {
   goWith: 'Go with {{label}}',
   needsPicks: 'A spin needs {{count}} picks.',
   hostAway: '{{name}} has been away for a while.',
+  isAway: '{{name}} is away',
   takeOver: 'Take over as host',
 
   spinning: 'Spinning for everyone',

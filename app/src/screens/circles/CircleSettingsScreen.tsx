@@ -86,7 +86,7 @@ function Settings({ circle, viewerId }: { circle: CircleState; viewerId: string 
       <Card title={t('houseRules')}>
         <RuleTicks
           rules={rules}
-          disabled={!isOwner}
+          readOnly={!isOwner}
           onChange={(change) => moves.change(change).catch(showFailure)}
         />
         <Text variant="small" tone="muted">

@@ -61,6 +61,7 @@ it('lets a member take over from a host who is away, and then spin', async () =>
   choose(spin, sam, 'Tacos');
   choose(spin, alex, 'Sushi');
   await renderApp({ user, answers });
+  expect(await screen.findByText('Everyone has picked · Alex is away')).toBeOnTheScreen();
   await press('Take over as host');
   expect(await screen.findByRole('button', { name: 'Spin for everyone' })).toBeOnTheScreen();
   expect(spin.hostId).toBe(sam);

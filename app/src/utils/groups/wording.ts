@@ -4,7 +4,6 @@ import { t } from 'i18next';
 
 import { dotted } from '~/utils/dotted';
 import { formatDate } from '~/utils/formatDate';
-import { unbroken } from '~/utils/unbroken';
 
 const NAMES_SPELLED_OUT = 3;
 
@@ -84,11 +83,11 @@ export function whoWon(state: UntimedState, { pick, owner }: Outcome, viewerId?:
   return t('groups:youWin', { names: listOfNames([t('groups:you'), ...others]) });
 }
 
-/** "1 in 4 · Second spin of the day". A sure thing has no odds. */
+/** "Its chance was 1 in 4 · Second spin of the day". A sure thing has no odds. */
 export function howItWon(state: UntimedState, { pick, odds }: Outcome): string {
   return dotted(
     state.withoutWheel && t('groups:onlyPick'),
-    odds.slices < odds.of && unbroken(t('groups:odds', { ...odds })),
+    odds.slices < odds.of && t('groups:wonAtOdds', { ...odds }),
     pick.standIn && t('groups:stoodIn'),
     respinLabel(state.spinOfDay)
   );
