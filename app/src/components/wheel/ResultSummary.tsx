@@ -16,6 +16,8 @@ const ResultFacts = deferred(async () => (await import('./ResultLeads')).ResultF
 
 /** A label longer than this is set smaller. */
 const SHORT_LABEL = 14;
+/** So is a longer caption, whose names would push the meal out of view. */
+const SHORT_CAPTION = 20;
 /** Past this text scale the words go under the picture. In a browser, rem does the same. */
 const LARGE_TEXT = 1.3;
 const SHORT_SCREEN = 700;
@@ -35,6 +37,7 @@ export interface Verdict {
 export function ResultSummary({ choice, caption, winners = [], detail }: Verdict): ReactElement {
   const { label } = choice;
   const isShort = label.length <= SHORT_LABEL;
+  const winnersVariant = caption.length <= SHORT_CAPTION ? 'title' : 'strong';
   const { fontScale, height } = useWindowDimensions();
 
   useEffect(() => {
@@ -56,7 +59,10 @@ export function ResultSummary({ choice, caption, winners = [], detail }: Verdict
               <Avatar {...winner} size={28} />
             </View>
           ))}
-          <Text variant={winners.length > 0 ? 'title' : 'smallLabel'} className="shrink">
+          <Text
+            variant={winners.length > 0 ? winnersVariant : 'smallLabel'}
+            numberOfLines={3}
+            className="min-w-0 shrink">
             {caption}
           </Text>
         </View>
