@@ -328,7 +328,7 @@ test('a wheel counts down and spins once everyone has picked', async ({ signUp, 
   await fromOptions(sam, 'Spin by itself');
   await sam.getByRole('checkbox', { name: /^When everyone has picked/ }).click();
   await button(sam, 'Save').click();
-  await expect(sam.getByText('Spins when everyone has picked')).toBeVisible();
+  await expect(sam.getByText('Spins when everyone has picked', { exact: true })).toBeVisible();
 
   await alex.call('PUT', `/groups/${code}/pick`, { label: 'Sushi' });
   await expect(sam.getByRole('timer')).toHaveText(/^(10|\d) s left$/);
