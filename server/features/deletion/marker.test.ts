@@ -15,8 +15,9 @@ import {
 } from './testing/leaver';
 import { dumpTables, exportOf, tracesOf } from './testing/traces';
 
-const ACCOUNTS = 200;
-const LEAVER = 100;
+/** A crowd makes SQLite split and reuse pages, where old bytes linger. Only its file is searched. */
+const ACCOUNTS = ENGINE === 'sqlite' ? 200 : 20;
+const LEAVER = ACCOUNTS / 2;
 /** Each account deals with the next three, so those this close to the leaver have met them. */
 const REACH = 3;
 
@@ -36,7 +37,7 @@ const textsWith = (marker: string, value: unknown) =>
   new Set(JSON.stringify(value).match(new RegExp(`"[^"]*${marker}[^"]*"`, 'g')));
 
 test(
-  'one of 200 busy accounts is deleted, and only the ledger knows of it',
+  `one of ${ACCOUNTS} busy accounts is deleted, and only the ledger knows of it`,
   async () => {
     const { server, people } = await busyServer(ACCOUNTS);
     const leaver = people[LEAVER];
