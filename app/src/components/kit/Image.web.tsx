@@ -9,6 +9,7 @@ export function Image({
   contentFit = 'cover',
   contentPosition,
   style,
+  onError,
 }: ImageProps): ReactElement {
   const src = typeof source === 'string' ? source : (source as { uri?: string } | null)?.uri;
   const fit = { objectFit: contentFit, objectPosition: contentPosition as string | undefined };
@@ -22,6 +23,7 @@ export function Image({
           alt={accessibilityLabel}
           decoding="async"
           draggable={false}
+          onError={() => onError?.({ error: 'The picture did not load' })}
           style={{ position: 'absolute', width: '100%', height: '100%', ...fit }}
         />
       ) : null}

@@ -54,6 +54,7 @@ test('denied access points to the settings', async () => {
 });
 
 test('a HEIC picked offline becomes a JPEG, waits, and is uploaded once', async () => {
+  await renderApp();
   getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'cache/lunch.heic', width: 3024, height: 4032 }],
