@@ -74,7 +74,7 @@ test.describe('with its worker', () => {
       expect((await fetch(server.url + src)).headers.get('content-type')).toBe('image/png');
 
     await page.goto(`/join/${code}`);
-    await page.getByText('Supper').first().waitFor();
+    await page.getByRole('heading', { name: 'Supper' }).waitFor();
     await page.evaluate((url) => fetch(url), photoUrl);
     expect((await page.goto('/api/health')).headers()['content-type']).toContain('json');
     const stored = await page.evaluate(async () => {

@@ -50,6 +50,9 @@ const SHOWS = {
   PassThePhone: { always: ['Who is eating?', 'Start picking'] },
 };
 
+/** Screens that send someone who is signed out elsewhere. */
+const SENDS_TO = { DataPart: 'YourData' };
+
 const routes = [
   ...Object.keys(tabScreens).map((name) => [name, 'Tabs', { screen: name }]),
   ...Object.entries(stackScreens).map(([name, { link }]) => {
@@ -74,7 +77,7 @@ describe.each([
       expect(texts).not.toEqual([]);
       await renderApp({ route, params, user });
       for (const text of texts) expect(await screen.findAllByText(text)).not.toEqual([]);
-      expect(navigationRef.getCurrentRoute().name).toBe(name);
+      expect(navigationRef.getCurrentRoute().name).toBe(user ? name : (SENDS_TO[name] ?? name));
       expect(screen.queryByText('Something went wrong')).toBeNull();
     }
   );
