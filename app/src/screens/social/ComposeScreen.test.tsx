@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { renderApp, SAM } from '~/testing/renderApp';
 
 jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
+  getMediaLibraryPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
 }));
 
 it('points to the settings when photo access is denied, and keeps the caption', async () => {
