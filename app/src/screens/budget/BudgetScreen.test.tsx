@@ -1,6 +1,7 @@
 import { budgets } from '@meal-decider/core/budget/collections';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { randomUUID } from 'node:crypto';
 
 import { saveRecord } from '~/hooks/records/edits';
 import { endSession } from '~/store/session';
@@ -18,7 +19,8 @@ test.each([
     Notifications.getPermissionsAsync.mockResolvedValue({ granted });
     return { granted };
   });
-  await renderApp({ route: 'Budget', user: SAM });
+  // The same account would get the last case's unsent entry back.
+  await renderApp({ route: 'Budget', user: { ...SAM, id: randomUUID() } });
   await act(() => saveRecord(budgets, { month: '2020-01', limit: 300 }));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Add entry' }));
