@@ -163,8 +163,10 @@ test('parked edits outlast another account’s deletion, and go with their own',
   await page.unrouteAll();
   await signIn(page, ben);
 
+  // An open page could hear of it first, and the notice is shown once.
+  await page.goto('about:blank');
   await ben.call('DELETE', '/account', { password: ben.password });
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('This account was deleted')).toBeVisible();
   expect(await storageOf(page)).toContain(MARKER);
   expect(await storageOf(page)).not.toContain(ben.user.id);

@@ -133,8 +133,9 @@ test('a device signed out from elsewhere keeps only its unsent edits, and sends 
   await addOptions(page, ['Unsent pie']);
 
   const { devices } = await ana.call('GET', '/account/devices');
+  await page.goto('about:blank');
   await ana.call('DELETE', `/account/devices/${devices.find(({ current }) => !current).id}`);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('This device was signed out from another one.')).toBeVisible();
   await page.unrouteAll();
   expect(await storageOf(page)).not.toContain('Sent soup');
