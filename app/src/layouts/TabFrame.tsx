@@ -6,13 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
-import { Image } from '~/components/kit/Image';
+import { HeaderPattern } from '~/components/kit/HeaderPattern';
 import { Text } from '~/components/kit/Text';
 import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { scaled } from '~/theme/sizes';
 import { colors, radii } from '~/theme/tokens';
 
-import { headerPattern } from '../../generated/pictures';
 import { FrameBody, type FrameBodyProps } from './FrameBody';
 
 interface TabFrameProps extends FrameBodyProps {
@@ -43,14 +42,7 @@ export function TabFrame({ title, action, header, ...body }: TabFrameProps): Rea
           colors={[colors.primary, colors.primary, colors.onPrimaryTint]}
           style={StyleSheet.absoluteFill}
         />
-        <Image
-          source={headerPattern}
-          accessibilityLabel=""
-          accessible={false}
-          contentFit="cover"
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
+        <HeaderPattern />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <View style={titleRoom}>
             {typeof title === 'string' ? (

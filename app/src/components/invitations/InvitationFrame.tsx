@@ -1,21 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FoodPicture } from '~/components/food/FoodPicture';
 import { AboveKeyboard } from '~/components/kit/AboveKeyboard';
+import { HeaderPattern } from '~/components/kit/HeaderPattern';
 import { IconButton } from '~/components/kit/IconButton';
 import { Text } from '~/components/kit/Text';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { colors, radii } from '~/theme/tokens';
 import type { Headline } from '~/utils/invitations/wording';
-
-import { headerPattern } from '../../../generated/pictures';
 
 interface InvitationFrameProps {
   headline: Headline;
@@ -42,14 +40,7 @@ export function InvitationFrame({ headline, children }: InvitationFrameProps): R
         <View
           className="items-center gap-1 bg-primary px-4 pt-8"
           style={{ paddingBottom: radii.sheet + 16 }}>
-          <Image
-            source={headerPattern}
-            accessibilityLabel=""
-            accessible={false}
-            contentFit="cover"
-            contentPosition="top"
-            style={StyleSheet.absoluteFill}
-          />
+          <HeaderPattern />
           <View className="absolute end-2 top-2">
             <IconButton icon={X} tone="onDark" label={t('close')} onPress={goBack} />
           </View>
