@@ -40,6 +40,10 @@ export const callerOf = (request: FastifyRequest): Caller => ({
   deviceName: deviceNameOf(request.headers['user-agent']?.slice(0, USER_AGENT_MAX) ?? ''),
 });
 
+/** Tells the caller who typed a password from one on another network or kind of device. */
+export const callerHash = ({ network, deviceName }: Caller, passwordHash: string | null): string =>
+  digest([passwordHash, network, deviceName].join(' '));
+
 const idOf = ({ token_hash }: SessionsTable): string => digest(token_hash).slice(0, 32);
 
 const sessionsOf = (db: Db, { userId }: Session): Promise<SessionsTable[]> =>

@@ -8,6 +8,7 @@ const smtp = await startSmtp();
 afterAll(smtp.stop);
 const env = { SMTP_URL: smtp.url };
 const [plain, mailing] = [await serverForFile(), await serverForFile({ env })];
+const proxied = await serverForFile({ env: { ...env, TRUST_PROXY: '1' } });
 
 const MINE = 'the owner’s password';
 const THEIRS = 'a stranger’s password';
@@ -94,6 +95,22 @@ describe('when a stranger signs up with the same address', () => {
       expect(body.user.displayName).toBe(gives ? 'Me' : 'Guest');
       expect(await opens(mailing, email, MINE)).toBe(gives);
       expect(await opens(mailing, email, THEIRS)).toBe(false);
+    }
+  );
+
+  test.each([
+    ['my own', {}, true],
+    ['another network’s', { 'x-forwarded-for': '203.0.113.9' }, false],
+    ['another kind of device’s', { 'user-agent': 'okhttp/4.12.0' }, false],
+  ])(
+    'a code alone keeps a password only for whoever typed it: %s',
+    async (_whose, headers, isKept) => {
+      const { email, ...details } = detailsFor();
+      await proxied.call('POST', '/auth/register', { email, ...details }, headers);
+      const [{ code }] = smtp.mailsTo(email);
+      const { body } = await proxied.post('/auth/verify', { email, code });
+      expect(body.notice).toBe(isKept ? undefined : 'password_not_set');
+      expect(await opens(proxied, email, PASSWORD)).toBe(isKept);
     }
   );
 

@@ -26,7 +26,7 @@ interface ProofRequest {
   purpose: Purpose;
   network: string;
   destination?: Destination;
-  signUp?: Pick<Proof, 'display_name' | 'handle' | 'password_hash'>;
+  signUp?: Pick<Proof, 'display_name' | 'handle' | 'password_hash' | 'typed_by'>;
   /** The account that is moving to this address. */
   accountId?: string;
 }

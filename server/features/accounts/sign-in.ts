@@ -10,7 +10,7 @@ import type { Trx } from '../../platform/database/tables';
 import { lockAccount } from '../../platform/database/transactions';
 import type { Platform } from '../../platform/platform';
 import type { Session } from '../../platform/sessions';
-import type { Caller } from './devices';
+import { callerHash, type Caller } from './devices';
 import {
   GUESSES_BY_NETWORK,
   PASSWORDS_BY_ADDRESS,
@@ -59,7 +59,12 @@ export async function register(
       network,
       destination,
       purpose: 'sign-up',
-      signUp: { display_name: displayName, handle: handle ?? null, password_hash: passwordHash },
+      signUp: {
+        display_name: displayName,
+        handle: handle ?? null,
+        password_hash: passwordHash,
+        typed_by: callerHash(caller, passwordHash),
+      },
     });
   }
 

@@ -21,6 +21,8 @@ export interface ProofsTable {
   display_name: string | null;
   handle: string | null;
   password_hash: string | null;
+  /** From `callerHash`: who typed that password. */
+  typed_by: string | null;
 }
 
 declare module '../../platform/database/tables' {
@@ -58,6 +60,12 @@ export const migrations: Migration[] = [
         .execute();
       await table.addColumn('user_id', 'text').execute();
       await table.addColumn('destination', 'text').execute();
+    },
+  },
+  {
+    name: 'proof-typed-by',
+    async up({ schema }: Db): Promise<void> {
+      await schema.alterTable('sign_in_proofs').addColumn('typed_by', 'text').execute();
     },
   },
 ];

@@ -4,7 +4,7 @@ import { Refusal } from '@meal-decider/core/common/refusal';
 
 import type { Trx } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
-import type { Caller } from './devices';
+import { callerHash, type Caller } from './devices';
 import { CODES_BY_ADDRESS, CONFIRMATIONS_BY_ACCOUNT, GUESSES_BY_NETWORK } from './limits';
 import { passwordMatches } from './passwords';
 import {
@@ -41,7 +41,7 @@ export async function verify(
   caller: Caller
 ): Promise<SignedIn> {
   const proof = await findProof(platform, verification, caller);
-  const claim = await claimOf(platform, proof, verification);
+  const claim = await claimOf(platform, proof, verification, caller);
   const signedIn = await platform.transact(async (trx) => {
     const known = await lockByEmail(trx, proof.email);
     await spendProof(trx, proof);
@@ -77,7 +77,8 @@ function findProof(
 async function claimOf(
   { db, limits }: Platform,
   proof: Proof,
-  { token, password, checkPassword }: Verification
+  { token, password, checkPassword }: Verification,
+  caller: Caller
 ): Promise<Claim> {
   const account = await findUser(db, 'email', proof.email);
   if (account?.email_proven_at) return { passwordHash: null };
@@ -102,8 +103,9 @@ async function claimOf(
   if (checkPassword) {
     throw new Refusal(409, 'password_check', 'This address has a password. Enter it to keep it.');
   }
-  // A code is typed into the form that asked for it. If only one asked, the password is that form's.
-  const isOwnForm = !token && open.length === 1;
+  // A code is typed into the form that asked for it, so that form's password need not come again.
+  const isOwnForm =
+    !token && open.length === 1 && proof.typed_by === callerHash(caller, proof.password_hash);
   return isOwnForm ? { passwordHash: proof.password_hash, signUp: proof } : withoutPassword;
 }
 
