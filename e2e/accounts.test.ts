@@ -1,9 +1,8 @@
-import sharp from 'sharp';
-
 import { outboxOf } from '../server/testing/mail';
 import { PASSWORD } from './support/browser';
 import { field, fill, press } from './support/forms';
 import { withMail } from './support/mail';
+import { pickPhoto } from './support/photos';
 import { accessFaults, expect, signIn, test } from './support/test';
 
 const NEW_PASSWORD = 'a whole new password';
@@ -41,12 +40,7 @@ test('a newcomer signs up in one form, lands where they were, and edits their pr
   await press(page, 'Save');
   await expect(field(page, 'Handle')).toHaveValue('Zoe_R');
 
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Add a picture');
-  const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
-  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await pickPhoto(page, 'Add a picture');
   await expect(page.getByRole('button', { name: 'Remove picture' })).toBeVisible();
 
   await page.reload();

@@ -1,28 +1,13 @@
 import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
-import sharp from 'sharp';
 
+import { pickPhoto, postAs } from './support/photos';
 import { accessFaults, expect, signIn, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const posts = (page) => page.getByRole('article');
-const picture = () =>
-  sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
-
-async function postAs(account, caption) {
-  const form = new FormData();
-  form.set('file', new Blob([await picture()], { type: 'image/png' }), 'meal.png');
-  const { url } = await account.call('POST', '/media', form);
-  return account.call('POST', '/posts', { photoUrl: url, caption });
-}
 
 async function addPhoto(page) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'meal.png', mimeType: 'image/png', buffer: await picture() });
+  await pickPhoto(page);
   await expect(button(page, 'Change photo')).toBeVisible();
 }
 
@@ -84,6 +69,8 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   await button(author, 'Delete post').click();
   await button(author, 'Delete').click();
   await expect(author.getByText('No posts yet')).toBeVisible();
+  await author.reload();
+  await expect.poll(async () => (await ben.call('GET', '/feed')).posts).toEqual([]);
   await page.reload();
   await expect(posts(page)).toHaveText([/Yesterday’s soup/]);
 });

@@ -2,7 +2,7 @@ import { haversineKm } from '@meal-decider/core/places/geometry';
 import { SAMPLE_AREA } from '@meal-decider/core/places/sample/area';
 import { SAMPLE_PLACES } from '@meal-decider/core/places/sample/district';
 
-import { plainPicture } from '../server/features/media/testing/pictures';
+import { pickPhoto } from './support/photos';
 import { accessFaults, expect, signIn, test } from './support/test';
 import { sliceLabels } from './support/wheel';
 
@@ -82,6 +82,7 @@ test.describe('in the sample district', () => {
     signUp,
   }) => {
     await signIn(page, await signUp('Ana'));
+    await page.clock.install();
     await page.goto('/places/sample-corner-canteen');
     await expect(page.getByText('Address unknown')).toBeVisible();
     await button(page, 'Write a tip').click();
@@ -90,15 +91,9 @@ test.describe('in the sample district', () => {
 
     await page.getByRole('textbox', { name: 'Your tip' }).fill('Try the soup');
     await button(page, '9').click();
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Add a photo').click();
-    await (
-      await chooser
-    ).setFiles({
-      name: 'soup.jpg',
-      mimeType: 'image/jpeg',
-      buffer: await plainPicture().jpeg().toBuffer(),
-    });
+    await pickPhoto(page);
+    await button(page, 'Remove photo').click();
+    await button(page, 'Undo').click();
     await expect(button(page, 'Remove photo')).toBeVisible();
     await button(page, 'Save').click();
     await expect(page.getByText('9/10', { exact: true })).toBeVisible();
@@ -107,6 +102,7 @@ test.describe('in the sample district', () => {
     await button(page, 'Delete your tip').click();
     await button(page, 'Delete').click();
     await expect(page.getByText('No tips yet')).toBeVisible();
+    await page.clock.fastForward(9000);
     await expect(page.getByText('9/10')).toHaveCount(0);
   });
 });

@@ -2,8 +2,8 @@ import { savedRecipes } from '@meal-decider/core/recipes/collections';
 import { SEED_RECIPES } from '@meal-decider/core/recipes/seed/index';
 import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 
+import { pickPhoto } from './support/photos';
 import { storageOf } from './support/storage';
 import { accessFaults, expect, signIn, test } from './support/test';
 
@@ -104,19 +104,11 @@ test('a recipe written offline scales, and its photo uploads later', async ({
   await field(page, 'Amount 1').fill('1½');
   await expect(page.getByText('Read as: 1½ cups · rice · rinsed')).toBeVisible();
 
-  const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
-  async function addPhoto() {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Add a photo').click();
-    await (await chooser).setFiles({ name: 'rice.png', mimeType: 'image/png', buffer });
-  }
   // Picking once online makes sure that the picker's code has arrived.
-  await addPhoto();
+  await pickPhoto(page);
   await button(page, 'Remove photo 1').click();
   await context.setOffline(true);
-  await addPhoto();
+  await pickPhoto(page);
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Save recipe').click();

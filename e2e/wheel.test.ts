@@ -270,6 +270,8 @@ test('under Reduce Motion a keyboard gets a calm result, and Not tonight lasts a
   await button(page, 'Clear history').press('Enter');
   await button(page, 'Clear').press('Enter');
   await expect(page.getByText('No spins yet')).toBeVisible();
+  await button(page, 'Undo').press('Enter');
+  await expect(page.getByRole('dialog', { name: 'History' })).toContainText(winner);
 });
 
 test('options are reordered by drag and by buttons, reworded, deleted and restored', async ({

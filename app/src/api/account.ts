@@ -13,7 +13,7 @@ import type {
 } from '@meal-decider/core/accounts/requests';
 import type { User } from '@meal-decider/core/accounts/user';
 
-import { http } from './http';
+import { http, OUTLASTING_THE_PAGE } from './http';
 
 export async function register(details: Registration): Promise<SignedIn | MailSent> {
   return (await http.post<SignedIn | MailSent>('/auth/register', details)).data;
@@ -35,12 +35,16 @@ export async function fetchMailDelivery(): Promise<MailSent['delivery']> {
   return (await http.get<{ mail: MailSent['delivery'] }>('/health')).data.mail;
 }
 
-export async function fetchAccount(signal: AbortSignal): Promise<User> {
+export async function fetchAccount(signal?: AbortSignal): Promise<User> {
   return (await http.get<User>('/account', { signal })).data;
 }
 
 export async function patchAccount(change: ProfileChange): Promise<User> {
   return (await http.patch<User>('/account', change)).data;
+}
+
+export async function deleteAvatar(): Promise<User> {
+  return (await http.patch<User>('/account', { avatarUrl: null }, OUTLASTING_THE_PAGE)).data;
 }
 
 export async function putPassword(change: PasswordChange): Promise<User> {

@@ -1,6 +1,14 @@
 import { Refusal, refusalSchema } from '@meal-decider/core/common/refusal';
-import { create, isAxiosError, isCancel, type AxiosInstance, type AxiosResponse } from 'axios';
+import {
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 
 import { currentScope, type Scope, type SessionEnding } from '~/store/scope';
 import { endSession } from '~/store/session';
@@ -19,6 +27,10 @@ const ENDINGS: Record<string, SessionEnding> = {
   account_deleted: 'deleted',
   device_signed_out: 'revoked',
 };
+
+/** For a call that may be made as a browser closes the page, which would cancel it. */
+export const OUTLASTING_THE_PAGE: AxiosRequestConfig =
+  Platform.OS === 'web' ? { adapter: 'fetch', fetchOptions: { keepalive: true } } : {};
 
 const bearerOf = (scope?: Scope): string | null =>
   scope?.session ? `Bearer ${scope.session.token}` : null;

@@ -2,7 +2,7 @@ import type { PlaceDetail } from '@meal-decider/core/places/place';
 import type { AreaResults, PlaceResults, PlaceSearch } from '@meal-decider/core/places/search';
 import type { OwnTip, TipDraft, TipPage } from '@meal-decider/core/places/tips';
 
-import { http } from './http';
+import { http, OUTLASTING_THE_PAGE } from './http';
 
 const pathOf = (placeId: string): string => `/places/${encodeURIComponent(placeId)}`;
 
@@ -31,5 +31,5 @@ export async function putTip(placeId: string, draft: TipDraft): Promise<OwnTip> 
 }
 
 export async function deleteTip(placeId: string): Promise<void> {
-  await http.delete(`${pathOf(placeId)}/tip`);
+  await http.delete(`${pathOf(placeId)}/tip`, OUTLASTING_THE_PAGE);
 }

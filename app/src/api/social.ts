@@ -1,7 +1,7 @@
 import type { PeoplePage, Profile } from '@meal-decider/core/social/people';
 import type { PostDraft, PostPage } from '@meal-decider/core/social/posts';
 
-import { http } from './http';
+import { http, OUTLASTING_THE_PAGE } from './http';
 
 /** One of the signed-in person's own lists of people. */
 export type PeopleListName = 'followers' | 'new-followers' | 'follows' | 'blocks';
@@ -20,7 +20,7 @@ export async function sendPost(draft: PostDraft): Promise<void> {
 }
 
 export async function deletePost(id: string): Promise<void> {
-  await http.delete(`/posts/${encodeURIComponent(id)}`);
+  await http.delete(`/posts/${encodeURIComponent(id)}`, OUTLASTING_THE_PAGE);
 }
 
 export async function fetchPerson(handle: string): Promise<Profile> {

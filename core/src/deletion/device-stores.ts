@@ -44,6 +44,12 @@ export const DEVICE_STORES = {
     holds: 'A copy of your records, and edits that wait to be sent, so that the app works offline.',
     keptUntil: 'signOut',
   },
+  postponedRemovals: {
+    name: 'postponedRemovals',
+    holds:
+      'Which recipe, post, tip or picture you just deleted, until Undo has gone and the server has been told.',
+    keptUntil: 'signOut',
+  },
   photos: {
     name: 'photos',
     holds: 'Photos that you picked, until they are uploaded or you leave them unused.',

@@ -62,6 +62,11 @@ export type Tip = z.infer<typeof tipSchema>;
 export type OwnTip = z.infer<typeof ownTipSchema>;
 export type TipPage = z.infer<typeof tipPageSchema>;
 
+export function draftOfTip(tip: Tip | null): TipDraft {
+  const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
+  return { text, rating, price, photoUrl };
+}
+
 export interface TipSummary {
   rating: number | null;
   price: number | null;

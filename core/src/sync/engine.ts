@@ -3,7 +3,7 @@ import { isLocalPhoto } from '../media/photo';
 import { photosOf, withoutPhotos } from './collection';
 import { sentVersion, withoutTime, withRefusal, withSaved, withTime, type Entry } from './entry';
 import { keepAccountCurrency } from './joining';
-import { applyPage } from './pages';
+import { applyPage, type NextPull } from './pages';
 import {
   byteLength,
   FUTURE_TIME,
@@ -69,7 +69,9 @@ export class SyncEngine {
 
   constructor(
     private readonly replica: Replica,
-    private readonly transport: Transport
+    private readonly transport: Transport,
+    /** The ids of the records whose edits must not be sent yet. */
+    private readonly heldBack: () => Promise<string[]> = async () => []
   ) {}
 
   /**
@@ -92,16 +94,18 @@ export class SyncEngine {
   }
 
   private async pull(): Promise<void> {
-    let since = await this.replica.transact(async ({ state }) => state.cursor);
-    for (let more = true; more;) {
+    let cursor = await this.replica.transact(async ({ state }) => state.cursor);
+    for (let next: NextPull = 'onward'; next !== 'none';) {
+      const since: string | null = next === 'afresh' ? null : cursor;
       const page = await this.transport.pull(since);
       this.setClock(page.serverTime);
-      [since, more] = await this.replica.transact(async (transaction) => {
+      [next, cursor] = await this.replica.transact(async (transaction) => [
         // If another tab got there first, go on from where it stopped.
-        const isNext = transaction.state.cursor === since;
-        const hasMore = !isNext || (await applyPage(transaction, page, this.offset));
-        return [transaction.state.cursor, hasMore];
-      });
+        transaction.state.cursor === cursor
+          ? await applyPage(transaction, { page, since }, this.offset)
+          : 'onward',
+        transaction.state.cursor,
+      ]);
     }
   }
 
@@ -109,11 +113,18 @@ export class SyncEngine {
     // Deletions go first, since they make room under a limit, and slow uploads last.
     const rank = ({ entry }: Held): number => (entry.edit?.data === null ? 0 : 1);
     const ready = waiting.filter((held) => !hasLocalPhotos(held)).sort((a, b) => rank(a) - rank(b));
-    for (const batch of inBatches(ready)) await this.push(await this.giveTimes(batch));
+    for (const batch of inBatches(ready)) await this.push(await this.readyToSend(batch));
     for (const held of waiting.filter(hasLocalPhotos)) {
       await this.uploadPhotos(held);
-      await this.push(await this.giveTimes([held]));
+      await this.push(await this.readyToSend([held]));
     }
+  }
+
+  private async readyToSend(batch: Address[]): Promise<Sending[]> {
+    const timed = await this.giveTimes(batch);
+    // Asked last, since a record is held back before it is edited.
+    const held = await this.heldBack();
+    return timed.filter(({ id }) => !held.includes(id));
   }
 
   private giveTimes(batch: Address[]): Promise<Sending[]> {

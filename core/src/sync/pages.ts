@@ -4,6 +4,14 @@ import { collectionNamed, unknownCollection } from './registry';
 import type { ReplicaTransaction } from './replica';
 import { versionOf } from './version';
 
+/** A page, with the cursor that it was asked for by. */
+interface Pulled {
+  page: Page;
+  since: string | null;
+}
+
+export type NextPull = 'onward' | 'afresh' | 'none';
+
 async function applyErasures(
   { store, state, setState, removeStoresOf }: ReplicaTransaction,
   { erased = {} }: Page,
@@ -27,10 +35,10 @@ async function applyErasures(
  * therefore sent back. Any other absence is a deletion whose marker has expired.
  */
 async function startOver(
-  { store, state, setState }: ReplicaTransaction,
-  page: Page
+  { store, setState }: ReplicaTransaction,
+  { page, since }: Pulled
 ): Promise<void> {
-  const wasRestored = page.fromStart && state.cursor !== null;
+  const wasRestored = page.fromStart && since !== null;
   const markersSince = page.markersSince ? Date.parse(page.markersSince) : -1;
   await store.update(await store.everything(), (entry, { collection }) =>
     wasRestored && collectionNamed(collection.name) && (entry.saved?.updatedAt ?? 0) > markersSince
@@ -59,27 +67,25 @@ async function applyChanges(
 }
 
 /**
- * Takes in the page that follows the replica's cursor, and tells whether there is more to fetch.
+ * Takes in the page that follows the replica's cursor, and tells what to fetch next.
  * The server's clock is `offset` ahead of the device's.
  */
 export async function applyPage(
   transaction: ReplicaTransaction,
-  page: Page,
+  { page, since }: Pulled,
   offset: number
-): Promise<boolean> {
+): Promise<NextPull> {
   const { store, state, setState } = transaction;
   await applyErasures(transaction, page, offset);
-  if (page.fromStart || page.cursorExpired) await startOver(transaction, page);
+  if (page.fromStart || page.cursorExpired) await startOver(transaction, { page, since });
   await applyChanges(transaction, page);
   if (page.cursor !== state.cursor) setState({ cursor: page.cursor });
-  if (page.more) return true;
+  if (page.more) return 'onward';
 
   if (state.confirming) {
     await store.update(await store.everything(), withoutUnconfirmed);
     setState({ confirming: undefined });
   }
-  if (!state.refetch) return false;
-  // Only now, since the old cursor is what shows whether the server has been restored.
-  setState({ cursor: null });
-  return true;
+  // Only now, and the cursor stays meanwhile, since it shows whether the server has been restored.
+  return state.refetch ? 'afresh' : 'none';
 }

@@ -22,7 +22,7 @@ async function replicaHolding(collection: string, id: string, data: unknown) {
   const { replica, disk } = memoryReplica(true);
   const changes = [{ collection, id, updatedAt: NOW, data }];
   const page = { changes, cursor: 'one', more: false, fromStart: true, serverTime: NOW };
-  await replica.transact((transaction) => applyPage(transaction, page, 0));
+  await replica.transact((transaction) => applyPage(transaction, { page, since: null }, 0));
   return { replica, disk };
 }
 

@@ -159,6 +159,22 @@ describe('a device that has been away for longer than deletion markers last', ()
   });
 });
 
+it('sends back what a restore lost, though it came while fetching afresh was cut off', async () => {
+  const [ana, id] = [await server.signUp(), randomUUID()];
+  await send(ana, change(wheels, { name: 'Since the backup' }, id));
+  const phone = await syncedDevice(ana);
+  await phone.replica.transact(async ({ setState }) => setState({ refetch: true }));
+  const cutOff = phone.sync(ana, (real) => ({
+    pull: (since) => (since ? real.pull(since) : Promise.reject(new Error('Offline'))),
+  }));
+  await expect(cutOff).rejects.toThrow('Offline');
+
+  await server.db.deleteFrom('sync_records').where('id', '=', id).execute();
+  await renewEpoch(server.db);
+  await phone.sync(ana);
+  expect(await namesOn(await syncedDevice(ana))).toEqual(['Since the backup']);
+});
+
 it('fills a gap made offline only where no other device has planned a meal', async () => {
   const ana = await server.signUp();
   await erase(ana, 'plans');

@@ -11,21 +11,21 @@ import { useProfilePicture } from '~/hooks/account/profile';
 
 export function PictureChooser({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('accounts');
-  const { choose, remove, isBusy, failure } = useProfilePicture();
+  const { url, choose, remove, isBusy, failure } = useProfilePicture(user.avatarUrl);
   return (
     <View>
       <View className="items-center pt-2">
-        <Avatar name={user.displayName} photoUrl={user.avatarUrl} size={96} />
+        <Avatar name={user.displayName} photoUrl={url} size={96} />
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <Button
           variant="text"
           icon={Camera}
-          label={t(user.avatarUrl ? 'changePicture' : 'addPicture')}
+          label={t(url ? 'changePicture' : 'addPicture')}
           busy={isBusy}
           onPress={choose}
         />
-        {user.avatarUrl ? (
+        {url ? (
           <Button variant="text" label={t('removePicture')} disabled={isBusy} onPress={remove} />
         ) : null}
       </View>

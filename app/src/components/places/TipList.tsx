@@ -16,33 +16,22 @@ import { Skeleton } from '~/components/kit/Skeleton';
 import { Text } from '~/components/kit/Text';
 import { ReportButton } from '~/components/moderation/ReportButton';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
-import { showNotice } from '~/hooks/kit/notices';
-import { ask } from '~/hooks/kit/questions';
-import { useTipChange, useTips } from '~/hooks/places/useTips';
+import { deleteOwnTip, useTips } from '~/hooks/places/useTips';
+import { useRemovedIds } from '~/hooks/sync/postponedRemovals';
 
 import { TipEntry } from './TipEntry';
 import { TipSheet } from './TipSheet';
 
 /** A place's tips, the person's own first, with the way to write, edit or delete it. */
 export function TipList({ placeId }: { placeId: string }): ReactElement {
-  const { t } = useTranslation(['places', 'kit']);
+  const { t } = useTranslation('places');
   const navigation = useNavigation();
   const user = useCurrentUser();
   const tips = useTips(placeId);
-  const change = useTipChange(placeId);
+  const isRemoved = useRemovedIds('tip').includes(placeId);
   const [isWriting, setWriting] = useState(false);
-  const mine = tips.data?.pages[0]?.mine ?? null;
+  const mine = isRemoved ? null : (tips.data?.pages[0]?.mine ?? null);
   const write = (): void => (user ? setWriting(true) : navigation.navigate('SignIn'));
-
-  async function confirmDelete(): Promise<void> {
-    const question = {
-      title: t('tips.deleteQuestion'),
-      message: t('tips.deleteMessage'),
-      yes: t('kit:delete'),
-    };
-    if (await ask(question))
-      change.mutate(null, { onSuccess: () => showNotice(t('tips.deleted')) });
-  }
 
   return (
     <View>
@@ -53,7 +42,6 @@ export function TipList({ placeId }: { placeId: string }): ReactElement {
           !mine && <Button variant="text" icon={Plus} label={t('tips.write')} onPress={write} />
         }
       />
-      <ActionFailure error={change.error} />
       {mine?.hidden && <Callout message={t('tips.hidden')} />}
       {mine && (
         <TipEntry
@@ -64,8 +52,7 @@ export function TipList({ placeId }: { placeId: string }): ReactElement {
               <IconButton
                 icon={Trash}
                 label={t('tips.delete')}
-                disabled={change.isPending}
-                onPress={() => void confirmDelete()}
+                onPress={() => deleteOwnTip(placeId, mine)}
               />
             </>
           }

@@ -2,7 +2,12 @@
 
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { PRICE_LEVELS } from '@meal-decider/core/places/place';
-import { tipDraftSchema, type Tip, type TipDraft } from '@meal-decider/core/places/tips';
+import {
+  draftOfTip,
+  tipDraftSchema,
+  type Tip,
+  type TipDraft,
+} from '@meal-decider/core/places/tips';
 import type * as z from '@meal-decider/core/z';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
@@ -17,9 +22,10 @@ import { Chip, ChipRow } from '~/components/kit/Chip';
 import { FormField } from '~/components/kit/FormField';
 import { Photo } from '~/components/kit/Photo';
 import { showNotice } from '~/hooks/kit/notices';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { usePriceSigns } from '~/hooks/places/usePriceSigns';
-import { draftOfTip, useTipChange } from '~/hooks/places/useTips';
+import { useSaveTip } from '~/hooks/places/useTips';
 import { radii } from '~/theme/tokens';
 
 const RATINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -61,12 +67,13 @@ interface TipSheetProps {
 export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement {
   const { t } = useTranslation('places');
   const priceSigns = usePriceSigns();
-  const change = useTipChange(placeId);
+  const change = useSaveTip(placeId);
   const { pick, isPicking } = usePhotoPicker();
   const [opened] = useState(tip ? draftOfTip(tip) : undefined);
   const {
     control,
     handleSubmit,
+    getValues,
     setValue,
     clearErrors,
     formState: { isDirty },
@@ -75,6 +82,7 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
     defaultValues: draftOfTip(tip),
   });
   const draft = useWatch({ control });
+  const offerUndo = useFormUndo();
 
   function set<Name extends 'rating' | 'price' | 'photoUrl'>(
     name: Name,
@@ -82,6 +90,12 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
   ): void {
     setValue(name, value as never, { shouldDirty: true });
     clearErrors();
+  }
+
+  function removePhoto(): void {
+    const { photoUrl = null } = draft;
+    set('photoUrl', null);
+    offerUndo(t('tips.photoRemoved'), () => !getValues('photoUrl') && set('photoUrl', photoUrl));
   }
 
   const save = handleSubmit((edited) =>
@@ -131,11 +145,7 @@ export function TipSheet({ placeId, tip, onClose }: TipSheetProps): ReactElement
             url={draft.photoUrl}
             style={{ width: 96, height: 72, borderRadius: radii.field }}
           />
-          <Button
-            variant="text"
-            label={t('tips.removePhoto')}
-            onPress={() => set('photoUrl', null)}
-          />
+          <Button variant="text" label={t('tips.removePhoto')} onPress={removePhoto} />
         </View>
       ) : (
         <Button

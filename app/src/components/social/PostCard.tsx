@@ -45,11 +45,7 @@ export function PostCard({
         note={dateOf(post.createdAt)}
         trailing={
           isOwn ? (
-            <IconButton
-              icon={Trash}
-              label={t('post.delete')}
-              onPress={() => void deleteOwnPost(id)}
-            />
+            <IconButton icon={Trash} label={t('post.delete')} onPress={() => deleteOwnPost(id)} />
           ) : (
             <ReportButton kind="post" id={id} reported={post.reported} />
           )

@@ -11,6 +11,7 @@ import { Skeleton } from '~/components/kit/Skeleton';
 import { refreshSocial } from '~/hooks/social/socialCache';
 import { usePosts } from '~/hooks/social/usePosts';
 import { useRefetchOnFocus } from '~/hooks/social/useRefetchOnFocus';
+import { useRemovedIds } from '~/hooks/sync/postponedRemovals';
 
 import { PostCard } from './PostCard';
 
@@ -25,6 +26,8 @@ export function PostList({ handle, header, empty }: PostListProps): ReactElement
   const { t } = useTranslation('kit');
   const query = usePosts(handle);
   useRefetchOnFocus(query.refetch);
+  const removed = useRemovedIds('post');
+  const posts = query.data?.pages.flatMap((page) => page.posts) ?? [];
   const [isPulled, setPulled] = useState(false);
 
   function pull(): void {
@@ -47,7 +50,7 @@ export function PostList({ handle, header, empty }: PostListProps): ReactElement
   return (
     <AfterPaint>
       <FlashList
-        data={query.data?.pages.flatMap((page) => page.posts) ?? []}
+        data={posts.filter(({ id }) => !removed.includes(id))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PostCard post={item} opensAuthor={!handle} />}
         maintainVisibleContentPosition={{ disabled: true }}

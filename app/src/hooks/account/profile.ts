@@ -4,11 +4,14 @@ import type {
   ProfileChange,
 } from '@meal-decider/core/accounts/requests';
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 
 import { fetchAccount, patchAccount, putEmail, putPassword } from '~/api/account';
 import { uploadPhoto, usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { refreshSocial } from '~/hooks/social/socialCache';
+import { removeFromServerWithUndo, useRemovedIds } from '~/hooks/sync/postponedRemovals';
+import { sendAllPostponed } from '~/services/sync/postponed';
 import { updateSessionUser } from '~/store/session';
 import { logged } from '~/utils/log';
 
@@ -40,25 +43,31 @@ export function useFreshAccount(): void {
 }
 
 interface ProfilePicture {
+  url: string | null;
   choose(): Promise<void>;
-  remove(): void;
+  remove(): Promise<void>;
   isBusy: boolean;
   failure: unknown;
 }
 
-export function useProfilePicture(): ProfilePicture {
+export function useProfilePicture(avatarUrl: string | null): ProfilePicture {
   const picker = usePhotoPicker();
+  const id = avatarUrl ?? '';
+  const isRemoved = useRemovedIds('picture').includes(id);
   const { mutate, isPending, error } = useMutation({
-    async mutationFn(picked: string | null) {
-      await saveProfile({ avatarUrl: picked && (await uploadPhoto(picked)) });
+    async mutationFn(picked: string) {
+      // The earlier picture's removal would otherwise take this one.
+      await sendAllPostponed();
+      await saveProfile({ avatarUrl: await uploadPhoto(picked) });
     },
   });
   return {
+    url: isRemoved ? null : avatarUrl,
     async choose() {
       const picked = await picker.pick();
       if (picked) mutate(picked);
     },
-    remove: () => mutate(null),
+    remove: () => removeFromServerWithUndo(t('accounts:pictureRemoved'), { kind: 'picture', id }),
     isBusy: picker.isPicking || isPending,
     failure: error,
   };

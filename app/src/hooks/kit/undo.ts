@@ -15,6 +15,8 @@ export interface UndoOffer {
   kind?: string;
   /** Gives or resolves to false if it left something as it is, because that has changed since. */
   revert(): unknown;
+  /** Does what was postponed for Undo's sake, when the offer goes without being taken. */
+  onLapse?(): void;
 }
 
 interface UndoState {
@@ -29,22 +31,36 @@ export function undoMessage(offers: readonly UndoOffer[]): string | undefined {
   return offers.length > 1 ? t('kit:removedMany', { count: offers.length }) : offers[0]?.message;
 }
 
+function replaceOffers(offers: readonly UndoOffer[]): void {
+  const before = useUndo.getState().offers;
+  useUndo.setState({ offers });
+  for (const offer of before) if (!offers.includes(offer)) offer.onLapse?.();
+}
+
 /** For what is not a record, such as a row of a form. */
 export function offerUndo(offer: UndoOffer): void {
   const earlier = useUndo.getState().offers.filter(({ kind }) => kind && kind === offer.kind);
-  useUndo.setState({ offers: [offer, ...earlier] });
+  replaceOffers([offer, ...earlier]);
   AccessibilityInfo.announceForAccessibility(offer.message);
 }
 
 /** Without `kind`, whatever is on offer. */
 export function withdrawUndo(kind?: string): void {
   const [newest] = useUndo.getState().offers;
-  if (newest && (!kind || newest.kind === kind)) useUndo.setState({ offers: [] });
+  if (newest && (!kind || newest.kind === kind)) replaceOffers([]);
+}
+
+export function isUndoPostponing(): boolean {
+  return useUndo.getState().offers.some(({ onLapse }) => onLapse);
+}
+
+export function endPostponingUndo(): void {
+  if (isUndoPostponing()) withdrawUndo();
 }
 
 export async function undo(): Promise<void> {
   const { offers } = useUndo.getState();
-  withdrawUndo();
+  useUndo.setState({ offers: [] });
   let isWhole = true;
   for (const offer of offers) if ((await offer.revert()) === false) isWhole = false;
   if (!isWhole) showNotice(t('kit:undoKeptNewer'));
@@ -59,17 +75,17 @@ export function useUndoHold(isHeld: boolean): void {
   }, [isHeld]);
 }
 
-interface UndoOptions extends Pick<UndoOffer, 'kind'> {
+interface UndoOptions extends Pick<UndoOffer, 'kind' | 'onLapse'> {
   /** Asked first. If it says no, it has told the person why. */
   mayUndo?: () => Promise<boolean>;
-  afterUndo?: () => Promise<void>;
+  afterUndo?: () => Promise<unknown>;
 }
 
 /** Applies the edits, and offers to put each record back unless it changes meanwhile. */
 export async function editWithUndo(
   message: string,
   edits: RecordEdit[],
-  { kind, mayUndo, afterUndo }: UndoOptions = {}
+  { kind, onLapse, mayUndo, afterUndo }: UndoOptions = {}
 ): Promise<void> {
   const change = undoable(edits);
   await editRecords(change.edits);
@@ -77,6 +93,7 @@ export async function editWithUndo(
   offerUndo({
     message,
     kind,
+    onLapse,
     async revert() {
       if (mayUndo && !(await mayUndo())) return true;
       let isWhole = true;

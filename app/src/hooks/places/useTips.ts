@@ -1,4 +1,9 @@
-import type { OwnTip, Tip, TipDraft, TipPage } from '@meal-decider/core/places/tips';
+import {
+  draftOfTip,
+  type OwnTip,
+  type TipDraft,
+  type TipPage,
+} from '@meal-decider/core/places/tips';
 import {
   useInfiniteQuery,
   useMutation,
@@ -7,19 +12,20 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { t } from 'i18next';
 
-import { deleteTip, fetchTips, putTip } from '~/api/places';
+import { fetchTips, putTip } from '~/api/places';
+import { ask } from '~/hooks/kit/questions';
 import { uploadPhoto } from '~/hooks/photos/usePhotoPicker';
 import { mergeForm, type FormEdit } from '~/hooks/records/forms';
-
-export function draftOfTip(tip: Tip | null): TipDraft {
-  const { text = '', rating = null, price = null, photoUrl = null } = tip ?? {};
-  return { text, rating, price, photoUrl };
-}
+import { removeFromServerWithUndo } from '~/hooks/sync/postponedRemovals';
+import { sendAllPostponed } from '~/services/sync/postponed';
 
 async function sendTip(placeId: string, edit: FormEdit<TipDraft>): Promise<OwnTip | null> {
+  // An earlier tip's removal would otherwise take this one.
+  await sendAllPostponed();
   const draft = await mergeForm(edit, async () => {
-    const { mine } = await fetchTips(placeId, undefined);
+    const { mine } = await fetchTips(placeId);
     return mine && draftOfTip(mine);
   });
   if (!draft) return null;
@@ -38,13 +44,23 @@ export function useTips(placeId: string): UseInfiniteQueryResult<InfiniteData<Ti
   });
 }
 
-/** Saves the person's tip, or with null deletes it. The place's rating follows wherever it shows. */
-export function useTipChange(
+/** Saves the person's tip. The place's rating follows wherever it shows. */
+export function useSaveTip(
   placeId: string
-): UseMutationResult<OwnTip | null, Error, FormEdit<TipDraft> | null> {
+): UseMutationResult<OwnTip | null, Error, FormEdit<TipDraft>> {
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (edit) => (edit ? sendTip(placeId, edit) : deleteTip(placeId).then(() => null)),
+    mutationFn: (edit) => sendTip(placeId, edit),
     onSuccess: () => cache.invalidateQueries({ queryKey: ['places'] }),
   });
+}
+
+export async function deleteOwnTip(placeId: string, tip: OwnTip): Promise<void> {
+  const agrees = await ask({
+    title: t('places:tips.deleteQuestion'),
+    message: t('places:tips.deleteMessage'),
+    yes: t('kit:delete'),
+  });
+  const removal = { kind: 'tip', id: placeId, seen: draftOfTip(tip) } as const;
+  if (agrees) await removeFromServerWithUndo(t('places:tips.deleted'), removal);
 }

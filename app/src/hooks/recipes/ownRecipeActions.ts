@@ -6,7 +6,8 @@ import { fetchPublicRecipes } from '~/api/recipes';
 import { serverCache } from '~/api/serverCache';
 import { ask } from '~/hooks/kit/questions';
 import { shareText } from '~/hooks/kit/sharing';
-import { deleting, editRecords, patchRecord } from '~/hooks/records/edits';
+import { deleting, patchRecord } from '~/hooks/records/edits';
+import { removeWithPhotosAndUndo } from '~/hooks/sync/postponedRemovals';
 import { publicRecipeQuery, recipeCopies } from '~/services/recipes/sources';
 import { replica } from '~/services/records/replica';
 import { syncNow } from '~/services/sync/start';
@@ -51,7 +52,8 @@ export async function deleteOwnRecipe(
   if (!agrees) return false;
   // The server may be out of reach, or not have heard yet, so the device answers for itself.
   serverCache().setQueryData(publicRecipeQuery(id).queryKey, null);
-  await editRecords([deleting(ownRecipes, id), deleting(savedRecipes, id)]);
+  const edits = [deleting(ownRecipes, id), deleting(savedRecipes, id)];
+  await removeWithPhotosAndUndo(t('recipes:deletedNotice'), id, edits);
   await recipeCopies.set({ recipe: null }, id);
   return true;
 }

@@ -9,13 +9,12 @@ import {
 import { t } from 'i18next';
 import { useState } from 'react';
 
-import { deletePost, fetchPosts, sendPost } from '~/api/social';
-import { showNotice } from '~/hooks/kit/notices';
+import { fetchPosts, sendPost } from '~/api/social';
 import { ask } from '~/hooks/kit/questions';
 import { uploadPhoto } from '~/hooks/photos/usePhotoPicker';
 import { shareRecipeFirst } from '~/hooks/recipes/ownRecipeActions';
 import { newRecordId } from '~/hooks/records/edits';
-import { describeFailure } from '~/utils/failure';
+import { removeFromServerWithUndo } from '~/hooks/sync/postponedRemovals';
 
 import { askAbout, BY_CURSOR, refreshSocial, SOCIAL } from './socialCache';
 
@@ -42,14 +41,11 @@ export function usePublish(): UseMutationResult<boolean, Error, PostDraft> {
   return useMutation({ mutationFn: (draft) => publish({ ...draft, clientId }) });
 }
 
-/** Asks first, and says how it went. */
 export async function deleteOwnPost(id: string): Promise<void> {
   const agrees = await ask({
     title: t('social:post.deleteQuestion'),
     message: t('social:post.deleteMessage'),
     yes: t('kit:delete'),
   });
-  if (!agrees) return;
-  showNotice(await deletePost(id).then(() => t('social:post.deleted'), describeFailure));
-  await refreshSocial();
+  if (agrees) await removeFromServerWithUndo(t('social:post.deleted'), { kind: 'post', id });
 }

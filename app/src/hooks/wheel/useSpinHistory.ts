@@ -1,8 +1,10 @@
 import { spinResults } from '@meal-decider/core/wheel/collections';
 import { historyByDay, type HistoryDay } from '@meal-decider/core/wheel/history';
+import { t } from 'i18next';
 import { useState } from 'react';
 
-import { deleting, editRecords } from '~/hooks/records/edits';
+import { editWithUndo } from '~/hooks/kit/undo';
+import { deleting } from '~/hooks/records/edits';
 import { usePartitions, useRecords } from '~/hooks/records/useRecords';
 import { replica } from '~/services/records/replica';
 import { outings } from '~/store/wheel/outings';
@@ -44,6 +46,11 @@ export function useSpinHistory(): SpinHistory {
 
 export async function clearHistory(): Promise<void> {
   const results = await replica.list(spinResults);
-  await editRecords(results.map(({ id }) => deleting(spinResults, id)));
+  const earlier = (await outings.get()) ?? [];
+  await editWithUndo(
+    t('wheel:historyCleared'),
+    results.map(({ id }) => deleting(spinResults, id)),
+    { afterUndo: () => outings.update((since) => [...(since ?? []), ...earlier]) }
+  );
   await outings.remove();
 }

@@ -109,6 +109,7 @@ export const accounts = {
   passwordSaved: 'Password saved. Other devices were signed out.',
   profileSaved: 'Saved',
   removePicture: 'Remove picture',
+  pictureRemoved: 'Picture removed',
   resend: 'Send a new code',
   resent: 'A new code was sent.',
   savePassword: 'Save password',

@@ -128,6 +128,7 @@ export const places = {
     price: 'Price',
     addPhoto: 'Add a photo',
     removePhoto: 'Remove photo',
+    photoRemoved: 'Photo removed',
   },
   favourites: {
     title: 'Favourites',

@@ -61,7 +61,7 @@ export const recipes = {
   notSynced: 'This recipe has not reached the server yet. Settings shows what is waiting.',
   delete: 'Delete recipe',
   deleteTitle: 'Delete “{{title}}”?',
-  deleteMessage: 'This cannot be undone. Wheels and plans keep its title as plain text.',
+  deleteMessage: 'Its photos go too. Wheels and plans keep its title as plain text.',
   deletedNotice: 'Recipe deleted',
 
   editor: {

@@ -14,7 +14,7 @@ export const social = {
     recipeGone: 'The linked recipe is no longer shared.',
     delete: 'Delete post',
     deleteQuestion: 'Delete this post?',
-    deleteMessage: 'Its photo goes too. This can’t be undone.',
+    deleteMessage: 'Its photo goes too.',
     deleted: 'Post deleted',
   },
   compose: {

@@ -147,5 +147,6 @@ export const wheel = {
   clearHistoryTitle: 'Clear the history?',
   clearHistoryMessage:
     'Your own past results go, on all of your devices. Your wheels and group results stay.',
+  historyCleared: 'History cleared',
   groupResultsMissing: 'Group results could not be loaded.',
 } as const;

@@ -21,7 +21,6 @@ import { RecipeActions } from '~/components/recipes/RecipeActions';
 import { RecipeHeading } from '~/components/recipes/RecipeHeading';
 import { StepList } from '~/components/recipes/StepList';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
-import { showFailure, showNotice } from '~/hooks/kit/notices';
 import { useGoBack } from '~/hooks/kit/useGoBack';
 import { deleteOwnRecipe, shareRecipeLink } from '~/hooks/recipes/ownRecipeActions';
 import { useRecipe } from '~/hooks/recipes/useRecipe';
@@ -47,13 +46,7 @@ function OpenRecipe({ recipe, planned }: { recipe: Recipe; planned?: number }): 
   const servings = chosen ?? recipe.servings;
 
   async function deleteIt(): Promise<void> {
-    try {
-      if (!(await deleteOwnRecipe(id, recipe))) return;
-      goBack();
-      showNotice(t('deletedNotice'));
-    } catch (error) {
-      showFailure(error);
-    }
+    if (await deleteOwnRecipe(id, recipe)) goBack();
   }
 
   return (

@@ -5,13 +5,16 @@ import { t } from 'i18next';
 
 import { pullPage, pushChanges } from '~/api/sync';
 import { showNotice, type Notice } from '~/hooks/kit/notices';
+import { endPostponingUndo } from '~/hooks/kit/undo';
 import { navigationRef } from '~/navigation/navigationRef';
 import { isInFront, isOnline, onLeaving, onReturn } from '~/services/connectivity';
 import { uploadLocalPhotos } from '~/services/photos/uploadLocalPhotos';
 import { replica } from '~/services/records/replica';
 import { onStorageChange } from '~/services/storage';
 import { createScoped, currentScope, perScope } from '~/store/scope';
-import { logError } from '~/utils/log';
+import { logError, logged } from '~/utils/log';
+
+import { countPostponed, heldBackRecordIds, sendAbandoned, sendAllPostponed } from './postponed';
 
 const POLL_MS = 4000;
 const LONGEST_WAIT_MS = 30_000;
@@ -56,7 +59,8 @@ const transport: Transport = {
 async function syncOnce(): Promise<void> {
   try {
     const before = await summariseQueue(replica);
-    await new SyncEngine(replica, transport).sync();
+    await new SyncEngine(replica, transport, heldBackRecordIds).sync();
+    await sendAbandoned();
     useSyncState.setState({ failure: null, failures: 0 });
     const count = (await summariseQueue(replica)).refused - before.refused;
     if (count > 0) showNotice(t('sync:refusedNotice', { count }), review());
@@ -87,13 +91,14 @@ export async function catchUp(): Promise<void> {
 
 async function countUnsent(): Promise<number> {
   const { waiting, refused } = await summariseQueue(replica);
-  return waiting + refused;
+  return waiting + refused + (await countPostponed());
 }
 
 /** Tries for a few seconds to send what waits, and gives the number of edits that the server lacks. */
 export async function sendUnsent(): Promise<number> {
   if ((await countUnsent()) === 0) return 0;
-  await Promise.race([syncNow(), currentScope().sleep(PATIENCE_MS)]);
+  const sent = sendAllPostponed().catch(logged('send a removal')).then(syncNow);
+  await Promise.race([sent, currentScope().sleep(PATIENCE_MS)]);
   return countUnsent();
 }
 
@@ -106,7 +111,8 @@ export function startSync(): void {
     if (change.type === 'unreadable') showNotice(t('sync:unreadable.notice'), review());
   });
   onReturn(syncNow);
-  // It is the last chance to send an edit that was just made.
+  // It is the last chance to send an edit or a removal that was just made.
+  onLeaving(endPostponingUndo);
   onLeaving(syncNow);
   void syncNow();
 }

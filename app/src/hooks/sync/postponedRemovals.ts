@@ -1,0 +1,42 @@
+import type { RecordEdit } from '@meal-decider/core/sync/replica';
+
+import { offerUndo, removeWithUndo } from '~/hooks/kit/undo';
+import { useStored } from '~/hooks/records/useStored';
+import {
+  dropPostponed,
+  postpone,
+  postponedRemovals,
+  sendPostponed,
+  type Removal,
+} from '~/services/sync/postponed';
+
+/** `removeWithUndo` for what only the server holds. Its screen hides it by `useRemovedIds`. */
+export async function removeFromServerWithUndo(message: string, removal: Removal): Promise<void> {
+  await postpone(removal);
+  offerUndo({
+    message,
+    kind: removal.kind,
+    revert: () => dropPostponed(removal),
+    onLapse: () => sendPostponed(removal),
+  });
+}
+
+/** `removeWithUndo` for a record that may have photos on the server. */
+export async function removeWithPhotosAndUndo(
+  message: string,
+  id: string,
+  edits: RecordEdit[]
+): Promise<void> {
+  const removal: Removal = { kind: 'record', id };
+  await postpone(removal);
+  await removeWithUndo(message, edits, {
+    afterUndo: () => dropPostponed(removal),
+    onLapse: () => sendPostponed(removal),
+  });
+}
+
+/** What the person has removed, and the server may still list. */
+export function useRemovedIds(kind: Removal['kind']): string[] {
+  const removals = useStored(postponedRemovals).value ?? [];
+  return removals.filter((removal) => removal.kind === kind).map(({ id }) => id);
+}

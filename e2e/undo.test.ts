@@ -1,0 +1,148 @@
+import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
+
+import { fill, press } from './support/forms';
+import { postAs, uploadAs } from './support/photos';
+import { expect, signIn, test } from './support/test';
+
+const TIP = '/places/sample-corner-canteen/tip';
+const PAST_UNDO_MS = 9000;
+const PAST_WAITING_MS = 60_000;
+
+test.beforeEach(({ page }) => page.clock.install());
+
+async function deleteBy(page, name) {
+  await press(page, name);
+  await press(page, 'Delete');
+}
+
+/** Resolves once a whole sync has run, which would have sent anything that was not held back. */
+async function afterSync(page) {
+  for (let round = 0; round < 2; round++) {
+    const pulled = page.waitForResponse(/\/api\/sync/);
+    await page.evaluate(() => ['offline', 'online'].map((type) => dispatchEvent(new Event(type))));
+    await pulled;
+  }
+}
+
+test('a deleted recipe comes back with its photo, which goes once Undo has', async ({
+  page,
+  request,
+  signUp,
+}) => {
+  const [ana, id] = [await signUp('Ana'), crypto.randomUUID()];
+  const photo = await uploadAs(ana);
+  const data = sampleRecipe({ id, title: 'Pea soup', photoUrls: [photo] });
+  const updatedAt = new Date().toISOString();
+  await ana.call('POST', '/sync', { changes: [{ collection: 'ownRecipes', id, updatedAt, data }] });
+  const stored = async () => (await ana.call('GET', '/sync')).changes.at(-1);
+  await signIn(page, ana);
+  await page.goto('/recipes');
+  await press(page, 'My book');
+  const card = page.getByTestId('recipe-card').filter({ hasText: 'Pea soup' });
+
+  await card.click();
+  await deleteBy(page, 'Delete recipe');
+  await expect(card).toHaveCount(0);
+  await afterSync(page);
+  await press(page, 'Undo');
+  await expect.poll(async () => (await stored()).updatedAt).not.toBe(updatedAt);
+  expect((await stored()).data.photoUrls).toEqual([photo]);
+  expect((await request.get(photo)).status()).toBe(200);
+
+  await card.click();
+  await deleteBy(page, 'Delete recipe');
+  await page.getByText('Recipe deleted').waitFor();
+  await page.clock.fastForward(PAST_UNDO_MS);
+  await expect.poll(async () => (await stored()).data).toBeNull();
+  expect((await request.get(photo)).status()).toBe(404);
+});
+
+test('deleted posts come back together, and go when the page is closed', async ({
+  page,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  const made = [await postAs(ana, 'Soup'), await postAs(ana, 'Pie')].reverse();
+  const onServer = async () => (await ana.call('GET', '/feed')).posts;
+  const posts = page.getByRole('article');
+  const deletePost = async (caption) => {
+    await press(posts.filter({ hasText: caption }), 'Delete post');
+    await press(page, 'Delete');
+    await expect(posts.filter({ hasText: caption })).toHaveCount(0);
+  };
+  await signIn(page, ana);
+  await page.goto('/feed');
+
+  await deletePost('Pie');
+  await deletePost('Soup');
+  await page.getByText('2 removed').waitFor();
+  await press(page, 'Undo');
+  await expect(posts).toHaveCount(2);
+  await page.clock.fastForward(PAST_WAITING_MS);
+  await afterSync(page);
+  expect(await onServer()).toEqual(made);
+
+  await deletePost('Pie');
+  await page.goto('about:blank');
+  await expect.poll(onServer).toEqual([made[1]]);
+});
+
+test('a tip’s removal takes neither the next tip nor another device’s edit', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  const onServer = async () => (await ana.call('GET', `${TIP}s`)).mine?.text;
+  await ana.call('PUT', TIP, { text: 'Try the soup' });
+  await signIn(page, ana);
+  await page.goto('/places/sample-corner-canteen');
+
+  await deleteBy(page, 'Delete your tip');
+  await page.getByText('No tips yet').waitFor();
+  await press(page, 'Undo');
+  await page.getByText('Try the soup').waitFor();
+
+  await deleteBy(page, 'Delete your tip');
+  await press(page, 'Write a tip');
+  await fill(page, { 'Your tip': 'Try the pie' });
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.clock.fastForward(PAST_WAITING_MS);
+  await afterSync(page);
+  expect(await onServer()).toBe('Try the pie');
+
+  async function deleteOffline(meanwhile?) {
+    await context.setOffline(true);
+    await deleteBy(page, 'Delete your tip');
+    await page.getByText('Your tip is deleted.').waitFor();
+    const failed = page.waitForEvent('requestfailed', (call) => call.method() === 'DELETE');
+    await page.clock.fastForward(PAST_WAITING_MS);
+    await failed;
+    await meanwhile?.();
+    await context.setOffline(false);
+  }
+  await deleteOffline(() => ana.call('PUT', TIP, { text: 'Try the buns' }));
+  await page.getByText('Try the buns').waitFor();
+  await deleteOffline();
+  await expect.poll(onServer).toBeUndefined();
+});
+
+test('a removed picture comes back, and signing out sends its removal', async ({
+  page,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  await ana.call('PATCH', '/account', { avatarUrl: await uploadAs(ana) });
+  await signIn(page, ana);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Your details/ }).click();
+  await press(page, 'Remove picture');
+  await page.getByRole('button', { name: 'Add a picture' }).waitFor();
+  await press(page, 'Undo');
+  await press(page, 'Remove picture');
+  await press(page, 'Back');
+  await page.getByRole('button', { name: /^Sign out/ }).click();
+  await page.getByText('Kept on this device only').waitFor();
+  expect((await ana.call('GET', '/account')).avatarUrl).toBeNull();
+});
