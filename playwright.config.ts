@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 
 import { PHONE } from './e2e/support/browser';
-import { LAUNCH_OPTIONS } from './scripts/chromium';
+import { chromiumForTests, LAUNCH_OPTIONS } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: { ...LAUNCH_OPTIONS, executablePath: chromiumForTests },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -3,10 +3,14 @@ import { defineConfig } from 'vitest/config';
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const hasS3 = hasPostgres && Boolean(process.env.TEST_S3_ENDPOINT);
 
+const SHARED_PROCESS = { isolate: false, setupFiles: ['server/testing/each-file.ts'] };
+
 /** A server test runs on both engines, unless its name says otherwise: `wipe.sqlite.test.ts`. */
 const serverProject = (engine: string, leftOut: string[]) => ({
   test: {
+    ...SHARED_PROCESS,
     name: engine,
+    globalSetup: ['server/testing/build-first.ts'],
     include: ['server/**/*.test.ts'],
     exclude: leftOut.map((kind) => `**/*.${kind}.test.ts`),
     env: { TEST_ENGINE: engine },
@@ -19,7 +23,14 @@ const serverProject = (engine: string, leftOut: string[]) => ({
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          ...SHARED_PROCESS,
+          name: 'core',
+          include: ['core/src/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
       serverProject('sqlite', ['postgres', 's3']),
       ...(hasPostgres ? [serverProject('postgres', hasS3 ? ['sqlite'] : ['sqlite', 's3'])] : []),
       ...['phones', 'engines'].map((name) => ({

@@ -1,15 +1,19 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** `CHROMIUM_PATH`, or a Chromium on the PATH. Without either, Playwright uses its own. */
-export const installedChromium: string | undefined =
-  process.env.CHROMIUM_PATH ??
+const findOnPath = (...names: string[]): string | undefined =>
   (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
+    .flatMap((folder) => names.map((name) => path.join(folder, name)))
     .find(existsSync);
+
+/** `CHROMIUM_PATH`, or a Chromium on the PATH. Without either, Playwright uses its own. */
+const installedChromium =
+  process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
+
+/** The headless shell builds no browser window for each test. */
+export const chromiumForTests: string | undefined =
+  process.env.CHROMIUM_PATH ?? findOnPath('chromium-headless-shell') ?? installedChromium;
 
 export const LAUNCH_OPTIONS = {
   executablePath: installedChromium,

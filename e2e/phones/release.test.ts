@@ -25,6 +25,9 @@ async function signIn(phone, { email, password, user }) {
 
 async function tour(phone, screens) {
   for (const [link, text] of Object.entries(screens)) {
+    // So that no screen passes on the words of the one before it.
+    phone.follow('/');
+    await phone.sees('What are we eating?');
     phone.follow(link);
     await phone.sees(text);
   }

@@ -50,7 +50,13 @@ export async function signIn(page, { email, password }) {
 
 /** The serious and critical faults that axe finds on the page, one line each. */
 export async function accessFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Half-way through a fade, a button has colours that nobody reads it in.
+  await page.evaluate(() => {
+    for (const change of document.getAnimations())
+      if ('transitionProperty' in change) change.finish();
+  });
+  // The other mode opens a second page, for frames from other sites. The app has none.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

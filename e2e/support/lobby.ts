@@ -3,7 +3,9 @@ import { expect } from '@playwright/test';
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true }).filter({ visible: true });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-export const rowOf = (page, text) => page.getByTestId('lobby-person').filter({ hasText: text });
+/** By whole words, since a pick such as “Jollof rice” can hold a name. */
+export const rowOf = (page, words) =>
+  page.getByTestId('lobby-person').filter({ hasText: new RegExp(`${words}(?![a-z])`) });
 export const resultOn = (page) => page.getByTestId('spin-result');
 export const slicesOn = (page) =>
   page

@@ -8,7 +8,7 @@ export const OPEN_TO_ALL = {
   '/recipes': 'Adana kebab with sumac onions',
   '/recipes/tarka-dal': 'Tarka dal',
   '/recipe-editor': 'Save recipe',
-  '/pass-the-phone': 'Pass the phone',
+  '/pass-the-phone': 'Start picking',
   '/cook?label=Curry': 'Chickpea curry',
   '/more': 'Favourites',
   '/premium': /This version charges nothing/,

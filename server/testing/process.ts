@@ -5,7 +5,6 @@ import { fileURLToPath } from 'node:url';
 import { clientOf, signUpAt, type Details } from './client';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const FROM_SOURCE = ['--import', 'tsx', 'server/cli.ts'];
 export const FROM_BUILD = ['dist/server/cli.js'];
 
 function launch(args: string[], env: Record<string, string>, entry: string[]) {
@@ -24,13 +23,13 @@ function launch(args: string[], env: Record<string, string>, entry: string[]) {
 }
 
 /** Runs `meal-decider <args>` to its end. `env` is usually a storage's. */
-export async function runCommand(args: string[], env: Record<string, string>, entry = FROM_SOURCE) {
+export async function runCommand(args: string[], env: Record<string, string>, entry = FROM_BUILD) {
   const { exited, output } = launch(args, env, entry);
   return { code: await exited, output: output() };
 }
 
 /** `meal-decider serve` as a process of its own, on a free port. */
-export async function spawnServer(env: Record<string, string>, entry = FROM_SOURCE) {
+export async function spawnServer(env: Record<string, string>, entry = FROM_BUILD) {
   const { child, exited, output } = launch(['serve'], { PORT: '0', ...env }, entry);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', function watch() {

@@ -15,8 +15,8 @@ import {
 } from './testing/leaver';
 import { dumpTables, exportOf, tracesOf } from './testing/traces';
 
-/** A crowd makes SQLite split and reuse pages, where old bytes linger. Only its file is searched. */
-const ACCOUNTS = ENGINE === 'sqlite' ? 200 : 20;
+/** A crowd makes SQLite split and reuse pages, where old bytes linger. */
+const ACCOUNTS = 200;
 const LEAVER = ACCOUNTS / 2;
 /** Each account deals with the next three, so those this close to the leaver have met them. */
 const REACH = 3;
