@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { serverCache } from '~/api/serverCache';
 import { CrashGuard } from '~/components/shell/CrashGuard';
-import { GestureRoot } from '~/components/shell/GestureRoot';
+import { InputRoot } from '~/components/shell/InputRoot';
 import { Overlays } from '~/components/shell/Overlays';
 import { StartUpFailure } from '~/components/shell/StartUpFailure';
 import { useHasFonts } from '~/hooks/shell/useHasFonts';
@@ -54,7 +54,7 @@ export function App(): ReactElement | null {
   // Until then a phone shows its splash screen, and a browser the page's own frame.
   if (!useHasFonts() || (!open && !trouble)) return null;
   return (
-    <GestureRoot style={{ flex: 1, backgroundColor: colors.line }}>
+    <InputRoot style={{ flex: 1, backgroundColor: colors.line }}>
       <SafeAreaProvider>
         {open ? (
           <ScopeScreens key={open.scope.id} landing={open.landing} />
@@ -62,6 +62,6 @@ export function App(): ReactElement | null {
           <Column>{trouble && <StartUpFailure reason={trouble} onRetry={retry} />}</Column>
         )}
       </SafeAreaProvider>
-    </GestureRoot>
+    </InputRoot>
   );
 }

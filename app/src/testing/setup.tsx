@@ -17,6 +17,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest')
+);
 jest.mock('expo-audio', () => {
   const { useState } = require('react');
   const newPlayer = () => ({ currentTime: 0, seekTo: async () => undefined, play: jest.fn() });

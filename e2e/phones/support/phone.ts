@@ -58,8 +58,8 @@ function bundleOf(platform) {
 export function startPhone(platform, serverUrl) {
   const [faults, opened, storage, secrets] = [[], [], new Map(), new Map()];
   const report = (fault) => void faults.push(String(fault?.stack ?? fault).slice(0, 600));
-  const screen = fabric();
   const global = createContext({});
+  const screen = fabric(runInContext('(value) => JSON.parse(JSON.stringify(value))', global));
   const emit = (...event) => global.__rctDeviceEventEmitter.emit(...event);
   function reach(url, request) {
     if (url.startsWith(PHONE_SERVER)) return fetch(url.replace(PHONE_SERVER, serverUrl), request);

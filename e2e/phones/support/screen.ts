@@ -1,5 +1,8 @@
-/** Fabric's side of React: it keeps the tree that React commits, and sends events back up. */
-export function fabric() {
+/**
+ * Fabric's side of React: it keeps the tree that React commits, and sends events back up, as
+ * objects that `intoBundle` has made the bundle's own.
+ */
+export function fabric(intoBundle) {
   const instances = new Map();
   const laidOut = new Set();
   let roots = [];
@@ -11,7 +14,7 @@ export function fabric() {
     props: { ...node.props, ...props },
   });
   const send = (node, type, event = {}) =>
-    dispatch(instances.get(node.tag), type, { target: node.tag, ...event });
+    dispatch(instances.get(node.tag), type, intoBundle({ target: node.tag, ...event }));
 
   /** There is no layout here, so every view that asks is told that it fills the screen. */
   function reportLayout() {

@@ -1,26 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
-
-interface AboveKeyboardProps extends Pick<ViewProps, 'children' | 'style'> {
+export interface AboveKeyboardProps extends Pick<ViewProps, 'children' | 'style'> {
   /** Kept clear at the bottom while the keyboard does not cover it. */
   inset?: number;
 }
 
-/**
- * Keeps its content clear of the keyboard. It must start at the top of the window. React Native's
- * `KeyboardAvoidingView` would miss a keyboard that was open before it mounted.
- */
+/** Keeps its content clear of the keyboard. It must start at the top of the window. */
 export function AboveKeyboard({ inset = 0, style, children }: AboveKeyboardProps): ReactElement {
-  const [height, setHeight] = useState(0);
-  const covered = height - (useKeyboardTop() ?? height);
   return (
-    <View
+    <KeyboardAvoidingView
       testID="above-keyboard"
-      style={[style, { flex: 1, paddingBottom: Math.max(inset, covered) }]}
-      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)}>
+      behavior="padding"
+      keyboardVerticalOffset={-inset}
+      style={[style, { flex: 1 }]}>
       {children}
-    </View>
+      <View style={{ height: inset }} />
+    </KeyboardAvoidingView>
   );
 }

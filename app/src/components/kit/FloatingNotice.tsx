@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LayerContext, useTopLayer } from '~/hooks/kit/layers';
 import { useNotice } from '~/hooks/kit/notices';
 import { useUndo } from '~/hooks/kit/undo';
-import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
+import { useIsKeyboardOpen } from '~/hooks/kit/useIsKeyboardOpen';
 
 import { NoticePill } from './NoticePill';
 
@@ -17,7 +17,7 @@ export function FloatingNotice(): ReactElement | null {
   const layerId = useContext(LayerContext);
   const topLayer = useTopLayer();
   const insets = useSafeAreaInsets();
-  const isTyping = useKeyboardTop() !== undefined;
+  const isTyping = useIsKeyboardOpen();
   const hasUndo = useUndo(({ offers }) => offers.length > 0);
   if (!notice || notice.action || topLayer !== layerId) return null;
   // At the top it is clear of a sheet's buttons, of the keyboard and of Undo.

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { useDragDown } from '~/hooks/kit/useDragDown';
-import { useKeyboardTop } from '~/hooks/kit/useKeyboardTop';
+import { useIsKeyboardOpen } from '~/hooks/kit/useIsKeyboardOpen';
 import { usePress } from '~/hooks/kit/usePress';
 import { MotionView, useReducedMotion } from '~/theme/motion';
 import { cardShadow, colors, COLUMN_WIDTH, radii } from '~/theme/tokens';
@@ -57,7 +57,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
-  const paddingBottom = useKeyboardTop() ? 0 : insets.bottom;
+  const paddingBottom = useIsKeyboardOpen() ? 0 : insets.bottom;
 
   const isCalm = useReducedMotion();
 

@@ -1,27 +1,39 @@
-import { Keyboard, Platform, type KeyboardEvent } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { useSyncExternalStore } from 'react';
 
 import { once } from '~/utils/once';
 
-// Only iOS tells of the keyboard before it moves.
-const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
+/** A browser's own bars take less of the window than this. */
+const LOWEST_KEYBOARD = 120;
 
-const keyboard = once(() =>
-  createStore<{ top?: number }>((set) => {
-    const follow = (event: KeyboardEvent, top?: number): void => {
-      Keyboard.scheduleLayoutAnimation(event);
-      set({ top });
-    };
-    // With Prefer Cross-Fade Transitions on, iOS reports a keyboard that is leaving as at 0.
-    Keyboard.addListener(`keyboard${WHEN}Show`, (event) =>
-      follow(event, event.endCoordinates.screenY || undefined)
-    );
-    Keyboard.addListener(`keyboard${WHEN}Hide`, (event) => follow(event));
-    return {};
-  })
-);
+/** Safari lays its keyboard over the page, and tells of it only by what stays in view. */
+function measure(): number | undefined {
+  if (!visualViewport) return undefined;
+  const { height, offsetTop, scale } = visualViewport;
+  const isCovered = innerHeight - height * scale > LOWEST_KEYBOARD;
+  return isCovered ? Math.round(offsetTop + height) : undefined;
+}
 
-/** How far down the window the keyboard starts; undefined while there is none. */
+/** The browser showed it when the keyboard came, but the app has made its room smaller since. */
+function showFocusedField(): void {
+  document.activeElement?.scrollIntoView({ block: 'nearest' });
+}
+
+// Measured only when it changes, since measuring in a render would force a layout.
+const keyboard = once<{ top?: number }>(() => ({}));
+
+function subscribe(onChange: () => void): () => void {
+  const follow = (): void => {
+    const top = measure();
+    if (top && !keyboard().top) requestAnimationFrame(showFocusedField);
+    keyboard().top = top;
+    onChange();
+  };
+  const events = ['resize', 'scroll'];
+  for (const name of events) visualViewport?.addEventListener(name, follow);
+  return () => events.forEach((name) => visualViewport?.removeEventListener(name, follow));
+}
+
+/** In a browser, how far down the window the keyboard starts; undefined while there is none. */
 export function useKeyboardTop(): number | undefined {
-  return useStore(keyboard(), ({ top }) => top);
+  return useSyncExternalStore(subscribe, () => keyboard().top);
 }

@@ -1,0 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+export function useIsKeyboardOpen(): boolean {
+  return useKeyboardState(({ isVisible }) => isVisible);
+}

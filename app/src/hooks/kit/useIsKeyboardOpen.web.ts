@@ -1,0 +1,5 @@
+import { useKeyboardTop } from './useKeyboardTop';
+
+export function useIsKeyboardOpen(): boolean {
+  return useKeyboardTop() !== undefined;
+}
