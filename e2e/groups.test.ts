@@ -320,6 +320,39 @@ test('a lobby of eleven leads with its people', async ({ signUp, newDevice }) =>
   await expect(sam.getByTestId('group-code')).toHaveText(`${code.slice(0, 3)} ${code.slice(3)}`);
 });
 
+test('twelve colleagues see who has picked, and a tally that fits, at large text', async ({
+  signUp,
+  newDevice,
+}) => {
+  const names = [
+    'Alexandra Papadopoulou',
+    ...'Sam Jo Max Priya Wen Ines Omar Kit Lu Bo Al'.split(' '),
+  ];
+  const [host, viewer, ...others] = await Promise.all(names.map((name) => signUp(name)));
+  const circle = await host.call('POST', '/circles', { name: 'Lunch', timeZone: 'Europe/London' });
+  for (const member of [viewer, ...others])
+    await member.call('POST', '/circles/join', { inviteUrl: circle.inviteUrl });
+  async function allPickDal(members) {
+    const { code } = await host.call('POST', `/circles/${circle.id}/spins`);
+    for (const member of members)
+      await member.call('PUT', `/groups/${code}/pick`, { label: 'Dal' });
+    return code;
+  }
+  for (const winners of [others, others.slice(0, 1), others.slice(1, 2)])
+    await host.call('POST', `/groups/${await allPickDal([host, ...winners])}/spin`);
+  await allPickDal([host, viewer]);
+
+  const page = await newDevice(viewer, { viewport: { width: 320, height: 568 } });
+  await page.evaluate("document.documentElement.style.fontSize = '200%'");
+  await page
+    .getByTestId('tonight')
+    .getByText(/^You and Alexandra Papadopoulou have picked/)
+    .click();
+  const tally = page.getByTestId('tally');
+  await expect(tally).toHaveText(/^Wins: Alexandra Papadopoulou\s3( · (Jo|Max)\s2){2} · You\s0$/);
+  expect(await tally.evaluate((row) => row.scrollWidth - row.clientWidth)).toBe(0);
+});
+
 test('a wheel counts down and spins once everyone has picked', async ({ signUp, newDevice }) => {
   const [account, alex] = [await signUp('Sam'), await signUp('Alex')];
   const code = await lobbyOf([account, alex], ['Tacos']);

@@ -21,6 +21,7 @@ const EMOJI = /[\u2190-\u2bff\ufe0f\ud800-\udfff]/;
 const BREAKS_AFTER = /[ /\-\u0e00-\u0eff\u2190-\u9fff\ud800-\udfff\uff00-\uffef]/;
 const CLINGS_TO_PREVIOUS = /^[、。，！？）」ーっゃゅょッャュョァィゥェォ]/;
 const ELLIPSIS = '…';
+const HYPHEN = '-';
 
 export interface FittedLabel {
   lines: string[];
@@ -96,8 +97,8 @@ function wrap(glyphs: readonly Glyph[], ems: number, maxLines: number): Wrapping
     }
     const wordEnd = rest.slice(0, end).findLastIndex(({ mayEndLine }) => mayEndLine) + 1;
     splitsWord ||= wordEnd === 0;
-    end = wordEnd || Math.max(end, 1);
-    lines.push(spell(rest.slice(0, end)));
+    end = wordEnd || Math.max(countFitting(rest, ems - characterWidth(HYPHEN)), 1);
+    lines.push(spell(rest.slice(0, end)) + (wordEnd ? '' : HYPHEN));
     rest = rest.slice(end);
   }
   return { lines, left: 0, splitsWord };

@@ -47,7 +47,7 @@ test('a label stays inside its slice, clear of the hub and the picture', () => {
 test('lines hold whole characters in order, and a cut is marked', () => {
   const property = fc.property(...wheels, (label, count, size) => {
     const { lines } = layOut(label, count, wheelFrame(size));
-    const visible = (text: string) => characters(text).filter((c) => c !== ' ' && c !== '…');
+    const visible = (text: string) => characters(text).filter((c) => !' …-'.includes(c));
     const shown = lines.flatMap(visible);
 
     expect(shown.length).toBeGreaterThan(0);
@@ -70,6 +70,11 @@ test('a short label keeps a large size where a long one shrinks', () => {
 test('Japanese wraps between characters, but not before a long-vowel mark', () => {
   const room = { sizes: [10], widthAt: () => 30 };
   expect(fitLabel('味噌ラーメン', room).lines).toEqual(['味噌', 'ラーメ', 'ン']);
+});
+
+test('a word that is split shows a hyphen', () => {
+  const room = { sizes: [10], widthAt: () => 35 };
+  expect(fitLabel('Chickpea curry', room).lines).toEqual(['Chick-', 'pea', 'curry']);
 });
 
 test('a picture gives way before a word is cut', () => {

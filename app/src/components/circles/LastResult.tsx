@@ -9,11 +9,13 @@ import { Tappable } from '~/components/kit/Tappable';
 import { Text } from '~/components/kit/Text';
 import { ChoicePicture } from '~/components/wheel/ChoicePicture';
 import { useNow } from '~/hooks/groups/useNow';
+import { useTextRoom } from '~/hooks/kit/useTextRoom';
 import { dotted } from '~/utils/dotted';
 import { dayName } from '~/utils/groups/times';
 import { whosePick } from '~/utils/groups/wording';
 
-const CARD = 'min-h-24 flex-row items-center gap-3 rounded-card bg-ink p-4';
+const CARD =
+  'min-h-24 flex-row flex-wrap content-center items-center gap-3 rounded-card bg-ink p-4';
 
 /** What a circle ate last, or before its first spin what to do. */
 export function LastResult({
@@ -26,10 +28,11 @@ export function LastResult({
   const { t } = useTranslation('circles');
   const navigation = useNavigation();
   const now = useNow();
+  const room = useTextRoom(120);
   const result = spin?.result;
   const content = (
     <>
-      <View className="flex-1 gap-1.5">
+      <View className="gap-1.5" style={room}>
         <Text variant="small" tone="mutedOnDark">
           {result ? dotted(dayName(result.decidedAt, now), whosePick(result)) : t('noResults')}
         </Text>

@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { Icon } from '~/components/kit/Icon';
 import { Text } from '~/components/kit/Text';
 import { dotted } from '~/utils/dotted';
-import { unbroken } from '~/utils/unbroken';
 
-/** In a group larger than this, those who have not won yet are left out. */
+/** A larger group lists its leaders and the viewer. The circle's page has everyone. */
 const LISTED_IN_FULL = 6;
+const LEADERS = 3;
 
 interface TallyProps {
   state: UntimedState;
@@ -25,14 +25,17 @@ export function Tally({ state, viewerId, isRevealed }: TallyProps): ReactElement
   const ownId = state.members.find(({ userId }) => userId === viewerId)?.id;
   const everyone = tallyOf(state, isRevealed);
   const scores = everyone
-    .filter(({ wins }) => wins > 0 || everyone.length <= LISTED_IN_FULL)
-    .map(({ id, displayName, wins }) => `${id === ownId ? t('you') : displayName} ${wins}`);
+    .filter(
+      ({ id, wins }, rank) =>
+        everyone.length <= LISTED_IN_FULL || id === ownId || (rank < LEADERS && wins > 0)
+    )
+    .map(({ id, displayName, wins }) => `${id === ownId ? t('you') : displayName}\u00a0${wins}`);
   if (state.earlierSpins === 0 || everyone.every(({ wins }) => wins === 0)) return null;
   return (
     <View testID="tally" className="flex-row items-center justify-center gap-1.5">
       <Icon icon={Trophy} size={16} tone="primary" />
-      <Text variant="smallLabel" className="shrink text-center">
-        {t('tally', { scores: dotted(...scores.map(unbroken)) })}
+      <Text variant="smallLabel" className="min-w-0 shrink text-center">
+        {t('tally', { scores: dotted(...scores) })}
       </Text>
     </View>
   );

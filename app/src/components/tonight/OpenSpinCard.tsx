@@ -4,6 +4,7 @@ import {
   allAgree,
   drawsAt,
   mayTakeOver,
+  stillAwaited,
   vetoAwaitingAnswer,
 } from '@meal-decider/core/groups/lobby';
 import { useNavigation } from '@react-navigation/native';
@@ -51,7 +52,7 @@ export function OpenSpinCard({ lobby, usuals, viewerId }: OpenSpinCardProps): Re
       ? t('invitedBy', { name: hostNameOf(state) })
       : isChoosing
         ? howManyPicked(state, viewerId)
-        : allAgree(state)
+        : allAgree(state) && stillAwaited(state).length === 0
           ? t('agree')
           : whoHasPicked(state, viewerId);
   const at = drawsAt(state);
