@@ -3,16 +3,11 @@ import path from 'node:path';
 
 import manifest from '../../package.json' with { type: 'json' };
 import { DIST, ROOT } from '../paths';
-import { filesUnder } from './stale';
 
 export async function bundleServer(): Promise<void> {
-  const workers = filesUnder(path.join(ROOT, 'server')).filter((file) =>
-    file.endsWith('.worker.ts')
-  );
   await build({
-    entryPoints: [path.join(ROOT, 'server/cli.ts'), ...workers],
+    entryPoints: [path.join(ROOT, 'server/cli.ts')],
     outdir: path.join(DIST, 'server'),
-    entryNames: '[name]',
     bundle: true,
     splitting: true,
     platform: 'node',
