@@ -91,8 +91,10 @@ test('a recipe written offline scales, and its photo uploads later', async ({
   await expect(field(page, 'Title')).toHaveValue('Rice for two');
   await (await recipePageCode).finished();
 
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  for (const leaving of ['Back', 'Discard it']) {
+    await button(page, leaving).click();
+    await button(page, 'Keep editing').click();
+  }
   await field(page, 'Minutes').fill('20');
   await field(page, 'Servings').fill('2');
   await field(page, 'Ingredient 1').fill('rice, rinsed');

@@ -36,10 +36,10 @@ const PARTS: Record<string, Part> = {
   server: {
     needs: ['assets', 'server'],
     prepare() {
-      const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = process.env;
-      if (!TEST_DATABASE_URL) untested.push('PostgreSQL is NOT tested: no TEST_DATABASE_URL.');
-      if (!TEST_S3_ENDPOINT) untested.push('S3 is NOT tested: no TEST_S3_ENDPOINT.');
-      return `vitest run --project=sqlite ${TEST_DATABASE_URL ? '--project=postgres' : ''}`;
+      const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
+      if (!hasPostgres) untested.push('PostgreSQL is NOT tested: no TEST_DATABASE_URL.');
+      if (!process.env.TEST_S3_ENDPOINT) untested.push('S3 is NOT tested: no TEST_S3_ENDPOINT.');
+      return `vitest run --project=sqlite ${hasPostgres ? '--project=postgres' : ''}`;
     },
   },
   components: { needs: ['assets'], prepare: () => 'jest', cwd: APP },

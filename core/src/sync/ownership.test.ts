@@ -72,7 +72,7 @@ describe('a shared device', () => {
     await fetched(ownRecipes, id, sampleRecipe({ title: 'Synced title' }));
     const edited = sampleRecipe({ title: 'Unsent', photoUrls: [PHOTO] });
     await replica.edit([updating(ownRecipes, id, () => edited)]);
-    for (const name of [`photos/${PHOTO}`, 'photos/unused', 'lastWheel/']) {
+    for (const name of [`photos/${PHOTO}`, 'photos/unused', 'lastWheel/', 'postponedRemovals/']) {
       put(`owner/ana/${name}`, name.startsWith('last') ? 'Synced' : 'bytes');
     }
 
@@ -81,6 +81,7 @@ describe('a shared device', () => {
     expect([...disk.values.values()].join()).not.toContain('Synced');
     expect(await replica.list(ownRecipes)).toMatchObject([{ data: { title: 'Unsent' } }]);
     expect(await photosOn(storage)).toEqual([PHOTO]);
+    expect(disk.values.has('owner/ana/postponedRemovals/')).toBe(true);
   });
 });
 

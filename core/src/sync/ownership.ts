@@ -15,6 +15,7 @@ export const NOBODY = 'nobody';
 export const PERSONAL = 'signOut/';
 const OWNERS = 'owner/';
 const PHOTOS = prefixOf(DEVICE_STORES.photos);
+const REMOVALS = prefixOf(DEVICE_STORES.postponedRemovals);
 
 /** Where one owner's value of a store really lies. Stores about the device are shared by all. */
 export const keyFor = (owner: string, key: string): string =>
@@ -94,7 +95,7 @@ export function handOver(device: DeviceStorage, from: string, to: string): Promi
   });
 }
 
-/** Clears an account's share but for what the server lacks: unsent edits, and their photos. */
+/** Clears an account's share but for what the server lacks: unsent edits and removals, and photos. */
 export function keepOnlyUnsent(device: DeviceStorage, accountId: string): Promise<void> {
   return together(device, async (inner) => {
     const replica = replicaOf(inner, accountId);
@@ -102,8 +103,9 @@ export function keepOnlyUnsent(device: DeviceStorage, accountId: string): Promis
       held: await store.unsent(),
       state,
     }));
-    const photos = new Set(unsentPhotosIn(held).map((url) => keyFor(accountId, PHOTOS + url)));
-    await removeKeys(inner, (key) => ownerOf(key) === accountId && !photos.has(key));
+    const unsent = [REMOVALS, ...unsentPhotosIn(held).map((url) => PHOTOS + url)];
+    const spared = new Set(unsent.map((key) => keyFor(accountId, key)));
+    await removeKeys(inner, (key) => ownerOf(key) === accountId && !spared.has(key));
     if (held.length === 0) return;
     await replica.transact(async ({ store, setState }) => {
       await store.update(held, (_, { entry }) => onlyUnsent(entry));

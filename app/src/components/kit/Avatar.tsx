@@ -1,7 +1,8 @@
 import { characters } from '@meal-decider/core/common/text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ImageStyle } from 'react-native';
 
+import { useRemovedIds } from '~/hooks/sync/postponedRemovals';
 import { colorFor } from '~/theme/colorFor';
 import { avatarColors } from '~/theme/tokens';
 
@@ -16,14 +17,35 @@ interface AvatarProps {
   color?: string;
 }
 
-export function Avatar({ name, photoUrl, size = 36, color }: AvatarProps): ReactElement {
-  const circle = { width: size, height: size, borderRadius: size / 2 };
-  if (photoUrl) return <Photo url={photoUrl} style={circle} />;
+const circleOf = (size: number): ImageStyle => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+});
+
+export function Avatar({ photoUrl, size = 36, ...initial }: AvatarProps): ReactElement {
+  const withoutPicture = <Initial size={size} {...initial} />;
+  if (!photoUrl) return withoutPicture;
+  return <Picture url={photoUrl} size={size} whenRemoved={withoutPicture} />;
+}
+
+interface PictureProps {
+  url: string;
+  size: number;
+  whenRemoved: ReactElement;
+}
+
+function Picture({ url, size, whenRemoved }: PictureProps): ReactElement {
+  const isRemoved = useRemovedIds('picture').includes(url);
+  return isRemoved ? whenRemoved : <Photo url={url} style={circleOf(size)} />;
+}
+
+function Initial({ name, size, color }: AvatarProps & { size: number }): ReactElement {
   return (
     <View
       aria-hidden
       className="items-center justify-center"
-      style={[circle, { backgroundColor: color ?? colorFor(name, avatarColors) }]}>
+      style={[circleOf(size), { backgroundColor: color ?? colorFor(name, avatarColors) }]}>
       <Text
         variant="strong"
         tone="onDark"

@@ -26,7 +26,7 @@ export function CardFrame(props: CardFrameProps): ReactElement {
         <Tappable className="flex-row items-center gap-3 ps-1" style={room} onPress={onOpen}>
           {leading}
           <View className="flex-1">
-            <Text variant="heading" tone="onDark" numberOfLines={3}>
+            <Text variant="heading" tone="onDark" numberOfLines={2}>
               {title}
             </Text>
             <Text variant="small" tone="mutedOnDark">

@@ -78,6 +78,7 @@ export function useUndoHold(isHeld: boolean): void {
 interface UndoOptions extends Pick<UndoOffer, 'kind' | 'onLapse'> {
   /** Asked first. If it says no, it has told the person why. */
   mayUndo?: () => Promise<boolean>;
+  /** Like `revert`, it may resolve to false. */
   afterUndo?: () => Promise<unknown>;
 }
 
@@ -98,8 +99,7 @@ export async function editWithUndo(
       if (mayUndo && !(await mayUndo())) return true;
       let isWhole = true;
       await editRecords(change.inverse(() => (isWhole = false)));
-      await afterUndo?.();
-      return isWhole;
+      return (await afterUndo?.()) !== false && isWhole;
     },
   });
 }

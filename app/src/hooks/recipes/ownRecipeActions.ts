@@ -7,7 +7,7 @@ import { serverCache } from '~/api/serverCache';
 import { ask } from '~/hooks/kit/questions';
 import { shareText } from '~/hooks/kit/sharing';
 import { deleting, patchRecord } from '~/hooks/records/edits';
-import { removeWithPhotosAndUndo } from '~/hooks/sync/postponedRemovals';
+import { removeRecipeWithUndo } from '~/hooks/sync/postponedRemovals';
 import { publicRecipeQuery, recipeCopies } from '~/services/recipes/sources';
 import { replica } from '~/services/records/replica';
 import { syncNow } from '~/services/sync/start';
@@ -53,7 +53,7 @@ export async function deleteOwnRecipe(
   // The server may be out of reach, or not have heard yet, so the device answers for itself.
   serverCache().setQueryData(publicRecipeQuery(id).queryKey, null);
   const edits = [deleting(ownRecipes, id), deleting(savedRecipes, id)];
-  await removeWithPhotosAndUndo(t('recipes:deletedNotice'), id, edits);
+  await removeRecipeWithUndo(t('recipes:deletedNotice'), id, edits);
   await recipeCopies.set({ recipe: null }, id);
   return true;
 }

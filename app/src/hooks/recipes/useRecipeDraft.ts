@@ -5,6 +5,7 @@ import type { RecipeForm } from '@meal-decider/core/recipes/form';
 import { sameData } from '@meal-decider/core/sync/version';
 import { useEffect, useState } from 'react';
 
+import { askToDiscard } from '~/hooks/kit/useDiscardGuard';
 import { recipeDrafts } from '~/services/recipes/drafts';
 import { logged } from '~/utils/log';
 
@@ -22,7 +23,7 @@ export interface KeptDraft {
   /** What an editor that was closed unsaved had changed. Undefined while it is read. */
   fields: RecipeDraft | null | undefined;
   drop(): Promise<void>;
-  /** Drops it and forgets it. */
+  /** Asks first, and then drops it and forgets it. */
   startAfresh(): Promise<void>;
 }
 
@@ -36,7 +37,12 @@ export function useKeptDraft(recipeId: string | undefined): KeptDraft {
       .then((draft) => setFields(draft ?? null));
   }, [recipeId]);
   const drop = (): Promise<void> => recipeDrafts.remove(recipeId);
-  return { recipeId, fields, drop, startAfresh: () => drop().then(() => setFields(null)) };
+  async function startAfresh(): Promise<void> {
+    if (!(await askToDiscard())) return;
+    await drop();
+    setFields(null);
+  }
+  return { recipeId, fields, drop, startAfresh };
 }
 
 /** Only what is changed is kept, so that an old draft does not undo edits made elsewhere. */

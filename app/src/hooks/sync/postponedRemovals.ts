@@ -7,8 +7,8 @@ import {
   postpone,
   postponedRemovals,
   sendPostponed,
-  type Removal,
 } from '~/services/sync/postponed';
+import type { Removal } from '~/services/sync/removers';
 
 /** `removeWithUndo` for what only the server holds. Its screen hides it by `useRemovedIds`. */
 export async function removeFromServerWithUndo(message: string, removal: Removal): Promise<void> {
@@ -21,13 +21,13 @@ export async function removeFromServerWithUndo(message: string, removal: Removal
   });
 }
 
-/** `removeWithUndo` for a record that may have photos on the server. */
-export async function removeWithPhotosAndUndo(
+/** `removeWithUndo` for a recipe, whose photos may be on the server. */
+export async function removeRecipeWithUndo(
   message: string,
   id: string,
   edits: RecordEdit[]
 ): Promise<void> {
-  const removal: Removal = { kind: 'record', id };
+  const removal: Removal = { kind: 'recipe', id };
   await postpone(removal);
   await removeWithUndo(message, edits, {
     afterUndo: () => dropPostponed(removal),

@@ -67,7 +67,7 @@ function showFields(entry: Record<string, unknown>): ShownEntry {
   };
 }
 
-const view = <Data>(
+const formatter = <Data>(
   { name }: Collection<Data>,
   show: (data: Data, context: PageContext) => ShownEntry
 ): [string, Show] => [name, show];
@@ -80,28 +80,28 @@ const showLimit = (
   context: PageContext
 ): ShownEntry => ({ title: month, details: [`Limit: ${money(limit, context)}`] });
 
-const VIEWS = new Map<string, Show>([
-  view(settings, ({ key, value }) => ({
+const FORMATTERS = new Map<string, Show>([
+  formatter(settings, ({ key, value }) => ({
     title: inPlainWords(key),
     details: [describe(value) || 'none'],
   })),
-  view(wheels, ({ name }) => ({ title: name, order: name })),
-  view(wheelOptions, ({ label, wheelId, position }, { wheelNames }) => ({
+  formatter(wheels, ({ name }) => ({ title: name, order: name })),
+  formatter(wheelOptions, ({ label, wheelId, position }, { wheelNames }) => ({
     title: label,
     details: [wheelNames.get(wheelId)],
     order: `${wheelNames.get(wheelId)} ${wheelId} ${position}`,
   })),
-  view(spinResults, ({ choice, spunAt, wheelId }, { wheelNames }) => ({
+  formatter(spinResults, ({ choice, spunAt, wheelId }, { wheelNames }) => ({
     title: choice.label,
     details: [describe(spunAt), wheelNames.get(wheelId)],
     order: spunAt,
   })),
-  view(savedRecipes, ({ title, savedAt }) => ({
+  formatter(savedRecipes, ({ title, savedAt }) => ({
     title,
     details: [`Saved ${describe(savedAt)}`],
     order: title,
   })),
-  view(ownRecipes, (recipe) => ({
+  formatter(ownRecipes, (recipe) => ({
     title: recipe.title,
     details: [
       `Serves ${recipe.servings}`,
@@ -120,17 +120,17 @@ const VIEWS = new Map<string, Show>([
     ],
     photoUrls: photosOf(ownRecipes, recipe),
   })),
-  view(favourites, ({ placeSnapshot: place }) => ({
+  formatter(favourites, ({ placeSnapshot: place }) => ({
     title: markedName(place),
     details: [place.address],
     order: place.name,
   })),
-  view(planSlots, ({ label, date, meal, servings }) => ({
+  formatter(planSlots, ({ label, date, meal, servings }) => ({
     title: label,
     details: [date, inPlainWords(meal), `Serves ${servings}`],
     order: `${date} ${MEALS.indexOf(meal)}`,
   })),
-  view(menus, ({ name, slots }) => ({
+  formatter(menus, ({ name, slots }) => ({
     title: name,
     lists: [
       {
@@ -138,13 +138,13 @@ const VIEWS = new Map<string, Show>([
       },
     ],
   })),
-  view(groceryItems, ({ name, quantity, unit, weekStart, action }) => ({
+  formatter(groceryItems, ({ name, quantity, unit, weekStart, action }) => ({
     title: name,
     details: [formatAmount(quantity, unit), `Week of ${weekStart}`, inPlainWords(action)],
   })),
-  view(budgets, showLimit),
-  view(budgetHeadsUps, showLimit),
-  view(expenses, ({ amount, date, category, placeName, note }, context) => ({
+  formatter(budgets, showLimit),
+  formatter(budgetHeadsUps, showLimit),
+  formatter(expenses, ({ amount, date, category, placeName, note }, context) => ({
     title: money(amount, context),
     details: [date, inPlainWords(category), placeName, note],
     order: date,
@@ -152,5 +152,5 @@ const VIEWS = new Map<string, Show>([
 ]);
 
 export function showEntry(key: string, entry: unknown, context: PageContext): ShownEntry {
-  return (VIEWS.get(key) ?? showFields)(entry as never, context);
+  return (FORMATTERS.get(key) ?? showFields)(entry as never, context);
 }
