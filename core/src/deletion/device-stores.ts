@@ -47,7 +47,7 @@ export const DEVICE_STORES = {
   postponedRemovals: {
     name: 'postponedRemovals',
     holds:
-      'Which recipe, post, tip or picture you just deleted, until Undo has gone and the server has been told.',
+      'Which recipe, post, tip or picture you just deleted, and what the tip said, until Undo has gone and the server has been told.',
     keptUntil: 'signOut',
   },
   photos: {
@@ -145,7 +145,7 @@ export const DEVICE_STORES = {
   parked: {
     name: 'parked',
     holds:
-      'What an account left here when its sign-in ended by itself, out of sight until it returns or is deleted. If it was signed out from another device, only its unsent edits and photos.',
+      'What an account left here when its sign-in ended by itself, out of sight until it returns or is deleted. If it was signed out from another device, only its unsent edits, removals and photos.',
     keptUntil: 'wipe',
   },
   sampleRetired: {

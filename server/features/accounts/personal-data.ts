@@ -48,7 +48,7 @@ const goesWithTheAddress = {
 export const personalData: DataDeclaration[] = [
   {
     name: 'sign_in_proofs',
-    what: 'Your address, hashes of the link and code mailed to it, an unfinished sign-up with a hash of the network that it came from, a change of address, and the page and pick that you were on',
+    what: 'Your address, hashes of the link and code mailed to it, an unfinished sign-up with a hash of the network and kind of device that it came from, a change of address, and the page and pick that you were on',
     ...goesWithTheAddress,
   },
   {

@@ -63,7 +63,7 @@ export async function register(
         display_name: displayName,
         handle: handle ?? null,
         password_hash: passwordHash,
-        typed_by: callerHash(caller, passwordHash),
+        typed_by: passwordHash && callerHash(caller, passwordHash),
       },
     });
   }
