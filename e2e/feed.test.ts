@@ -28,6 +28,9 @@ test('a post tops a follower’s feed, and a non-follower does not see it', asyn
   const author = await newDevice(ben);
   await author.goto(`/places/${place.id}`);
   await button(author, 'Share to feed').click();
+  await button(author, 'Remove the place').click();
+  await button(author, 'Link a place').waitFor();
+  await button(author, 'Undo').click();
   await expect(button(author, 'Remove the place')).toBeVisible();
   await author.getByRole('textbox', { name: 'Caption' }).fill('<b>Lunch</b> & more');
   await button(author, 'Post').click();

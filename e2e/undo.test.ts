@@ -2,6 +2,7 @@ import { sampleRecipe } from '@meal-decider/core/recipes/testing/sample-recipe';
 
 import { fill, press } from './support/forms';
 import { postAs, uploadAs } from './support/photos';
+import { storageOf } from './support/storage';
 import { expect, signIn, test } from './support/test';
 
 const TIP = '/places/sample-corner-canteen/tip';
@@ -172,4 +173,68 @@ test('a removed picture comes back, and signing out sends its removal', async ({
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await page.getByText('Kept on this device only').waitFor();
   expect((await ana.call('GET', '/account')).avatarUrl).toBeNull();
+});
+
+test('a stopped schedule comes back, unless somebody has set another', async ({ page, signUp }) => {
+  const ana = await signUp('Ana');
+  const { id } = await ana.call('POST', '/circles', { name: 'Home', timeZone: 'Europe/Helsinki' });
+  const setFor = (time) => ana.call('PUT', `/circles/${id}/schedule`, { weekdays: [5], time });
+  const onServer = async () => (await ana.call('GET', `/circles/${id}`)).schedule;
+  async function stop() {
+    await page.getByRole('button', { name: /^Spins itself/ }).click();
+    await press(page, 'Stop the schedule');
+    await page.getByRole('button', { name: /^Set a schedule/ }).waitFor();
+    expect(await onServer()).toBeNull();
+  }
+  await setFor('18:00');
+  await signIn(page, ana);
+  await page.goto(`/circles/${id}`);
+
+  await stop();
+  await press(page, 'Undo');
+  await expect.poll(onServer).toMatchObject({ weekdays: [5], time: '18:00' });
+  await stop();
+  await setFor('19:30');
+  await press(page, 'Undo');
+  await page.getByText(/the newer version was kept/).waitFor();
+  expect((await onServer()).time).toBe('19:30');
+});
+
+test('an expense’s place comes back', async ({ page, signUp }) => {
+  const ana = await signUp('Ana');
+  const place = { placeId: 'sample-corner-canteen', placeName: 'Corner Canteen' };
+  const updatedAt = new Date().toISOString();
+  const data = { amount: 5, category: 'coffee', date: updatedAt.slice(0, 10), note: '', ...place };
+  const change = { collection: 'expenses', id: crypto.randomUUID(), updatedAt, data };
+  await ana.call('POST', '/sync', { changes: [change] });
+  await page.clock.setSystemTime(`${data.date}T12:00:00Z`);
+  await signIn(page, ana);
+  await page.goto('/budget');
+  await page.getByText('Corner Canteen').click();
+  await press(page, 'Remove the place');
+  await press(page, 'Undo');
+  await fill(page, { Amount: '6' });
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await ana.call('GET', '/sync')).changes.find(({ id }) => id === change.id))
+    .toMatchObject({ data: { amount: 6, ...place } });
+});
+
+test('a removal that still waits leaves the device with its account', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  const ana = await signUp('Ana');
+  await ana.call('PUT', TIP, { text: 'Zanzibarquiche' });
+  await signIn(page, ana);
+  await page.goto('/places/sample-corner-canteen');
+  await page.getByText('Zanzibarquiche').waitFor();
+  await context.setOffline(true);
+  await deleteBy(page, 'Delete your tip');
+  await expect.poll(() => storageOf(page)).toContain('Zanzibarquiche');
+
+  await ana.call('DELETE', '/account', { password: ana.password });
+  await context.setOffline(false);
+  await expect.poll(() => storageOf(page)).not.toMatch(/Zanzibarquiche|postponedRemovals/);
 });

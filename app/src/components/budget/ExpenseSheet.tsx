@@ -26,6 +26,7 @@ import { ListRow } from '~/components/kit/ListRow';
 import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
 import { PlacePicker } from '~/components/places/PlacePicker';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 import { useMoneyStyle } from '~/hooks/budget/useMoneyStyle';
 
 import { AmountField } from './AmountField';
@@ -44,11 +45,16 @@ interface ExpenseSheetProps {
 const EDITED = { shouldDirty: true };
 
 export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetProps): ReactElement {
-  const { t } = useTranslation('budget');
+  const { t } = useTranslation(['budget', 'kit']);
   const style = useMoneyStyle();
   const [failure, setFailure] = useState<unknown>();
+  const offerUndo = useFormUndo();
   const [isChoosingPlace, setChoosingPlace] = useState(false);
-  const { control, formState, handleSubmit, setValue } = useForm<ExpenseFields, unknown, Expense>({
+  const { control, formState, handleSubmit, getValues, setValue } = useForm<
+    ExpenseFields,
+    unknown,
+    Expense
+  >({
     resolver: standardSchemaResolver(expenseFormSchema(style)),
     defaultValues: expense
       ? { ...expense, amount: amountText(expense.amount, style) }
@@ -65,11 +71,19 @@ export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetPr
       setFailure
     )
   );
-  const setPlace = (choice: Choice | null): void => {
-    setValue('placeId', choice?.place?.id ?? null, EDITED);
-    setValue('placeName', choice?.place ? markedName(choice.place) : null, EDITED);
+  function setPlace(place: Pick<ExpenseFields, 'placeId' | 'placeName'>): void {
+    setValue('placeId', place.placeId, EDITED);
+    setValue('placeName', place.placeName, EDITED);
+  }
+  function pickPlace({ place }: Choice): void {
+    setPlace({ placeId: place?.id ?? null, placeName: place ? markedName(place) : null });
     setChoosingPlace(false);
-  };
+  }
+  function removePlace(): void {
+    const before = getValues();
+    setPlace({ placeId: null, placeName: null });
+    offerUndo(t('kit:linkRemoved'), () => !getValues('placeName') && setPlace(before));
+  }
   const state = { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting };
 
   return (
@@ -101,9 +115,7 @@ export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetPr
               detail={placeName ?? t('optional')}
               onPress={() => setChoosingPlace(true)}
               trailing={
-                placeName && (
-                  <IconButton icon={X} label={t('removePlace')} onPress={() => setPlace(null)} />
-                )
+                placeName && <IconButton icon={X} label={t('removePlace')} onPress={removePlace} />
               }
             />
           </View>
@@ -112,7 +124,7 @@ export function ExpenseSheet({ expense, draft, onSave, onClose }: ExpenseSheetPr
       </FormSheet>
       {isChoosingPlace && (
         <Sheet tall scroll={false} title={t('place')} onClose={() => setChoosingPlace(false)}>
-          <PlacePicker onPick={setPlace} />
+          <PlacePicker onPick={pickPlace} />
         </Sheet>
       )}
     </>

@@ -12,7 +12,7 @@ import { Sheet } from '~/components/kit/Sheet';
 import { Text } from '~/components/kit/Text';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useReminder } from '~/hooks/circles/reminders';
-import { useCircleMoves } from '~/hooks/circles/useCircle';
+import { useCircleMoves, useStopSchedule } from '~/hooks/circles/useCircle';
 import { deviceTimeZone, zoneName } from '~/utils/groups/times';
 import { toggled } from '~/utils/toggled';
 
@@ -31,6 +31,7 @@ export function ScheduleSheet({ circle, onClose }: ScheduleSheetProps): ReactEle
   const { t } = useTranslation(['circles', 'groups', 'kit']);
   const { id, schedule, timeZone, members } = circle;
   const moves = useCircleMoves(id);
+  const stop = useStopSchedule(id);
   const reminder = useReminder(id);
   const [edited, setEdited] = useState<ScheduleRequest>();
   const [failure, setFailure] = useState<unknown>();
@@ -60,7 +61,7 @@ export function ScheduleSheet({ circle, onClose }: ScheduleSheetProps): ReactEle
         <Button
           variant="text"
           label={t('schedule.stop')}
-          onPress={() => moves.stopSchedule().then(onClose, setFailure)}
+          onPress={() => stop(schedule).then(onClose, setFailure)}
         />
       )}
     </>

@@ -1,12 +1,18 @@
-import type { NewCircle, UsualsRequest } from '@meal-decider/core/circles/requests';
+import type {
+  NewCircle,
+  ScheduleRequest,
+  UsualsRequest,
+} from '@meal-decider/core/circles/requests';
 import type { CircleState, CircleUsuals } from '@meal-decider/core/circles/state';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 
 import * as calls from '~/api/circles';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { useRequestId } from '~/hooks/groups/useRequestId';
+import { offerUndo } from '~/hooks/kit/undo';
 import { groupsKey, refreshGroups } from '~/services/groups/groupQueries';
 import { deviceTimeZone } from '~/utils/groups/times';
 
@@ -28,6 +34,19 @@ export function useCircleMoves(id: string): calls.CircleMoves {
     cache.setQueryData(groupsKey('circle', id), circle);
     refreshGroups();
   });
+}
+
+/** Undo sets the same days and time again, unless somebody has set others. */
+export function useStopSchedule(id: string): (schedule: ScheduleRequest) => Promise<void> {
+  const moves = useCircleMoves(id);
+  return async ({ weekdays, time }) => {
+    await moves.stopSchedule();
+    offerUndo({
+      message: t('circles:schedule.stopped'),
+      revert: async () =>
+        !(await calls.fetchCircle(id)).schedule && moves.setSchedule({ weekdays, time }),
+    });
+  };
 }
 
 /** Makes a circle in the device's time zone, and opens it. */

@@ -60,6 +60,7 @@ export const circles = {
     save: 'Save the schedule',
     resume: 'Resume the schedule',
     stop: 'Stop the schedule',
+    stopped: 'Schedule stopped',
   },
   reminder: {
     start: 'Remind me',

@@ -17,6 +17,7 @@ export const kit = {
   noConnectionAdvice: 'Check your connection and try again.',
   noConnectionSentence: 'No connection. Check it and try again.',
   ok: 'OK',
+  linkRemoved: 'Link removed',
   removedMany: '{{count}} removed',
   retry: 'Retry',
   save: 'Save',

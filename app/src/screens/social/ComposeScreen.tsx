@@ -19,13 +19,14 @@ import { LinkRow } from '~/components/social/LinkRow';
 import { useCurrentUser } from '~/hooks/account/useCurrentUser';
 import { showNotice } from '~/hooks/kit/notices';
 import { useDiscardGuard } from '~/hooks/kit/useDiscardGuard';
+import { useFormUndo } from '~/hooks/kit/useFormUndo';
 import { usePhotoPicker } from '~/hooks/photos/usePhotoPicker';
 import { usePublish } from '~/hooks/social/usePosts';
 import { InnerFrame } from '~/layouts/InnerFrame';
 import type { ScreenProps } from '~/navigation/screenTable';
 
 export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): ReactElement {
-  const { t } = useTranslation('social');
+  const { t } = useTranslation(['social', 'kit']);
   const user = useCurrentUser();
   const navigation = useNavigation();
   const publish = usePublish();
@@ -35,7 +36,11 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
   const schema = z.extend(postDraftSchema, {
     photoUrl: z.string().check(z.minLength(1, t('compose.needsPhoto'))),
   });
-  const { control, handleSubmit, formState } = useForm<z.input<typeof schema>, unknown, PostDraft>({
+  const { control, handleSubmit, getValues, setValue, formState } = useForm<
+    z.input<typeof schema>,
+    unknown,
+    PostDraft
+  >({
     resolver: standardSchemaResolver(schema),
     defaultValues: {
       photoUrl: params?.photoUrl ?? '',
@@ -45,6 +50,13 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
     },
   });
   const markSaved = useDiscardGuard(formState.isDirty);
+  const offerUndo = useFormUndo();
+
+  function link(name: 'placeId' | 'recipeId', id: string | null): void {
+    const before = getValues(name) ?? null;
+    setValue(name, id, { shouldDirty: true });
+    if (!id) offerUndo(t('kit:linkRemoved'), () => !getValues(name) && link(name, before));
+  }
 
   const post = handleSubmit((draft) =>
     publish.mutate(draft, {
@@ -100,7 +112,7 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>): Re
               name={`${kind}Id`}
               render={({ field, fieldState }) => (
                 <>
-                  <LinkRow kind={kind} id={field.value} onChange={field.onChange} />
+                  <LinkRow kind={kind} id={field.value} onChange={(id) => link(field.name, id)} />
                   <FieldNote error={fieldState.error?.message} />
                 </>
               )}
