@@ -45,6 +45,7 @@ export async function renderApp({ route, params, user, answers } = {}) {
   const { App } = require('../../App');
   render(<App />);
   await screen.findByRole('tab', { name: 'More' });
+  await firstScreen();
   if (user) await signInAs(user);
   if (route) await act(async () => navigationRef.navigate(route, params));
 }
